@@ -1,0 +1,3 @@
+from config.settings.environment import env
+
+DESK_EMAILS = env.list("DESK_EMAILS", default=[])

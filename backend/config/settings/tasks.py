@@ -1,0 +1,6 @@
+from config.settings.feed import FEED_BEAT_SCHEDULE
+from config.settings.redis import REDIS_URL
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {**FEED_BEAT_SCHEDULE}
