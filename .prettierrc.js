@@ -1,0 +1,1 @@
+module.exports = { arrowParens: 'avoid', printWidth: 100, singleQuote: true };
