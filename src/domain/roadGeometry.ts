@@ -1,0 +1,166 @@
+import CheapRuler from 'cheap-ruler';
+import Flatbush from 'flatbush';
+
+import type { Direction, RoadSegment } from '../shared/api/types';
+import type { Coordinates } from '../shared/types/geo';
+import { getKmSign, getSegmentsInDrivingOrder, type KmSign, type RoadPoint } from './roadOrder';
+
+const DIRECTIONS: Direction[] = ['E', 'W'];
+const FULL_CIRCLE_DEG = 360;
+/** The shortest degree of latitude, so that a search box is never too small. */
+const METRES_PER_LATITUDE_DEGREE = 110_574;
+
+type LngLat = [number, number];
+
+/** The straight line between two successive points of a polyline. */
+interface Edge {
+  line: [LngLat, LngLat];
+  startKm: number;
+  endKm: number;
+  ruler: CheapRuler;
+}
+
+interface Carriageway {
+  kmSign: KmSign;
+  /** In driving order. */
+  edges: Edge[];
+  /** Indexes `edges`. Null when there are none. */
+  tree: Flatbush | null;
+}
+
+export type RoadIndex = Record<Direction, Carriageway>;
+
+export interface RoadMatch extends RoadPoint {
+  distanceM: number;
+}
+
+export interface RoadLocation extends Coordinates {
+  /** The driving direction, in degrees clockwise from north. */
+  bearingDeg: number;
+}
+
+/** Spreads the segment's km range over its polyline in proportion to length. */
+function getEdges({ polyline, startKm, endKm }: RoadSegment): Edge[] {
+  const points = polyline.map(([lat, lng]): LngLat => [lng, lat]);
+  const [firstPoint] = points;
+  if (!firstPoint) {
+    return [];
+  }
+  const ruler = new CheapRuler(firstPoint[1], 'meters');
+  const kmPerMetre = (endKm - startKm) / ruler.lineDistance(points);
+
+  const edges: Edge[] = [];
+  let start = firstPoint;
+  let km = startKm;
+  for (const end of points) {
+    const lengthM = ruler.distance(start, end);
+    if (lengthM > 0) {
+      const edge: Edge = {
+        line: [start, end],
+        startKm: km,
+        endKm: km + lengthM * kmPerMetre,
+        ruler,
+      };
+      edges.push(edge);
+      start = end;
+      km = edge.endKm;
+    }
+  }
+  return edges;
+}
+
+function createTree(edges: Edge[]): Flatbush {
+  const tree = new Flatbush(edges.length);
+  for (const { line } of edges) {
+    const [[startLng, startLat], [endLng, endLat]] = line;
+    tree.add(
+      Math.min(startLng, endLng),
+      Math.min(startLat, endLat),
+      Math.max(startLng, endLng),
+      Math.max(startLat, endLat),
+    );
+  }
+  tree.finish();
+  return tree;
+}
+
+function createCarriageway(segments: RoadSegment[], direction: Direction): Carriageway {
+  const edges = getSegmentsInDrivingOrder(segments, direction).flatMap(getEdges);
+  return {
+    kmSign: getKmSign(segments, direction),
+    edges,
+    tree: edges.length > 0 ? createTree(edges) : null,
+  };
+}
+
+const roadIndexes = new WeakMap<RoadSegment[], RoadIndex>();
+
+/** Builds the spatial index once for each `segments` array. */
+export function getRoadIndex(segments: RoadSegment[]): RoadIndex {
+  const index = roadIndexes.get(segments) ?? {
+    E: createCarriageway(segments, 'E'),
+    W: createCarriageway(segments, 'W'),
+  };
+  roadIndexes.set(segments, index);
+  return index;
+}
+
+function findNearestCarriagewayPoint(
+  index: RoadIndex,
+  { lat, lng }: Coordinates,
+  maxDistanceM: number,
+  direction: Direction,
+): RoadMatch | undefined {
+  const { edges, tree } = index[direction];
+  const latMargin = maxDistanceM / METRES_PER_LATITUDE_DEGREE;
+  const lngMargin = latMargin / Math.cos((lat * Math.PI) / 180);
+  const edgeIndexes = tree?.search(
+    lng - lngMargin,
+    lat - latMargin,
+    lng + lngMargin,
+    lat + latMargin,
+  );
+
+  const point: LngLat = [lng, lat];
+  let nearest: RoadMatch | undefined;
+  for (const edgeIndex of edgeIndexes ?? []) {
+    const { line, ruler, startKm, endKm } = edges[edgeIndex]!;
+    const projection = ruler.pointOnLine(line, point);
+    const distanceM = ruler.distance(point, projection.point);
+    if (distanceM <= (nearest?.distanceM ?? maxDistanceM)) {
+      nearest = { direction, km: startKm + (endKm - startKm) * projection.t, distanceM };
+    }
+  }
+  return nearest;
+}
+
+/** The nearest point within `maxDistanceM`, on the carriageway of `direction` or on either. */
+export function findNearestRoadPoint(
+  index: RoadIndex,
+  coordinates: Coordinates,
+  maxDistanceM: number,
+  direction?: Direction,
+): RoadMatch | undefined {
+  if (direction) {
+    return findNearestCarriagewayPoint(index, coordinates, maxDistanceM, direction);
+  }
+  let nearest: RoadMatch | undefined;
+  for (const candidate of DIRECTIONS) {
+    const limitM = nearest?.distanceM ?? maxDistanceM;
+    nearest = findNearestCarriagewayPoint(index, coordinates, limitM, candidate) ?? nearest;
+  }
+  return nearest;
+}
+
+/** A km beyond the road gives its nearest end. Throws when `direction` has no geometry. */
+export function getLocationAtKm(index: RoadIndex, { direction, km }: RoadPoint): RoadLocation {
+  const { edges, kmSign } = index[direction];
+  const edge = edges.find(({ endKm }) => (endKm - km) * kmSign > 0) ?? edges[edges.length - 1];
+  if (!edge) {
+    throw new Error(`The road has no geometry in direction "${direction}"`);
+  }
+  const { line, ruler, startKm, endKm } = edge;
+  const fraction = (km - startKm) / (endKm - startKm);
+  const [lng, lat] = ruler.along(line, fraction * ruler.distance(...line));
+  return { lat, lng, bearingDeg: (ruler.bearing(...line) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG };
+}
