@@ -1,0 +1,27 @@
+from rest_framework import serializers
+
+from cameras.models import ImageQuality
+from road.fields import TimestampField
+from road.serializers import RoadPointSerializer
+
+
+class CameraFrameSerializer(serializers.Serializer):
+    capturedAt = TimestampField(source="captured_at")
+    imageUrl = serializers.CharField(source="image_url")
+    thumbUrl = serializers.CharField(source="thumb_url")
+
+
+class CameraSerializer(RoadPointSerializer):
+    """The frame fields are null until the camera has a frame."""
+
+    name = serializers.CharField()
+    capturedAt = TimestampField(source="latest_frame.captured_at", allow_null=True)
+    imageUrl = serializers.CharField(source="latest_frame.image_url", allow_null=True)
+    thumbUrl = serializers.CharField(source="latest_frame.thumb_url", allow_null=True)
+
+
+class ImageQuerySerializer(serializers.Serializer):
+    q = serializers.ChoiceField(ImageQuality.choices, default=ImageQuality.HIGH.value)
+    frame = serializers.IntegerField(
+        required=False, help_text="Selects one immutable frame instead of the latest."
+    )

@@ -1,0 +1,70 @@
+
+from django.http import HttpResponse, HttpResponseBase
+from django.shortcuts import get_object_or_404
+from django.utils.cache import get_conditional_response
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.views import APIView
+
+from cameras.models import Camera, Frame, ImageQuality
+from cameras.serializers import CameraFrameSerializer, CameraSerializer, ImageQuerySerializer
+from cameras.services import LISTED_FRAME_COUNT
+from core.negotiation import IgnoreAcceptNegotiation
+from road.public_reads import CACHE_CONTROL, get_cached_response
+
+IMMUTABLE_CACHE_CONTROL = "public, max-age=86400, immutable"
+
+
+class CameraListView(APIView):
+    @extend_schema(operation_id="listCameras", responses=CameraSerializer(many=True))
+    def get(self, request: Request) -> HttpResponseBase:
+        """The cameras, each with its latest frame."""
+        return get_cached_response(request, self.build_payload)
+
+    def build_payload(self) -> object:
+        return CameraSerializer(Camera.objects.prefetch_latest_frame(), many=True).data
+
+
+class CameraFrameListView(APIView):
+    @extend_schema(operation_id="listCameraFrames", responses=CameraFrameSerializer(many=True))
+    def get(self, request: Request, pk: str) -> HttpResponseBase:
+        """The camera's last five frames, oldest first."""
+        return get_cached_response(request, lambda: self.build_payload(pk))
+
+    def build_payload(self, camera_id: str) -> object:
+        camera = get_object_or_404(Camera, pk=camera_id)
+        frames = camera.frames.all()[:LISTED_FRAME_COUNT]
+        return CameraFrameSerializer(list(reversed(frames)), many=True).data
+
+
+class CameraImageView(APIView):
+    content_negotiation_class = IgnoreAcceptNegotiation
+
+    @extend_schema(
+        operation_id="getCameraImage",
+        parameters=[ImageQuerySerializer],
+        responses={(200, "image/jpeg"): OpenApiTypes.BINARY},
+    )
+    def get(self, request: Request, pk: str) -> HttpResponseBase:
+        """A JPEG: `low` is 480 px wide and at most 20 KB, `high` is at most 1280 px wide."""
+        query = ImageQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        quality, frame_id = query.validated_data["q"], query.validated_data.get("frame")
+
+        frames = Frame.objects.filter(camera_id=pk)
+        frame = frames.first() if frame_id is None else frames.filter(pk=frame_id).first()
+        if frame is None:
+            raise NotFound("The camera or the frame does not exist.")
+
+        etag = f'"{frame.pixel_digest}"'
+        cache_control = CACHE_CONTROL if frame_id is None else IMMUTABLE_CACHE_CONTROL
+        image = frame.low_image if quality == ImageQuality.LOW else frame.high_image
+        with image.open("rb") as file:
+            response = HttpResponse(
+                file.read(),
+                content_type="image/jpeg",
+                headers={"Cache-Control": cache_control, "ETag": etag},
+            )
+        return get_conditional_response(request, etag=etag, response=response) or response

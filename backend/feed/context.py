@@ -1,0 +1,32 @@
+from functools import cached_property
+
+from road.geometry import Carriageways, build_carriageways
+from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source
+from traffic.models import TrafficEvent
+
+
+class FeedContext:
+    """The stored data that feed records are validated against, each part loaded at most once."""
+
+    def __init__(self, road: Road) -> None:
+        self.road = road
+
+    @cached_property
+    def segment_by_id(self) -> dict[str, RoadSegment]:
+        return RoadSegment.objects.in_bulk()
+
+    @cached_property
+    def carriageways(self) -> Carriageways:
+        return build_carriageways(list(self.segment_by_id.values()))
+
+    @cached_property
+    def service_area_ids(self) -> set[str]:
+        return set(ServiceArea.objects.values_list("id", flat=True))
+
+    @cached_property
+    def desk_event_ids(self) -> set[str]:
+        return set(TrafficEvent.objects.filter(source=Source.DESK).values_list("id", flat=True))
+
+    @cached_property
+    def reserved_checkpoint_ids(self) -> set[str]:
+        return set(Checkpoint.objects.exclude(source=Source.FEED).values_list("id", flat=True))

@@ -1,0 +1,50 @@
+"""Reading of the JSON that operators' tools write, for both feed documents and road files."""
+
+import json
+from collections.abc import Iterator, Mapping
+from typing import IO, Any
+
+from rest_framework.exceptions import ParseError, ValidationError
+from rest_framework.parsers import BaseParser
+from rest_framework.serializers import as_serializer_error
+from rest_framework.settings import api_settings
+
+
+def parse_json(content: bytes) -> Any:
+    """Parse UTF-8, UTF-16 or UTF-32 JSON, with or without a byte order mark."""
+    try:
+        return json.loads(content)
+    except UnicodeDecodeError as error:
+        raise ParseError(
+            f"Byte {error.start} is not valid UTF-8. Save the JSON as UTF-8."
+        ) from error
+    except (ValueError, RecursionError) as error:
+        raise ParseError(f"Invalid JSON: {error}.") from error
+
+
+class FeedParser(BaseParser):
+    """Parses a pushed document exactly as a pulled one. DRF's parser rejects a byte order mark."""
+
+    media_type = "application/json"
+
+    def parse(
+        self,
+        stream: IO[bytes],
+        media_type: str | None = None,
+        parser_context: Mapping[str, Any] | None = None,
+    ) -> Any:
+        return parse_json(stream.read())
+
+
+def omit_empty_values(data: Any) -> Any:
+    """Drop null and blank members: table exports write every column for every record."""
+    if not isinstance(data, dict):
+        return data
+    return {key: value for key, value in data.items() if value is not None and value != ""}
+
+
+def iterate_field_errors(error: ValidationError) -> Iterator[tuple[str | None, str]]:
+    """Yield (field, message) pairs. `field` is None for an error of the whole object."""
+    for field, messages in as_serializer_error(error).items():
+        for message in messages:
+            yield (None if field == api_settings.NON_FIELD_ERRORS_KEY else field), str(message)

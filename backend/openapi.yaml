@@ -1,0 +1,1520 @@
+openapi: 3.0.3
+info:
+  title: Corsia API
+  version: 1.0.0
+paths:
+  /cameras:
+    get:
+      operationId: listCameras
+      description: The cameras, each with its latest frame.
+      tags:
+      - cameras
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Camera'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cameras/{id}/frames:
+    get:
+      operationId: listCameraFrames
+      description: The camera's last five frames, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - cameras
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CameraFrame'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cameras/{id}/image:
+    get:
+      operationId: getCameraImage
+      description: 'A JPEG: `low` is 480 px wide and at most 20 KB, `high` is at most
+        1280 px wide.'
+      parameters:
+      - in: query
+        name: frame
+        schema:
+          type: integer
+        description: Selects one immutable frame instead of the latest.
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: q
+        schema:
+          enum:
+          - low
+          - high
+          type: string
+          default: high
+          minLength: 1
+      tags:
+      - cameras
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: listEvents
+      description: The events that have started, have not ended and are not cleared.
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TrafficEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /feed/version:
+    get:
+      operationId: getFeedVersion
+      description: The version of /static.
+      tags:
+      - feed
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedVersion'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forecasts:
+    get:
+      operationId: listForecasts
+      description: Today, in the road's time zone, and the next two days for each
+        province.
+      tags:
+      - forecasts
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Forecast'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: 503 without the database. Without Redis the API still works, so
+        the status is 200.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/cameras/{id}/frames:
+    post:
+      operationId: uploadCameraFrame
+      description: 201 with the new frame; 200 with the latest one if the picture
+        is unchanged or older.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FrameUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CameraFrame'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CameraFrame'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/feed:
+    post:
+      operationId: publishFeed
+      description: Store a feed document's valid records, and list the errors of the
+        others.
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedDocumentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: createReport
+      description: Store a report. A repeat of the same `id` by the same device gives
+        200.
+      tags:
+      - reports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - deviceId: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{id}/photos/{index}:
+    get:
+      operationId: getReportPhoto
+      description: Return a photo, by zero-based `index`, to the report's device or
+        to desk staff.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - reports
+      security:
+      - cookieAuth: []
+      - deviceId: []
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{id}/withdraw:
+    post:
+      operationId: withdrawReport
+      description: Withdraw a pending report. Once the desk has taken it, 409 gives
+        its current status.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - deviceId: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportStatusUpdate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rescue:
+    post:
+      operationId: requestRescue
+      description: Store a rescue request. A repeat of the same `id` gives 200, and
+        updates it if open.
+      tags:
+      - rescue
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescueRequest'
+        required: true
+      security:
+      - deviceId: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rescue'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rescue'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /static:
+    get:
+      operationId: getStaticData
+      description: The data that a phone caches until the feed version changes.
+      tags:
+      - static
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaticData'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /status:
+    get:
+      operationId: getDeviceStatus
+      description: Return the status of this device's reports and rescue requests,
+        oldest first.
+      tags:
+      - status
+      security:
+      - deviceId: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceStatus'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /traveltimes:
+    get:
+      operationId: listTravelTimes
+      description: The latest travel time of each segment that has ever had data or
+        is closed.
+      tags:
+      - traveltimes
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TravelTime'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Camera:
+      type: object
+      description: The frame fields are null until the camera has a frame.
+      properties:
+        id:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        km:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        name:
+          type: string
+        capturedAt:
+          type: string
+          format: date-time
+          nullable: true
+        imageUrl:
+          type: string
+          nullable: true
+        thumbUrl:
+          type: string
+          nullable: true
+      required:
+      - capturedAt
+      - direction
+      - id
+      - imageUrl
+      - km
+      - lat
+      - lng
+      - name
+      - thumbUrl
+    CameraFrame:
+      type: object
+      properties:
+        capturedAt:
+          type: string
+          format: date-time
+        imageUrl:
+          type: string
+        thumbUrl:
+          type: string
+      required:
+      - capturedAt
+      - imageUrl
+      - thumbUrl
+    Checkpoint:
+      type: object
+      properties:
+        id:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        km:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        kind:
+          $ref: '#/components/schemas/CheckpointKind'
+        limitKmh:
+          type: integer
+        activeFrom:
+          type: string
+          format: date-time
+          nullable: true
+        activeTo:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - activeFrom
+      - activeTo
+      - direction
+      - id
+      - kind
+      - km
+      - lat
+      - limitKmh
+      - lng
+    CheckpointKind:
+      enum:
+      - fixed
+      - mobile
+      - average_start
+      - average_end
+      type: string
+    Destinations:
+      type: object
+      properties:
+        E:
+          type: string
+        W:
+          type: string
+      required:
+      - E
+      - W
+    DeviceStatus:
+      type: object
+      properties:
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportStatusUpdate'
+        rescues:
+          type: array
+          items:
+            $ref: '#/components/schemas/RescueStatusUpdate'
+      required:
+      - reports
+      - rescues
+    Direction:
+      enum:
+      - E
+      - W
+      type: string
+    EventStatus:
+      enum:
+      - active
+      - cleared
+      type: string
+    EventType:
+      enum:
+      - accident
+      - queue
+      - roadwork
+      - closure
+      - weather
+      - other
+      type: string
+    FeedCheckpointRequest:
+      type: object
+      description: Either `km`, or `lat` and `lng`, are required; the other is derived.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          $ref: '#/components/schemas/CheckpointKind'
+        direction:
+          $ref: '#/components/schemas/Direction'
+        km:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        limitKmh:
+          type: integer
+          maximum: 200
+          minimum: 10
+        activeFrom:
+          type: string
+          format: date-time
+          nullable: true
+        activeTo:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - direction
+      - id
+      - kind
+      - limitKmh
+    FeedDocumentRequest:
+      type: object
+      description: An omitted section changes nothing. An invalid record does not
+        block the others.
+      properties:
+        generatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Defaults to the time of arrival.
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedEventRequest'
+        travelTimes:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedTravelTimeRequest'
+        sensorReadings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedSensorReadingRequest'
+        checkpoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedCheckpointRequest'
+        fuelPrices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedFuelPriceRequest'
+        forecasts:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedForecastRequest'
+    FeedError:
+      type: object
+      properties:
+        section:
+          type: string
+          nullable: true
+        index:
+          type: integer
+          nullable: true
+          description: Zero-based, within the section.
+        field:
+          type: string
+          nullable: true
+        message:
+          type: string
+      required:
+      - field
+      - index
+      - message
+      - section
+    FeedEventRequest:
+      type: object
+      description: A null or blank value means the same as an absent field. Unknown
+        fields are ignored.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 100
+        type:
+          $ref: '#/components/schemas/EventType'
+        direction:
+          $ref: '#/components/schemas/Direction'
+        startKm:
+          type: number
+          format: double
+        endKm:
+          type: number
+          format: double
+          nullable: true
+        description:
+          type: string
+          maxLength: 500
+        startedAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          $ref: '#/components/schemas/EventStatus'
+      required:
+      - direction
+      - id
+      - startKm
+      - startedAt
+      - type
+    FeedForecastRequest:
+      type: object
+      description: A null or blank value means the same as an absent field. Unknown
+        fields are ignored.
+      properties:
+        province:
+          type: string
+          minLength: 1
+        date:
+          type: string
+          format: date
+        icon:
+          $ref: '#/components/schemas/ForecastIcon'
+        minC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -60
+        maxC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -60
+        rainPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        windKmh:
+          type: integer
+          maximum: 300
+          minimum: 0
+      required:
+      - date
+      - icon
+      - maxC
+      - minC
+      - province
+      - rainPct
+      - windKmh
+    FeedFuelPriceRequest:
+      type: object
+      description: A null or blank value means the same as an absent field. Unknown
+        fields are ignored.
+      properties:
+        serviceAreaId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        fuel:
+          $ref: '#/components/schemas/Fuel'
+        eurPerLitre:
+          type: number
+          format: double
+          maximum: 9.999
+          minimum: 0.1
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - eurPerLitre
+      - fuel
+      - serviceAreaId
+      - updatedAt
+    FeedResult:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedError'
+      required:
+      - acceptedCount
+      - errors
+    FeedSensorReadingRequest:
+      type: object
+      description: A null or blank value means the same as an absent field. Unknown
+        fields are ignored.
+      properties:
+        direction:
+          $ref: '#/components/schemas/Direction'
+        km:
+          type: number
+          format: double
+        speedKmh:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 0
+        measuredAt:
+          type: string
+          format: date-time
+      required:
+      - direction
+      - km
+      - measuredAt
+      - speedKmh
+    FeedTravelTimeRequest:
+      type: object
+      description: A null or blank value means the same as an absent field. Unknown
+        fields are ignored.
+      properties:
+        segmentId:
+          type: string
+          minLength: 1
+        minutes:
+          type: number
+          format: double
+          maximum: 1440
+          minimum: 0.01
+        freeFlowMinutes:
+          type: number
+          format: double
+          maximum: 1440
+          minimum: 0.01
+        speedState:
+          $ref: '#/components/schemas/SpeedState'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - minutes
+      - segmentId
+      - updatedAt
+    FeedVersion:
+      type: object
+      properties:
+        version:
+          type: string
+          description: Changes when /static does, camera frames excepted.
+      required:
+      - version
+    Forecast:
+      type: object
+      properties:
+        province:
+          type: string
+        date:
+          type: string
+          format: date
+        icon:
+          $ref: '#/components/schemas/ForecastIcon'
+        minC:
+          type: number
+          format: double
+        maxC:
+          type: number
+          format: double
+        rainPct:
+          type: integer
+        windKmh:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - date
+      - icon
+      - maxC
+      - minC
+      - province
+      - rainPct
+      - updatedAt
+      - windKmh
+    ForecastIcon:
+      enum:
+      - sunny
+      - partly_cloudy
+      - cloudy
+      - fog
+      - showers
+      - rain
+      - thunderstorm
+      - snow
+      type: string
+    FrameUploadRequest:
+      type: object
+      properties:
+        image:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP.
+        capturedAt:
+          type: string
+          format: date-time
+          description: Defaults to the time of arrival.
+      required:
+      - image
+    Fuel:
+      enum:
+      - petrol
+      - diesel
+      - lpg
+      - methane
+      type: string
+    FuelPrice:
+      type: object
+      properties:
+        fuel:
+          $ref: '#/components/schemas/Fuel'
+        eurPerLitre:
+          type: number
+          format: double
+          description: Per kg for methane.
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - eurPerLitre
+      - fuel
+      - updatedAt
+    Health:
+      type: object
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+        feedAgeSeconds:
+          type: integer
+          nullable: true
+      required:
+      - database
+      - feedAgeSeconds
+      - redis
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ReportStatus'
+        statusUpdatedAt:
+          type: string
+          format: date-time
+        category:
+          $ref: '#/components/schemas/ReportCategory'
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          nullable: true
+        km:
+          type: number
+          format: double
+          nullable: true
+        text:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+        contactPhone:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - contactPhone
+      - createdAt
+      - direction
+      - id
+      - km
+      - photoUrls
+      - status
+      - statusUpdatedAt
+      - text
+    ReportCategory:
+      enum:
+      - hazard
+      - damage
+      - debris
+      - signage
+      - other
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/ReportCategory'
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          nullable: true
+        km:
+          type: number
+          format: double
+          maximum: 2000
+          minimum: 0
+          nullable: true
+        text:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        contactPhone:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        photos:
+          type: array
+          items:
+            type: string
+            format: binary
+          maxItems: 3
+      required:
+      - category
+      - id
+      - text
+    ReportStatus:
+      enum:
+      - pending
+      - received
+      - in_progress
+      - closed
+      - withdrawn
+      type: string
+    ReportStatusUpdate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ReportStatus'
+        statusUpdatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - status
+      - statusUpdatedAt
+    Rescue:
+      type: object
+      description: '`lat`, `lng` and `phone` are null only after the retention period
+        has erased them.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RescueStatus'
+        statusUpdatedAt:
+          type: string
+          format: date-time
+        kind:
+          $ref: '#/components/schemas/RescueKind'
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          nullable: true
+        km:
+          type: number
+          format: double
+          nullable: true
+        phone:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - createdAt
+      - direction
+      - id
+      - kind
+      - km
+      - lat
+      - lng
+      - phone
+      - status
+      - statusUpdatedAt
+    RescueKind:
+      enum:
+      - breakdown
+      - accident
+      - medical
+      - other
+      type: string
+    RescueRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RescueKind'
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        direction:
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          nullable: true
+        km:
+          type: number
+          format: double
+          maximum: 2000
+          minimum: 0
+          nullable: true
+        phone:
+          type: string
+          minLength: 1
+      required:
+      - id
+      - kind
+      - lat
+      - lng
+      - phone
+    RescueStatus:
+      enum:
+      - sent
+      - acknowledged
+      - dispatched
+      - closed
+      type: string
+    RescueStatusUpdate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RescueStatus'
+        statusUpdatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - status
+      - statusUpdatedAt
+    Road:
+      type: object
+      properties:
+        name:
+          type: string
+        attribution:
+          type: string
+        provinces:
+          type: array
+          items:
+            type: string
+        destinations:
+          $ref: '#/components/schemas/Destinations'
+      required:
+      - attribution
+      - destinations
+      - name
+      - provinces
+    RoadSegment:
+      type: object
+      properties:
+        id:
+          type: string
+        fromJunction:
+          type: string
+        toJunction:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        startKm:
+          type: number
+          format: double
+        endKm:
+          type: number
+          format: double
+        polyline:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+            minItems: 2
+            maxItems: 2
+          description: '[lat, lng] pairs, in driving order.'
+      required:
+      - direction
+      - endKm
+      - fromJunction
+      - id
+      - polyline
+      - startKm
+      - toJunction
+    ServiceArea:
+      type: object
+      properties:
+        id:
+          type: string
+        direction:
+          $ref: '#/components/schemas/Direction'
+        km:
+          type: number
+          format: double
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        name:
+          type: string
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelPrice'
+      required:
+      - direction
+      - id
+      - km
+      - lat
+      - lng
+      - name
+      - prices
+    SpeedState:
+      enum:
+      - free
+      - slow
+      - queued
+      - closed
+      type: string
+    StaticData:
+      type: object
+      properties:
+        version:
+          type: string
+          description: Changes when /static does, camera frames excepted.
+        road:
+          $ref: '#/components/schemas/Road'
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoadSegment'
+        checkpoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checkpoint'
+        cameras:
+          type: array
+          items:
+            $ref: '#/components/schemas/Camera'
+        serviceAreas:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceArea'
+      required:
+      - cameras
+      - checkpoints
+      - road
+      - segments
+      - serviceAreas
+      - version
+    TrafficEvent:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          $ref: '#/components/schemas/EventType'
+        direction:
+          $ref: '#/components/schemas/Direction'
+        startKm:
+          type: number
+          format: double
+        endKm:
+          type: number
+          format: double
+        description:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          $ref: '#/components/schemas/EventStatus'
+      required:
+      - description
+      - direction
+      - endKm
+      - endsAt
+      - id
+      - startKm
+      - startedAt
+      - status
+      - type
+    TravelTime:
+      type: object
+      properties:
+        segmentId:
+          type: string
+        minutes:
+          type: number
+          format: double
+        freeFlowMinutes:
+          type: number
+          format: double
+        speedState:
+          $ref: '#/components/schemas/SpeedState'
+        trend:
+          $ref: '#/components/schemas/Trend'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - freeFlowMinutes
+      - minutes
+      - segmentId
+      - speedState
+      - trend
+      - updatedAt
+    Trend:
+      enum:
+      - increasing
+      - stable
+      - decreasing
+      type: string
+    Error:
+      type: object
+      properties:
+        detail:
+          type: string
+        fields:
+          description: Validation messages by field name.
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - detail
+      - fields
+  securitySchemes:
+    cookieAuth:
+      type: apiKey
+      in: cookie
+      name: sessionid
+    deviceId:
+      type: apiKey
+      in: header
+      name: X-Device-Id
+    tokenAuth:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: Token-based authentication with required prefix "Token"

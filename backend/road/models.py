@@ -1,0 +1,158 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Self
+from uuid import uuid4
+
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+
+ID_MAX_LENGTH = 100
+NAME_MAX_LENGTH = 100
+SPEED_LIMIT_MIN_KMH = 10
+SPEED_LIMIT_MAX_KMH = 200
+FUEL_PRICE_DECIMALS = 3
+FUEL_PRICE_MIN_EUR = Decimal("0.1")
+FUEL_PRICE_MAX_EUR = Decimal("9.999")
+
+
+class Direction(models.TextChoices):
+    EAST = "E"
+    WEST = "W"
+
+
+class Source(models.TextChoices):
+    """The owner of a record. A road file or feed snapshot replaces only its own records."""
+
+    ROAD_FILE = "road_file"
+    FEED = "feed"
+    DESK = "desk"
+
+
+class CheckpointKind(models.TextChoices):
+    FIXED = "fixed"
+    MOBILE = "mobile"
+    AVERAGE_START = "average_start", "Average-speed zone start"
+    AVERAGE_END = "average_end", "Average-speed zone end"
+
+
+class Fuel(models.TextChoices):
+    PETROL = "petrol"
+    DIESEL = "diesel"
+    LPG = "lpg", "LPG"
+    METHANE = "methane"
+
+
+def generate_desk_id() -> str:
+    return f"desk-{uuid4().hex[:12]}"
+
+
+class Road(models.Model):
+    """The one road that an installation covers."""
+
+    name = models.CharField(max_length=NAME_MAX_LENGTH)
+    attribution = models.TextField(blank=True)
+    provinces = models.JSONField(help_text="Province names, in display order.")
+    destinations = models.JSONField(help_text="The destination name of each direction.")
+
+    def __str__(self) -> str:
+        return self.name
+
+
+def lock_road() -> Road | None:
+    """Return the road, locked until the transaction ends, which serialises its writers."""
+    return Road.objects.select_for_update().first()
+
+
+def get_direction_choices() -> list[tuple[str, str]]:
+    """Return each direction with the label that drivers know it by, its destination."""
+    road = Road.objects.first()
+    if road is None:
+        return Direction.choices
+    return [(value, f"Towards {road.destinations[value]}") for value in Direction.values]
+
+
+class RoadSegment(models.Model):
+    """One carriageway between two consecutive junctions, in driving order."""
+
+    id = models.CharField(primary_key=True, max_length=255)
+    from_junction = models.CharField(max_length=NAME_MAX_LENGTH)
+    to_junction = models.CharField(max_length=NAME_MAX_LENGTH)
+    direction = models.CharField(max_length=1, choices=Direction)
+    start_km = models.FloatField()
+    end_km = models.FloatField()
+    polyline = models.JSONField(help_text="[lat, lng] pairs.")
+    free_flow_minutes = models.FloatField()
+
+    class Meta:
+        ordering = ["direction", "start_km"]
+
+    def __str__(self) -> str:
+        return f"{self.from_junction} → {self.to_junction}"
+
+    @property
+    def km_range(self) -> tuple[float, float]:
+        """The lowest and the highest km, whatever the driving order."""
+        return min(self.start_km, self.end_km), max(self.start_km, self.end_km)
+
+
+class RoadPoint(models.Model):
+    """A feature at one position of one carriageway."""
+
+    id = models.CharField(primary_key=True, max_length=ID_MAX_LENGTH, editable=False)
+    direction = models.CharField(max_length=1, choices=Direction)
+    km = models.FloatField()
+    lat = models.FloatField("latitude")
+    lng = models.FloatField("longitude")
+
+    class Meta:
+        abstract = True
+        ordering = ["direction", "km", "id"]
+
+
+class CheckpointQuerySet(models.QuerySet["Checkpoint"]):
+    def exclude_expired(self, now: datetime) -> Self:
+        return self.exclude(active_to__lte=now)
+
+
+class Checkpoint(RoadPoint):
+    kind = models.CharField(max_length=20, choices=CheckpointKind)
+    limit_kmh = models.PositiveSmallIntegerField(
+        "speed limit (km/h)",
+        validators=[MinValueValidator(SPEED_LIMIT_MIN_KMH), MaxValueValidator(SPEED_LIMIT_MAX_KMH)],
+    )
+    active_from = models.DateTimeField(null=True, blank=True)
+    active_to = models.DateTimeField(null=True, blank=True)
+    source = models.CharField(max_length=10, choices=Source, editable=False)
+
+    objects = CheckpointQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return f"{self.get_kind_display()} checkpoint at km {self.km:g}"
+
+
+class ServiceArea(RoadPoint):
+    name = models.CharField(max_length=NAME_MAX_LENGTH)
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class FuelPrice(models.Model):
+    service_area = models.ForeignKey(ServiceArea, models.CASCADE, related_name="prices")
+    fuel = models.CharField(max_length=10, choices=Fuel)
+    eur_per_litre = models.DecimalField(
+        "price (€ per litre; methane per kg)",
+        max_digits=4,
+        decimal_places=FUEL_PRICE_DECIMALS,
+        validators=[MinValueValidator(FUEL_PRICE_MIN_EUR), MaxValueValidator(FUEL_PRICE_MAX_EUR)],
+    )
+    updated_at = models.DateTimeField()
+
+    class Meta:
+        ordering = ["fuel"]
+        constraints = [
+            models.UniqueConstraint(fields=["service_area", "fuel"], name="unique_fuel_price")
+        ]
+
+    def __str__(self) -> str:
+        return self.get_fuel_display()

@@ -1,0 +1,49 @@
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+
+from django.db.models import Prefetch
+
+from road.models import RoadSegment
+from traffic.models import EventType, SpeedState, TrafficEvent, TravelTime
+
+# Shorter than the 15 min after which the app shows a travel time as stale, so that sensors take
+# over from a silent source of explicit times without a gap.
+EXPLICIT_TIME_PRECEDENCE = timedelta(minutes=10)
+
+
+def list_current_travel_times(now: datetime) -> list[TravelTime]:
+    """Return the travel time to publish for each segment that has data or is closed."""
+    closures = list(TrafficEvent.objects.filter_active(now).filter(type=EventType.CLOSURE))
+    segments = RoadSegment.objects.defer("polyline").prefetch_related(
+        Prefetch("travel_times", TravelTime.objects.defer("history"))
+    )
+    travel_times = []
+    for segment in segments:
+        travel_time = _select_preferred(segment.travel_times.all())
+        closure = next((event for event in closures if _is_closed_by(segment, event)), None)
+        if closure:
+            travel_time = travel_time or TravelTime(
+                segment=segment, minutes=segment.free_flow_minutes, updated_at=closure.started_at
+            )
+            travel_time.speed_state = SpeedState.CLOSED
+        if travel_time:
+            travel_times.append(travel_time)
+    return travel_times
+
+
+def _select_preferred(travel_times: Iterable[TravelTime]) -> TravelTime | None:
+    by_is_derived = {travel_time.is_derived: travel_time for travel_time in travel_times}
+    explicit, derived = by_is_derived.get(False), by_is_derived.get(True)
+    if explicit and derived and derived.updated_at - explicit.updated_at > EXPLICIT_TIME_PRECEDENCE:
+        return derived
+    return explicit or derived
+
+
+def _is_closed_by(segment: RoadSegment, closure: TrafficEvent) -> bool:
+    """A closure that ends or starts at a junction leaves the segment on its other side open."""
+    if closure.direction != segment.direction:
+        return False
+    low_km, high_km = segment.km_range
+    closure_low_km, closure_high_km = sorted((closure.start_km, closure.end_km))
+    overlaps = closure_low_km < high_km and closure_high_km > low_km
+    return overlaps or closure.start_km == segment.start_km

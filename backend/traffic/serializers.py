@@ -1,0 +1,34 @@
+from rest_framework import serializers
+
+from road.fields import TimestampField
+from road.models import Direction
+from traffic.models import EventStatus, EventType, SpeedState, Trend
+
+MINUTES_DECIMALS = 1
+MIN_PUBLISHED_MINUTES = 0.1
+
+
+class MinutesField(serializers.FloatField):
+    def to_representation(self, value: float) -> float:
+        return max(round(value, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)
+
+
+class TrafficEventSerializer(serializers.Serializer):
+    id = serializers.CharField()
+    type = serializers.ChoiceField(EventType.choices)
+    direction = serializers.ChoiceField(Direction.choices)
+    startKm = serializers.FloatField(source="start_km")
+    endKm = serializers.FloatField(source="end_km")
+    description = serializers.CharField()
+    startedAt = TimestampField(source="started_at")
+    endsAt = TimestampField(source="ends_at", allow_null=True)
+    status = serializers.ChoiceField(EventStatus.choices)
+
+
+class TravelTimeSerializer(serializers.Serializer):
+    segmentId = serializers.CharField(source="segment_id")
+    minutes = MinutesField()
+    freeFlowMinutes = MinutesField(source="effective_free_flow_minutes")
+    speedState = serializers.ChoiceField(SpeedState.choices, source="speed_state")
+    trend = serializers.ChoiceField(Trend.choices)
+    updatedAt = TimestampField(source="updated_at")

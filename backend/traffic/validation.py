@@ -1,0 +1,16 @@
+from road.geometry import Carriageways
+from road.validation import FieldValues, clean_km, validate_time_window
+
+
+def clean_event(values: FieldValues, carriageways: Carriageways) -> FieldValues:
+    """Validate the time window and the km range, and put the range in driving order.
+
+    An event without `end_km` is at a single point.
+    """
+    validate_time_window(values["started_at"], values.get("ends_at"), end_field="ends_at")
+    carriageway = carriageways[values["direction"]]
+    start_km = end_km = clean_km(values["start_km"], carriageway, field="start_km")
+    if values.get("end_km") is not None:
+        end_km = clean_km(values["end_km"], carriageway, field="end_km")
+    start_km, end_km = sorted((start_km, end_km), reverse=carriageway.is_km_descending)
+    return {**values, "start_km": start_km, "end_km": end_km}
