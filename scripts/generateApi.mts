@@ -1,0 +1,21 @@
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+
+import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+import ts from 'typescript';
+
+const SPECTACULAR_ARGUMENTS = ['--validate', '--fail-on-warn', '--file', 'openapi.yaml'];
+
+execFileSync('poetry', ['run', 'python', 'manage.py', 'spectacular', ...SPECTACULAR_ARGUMENTS], {
+  cwd: 'backend',
+  stdio: 'inherit',
+});
+
+const nodes = await openapiTS(pathToFileURL('backend/openapi.yaml'), {
+  // The default type of an uploaded file is `string`.
+  transform: schema =>
+    schema.format === 'binary' ? ts.factory.createTypeReferenceNode('Blob') : undefined,
+});
+
+writeFileSync('src/shared/api/schema.ts', COMMENT_HEADER + astToString(nodes));

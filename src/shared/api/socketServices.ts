@@ -1,0 +1,70 @@
+import { io, type Socket } from 'socket.io-client';
+
+import type { PushGateway, StatusChannel, Unsubscribe } from '../services';
+import type { ReportStatusUpdate, RescueStatusUpdate, TrafficEvent } from './types';
+
+const MIN_RECONNECTION_DELAY_MS = 1_000;
+const MAX_RECONNECTION_DELAY_MS = 30_000;
+
+export interface ServerEvents {
+  'report:status': (update: ReportStatusUpdate) => void;
+  'rescue:status': (update: RescueStatusUpdate) => void;
+  'road:alert': (event: TrafficEvent) => void;
+}
+
+interface SocketServices {
+  pushGateway: PushGateway;
+  statusChannel: StatusChannel;
+}
+
+/** Both services share one Socket.IO connection, which is open while either needs it. */
+export function createSocketServices(baseUrl: string): SocketServices {
+  const socket: Socket<ServerEvents> = io(baseUrl, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ['websocket'],
+    reconnectionDelay: MIN_RECONNECTION_DELAY_MS,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+  });
+  let referenceCount = 0;
+
+  function retainConnection(deviceId: string): Unsubscribe {
+    referenceCount += 1;
+    if (referenceCount === 1) {
+      socket.auth = { deviceId };
+      socket.connect();
+    }
+    return () => {
+      referenceCount -= 1;
+      if (referenceCount === 0) {
+        socket.disconnect();
+      }
+    };
+  }
+
+  return {
+    pushGateway: {
+      registerDevice: retainConnection,
+      subscribeToAlerts: listener => {
+        socket.on('road:alert', listener);
+        return () => socket.off('road:alert', listener);
+      },
+    },
+    statusChannel: {
+      connect: retainConnection,
+      subscribe: ({ onReportStatus, onRescueStatus, onConnectionChange }) => {
+        const handleConnectionChange = (): void => onConnectionChange(socket.connected);
+        socket.on('report:status', onReportStatus);
+        socket.on('rescue:status', onRescueStatus);
+        socket.on('connect', handleConnectionChange);
+        socket.on('disconnect', handleConnectionChange);
+        return () => {
+          socket.off('report:status', onReportStatus);
+          socket.off('rescue:status', onRescueStatus);
+          socket.off('connect', handleConnectionChange);
+          socket.off('disconnect', handleConnectionChange);
+        };
+      },
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Direction = Schemas['Direction'];
+export type StaticData = Schemas['StaticData'];
+export type Road = Schemas['Road'];
+export type RoadSegment = Schemas['RoadSegment'];
+export type Checkpoint = Schemas['Checkpoint'];
+export type CheckpointKind = Schemas['CheckpointKind'];
+export type Camera = Schemas['Camera'];
+export type CameraFrame = Schemas['CameraFrame'];
+export type ServiceArea = Schemas['ServiceArea'];
+export type Fuel = Schemas['Fuel'];
+export type FuelPrice = Schemas['FuelPrice'];
+export type TrafficEvent = Schemas['TrafficEvent'];
+export type EventType = Schemas['EventType'];
+export type TravelTime = Schemas['TravelTime'];
+export type SpeedState = Schemas['SpeedState'];
+export type Trend = Schemas['Trend'];
+export type Forecast = Schemas['Forecast'];
+export type ForecastIcon = Schemas['ForecastIcon'];
+export type Report = Schemas['Report'];
+export type ReportRequest = Schemas['ReportRequest'];
+export type ReportCategory = Schemas['ReportCategory'];
+export type ReportStatus = Schemas['ReportStatus'];
+export type ReportStatusUpdate = Schemas['ReportStatusUpdate'];
+export type Rescue = Schemas['Rescue'];
+export type RescueRequest = Schemas['RescueRequest'];
+export type RescueKind = Schemas['RescueKind'];
+export type RescueStatus = Schemas['RescueStatus'];
+export type RescueStatusUpdate = Schemas['RescueStatusUpdate'];
+export type DeviceStatus = Schemas['DeviceStatus'];

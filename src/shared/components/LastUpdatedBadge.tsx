@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '../constants/theme';
+import { useFormatter } from '../hooks/useFormatter';
+import { useNowMs } from '../hooks/useNowMs';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function LastUpdatedBadge({ updatedAtMs }: { updatedAtMs: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const nowMs = useNowMs();
+  return (
+    <View style={styles.badge}>
+      <Icon name="cloud-off-outline" size={15} color={colors.textSecondary} />
+      <Text variant="captionStrong" color={colors.textSecondary}>
+        {t('common.lastUpdated', { time: formatDateTime(updatedAtMs, nowMs) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

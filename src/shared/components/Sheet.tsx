@@ -1,0 +1,97 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, MOTION_DURATION_MS, radii, spacing, withOpacity } from '../constants/theme';
+import { useBackButton } from '../hooks/useBackButton';
+
+const ANIMATION = { duration: MOTION_DURATION_MS };
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+interface SheetProps {
+  /** Called when the driver drags it down, presses outside it or presses Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal sheet, as tall as its content, that is open while it is mounted.
+ * Its content renders outside the navigator, so it cannot call `useNavigation`.
+ */
+export function Sheet({ onClose, children }: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => modalRef.current?.present(), []);
+  useBackButton(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      topInset={insets.top}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: withOpacity(colors.accent, 0.5),
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography } from '../constants/theme';
+
+const MAX_FONT_SCALE = 1.6;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+}
+
+export function Text({
+  variant = 'body',
+  color = colors.text,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { TrafficEvent } from '../api/types';
+import type { Language } from '../types/language';
+import type { Unsubscribe } from './device';
+
+export type Tone = 'checkpoint' | 'overspeed' | 'hazard';
+
+export interface SoundService {
+  /** Resolves when the tone has ended, and rejects when it cannot be played. `volume` is 0 to 1. */
+  playTone: (tone: Tone, options: { volume: number; isCallActive: boolean }) => Promise<void>;
+}
+
+export interface SpeechService {
+  /** Lowers other audio while speaking. Resolves at the end, and rejects without a voice. */
+  speak: (text: string, options: { language: Language; volume: number }) => Promise<void>;
+}
+
+export interface VibrationService {
+  vibrate: () => void;
+}
+
+/** A tone's channel plays that tone. Every channel but `status` vibrates and shows a banner. */
+export type NotificationChannel = Tone | 'silent' | 'status';
+
+export interface LocalNotification {
+  /** Showing an `id` again replaces the notification, and alerts again. */
+  id: string;
+  title: string;
+  body: string;
+  channel: NotificationChannel;
+}
+
+export interface NotificationService {
+  /** Creates the Android channels, or renames them after a change of language. */
+  createChannels: (names: Record<NotificationChannel, string>) => Promise<void>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  cancelNotification: (id: string) => Promise<void>;
+}
+
+export interface CallStateService {
+  isCallActive: () => Promise<boolean>;
+}
+
+export interface PushGateway {
+  /** Alerts arrive from this call until the returned function is called. */
+  registerDevice: (deviceId: string) => Unsubscribe;
+  subscribeToAlerts: (listener: (event: TrafficEvent) => void) => Unsubscribe;
+}

@@ -1,0 +1,55 @@
+import type { ComponentType, ReactNode, Ref } from 'react';
+
+import type { MarkerImageName } from '../constants/markerImages';
+import type { Coordinates } from '../types/geo';
+
+/** `zoom` is the Web Mercator level, possibly fractional: the world is 256 × 2^zoom dp wide. */
+export interface MapCamera {
+  center: Coordinates;
+  zoom: number;
+}
+
+export interface MapHandle {
+  moveCamera: (camera: MapCamera, durationMs: number) => void;
+}
+
+export interface MapPadding {
+  top: number;
+  bottom: number;
+}
+
+export interface MapPolylineProps {
+  coordinates: Coordinates[];
+  color: string;
+  widthDp: number;
+  zIndex: number;
+}
+
+export interface MapMarkerProps {
+  /** The image is centred on this point. */
+  coordinates: Coordinates;
+  image: MarkerImageName;
+  label: string;
+  zIndex: number;
+  rotationDeg?: number;
+  onPress?: () => void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  initialCamera: MapCamera;
+  /** The area that other views cover. A camera's `center` is the centre of the remainder. */
+  padding: MapPadding;
+  /** Called when a gesture or `moveCamera` ends. */
+  onCameraChange: (camera: MapCamera) => void;
+  /** Called for a press on the map itself, not on a marker. */
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A north-up map that fills its parent. It only draws: the caller computes every position. */
+export interface MapComponents {
+  MapView: ComponentType<MapViewProps>;
+  Polyline: ComponentType<MapPolylineProps>;
+  Marker: ComponentType<MapMarkerProps>;
+}

@@ -1,0 +1,11 @@
+export interface QueryStatus {
+  /** `failed` only when there is no cached data to show. */
+  phase: 'loading' | 'failed' | 'ready';
+  /** False when offline, after a failed refresh, or when the data is old. */
+  isLive: boolean;
+  /** The oldest fetch time among the queries. Meaningful when `phase` is `ready`. */
+  updatedAtMs: number;
+  /** True during a refresh that the driver asked for, not during a poll. */
+  isRefreshing: boolean;
+  refresh: () => void;
+}

@@ -1,0 +1,75 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n as I18n } from 'i18next';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createI18n } from '../i18n';
+import { type ApiClient, createApiClient } from '../shared/api/createApiClient';
+import type { Services } from '../shared/services';
+import { type AlertLogState, createAlertLogStore } from './alertLogStore';
+import { type AlertsState, createAlertsStore } from './alertsStore';
+import { type CommuteState, createCommuteStore } from './commuteStore';
+import { loadDeviceId } from './deviceId';
+import { createPermissionsStore, type PermissionsState } from './permissionsStore';
+import type { PersistedStore } from './persistedStore';
+import { createQueries, createQueryClient, type Queries } from './queries';
+import { persistQuery } from './queryPersistence';
+import { createReportsStore, type ReportsState } from './reportsStore';
+import { createRescueStore, type RescueState } from './rescueStore';
+import { createSessionStore, type SessionState } from './sessionStore';
+import { createSettingsStore, getLanguage, type Settings } from './settingsStore';
+import { createTrackingStore, type TrackingState } from './trackingStore';
+
+/** All of the app's state. The runtime writes it, and screens read it through hooks. */
+export interface AppStore {
+  deviceId: string;
+  api: ApiClient;
+  i18n: I18n;
+  queryClient: QueryClient;
+  queries: Queries;
+  alertLog: PersistedStore<AlertLogState>;
+  alerts: StoreApi<AlertsState>;
+  commute: PersistedStore<CommuteState>;
+  permissions: StoreApi<PermissionsState>;
+  reports: PersistedStore<ReportsState>;
+  rescue: PersistedStore<RescueState>;
+  session: StoreApi<SessionState>;
+  settings: PersistedStore<Settings>;
+  tracking: StoreApi<TrackingState>;
+}
+
+/** Loads everything from the phone's storage. It makes no request. */
+export async function createAppStore(services: Services): Promise<AppStore> {
+  const [deviceId, alertLog, commute, permissions, reports, rescue, settings] = await Promise.all([
+    loadDeviceId(services),
+    createAlertLogStore(services),
+    createCommuteStore(services),
+    createPermissionsStore(services),
+    createReportsStore(services),
+    createRescueStore(services),
+    createSettingsStore(services),
+  ]);
+
+  const api = createApiClient({ baseUrl: services.apiBaseUrl, deviceId, fetch: services.fetch });
+  const queryClient = createQueryClient();
+  const queries = createQueries(api);
+  await Promise.all(
+    Object.values(queries).map(query => persistQuery(services, queryClient, query.queryKey)),
+  );
+
+  return {
+    deviceId,
+    api,
+    i18n: await createI18n(getLanguage(settings.getState(), services.locale)),
+    queryClient,
+    queries,
+    alertLog,
+    alerts: createAlertsStore(),
+    commute,
+    permissions,
+    reports,
+    rescue,
+    session: createSessionStore(services.appState.isForeground()),
+    settings,
+    tracking: createTrackingStore(),
+  };
+}

@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { MINUTE_MS } from '../../shared/constants/units';
+import { useNowMs } from '../../shared/hooks/useNowMs';
+import type { QueryStatus } from '../../shared/types/queryStatus';
+import { useSession } from './useAppStore';
+
+/** Longer than the slowest polling interval plus a request's timeout. */
+const MAX_LIVE_AGE_MS = 4 * MINUTE_MS;
+
+function getPhase(queries: UseQueryResult[]): QueryStatus['phase'] {
+  const emptyQueries = queries.filter(query => query.data === undefined);
+  if (emptyQueries.length === 0) {
+    return 'ready';
+  }
+  return emptyQueries.some(query => query.isError) ? 'failed' : 'loading';
+}
+
+/** Combines the queries behind one screen into its loading, failure and offline state. */
+export function useQueryStatus(
+  queries: UseQueryResult[],
+  maxLiveAgeMs: number = MAX_LIVE_AGE_MS,
+): QueryStatus {
+  const isConnected = useSession(session => session.isConnected);
+  const nowMs = useNowMs();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQueries(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all(queries.map(query => query.refetch()));
+    setIsRefreshing(false);
+  }
+
+  const phase = getPhase(queries);
+  const updatedAtMs = Math.min(...queries.map(query => query.dataUpdatedAt));
+  const hasError = queries.some(query => query.isError);
+  return {
+    phase,
+    isLive: phase === 'ready' && isConnected && !hasError && nowMs - updatedAtMs <= maxLiveAgeMs,
+    updatedAtMs,
+    isRefreshing,
+    refresh: () => void refreshQueries(),
+  };
+}

@@ -1,0 +1,57 @@
+import { QueryClient, queryOptions } from '@tanstack/react-query';
+
+import type { RoadApi } from '../shared/api/roadApi';
+import type { StaticData } from '../shared/api/types';
+import { MINUTE_MS } from '../shared/constants/units';
+
+const CAMERAS_STALE_TIME_MS = MINUTE_MS;
+const FORECASTS_STALE_TIME_MS = 30 * MINUTE_MS;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The runtime decides when to poll. Cached data never expires, because it is the offline copy.
+      queries: {
+        gcTime: Infinity,
+        staleTime: Infinity,
+        networkMode: 'always',
+        refetchOnWindowFocus: false,
+        retry: false,
+        retryOnMount: false,
+      },
+    },
+  });
+}
+
+async function fetchStaticData(api: RoadApi, cached: StaticData | undefined): Promise<StaticData> {
+  if (cached && (await api.getFeedVersion()).version === cached.version) {
+    return cached;
+  }
+  return api.getStaticData();
+}
+
+// The return type is inferred, because `queryOptions` tags each key with its data type.
+export function createQueries(api: RoadApi) {
+  return {
+    staticData: queryOptions({
+      queryKey: ['staticData'],
+      queryFn: ({ client, queryKey }) => fetchStaticData(api, client.getQueryData(queryKey)),
+    }),
+    events: queryOptions({ queryKey: ['events'], queryFn: api.getEvents }),
+    travelTimes: queryOptions({ queryKey: ['travelTimes'], queryFn: api.getTravelTimes }),
+    forecasts: queryOptions({
+      queryKey: ['forecasts'],
+      queryFn: api.getForecasts,
+      staleTime: FORECASTS_STALE_TIME_MS,
+      retryOnMount: true,
+    }),
+    cameras: queryOptions({
+      queryKey: ['cameras'],
+      queryFn: api.getCameras,
+      staleTime: CAMERAS_STALE_TIME_MS,
+      retryOnMount: true,
+    }),
+  };
+}
+
+export type Queries = ReturnType<typeof createQueries>;
