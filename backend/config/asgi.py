@@ -1,7 +1,27 @@
 import os
+import warnings
 
+import socketio
+from django.conf import settings
 from django.core.asgi import get_asgi_application
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import Receive, Scope, Send
+
+from devices.sockets import create_socket_server
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = get_asgi_application()
+# WhiteNoise streams the desk's small assets synchronously, and Django buffers them.
+warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume synchronous")
+
+django_application = get_asgi_application()
+
+
+async def limit_request_body(scope: Scope, receive: Receive, send: Send) -> None:
+    """Django spools a whole body before any middleware runs, so the limit is outside it."""
+    is_operator_request = scope.get("path", "").startswith("/operator/")
+    max_bytes = settings.MAX_OPERATOR_BODY_BYTES if is_operator_request else settings.MAX_BODY_BYTES
+    await RequestBodyLimitMiddleware(django_application, max_bytes)(scope, receive, send)
+
+
+application = socketio.ASGIApp(create_socket_server(), limit_request_body)

@@ -7,5 +7,12 @@ urlpatterns = [
     path("", include("traffic.urls")),
     path("", include("cameras.urls")),
     path("", include("weather.urls")),
+    path("", include("reports.urls")),
+    path("", include("rescue.urls")),
+    path("", include("status.urls")),
     path("", include("feed.urls")),
 ]
+
+handler400 = "core.errors.handle_bad_request"
+handler404 = "core.errors.handle_not_found"
+handler500 = "core.errors.handle_server_error"

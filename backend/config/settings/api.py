@@ -1,4 +1,13 @@
+from config.settings.environment import env
 from config.settings.feed import FEED_ENUM_NAME_OVERRIDES
+
+MAX_BODY_BYTES = 2 * 1024 * 1024
+MAX_OPERATOR_BODY_BYTES = 10 * 1024 * 1024
+DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_OPERATOR_BODY_BYTES
+
+# Per device. Only new records count, so a retry is never refused.
+MAX_REPORTS_PER_HOUR = env.int("MAX_REPORTS_PER_HOUR", default=60)
+MAX_RESCUES_PER_HOUR = env.int("MAX_RESCUES_PER_HOUR", default=20)
 
 REST_FRAMEWORK = {
     "COERCE_DECIMAL_TO_STRING": False,
@@ -7,6 +16,9 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.AllowAny"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
+    "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
+    "URL_FORMAT_OVERRIDE": None,
 }
 
 SPECTACULAR_SETTINGS = {
@@ -15,7 +27,17 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {**FEED_ENUM_NAME_OVERRIDES},
+    "ENUM_NAME_OVERRIDES": {
+        **FEED_ENUM_NAME_OVERRIDES,
+        "ReportCategory": "reports.models.ReportCategory",
+        "ReportStatus": "reports.models.ReportStatus",
+        "RescueKind": "rescue.models.RescueKind",
+        "RescueStatus": "rescue.models.RescueStatus",
+    },
     "ENUM_SUFFIX": "",
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "core.schema.add_error_responses",
+    ],
     "SCHEMA_PATH_PREFIX": "/",
 }

@@ -5,7 +5,7 @@ DEBUG = env.bool("DEBUG", default=False)
 INSTALLED_APPS = [
     # Listed before the admin, whose templates it overrides.
     "desk",
-    "django.contrib.admin",
+    "config.apps.DeskAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -15,8 +15,6 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "rest_framework",
     "rest_framework.authtoken",
-    "core",
-    "devices",
     "road",
     "traffic",
     "cameras",
@@ -36,6 +34,7 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "axes.middleware.AxesMiddleware",
+    "core.middleware.require_content_length",
     "core.middleware.force_sync_chain",
 ]
 
@@ -55,15 +54,8 @@ TEMPLATES = [
     },
 ]
 
-# Per process, so that reads and throttles keep working while Redis is unavailable.
-CACHES = {
-    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
-    "throttle": {
-        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
-        "LOCATION": "throttle",
-        "OPTIONS": {"MAX_ENTRIES": 20_000},
-    },
-}
+# Per process, so that reads keep working while Redis is unavailable.
+CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 
 LANGUAGE_CODE = "en-gb"
 USE_I18N = False

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from config.settings.environment import env
+
 AUTHENTICATION_BACKENDS = [
     "axes.backends.AxesStandaloneBackend",
     "django.contrib.auth.backends.ModelBackend",
@@ -7,3 +9,10 @@ AUTHENTICATION_BACKENDS = [
 
 AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_FAILURE_LIMIT = 5
+# By pair: a lockout by address alone would shut out a control room that shares one address.
+AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]
+AXES_LOCKOUT_TEMPLATE = "desk/lockout.html"
+AXES_RESET_ON_SUCCESS = True
+
+# Days after closing until a report's or rescue request's personal data is erased. None disables it.
+RETENTION_DAYS = env.int("RETENTION_DAYS", default=None)

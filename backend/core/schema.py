@@ -1,0 +1,32 @@
+from typing import Any
+
+ERROR_SCHEMA = {
+    "type": "object",
+    "properties": {
+        "detail": {"type": "string"},
+        "fields": {
+            "description": "Validation messages by field name.",
+            "type": "object",
+            "additionalProperties": {"type": "array", "items": {"type": "string"}},
+        },
+    },
+    "required": ["detail", "fields"],
+}
+
+ERROR_DESCRIPTIONS = {
+    "4XX": "The request was refused.",
+    "503": "The database is unavailable.",
+}
+
+
+def add_error_responses(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """drf-spectacular postprocessing hook: document the replies of `handle_api_exception`."""
+    result["components"]["schemas"]["Error"] = ERROR_SCHEMA
+    operations = [operation for path in result["paths"].values() for operation in path.values()]
+    for operation in operations:
+        for status, description in ERROR_DESCRIPTIONS.items():
+            content = {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}}
+            operation["responses"].setdefault(
+                status, {"description": description, "content": content}
+            )
+    return result

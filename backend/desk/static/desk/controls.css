@@ -1,0 +1,167 @@
+/* Tables, forms, buttons and badges of every desk page. */
+
+td,
+th,
+.form-row,
+.aligned label,
+form .aligned div.readonly,
+ul.messagelist li {
+  font-size: 0.9375rem;
+}
+
+#changelist .results,
+fieldset.module,
+#changelist-filter,
+.dashboard #content .module,
+.submit-row {
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface);
+}
+
+fieldset.module,
+#changelist-filter,
+.dashboard #content .module {
+  overflow: hidden;
+}
+
+#changelist table tbody tr {
+  background: none;
+}
+
+#changelist table tbody tr:is(:hover, .selected) {
+  background: var(--surface-raised);
+}
+
+#changelist table tbody :is(td, th) {
+  padding: 12px 10px;
+  vertical-align: middle;
+}
+
+#changelist table tbody tr:last-child :is(td, th),
+.form-row:last-child,
+#changelist .paginator {
+  border: 0;
+  background: none;
+}
+
+thead th {
+  border-top: 0;
+  font-size: 0.75rem;
+  letter-spacing: 0.06em;
+}
+
+#changelist #toolbar {
+  padding: 0;
+  border: 0;
+  background: none;
+}
+
+#changelist #toolbar label {
+  display: none;
+}
+
+#toolbar #searchbar {
+  height: 24px;
+  margin-left: 0;
+  padding: 6px 10px;
+  font-size: 0.9375rem;
+}
+
+.form-row {
+  padding: 14px 16px;
+}
+
+input,
+textarea,
+select,
+.vTextField,
+#toolbar #searchbar {
+  border-radius: 8px;
+}
+
+:is(input:not([type='submit']), textarea, select) {
+  border-color: color-mix(in srgb, var(--text-secondary) 55%, var(--background));
+}
+
+.button,
+input[type='submit'],
+.submit-row :is(input, a.deletelink, a.closelink),
+#toolbar form input[type='submit'],
+.object-tools a:any-link {
+  border-radius: 8px;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+#toolbar form input[type='submit'] {
+  padding: 9px 16px;
+  background: var(--surface-raised);
+}
+
+.object-tools a:any-link,
+.object-tools a.addlink {
+  padding: 8px 16px;
+  background-image: none;
+}
+
+.submit-row input.default,
+.login .submit-row input {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+.login .submit-row {
+  border: 0;
+}
+
+.login .form-row {
+  padding: 4px 0;
+}
+
+.login .submit-row input {
+  width: 100%;
+  height: 44px;
+}
+
+.badge {
+  display: inline-block;
+  padding: 4px 12px;
+  border-radius: 999px;
+  background: color-mix(in srgb, currentcolor 14%, transparent);
+  font-size: 0.875rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.badge--success {
+  color: var(--success);
+}
+
+.badge--warning {
+  color: var(--warning);
+}
+
+.badge--danger {
+  color: var(--error);
+}
+
+.badge--info {
+  color: var(--accent);
+}
+
+.badge--muted {
+  color: var(--text-secondary);
+}
+
+.badge--alarm {
+  background: var(--danger);
+  color: var(--text);
+}
+
+.thumbnail {
+  max-width: 160px;
+  border-radius: 8px;
+}

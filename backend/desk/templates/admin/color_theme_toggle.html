@@ -1,0 +1,1 @@
+{# The desk has one theme, so there is no toggle. #}
