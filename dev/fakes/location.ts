@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type {
+  ForegroundService,
+  LocationListener,
+  LocationService,
+  PermissionName,
+  Permissions,
+  PermissionService,
+} from '../../src/shared/services';
+import type { Fix } from '../../src/shared/types/geo';
+import { type Failable, runUnlessFailing } from './failure';
+
+export const GRANTED_PERMISSIONS: Permissions = {
+  location: 'granted',
+  backgroundLocation: 'granted',
+  notifications: 'granted',
+};
+
+export const DENIED_PERMISSIONS: Permissions = {
+  location: 'denied',
+  backgroundLocation: 'denied',
+  notifications: 'denied',
+};
+
+export interface FakeLocation extends LocationService {
+  isWatching: () => boolean;
+  /** The fix is lost when no watch is active or location is switched off. */
+  emitFix: (fix: Fix) => void;
+  /** The phone's location switch. */
+  setSwitchedOn: (isSwitchedOn: boolean) => void;
+}
+
+export function createFakeLocation(): FakeLocation {
+  let activeListener: LocationListener | null = null;
+  let isSwitchedOn = true;
+
+  function reportIfSwitchedOff(): void {
+    if (!isSwitchedOn) {
+      activeListener?.onSwitchedOff();
+    }
+  }
+
+  return {
+    isWatching: () => activeListener !== null,
+    emitFix: fix => {
+      if (isSwitchedOn) {
+        activeListener?.onFix(fix);
+      }
+    },
+    setSwitchedOn: value => {
+      isSwitchedOn = value;
+      reportIfSwitchedOff();
+    },
+    watchPosition: listener => {
+      if (activeListener) {
+        throw new Error('watchPosition was called while another watch is active');
+      }
+      activeListener = listener;
+      // A phone reports the switch asynchronously.
+      queueMicrotask(reportIfSwitchedOff);
+      return () => {
+        activeListener = null;
+      };
+    },
+  };
+}
+
+export interface FakePermissions extends PermissionService {
+  state: StoreApi<Permissions>;
+  /** What the user answers when asked. A blocked permission stays blocked. */
+  answers: Permissions;
+  requestedNames: PermissionName[];
+  openedSettingsPages: Parameters<PermissionService['openSettings']>[0][];
+  /** Like a change in the phone's settings: the app sees it at its next check. */
+  setPermissions: (permissions: Partial<Permissions>) => void;
+}
+
+export function createFakePermissions(): FakePermissions {
+  const state = createStore<Permissions>(() => GRANTED_PERMISSIONS);
+  const permissions: FakePermissions = {
+    state,
+    answers: { ...GRANTED_PERMISSIONS },
+    requestedNames: [],
+    openedSettingsPages: [],
+    setPermissions: changes => state.setState(changes),
+    checkPermissions: () => Promise.resolve(state.getState()),
+    requestPermission: name => {
+      permissions.requestedNames.push(name);
+      const status = state.getState()[name];
+      if (status === 'denied' || status === 'approximate') {
+        state.setState({ [name]: permissions.answers[name] });
+      }
+      return Promise.resolve(state.getState()[name]);
+    },
+    openSettings: page => {
+      permissions.openedSettingsPages.push(page);
+      return Promise.resolve();
+    },
+  };
+  return permissions;
+}
+
+export interface FakeForegroundService extends ForegroundService, Failable {
+  isRunning: boolean;
+  notification: { title: string; body: string } | null;
+}
+
+export function createFakeForegroundService(): FakeForegroundService {
+  const service: FakeForegroundService = {
+    shouldFail: false,
+    isRunning: false,
+    notification: null,
+    start: notification =>
+      runUnlessFailing(service, 'start', () => {
+        service.isRunning = true;
+        service.notification = notification;
+      }),
+    stop: () => {
+      service.isRunning = false;
+      service.notification = null;
+      return Promise.resolve();
+    },
+  };
+  return service;
+}

@@ -1,0 +1,90 @@
+import type {
+  ReportStatusUpdate,
+  RescueStatusUpdate,
+  TrafficEvent,
+} from '../../src/shared/api/types';
+import type {
+  PushGateway,
+  StatusChannel,
+  StatusListener,
+  Unsubscribe,
+} from '../../src/shared/services';
+import type { FakeNetwork } from './device';
+
+/** As on a real socket, an event that is emitted while disconnected is lost. */
+export interface FakeSocket {
+  isConnected: () => boolean;
+  /** False drops the socket and keeps it down, while HTTP requests still work. */
+  setReachable: (isReachable: boolean) => void;
+  emitReportStatus: (update: ReportStatusUpdate) => void;
+  emitRescueStatus: (update: RescueStatusUpdate) => void;
+  emitAlert: (event: TrafficEvent) => void;
+}
+
+export interface FakeSocketServices {
+  socket: FakeSocket;
+  pushGateway: PushGateway;
+  statusChannel: StatusChannel;
+}
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function createFakeSocketServices(network: FakeNetwork): FakeSocketServices {
+  const statusListeners = new Set<StatusListener>();
+  const alertListeners = new Set<(event: TrafficEvent) => void>();
+  let referenceCount = 0;
+  let isReachable = true;
+  let isConnected = false;
+
+  function updateConnection(): void {
+    const shouldBeConnected = referenceCount > 0 && isReachable && network.isConnected();
+    if (shouldBeConnected !== isConnected) {
+      isConnected = shouldBeConnected;
+      statusListeners.forEach(listener => listener.onConnectionChange(isConnected));
+    }
+  }
+
+  function retainConnection(): Unsubscribe {
+    referenceCount += 1;
+    // A real socket connects asynchronously.
+    queueMicrotask(updateConnection);
+    return () => {
+      referenceCount -= 1;
+      updateConnection();
+    };
+  }
+
+  function deliver<Listener>(listeners: Set<Listener>, call: (listener: Listener) => void): void {
+    if (isConnected) {
+      listeners.forEach(call);
+    }
+  }
+
+  network.subscribe(() => queueMicrotask(updateConnection));
+
+  return {
+    socket: {
+      isConnected: () => isConnected,
+      setReachable: value => {
+        isReachable = value;
+        updateConnection();
+      },
+      emitReportStatus: update =>
+        deliver(statusListeners, listener => listener.onReportStatus(update)),
+      emitRescueStatus: update =>
+        deliver(statusListeners, listener => listener.onRescueStatus(update)),
+      emitAlert: event => deliver(alertListeners, listener => listener(event)),
+    },
+    pushGateway: {
+      registerDevice: retainConnection,
+      subscribeToAlerts: listener => addListener(alertListeners, listener),
+    },
+    statusChannel: {
+      connect: retainConnection,
+      subscribe: listener => addListener(statusListeners, listener),
+    },
+  };
+}

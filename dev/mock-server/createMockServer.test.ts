@@ -1,0 +1,137 @@
+import type { DeviceStatus, StaticData } from '../../src/shared/api/types';
+import {
+  createCamera,
+  createCheckpoint,
+  createReport,
+  createRescueRequest,
+  getIsoTime,
+} from '../testing/factories';
+import { createMockServer, type MockServer } from './createMockServer';
+import type { MockData } from './mockData';
+
+const socketEmitters = {
+  'report:status': jest.fn(),
+  'rescue:status': jest.fn(),
+  'road:alert': jest.fn(),
+};
+
+function startServer(data: Partial<MockData> = {}): MockServer {
+  return createMockServer(data, socketEmitters);
+}
+
+function sendRequest(server: MockServer, path: string, init: RequestInit = {}): Promise<Response> {
+  const headers = { 'X-Device-Id': 'device', ...init.headers };
+  return server.fetch(new Request(`http://server.test${path}`, { ...init, headers }));
+}
+
+async function getVersion(server: MockServer): Promise<string> {
+  const response = await sendRequest(server, '/static');
+  return ((await response.json()) as StaticData).version;
+}
+
+function sendReport(server: MockServer): Promise<Response> {
+  const body = new FormData();
+  body.append('id', 'report-1');
+  body.append('photos', new Blob(['photo']));
+  return sendRequest(server, '/reports', { method: 'POST', body });
+}
+
+describe('reads', () => {
+  it('answers 304 to the ETag of an unchanged resource', async () => {
+    const server = startServer();
+    const etag = (await sendRequest(server, '/events')).headers.get('ETag') ?? '';
+
+    const response = await sendRequest(server, '/events', { headers: { 'If-None-Match': etag } });
+
+    expect(response.status).toBe(304);
+  });
+
+  it('changes the feed version when a checkpoint is added', async () => {
+    const server = startServer();
+    const previousVersion = await getVersion(server);
+
+    server.data.checkpoints.push(createCheckpoint());
+
+    expect(await getVersion(server)).not.toBe(previousVersion);
+  });
+
+  it('keeps the feed version when a camera has a new frame', async () => {
+    const server = startServer({ cameras: [createCamera({ capturedAt: getIsoTime(-60_000) })] });
+    const previousVersion = await getVersion(server);
+
+    server.data.cameras = [createCamera()];
+
+    expect(await getVersion(server)).toBe(previousVersion);
+  });
+});
+
+describe('writes', () => {
+  it('stores a repeated report once', async () => {
+    const server = startServer();
+
+    const responses = [await sendReport(server), await sendReport(server)];
+
+    expect(responses.map(response => response.status)).toEqual([201, 200]);
+    expect(server.data.reports).toMatchObject([{ photoUrls: ['/reports/report-1/photos/0'] }]);
+  });
+
+  it('refuses to withdraw a report that the desk has received', async () => {
+    const server = startServer({ reports: [createReport({ id: 'report-1', status: 'received' })] });
+
+    const response = await sendRequest(server, '/reports/report-1/withdraw', { method: 'POST' });
+
+    expect(response.status).toBe(409);
+  });
+
+  it('emits the same status update that /status then returns', async () => {
+    const server = startServer();
+    const rescue = createRescueRequest();
+    await sendRequest(server, '/rescue', { method: 'POST', body: JSON.stringify(rescue) });
+
+    server.setRescueStatus(rescue.id, 'dispatched');
+
+    const { rescues } = (await (await sendRequest(server, '/status')).json()) as DeviceStatus;
+    expect(rescues).toMatchObject([{ status: 'dispatched' }]);
+    expect(socketEmitters['rescue:status']).toHaveBeenCalledWith(rescues[0]);
+  });
+});
+
+describe('faults', () => {
+  it('applies a fault only to its path', async () => {
+    const server = startServer();
+
+    server.setFault({ type: 'refuse', status: 503 }, '/events');
+
+    expect((await sendRequest(server, '/events')).status).toBe(503);
+    expect((await sendRequest(server, '/forecasts')).status).toBe(200);
+  });
+
+  it('stores the report whose reply is lost', async () => {
+    const server = startServer();
+    server.setFault({ type: 'lost_reply' });
+
+    await expect(sendReport(server)).rejects.toThrow('Network request failed');
+
+    expect(server.data.reports).toHaveLength(1);
+  });
+
+  it('rejects an unanswered request when it is aborted', async () => {
+    const server = startServer();
+    server.setFault({ type: 'no_answer' });
+    const controller = new AbortController();
+    const response = sendRequest(server, '/events', { signal: controller.signal });
+
+    controller.abort();
+
+    await expect(response).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  it('sends a body that is not valid JSON', async () => {
+    const server = startServer();
+    server.setFault({ type: 'malformed', body: 'truncated_json' });
+
+    const response = await sendRequest(server, '/static');
+
+    await expect(response.json()).rejects.toMatchObject({ name: 'SyntaxError' });
+  });
+});

@@ -1,0 +1,116 @@
+import { Hono } from 'hono';
+
+import { isHazard } from '../../src/domain/events';
+import type { ServerEvents } from '../../src/shared/api/socketServices';
+import type { ReportStatus, RescueStatus, TrafficEvent } from '../../src/shared/api/types';
+import { type Fault, handleWithFault } from './faults';
+import { createMockData, type MockData } from './mockData';
+import { changeStatus, createOperatorRoutes, getStatusUpdate } from './operatorRoutes';
+import { createRoadRoutes } from './roadRoutes';
+
+interface LoggedRequest {
+  method: string;
+  path: string;
+  headers: Headers;
+  /** Becomes aborted when the client cancels the request. */
+  signal: AbortSignal;
+  receivedAtMs: number;
+  /** Null while the request has no reply. */
+  status: number | null;
+}
+
+export interface MockServer {
+  data: MockData;
+  fetch: (request: Request) => Promise<Response>;
+  requests: LoggedRequest[];
+  getRequests: (path: string) => LoggedRequest[];
+  /** Applies to the paths that start with `pathPrefix`. The latest matching fault wins. */
+  setFault: (fault: Fault, pathPrefix?: string) => void;
+  clearFaults: () => void;
+  changeVersion: () => void;
+  /** Each of these three changes `data`, and emits the socket event that the real server would. */
+  setReportStatus: (reportId: string, status: ReportStatus) => void;
+  setRescueStatus: (rescueId: string, status: RescueStatus) => void;
+  publishEvent: (event: TrafficEvent) => void;
+  /** True while a handler runs. A request that a fault holds back does not count. */
+  isBusy: () => boolean;
+}
+
+function getById<Item extends { id: string }>(items: Item[], id: string): Item {
+  const item = items.find(candidate => candidate.id === id);
+  if (!item) {
+    throw new RangeError(`The mock server has no record with id "${id}"`);
+  }
+  return item;
+}
+
+/** `socketEmitters` receives the events that the real server sends over Socket.IO. */
+export function createMockServer(
+  overrides: Partial<MockData>,
+  socketEmitters: ServerEvents,
+): MockServer {
+  const data = createMockData(overrides);
+  const app = new Hono().route('/', createRoadRoutes(data)).route('/', createOperatorRoutes(data));
+  const requests: LoggedRequest[] = [];
+  let faults: { fault: Fault; pathPrefix: string }[] = [];
+  let runningHandlerCount = 0;
+
+  async function handleRequest(request: Request): Promise<Response> {
+    runningHandlerCount += 1;
+    try {
+      return await app.fetch(request);
+    } finally {
+      runningHandlerCount -= 1;
+    }
+  }
+
+  async function fetch(request: Request): Promise<Response> {
+    const { method, headers, signal } = request;
+    signal.throwIfAborted();
+    const path = new URL(request.url).pathname;
+    const receivedAtMs = Date.now();
+    const entry: LoggedRequest = { method, path, headers, signal, receivedAtMs, status: null };
+    requests.push(entry);
+
+    const fault = faults.findLast(({ pathPrefix }) => path.startsWith(pathPrefix))?.fault;
+    const response = fault
+      ? await handleWithFault(fault, request, handleRequest)
+      : await handleRequest(request);
+    signal.throwIfAborted();
+    entry.status = response.status;
+    return response;
+  }
+
+  return {
+    data,
+    fetch,
+    requests,
+    getRequests: path => requests.filter(request => request.path === path),
+    setFault: (fault, pathPrefix = '/') => {
+      faults.push({ fault, pathPrefix });
+    },
+    clearFaults: () => {
+      faults = [];
+    },
+    changeVersion: () => {
+      data.revision += 1;
+    },
+    setReportStatus: (reportId, status) => {
+      const report = getById(data.reports, reportId);
+      changeStatus(report, status);
+      socketEmitters['report:status'](getStatusUpdate(report));
+    },
+    setRescueStatus: (rescueId, status) => {
+      const rescue = getById(data.rescues, rescueId);
+      changeStatus(rescue, status);
+      socketEmitters['rescue:status'](getStatusUpdate(rescue));
+    },
+    publishEvent: event => {
+      data.events = [...data.events.filter(({ id }) => id !== event.id), event];
+      if (isHazard(event)) {
+        socketEmitters['road:alert'](event);
+      }
+    },
+    isBusy: () => runningHandlerCount > 0,
+  };
+}

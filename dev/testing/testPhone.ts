@@ -1,0 +1,149 @@
+import { type Runtime, startRuntime } from '../../src/runtime/startRuntime';
+import { HOUR_MS, SECOND_MS } from '../../src/shared/constants/units';
+import type { MapComponents, Permissions } from '../../src/shared/services';
+import { createSettingsStore, type Settings } from '../../src/store/settingsStore';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createMockServer, type MockServer } from '../mock-server/createMockServer';
+import type { MockData } from '../mock-server/mockData';
+import { createFix, type FixOptions } from './factories';
+import { createTestClock, type StepRunner, type TestClock } from './testClock';
+
+export const TEST_API_BASE_URL = 'http://server.test';
+
+/** Local time, so that "today" and formatted times are the same in every time zone. */
+const TEST_START_TIME = new Date('2026-05-12T08:00:00');
+
+export interface TestPhoneOptions {
+  data?: Partial<MockData>;
+  /** Onboarding is complete unless these say otherwise. */
+  settings?: Partial<Settings>;
+  /** Every permission is granted unless these say otherwise. */
+  permissions?: Partial<Permissions>;
+  /** Runs before the first launch: set a fault, go offline, write to storage. */
+  beforeLaunch?: (phone: { fakes: FakeServices; server: MockServer }) => void | Promise<void>;
+}
+
+interface DriveOptions extends Omit<FixOptions, 'km' | 'speedKmh'> {
+  fromKm: number;
+  toKm: number;
+  /** Default: 80. */
+  speedKmh?: number;
+}
+
+export interface TestPhone extends TestClock {
+  fakes: FakeServices;
+  server: MockServer;
+  /** Replaced by `restart`, so read it from the phone each time. */
+  runtime: Runtime;
+  /** Advances one second, then delivers a fix on the test road. */
+  emitFix: (options: FixOptions) => Promise<void>;
+  /** One fix a second, from `fromKm` to exactly `toKm`, on the carriageway that leads there. */
+  drive: (options: DriveOptions) => Promise<void>;
+  /** Three fixes 200 m from the road. */
+  leaveRoad: () => Promise<void>;
+  setOnline: (isOnline: boolean) => Promise<void>;
+  setForeground: (isForeground: boolean) => Promise<void>;
+  /** Ends the process, lets `afterMs` pass, and launches again on the same storage. */
+  restart: (options?: { afterMs?: number }) => Promise<void>;
+}
+
+/** What differs between a bare runtime and a rendered app. */
+export interface TestHost {
+  map: MapComponents | null;
+  runStep: StepRunner;
+  mount?: (runtime: Runtime) => void;
+  unmount?: () => Promise<void>;
+}
+
+const activeShutdowns = new Set<() => Promise<void>>();
+
+// Registered on import, so that a test's factories already read the fake clock.
+beforeEach(() => {
+  jest.useFakeTimers({ now: TEST_START_TIME });
+});
+
+afterEach(async () => {
+  for (const shutDown of activeShutdowns) {
+    await shutDown();
+  }
+  activeShutdowns.clear();
+  jest.useRealTimers();
+});
+
+function getDriveFixes({ fromKm, toKm, speedKmh = 80, ...overrides }: DriveOptions): FixOptions[] {
+  const stepKm = (speedKmh * SECOND_MS) / HOUR_MS;
+  const stepCount = Math.ceil(Number((Math.abs(toKm - fromKm) / stepKm).toFixed(6)));
+  const kmSign = Math.sign(toKm - fromKm);
+  const kms = Array.from({ length: stepCount }, (_, index) => fromKm + index * stepKm * kmSign);
+  const direction = kmSign < 0 ? 'E' : 'W';
+  return [...kms, toKm].map(km => ({ direction, km, speedKmh, ...overrides }));
+}
+
+export async function startTestPhone(
+  options: TestPhoneOptions,
+  host: TestHost,
+): Promise<TestPhone> {
+  const server = createMockServer(options.data ?? {}, {
+    'report:status': update => fakes.socket.emitReportStatus(update),
+    'rescue:status': update => fakes.socket.emitRescueStatus(update),
+    'road:alert': event => fakes.socket.emitAlert(event),
+  });
+  const fakes = createFakeServices({
+    apiBaseUrl: TEST_API_BASE_URL,
+    fetch: server.fetch,
+    map: host.map,
+  });
+  const clock = createTestClock(server, host.runStep);
+
+  fakes.permissions.setPermissions(options.permissions ?? {});
+  const settingsStore = await createSettingsStore(fakes);
+  settingsStore.setState({ hasCompletedOnboarding: true, ...options.settings });
+  await settingsStore.waitUntilSaved();
+  await options.beforeLaunch?.({ fakes, server });
+
+  async function launch(): Promise<Runtime> {
+    const runtime = await startRuntime(fakes);
+    host.mount?.(runtime);
+    await clock.settle();
+    return runtime;
+  }
+
+  async function shutDown(): Promise<void> {
+    await host.unmount?.();
+    await clock.perform(phone.runtime.stop);
+    jest.clearAllTimers();
+  }
+
+  async function emitFix(fixOptions: FixOptions): Promise<void> {
+    await clock.advanceTime(SECOND_MS);
+    await clock.perform(() => fakes.location.emitFix(createFix(fixOptions)));
+  }
+
+  async function emitFixes(fixes: FixOptions[]): Promise<void> {
+    for (const fix of fixes) {
+      await emitFix(fix);
+    }
+  }
+
+  const phone: TestPhone = {
+    ...clock,
+    fakes,
+    server,
+    runtime: await launch(),
+    emitFix,
+    drive: driveOptions => emitFixes(getDriveFixes(driveOptions)),
+    leaveRoad: () => {
+      const { direction, km } = phone.runtime.store.tracking.getState().position ?? {};
+      return emitFixes([200, 220, 240].map(offsetM => ({ direction, km, offsetM })));
+    },
+    setOnline: isOnline => clock.perform(() => fakes.network.setConnected(isOnline)),
+    setForeground: isForeground => clock.perform(() => fakes.appState.setForeground(isForeground)),
+    restart: async ({ afterMs = 0 } = {}) => {
+      await shutDown();
+      jest.setSystemTime(Date.now() + afterMs);
+      phone.runtime = await launch();
+    },
+  };
+  activeShutdowns.add(shutDown);
+  return phone;
+}
