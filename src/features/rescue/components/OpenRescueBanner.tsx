@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { IconCircle } from '../../../shared/components/IconCircle';
+import { Text } from '../../../shared/components/Text';
+import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { useRescue } from '../../../store/hooks/useRescue';
+import { getOpenRescue, type StoredRescue } from '../../../store/rescueStore';
+import { EMERGENCY_NUMBER, PHASE_APPEARANCES } from '../constants';
+import { useRescuePhase } from '../hooks/useRescuePhase';
+
+function RescueBanner({ request }: { request: StoredRescue }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const phase = useRescuePhase(request);
+  const { icon, color } = PHASE_APPEARANCES[phase];
+  return (
+    <Card
+      onPress={() => navigation.navigate('Rescue')}
+      style={[styles.banner, { borderColor: color }]}
+    >
+      <IconCircle name={icon} color={color} size={34} />
+      <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+        {t(`rescue.banner.${phase}`, { number: EMERGENCY_NUMBER })}
+      </Text>
+      <Icon name="chevron-right" color={colors.textMuted} />
+    </Card>
+  );
+}
+
+export function OpenRescueBanner(): ReactElement | null {
+  const request = useRescue(getOpenRescue);
+  return request && <RescueBanner request={request} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_TARGET_DP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+  },
+  title: { flex: 1 },
+});

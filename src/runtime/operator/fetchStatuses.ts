@@ -1,0 +1,27 @@
+import { HOUR_MS } from '../../shared/constants/units';
+import { applyReportStatus, isReportOpen } from '../../store/reportsStore';
+import { applyRescueStatus, dismissRescue } from '../../store/rescueStore';
+import type { RuntimeContext } from '../context';
+
+/** After this time, a failed or closed request is no longer what the driver is looking for. */
+const MAX_ENDED_RESCUE_AGE_MS = HOUR_MS;
+
+/** Fetches and applies `/status`, unless the phone holds nothing that it could change. */
+export async function fetchStatuses({ services, store }: RuntimeContext): Promise<void> {
+  if (!store.reports.getState().reports.some(isReportOpen) && !store.rescue.getState().request) {
+    return;
+  }
+  try {
+    const { reports, rescues } = await store.api.getDeviceStatus();
+    reports.forEach(update => applyReportStatus(store.reports, update));
+
+    const { request } = store.rescue.getState();
+    rescues.forEach(update => applyRescueStatus(store.rescue, update));
+    const isUnchanged = request !== null && request === store.rescue.getState().request;
+    if (isUnchanged && Date.now() - request.requestedAtMs > MAX_ENDED_RESCUE_AGE_MS) {
+      dismissRescue(store.rescue);
+    }
+  } catch (error) {
+    services.logger.warn('Cannot fetch report and rescue statuses', error);
+  }
+}

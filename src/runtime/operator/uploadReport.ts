@@ -1,0 +1,54 @@
+import { ApiError } from '../../shared/api/apiError';
+import type { Services, UploadPart } from '../../shared/services';
+import {
+  applyReportStatus,
+  findReport,
+  type StoredReport,
+  updateReport,
+} from '../../store/reportsStore';
+import type { RuntimeContext } from '../context';
+
+function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}
+
+/** Omits a photo whose file is gone, so that it cannot hold back the rest of the report. */
+async function createPhotoParts(services: Services, report: StoredReport): Promise<UploadPart[]> {
+  const results = await Promise.all(
+    report.photoIds.map(id => services.photos.createUploadPart(id)),
+  );
+  const parts = results.filter(part => part !== null);
+  if (parts.length < results.length) {
+    services.logger.warn(`Report ${report.id} has ${results.length - parts.length} missing photos`);
+  }
+  return parts;
+}
+
+/** Makes one attempt. The report stays `sending` unless the server accepts or refuses it. */
+export async function uploadReport(
+  { services, store }: RuntimeContext,
+  report: StoredReport,
+  cancelSignal: AbortSignal,
+): Promise<void> {
+  const { id, category, direction, km, text, contactPhone, createdAt } = report;
+  try {
+    const photos = await createPhotoParts(services, report);
+    await store.reports.waitUntilSaved();
+    if (cancelSignal.aborted) {
+      return;
+    }
+    if (!report.hasAttemptedUpload) {
+      updateReport(store.reports, id, { hasAttemptedUpload: true });
+    }
+    const fields = { id, category, direction, km, text, contactPhone, createdAt };
+    applyReportStatus(store.reports, await store.api.createReport(fields, photos, cancelSignal));
+  } catch (error) {
+    if (cancelSignal.aborted) {
+      return;
+    }
+    services.logger.warn(`Cannot upload report ${id}`, error);
+    if (isClientError(error) && findReport(store.reports, id)?.status === 'sending') {
+      updateReport(store.reports, id, { status: 'failed' });
+    }
+  }
+}

@@ -1,0 +1,90 @@
+import type { Client } from 'openapi-fetch';
+
+import { SECOND_MS } from '../constants/units';
+import type { UploadPart } from '../services';
+import { ApiError, type ApiResult, getDataOrThrow } from './apiError';
+import { READ_TIMEOUT_MS } from './conditionalRead';
+import { runWithTimeout } from './runWithTimeout';
+import type { paths } from './schema';
+import type {
+  DeviceStatus,
+  ReportRequest,
+  ReportStatusUpdate,
+  RescueRequest,
+  RescueStatusUpdate,
+} from './types';
+
+/** Enough for three full-size photos at 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 150 * SECOND_MS;
+const RESCUE_TIMEOUT_MS = 8 * SECOND_MS;
+const HTTP_CONFLICT = 409;
+
+type ReportFields = Omit<ReportRequest, 'photos'>;
+
+export interface OperatorApi {
+  createReport: (
+    fields: ReportFields,
+    photos: UploadPart[],
+    cancelSignal: AbortSignal,
+  ) => Promise<ReportStatusUpdate>;
+  /** Resolves to the report's current status, which is not `withdrawn` if the desk was first. */
+  withdrawReport: (id: string) => Promise<ReportStatusUpdate>;
+  requestRescue: (request: RescueRequest) => Promise<RescueStatusUpdate>;
+  getDeviceStatus: () => Promise<DeviceStatus>;
+}
+
+function createReportFormData(fields: ReportFields, photos: UploadPart[]): FormData {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) {
+      formData.append(name, String(value));
+    }
+  }
+  photos.forEach(photo => formData.append('photos', photo));
+  return formData;
+}
+
+/** A captive portal's reply can also be a 200, so only the echoed `id` proves delivery. */
+function getConfirmationOrThrow<Data extends { id: string }>(
+  result: ApiResult<Data>,
+  id: string,
+): Data {
+  const data = getDataOrThrow(result);
+  if (data.id !== id) {
+    throw new ApiError(result.response);
+  }
+  return data;
+}
+
+export function createOperatorApi(client: Client<paths>): OperatorApi {
+  return {
+    createReport: async (fields, photos, cancelSignal) => {
+      const bodySerializer = (): FormData => createReportFormData(fields, photos);
+      const result = await runWithTimeout(
+        UPLOAD_TIMEOUT_MS,
+        signal => client.POST('/reports', { body: fields, bodySerializer, signal }),
+        cancelSignal,
+      );
+      return getConfirmationOrThrow(result, fields.id);
+    },
+    withdrawReport: async id => {
+      const result = await runWithTimeout(READ_TIMEOUT_MS, signal =>
+        client.POST('/reports/{id}/withdraw', { params: { path: { id } }, signal }),
+      );
+      if (result.response.status === HTTP_CONFLICT && result.error && 'status' in result.error) {
+        return result.error;
+      }
+      return getConfirmationOrThrow(result, id);
+    },
+    requestRescue: async request => {
+      const result = await runWithTimeout(RESCUE_TIMEOUT_MS, signal =>
+        client.POST('/rescue', { body: request, signal }),
+      );
+      return getConfirmationOrThrow(result, request.id);
+    },
+    getDeviceStatus: async () =>
+      getDataOrThrow(
+        await runWithTimeout(READ_TIMEOUT_MS, signal => client.GET('/status', { signal })),
+      ),
+  };
+}
