@@ -26,7 +26,9 @@ function refreshRoadData({ queryClient, queries, session }: AppStore): void {
 /** Refreshes what is not polled: the open screens' data, and the forecasts for offline use. */
 function refreshScreenData({ queryClient, queries, session }: AppStore): void {
   if (session.getState().isForeground) {
-    void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    for (const { queryKey } of [queries.cameras, queries.forecasts]) {
+      void queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
+    }
     void queryClient.prefetchQuery(queries.forecasts);
   }
 }

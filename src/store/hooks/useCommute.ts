@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { isCheckpointActive } from '../../domain/checkpoints';
 import { findCommuteRoute, isCheckpointOnRoute, isEventOnRoute } from '../../domain/commute';
 import { getSections, getTravelTotal } from '../../domain/travelTimes';
-import type { TrafficEvent } from '../../shared/api/types';
+import type { Direction, TrafficEvent } from '../../shared/api/types';
 import { useNowMs } from '../../shared/hooks/useNowMs';
 import type { Section, TravelTotal } from '../../shared/types/traffic';
 import { useAppStore } from './useAppStore';
@@ -11,6 +11,7 @@ import { useActiveEvents, useStaticDataQuery, useTravelTimesQuery } from './useR
 
 export interface CommuteSummary {
   status: 'ready';
+  direction: Direction;
   entry: string;
   exit: string;
   lengthKm: number;
@@ -47,6 +48,7 @@ export function useCommute(): Commute {
   return {
     status: 'ready',
     ...junctions,
+    direction: route.direction,
     lengthKm: route.maxKm - route.minKm,
     sections,
     total: getTravelTotal(sections),

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../../shared/constants/theme';
+import { useSession } from '../../../store/hooks/useAppStore';
+import { AlertCard, useHasAlert } from './AlertCard';
+
+/** The alert above any screen except the driving display, which has its own place for it. */
+export function AlertOverlay(): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const hasAlert = useHasAlert();
+  const isAllowed = useSession(session => session.isForeground && !session.isDrivingDisplayOpen);
+
+  if (!hasAlert || !isAllowed) {
+    return null;
+  }
+  return (
+    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <AlertCard />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: spacing.md, right: spacing.md },
+});

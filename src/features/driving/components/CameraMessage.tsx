@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlanceText } from '../../../shared/components/GlanceText';
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { colors, spacing } from '../../../shared/constants/theme';
+
+interface CameraMessageProps {
+  icon: IconName;
+  message: string;
+}
+
+export function CameraMessage({ icon, message }: CameraMessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      <Icon name={icon} size={44} color={colors.textMuted} />
+      <GlanceText size={18} color={colors.textMuted}>
+        {message}
+      </GlanceText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,65 @@
+import { useQuery } from '@tanstack/react-query';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Camera } from '../../../shared/api/types';
+import { colors, radii } from '../../../shared/constants/theme';
+import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
+import { createCameraFramesQuery } from '../../../store/cameraFramesQuery';
+import { useAppStore, useSession } from '../../../store/hooks/useAppStore';
+import { useHasAlert } from '../../alerts/components/AlertCard';
+import { CameraMessage } from './CameraMessage';
+import { FrameLoop } from './FrameLoop';
+
+function CameraFrames({ camera }: { camera: Camera }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useAppStore();
+  const isForeground = useSession(session => session.isForeground);
+  const hasAlert = useHasAlert();
+  const {
+    data: frames,
+    dataUpdatedAt,
+    errorUpdateCount,
+  } = useQuery({
+    ...createCameraFramesQuery(api, camera.id),
+    enabled: isForeground,
+  });
+
+  if (frames) {
+    return (
+      <FrameLoop
+        key={dataUpdatedAt}
+        cameraName={camera.name}
+        frames={frames}
+        isPlaying={isForeground && !hasAlert}
+      />
+    );
+  }
+  if (errorUpdateCount > 0) {
+    return <CameraMessage icon="image-off-outline" message={t('common.imageUnavailable')} />;
+  }
+  return <CameraMessage icon={CAMERA_ICON} message={camera.name} />;
+}
+
+/** `camera` is undefined when no camera is ahead. */
+export const CameraTile = memo(function CameraTile({
+  camera,
+}: {
+  camera: Camera | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.tile}>
+      {camera ? (
+        <CameraFrames key={camera.id} camera={camera} />
+      ) : (
+        <CameraMessage icon="cctv-off" message={t('driving.noCamera')} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useTracking } from '../../../store/hooks/useAppStore';
+
+interface DistanceTileProps {
+  icon: IconName;
+  label: string;
+  emptyLabel: string;
+  /** Undefined when nothing of this kind is ahead. */
+  distanceM: number | undefined;
+}
+
+export function DistanceTile({
+  icon,
+  label,
+  emptyLabel,
+  distanceM,
+}: DistanceTileProps): ReactElement {
+  const { getDistanceQuantity } = useFormatter();
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isEmpty = distanceM === undefined;
+
+  return (
+    <View accessible style={styles.tile}>
+      <Icon name={icon} size={28} color={isEmpty ? colors.textMuted : colors.accent} />
+      <View style={styles.texts}>
+        {!isEmpty && (
+          <GlanceNumber
+            {...(isSignalLost ? { value: '–' } : getDistanceQuantity(distanceM))}
+            size={34}
+          />
+        )}
+        <GlanceText
+          size={15}
+          weight="regular"
+          color={colors.textSecondary}
+          numberOfLines={isEmpty ? 2 : 1}
+        >
+          {isEmpty ? emptyLabel : label}
+        </GlanceText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    height: 76,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+});

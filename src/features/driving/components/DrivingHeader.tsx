@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RoadPosition } from '../../../domain/roadOrder';
+import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { Icon } from '../../../shared/components/Icon';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useAlerts, useTracking } from '../../../store/hooks/useAppStore';
+import { AverageSpeed } from './AverageSpeed';
+import { SpeedRing } from './SpeedRing';
+
+const CLOSE_SIZE_DP = 76;
+
+interface DrivingHeaderProps {
+  position: RoadPosition;
+  destination: string;
+  isCompact: boolean;
+}
+
+export function DrivingHeader({
+  position,
+  destination,
+  isCompact,
+}: DrivingHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatKm } = useFormatter();
+  const navigation = useNavigation();
+  const signal = useTracking(tracking => tracking.signal);
+  const zone = useTracking(tracking => tracking.averageSpeedZone);
+  const checkpointLimitKmh = useAlerts(alerts => alerts.checkpointAlert?.checkpoint.limitKmh);
+
+  const speedKmh = signal === 'lost' ? null : Math.round(position.speedKmh);
+  const limitKmh = checkpointLimitKmh ?? zone?.limitKmh ?? Infinity;
+  const showsZone = zone !== null && signal !== 'lost';
+
+  return (
+    <View style={styles.header}>
+      <SpeedRing
+        speedKmh={speedKmh}
+        isOverLimit={speedKmh !== null && speedKmh > limitKmh}
+        size={isCompact ? 84 : 104}
+      />
+      <View style={styles.middle}>
+        {showsZone ? (
+          <AverageSpeed zone={zone} />
+        ) : (
+          <>
+            <GlanceText size={17} weight="regular" color={colors.textSecondary}>
+              {t('driving.towards')}
+            </GlanceText>
+            <GlanceText role="heading" size={isCompact ? 28 : 32} weight="bold">
+              {destination}
+            </GlanceText>
+          </>
+        )}
+        {signal === 'measured' && !showsZone && (
+          <GlanceNumber
+            value={t('common.km', { km: formatKm(position.km) })}
+            size={22}
+            color={colors.textSecondary}
+          />
+        )}
+        {signal !== 'measured' && (
+          <GlanceText size={16} color={colors.warning}>
+            {t('driving.weakSignal')}
+          </GlanceText>
+        )}
+      </View>
+      <Touchable onPress={() => navigation.goBack()} style={styles.close}>
+        <Icon name="close" size={30} />
+        <GlanceText size={15}>{t('common.close')}</GlanceText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
+  middle: { flex: 1 },
+  close: {
+    width: CLOSE_SIZE_DP,
+    height: CLOSE_SIZE_DP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { getPointsAhead, type RoadPosition } from '../../../domain/roadOrder';
+import type { StaticData } from '../../../shared/api/types';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
+import { useTracking } from '../../../store/hooks/useAppStore';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { AlertCard, useHasAlert } from '../../alerts/components/AlertCard';
+import { CameraTile } from '../components/CameraTile';
+import { DistanceTile } from '../components/DistanceTile';
+import { DrivingHeader } from '../components/DrivingHeader';
+import { EventTile } from '../components/EventTile';
+import { SectionTiles } from '../components/SectionTiles';
+import { UpcomingBar } from '../components/UpcomingBar';
+import { useDrivingSession } from '../hooks/useDrivingSession';
+
+const SHORT_PORTRAIT_HEIGHT_DP = 720;
+const SHORT_LANDSCAPE_HEIGHT_DP = 380;
+
+interface DrivingDisplayProps {
+  staticData: StaticData;
+  position: RoadPosition;
+}
+
+function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useSafeAreaFrame();
+  const hasAlert = useHasAlert();
+  const isLandscape = width > height;
+  const isShort = height < (isLandscape ? SHORT_LANDSCAPE_HEIGHT_DP : SHORT_PORTRAIT_HEIGHT_DP);
+  const [nextCamera] = getPointsAhead(staticData.cameras, position);
+  const [nextServiceArea] = getPointsAhead(staticData.serviceAreas, position);
+
+  return (
+    <View style={[styles.display, isLandscape && styles.row]}>
+      <View style={[styles.column, isLandscape && styles.fill]}>
+        <DrivingHeader
+          position={position}
+          destination={staticData.road.destinations[position.direction]}
+          isCompact={isShort}
+        />
+        <View style={[styles.column, isLandscape ? styles.fill : getPortraitSlotStyle(isShort)]}>
+          {hasAlert ? (
+            <AlertCard />
+          ) : (
+            <>
+              <SectionTiles segments={staticData.segments} position={position} />
+              <EventTile position={position} />
+            </>
+          )}
+        </View>
+      </View>
+      <View style={[styles.column, styles.fill]}>
+        <CameraTile camera={nextCamera?.item} />
+        <View style={styles.row}>
+          <DistanceTile
+            icon={CAMERA_ICON}
+            label={t('driving.nextCamera')}
+            emptyLabel={t('driving.noCamera')}
+            distanceM={nextCamera?.distanceM}
+          />
+          <DistanceTile
+            icon={SERVICE_AREA_ICON}
+            label={t('driving.serviceArea')}
+            emptyLabel={t('driving.noServiceArea')}
+            distanceM={nextServiceArea?.distanceM}
+          />
+        </View>
+        {!isShort && <UpcomingBar staticData={staticData} position={position} />}
+      </View>
+    </View>
+  );
+}
+
+/** The tiles and the alert that replaces them share one height, so that nothing else moves. */
+function getPortraitSlotStyle(isShort: boolean): { height: number } {
+  return { height: isShort ? 216 : 244 };
+}
+
+export function DrivingScreen(): ReactElement {
+  const position = useTracking(tracking => tracking.position);
+  const { data: staticData } = useStaticDataQuery();
+  useDrivingSession();
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      {position && staticData && <DrivingDisplay staticData={staticData} position={position} />}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  display: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionBar } from '../../../shared/components/SectionBar';
+import { Text } from '../../../shared/components/Text';
+import {
+  TotalCaveatPill,
+  TotalDelayPill,
+  TotalMinutes,
+} from '../../../shared/components/TravelTotalParts';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { METRES_PER_KM } from '../../../shared/constants/units';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import type { CommuteSummary } from '../../../store/hooks/useCommute';
+import { useCommuteDetails } from '../hooks/useCommuteDetails';
+import { commuteStyles } from './commuteStyles';
+import { InlineIconButton } from './InlineIconButton';
+import { ReverseCommuteButton } from './ReverseCommuteButton';
+
+export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const navigation = useNavigation();
+  const details = useCommuteDetails(commute);
+
+  return (
+    <View style={commuteStyles.frame}>
+      <View style={[commuteStyles.row, styles.header]}>
+        <Text role="heading" variant="label" color={colors.accent} style={commuteStyles.texts}>
+          {t('commute.title')}
+        </Text>
+        <ReverseCommuteButton commute={commute} />
+        <InlineIconButton
+          icon="pencil-outline"
+          label={t('commute.edit')}
+          onPress={() => navigation.navigate('CommutePicker')}
+        />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.summary}>
+          <View style={commuteStyles.texts}>
+            <Text
+              variant="button"
+              style={styles.route}
+            >{`${commute.entry} › ${commute.exit}`}</Text>
+            <Text variant="caption" color={colors.textSecondary}>
+              {`${formatDistance(commute.lengthKm * METRES_PER_KM)} · ${details}`}
+            </Text>
+          </View>
+          <View style={styles.total}>
+            <TotalMinutes total={commute.total} size={38} />
+            <TotalDelayPill total={commute.total} />
+          </View>
+        </View>
+        <SectionBar sections={commute.sections} />
+        <View style={styles.caveat}>
+          <TotalCaveatPill total={commute.total} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  body: {
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  summary: { flexDirection: 'row', gap: spacing.sm },
+  route: { fontSize: 20, lineHeight: 26 },
+  total: { alignItems: 'flex-end', marginTop: -spacing.xs },
+  caveat: { flexDirection: 'row' },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconCircle } from '../../../shared/components/IconCircle';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors } from '../../../shared/constants/theme';
+import { commuteStyles } from './commuteStyles';
+import { InlineIconButton } from './InlineIconButton';
+
+interface CommutePromptProps {
+  isJunctionRemoved: boolean;
+  onDismiss?: () => void;
+}
+
+export function CommutePrompt({ isJunctionRemoved, onDismiss }: CommutePromptProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={[commuteStyles.frame, commuteStyles.row]}>
+      <Touchable
+        onPress={() => navigation.navigate('CommutePicker')}
+        style={commuteStyles.rowButton}
+      >
+        <IconCircle
+          name="map-marker-path"
+          size={36}
+          color={isJunctionRemoved ? colors.warning : colors.accent}
+        />
+        <View style={commuteStyles.texts}>
+          <Text variant="rowTitle">
+            {t(isJunctionRemoved ? 'commute.removedTitle' : 'commute.promptTitle')}
+          </Text>
+          <Text variant="caption" color={colors.textSecondary}>
+            {t(isJunctionRemoved ? 'commute.removedMessage' : 'commute.promptMessage')}
+          </Text>
+        </View>
+      </Touchable>
+      {onDismiss && (
+        <InlineIconButton
+          icon="close"
+          label={t('commute.dismissPrompt')}
+          color={colors.textMuted}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../store/hooks/useAppStore';
+import type { CommuteSummary } from '../../../store/hooks/useCommute';
+import { InlineIconButton } from './InlineIconButton';
+
+export function ReverseCommuteButton({ commute }: { commute: CommuteSummary }): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  return (
+    <InlineIconButton
+      icon="swap-horizontal"
+      label={t('commute.reverse')}
+      onPress={() =>
+        store.commute.setState({ junctions: { entry: commute.exit, exit: commute.entry } })
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { SkeletonCards } from '../../../shared/components/Skeleton';
+import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { CommutePicker } from '../components/CommutePicker';
+
+export function CommutePickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const staticDataQuery = useStaticDataQuery();
+  const status = useQueryStatus([staticDataQuery]);
+
+  if (staticDataQuery.data) {
+    return <CommutePicker segments={staticDataQuery.data.segments} />;
+  }
+  return (
+    <Screen title={t('commute.title')}>
+      <QueryPlaceholder status={status} skeleton={<SkeletonCards count={8} />} />
+    </Screen>
+  );
+}

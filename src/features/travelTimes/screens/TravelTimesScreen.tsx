@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LivePill } from '../../../shared/components/LivePill';
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
+import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import {
+  useHasFeedStopped,
+  useStaticDataQuery,
+  useTravelTimesQuery,
+} from '../../../store/hooks/useRoadData';
+import { TravelTimesList } from '../components/TravelTimesList';
+
+export function TravelTimesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const staticDataQuery = useStaticDataQuery();
+  const travelTimesQuery = useTravelTimesQuery();
+  const status = useQueryStatus([staticDataQuery, travelTimesQuery]);
+  const hasFeedStopped = useHasFeedStopped();
+
+  return (
+    <Screen
+      title={t('travelTimes.title')}
+      status={status}
+      headerAccessory={status.isLive && !hasFeedStopped && <LivePill />}
+    >
+      {staticDataQuery.data && travelTimesQuery.data ? (
+        <TravelTimesList
+          staticData={staticDataQuery.data}
+          travelTimes={travelTimesQuery.data}
+          status={status}
+        />
+      ) : (
+        <QueryPlaceholder
+          status={status}
+          skeleton={
+            <>
+              <Skeleton style={styles.commuteSkeleton} />
+              <SkeletonCards count={7} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  commuteSkeleton: { height: 124 },
+});

@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { fonts } from '../constants/theme';
+import { NumberText } from './NumberText';
+import { Text, type TextProps } from './Text';
+
+const LINE_HEIGHT_RATIO = 1.2;
+
+interface GlanceTextProps extends TextProps {
+  size: number;
+  weight?: 'regular' | 'semiBold' | 'bold';
+}
+
+/** Text that is read while driving. It is already large, so it ignores the phone's font scale. */
+export function GlanceText({
+  size,
+  weight = 'semiBold',
+  style,
+  ...props
+}: GlanceTextProps): ReactElement {
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        { fontFamily: fonts[weight], fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function GlanceNumber(props: ComponentProps<typeof NumberText>): ReactElement {
+  return <NumberText allowFontScaling={false} {...props} />;
+}
