@@ -125,10 +125,9 @@ function findNearestCarriagewayPoint(
   let nearest: RoadMatch | undefined;
   for (const edgeIndex of edgeIndexes ?? []) {
     const { line, ruler, startKm, endKm } = edges[edgeIndex]!;
-    const projection = ruler.pointOnLine(line, point);
-    const distanceM = ruler.distance(point, projection.point);
+    const { dist: distanceM, t: fraction } = ruler.pointOnLine(line, point);
     if (distanceM <= (nearest?.distanceM ?? maxDistanceM)) {
-      nearest = { direction, km: startKm + (endKm - startKm) * projection.t, distanceM };
+      nearest = { direction, km: startKm + (endKm - startKm) * fraction, distanceM };
     }
   }
   return nearest;
@@ -163,4 +162,22 @@ export function getLocationAtKm(index: RoadIndex, { direction, km }: RoadPoint):
   const fraction = (km - startKm) / (endKm - startKm);
   const [lng, lat] = ruler.along(line, fraction * ruler.distance(...line));
   return { lat, lng, bearingDeg: (ruler.bearing(...line) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG };
+}
+
+/** The nearest km that exists on the carriageway of `direction`. */
+export function clampKm(index: RoadIndex, { direction, km }: RoadPoint): number {
+  const { edges } = index[direction];
+  const startKm = edges[0]?.startKm ?? km;
+  const endKm = edges[edges.length - 1]?.endKm ?? km;
+  return Math.min(Math.max(km, Math.min(startKm, endKm)), Math.max(startKm, endKm));
+}
+
+/** The straight-line distance, accurate for points up to a few hundred kilometres apart. */
+export function getDistanceBetweenM(from: Coordinates, to: Coordinates): number {
+  return new CheapRuler(from.lat, 'meters').distance([from.lng, from.lat], [to.lng, to.lat]);
+}
+
+/** The direction in which km changes by `kmSign`, if the road has such a carriageway. */
+export function findDirection(index: RoadIndex, kmSign: KmSign): Direction | undefined {
+  return DIRECTIONS.find(direction => index[direction].tree && index[direction].kmSign === kmSign);
 }

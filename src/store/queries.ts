@@ -1,8 +1,9 @@
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { RoadApi } from '../shared/api/roadApi';
-import type { StaticData } from '../shared/api/types';
+import type { StaticData, TrafficEvent } from '../shared/api/types';
 import { MINUTE_MS } from '../shared/constants/units';
+import { EVENTS_QUERY_KEY, mergePushedEvents } from './pushedEvents';
 
 const CAMERAS_STALE_TIME_MS = MINUTE_MS;
 const FORECASTS_STALE_TIME_MS = 30 * MINUTE_MS;
@@ -30,6 +31,11 @@ async function fetchStaticData(api: RoadApi, cached: StaticData | undefined): Pr
   return api.getStaticData();
 }
 
+async function fetchEvents(api: RoadApi, queryClient: QueryClient): Promise<TrafficEvent[]> {
+  const requestedAtMs = Date.now();
+  return mergePushedEvents(queryClient, await api.getEvents(), requestedAtMs);
+}
+
 // The return type is inferred, because `queryOptions` tags each key with its data type.
 export function createQueries(api: RoadApi) {
   return {
@@ -37,7 +43,10 @@ export function createQueries(api: RoadApi) {
       queryKey: ['staticData'],
       queryFn: ({ client, queryKey }) => fetchStaticData(api, client.getQueryData(queryKey)),
     }),
-    events: queryOptions({ queryKey: ['events'], queryFn: api.getEvents }),
+    events: queryOptions({
+      queryKey: EVENTS_QUERY_KEY,
+      queryFn: ({ client }) => fetchEvents(api, client),
+    }),
     travelTimes: queryOptions({ queryKey: ['travelTimes'], queryFn: api.getTravelTimes }),
     forecasts: queryOptions({
       queryKey: ['forecasts'],

@@ -1,22 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AverageSpeedZone } from '../domain/alerts/averageSpeed';
 import type { RoadPosition } from '../domain/roadOrder';
+import type { Signal } from '../domain/tracking/progress';
 import type { Fix } from '../shared/types/geo';
 
-export interface AverageSpeedZone {
-  limitKmh: number;
-  /** Null for a driver who joined inside the zone. */
-  averageKmh: number | null;
-  remainingM: number;
-}
+export type { AverageSpeedZone };
 
 export interface TrackingState {
   /** The latest fix from the receiver, on or off the road. Never an estimate. */
   lastFix: Fix | null;
   /** Null while the driver is off the road. */
   position: RoadPosition | null;
-  /** `estimated` while `position` is extrapolated, and `lost` once that estimate has expired. */
-  signal: 'measured' | 'estimated' | 'lost';
+  signal: Signal;
   averageSpeedZone: AverageSpeedZone | null;
 }
 

@@ -1,0 +1,36 @@
+import type { NotificationChannel, Tone } from '../../shared/services';
+
+export interface DeliveryConditions {
+  isForeground: boolean;
+  isCallActive: boolean;
+  soundOn: boolean;
+  spokenAlerts: boolean;
+}
+
+/** How one alert reaches the driver, besides the overlay and the vibration. */
+export interface DeliveryPlan {
+  channel: NotificationChannel | null;
+  shouldPlayTone: boolean;
+  /** The channel on which the notification is shown again if the player fails. */
+  fallbackChannel: NotificationChannel | null;
+  shouldSpeak: boolean;
+}
+
+export function getDeliveryPlan(tone: Tone, conditions: DeliveryConditions): DeliveryPlan {
+  const { isForeground, isCallActive, soundOn, spokenAlerts } = conditions;
+  if (isCallActive) {
+    // The player sounds as well, because a phone may mute notifications during a call.
+    return {
+      channel: soundOn ? tone : 'silent',
+      shouldPlayTone: soundOn,
+      fallbackChannel: null,
+      shouldSpeak: false,
+    };
+  }
+  return {
+    channel: isForeground ? null : 'silent',
+    shouldPlayTone: soundOn,
+    fallbackChannel: isForeground ? null : tone,
+    shouldSpeak: soundOn && spokenAlerts,
+  };
+}

@@ -1,0 +1,112 @@
+import {
+  type AlertEvaluation,
+  dismissCheckpoint,
+  dismissHazard,
+  EMPTY_ALERT_MEMORY,
+  evaluateAlerts,
+} from '../../domain/alerts/evaluateAlerts';
+import { getProgress, getProgressDelayMs, type Progress } from '../../domain/tracking/progress';
+import { expireTrip, INITIAL_TRACKER, trackFix } from '../../domain/tracking/tracker';
+import type { Fix } from '../../shared/types/geo';
+import type { AppStore } from '../../store/appStore';
+import { combineUnsubscribes } from '../context';
+import { type AlertDelivery, getCheckpointAlertId, getHazardAlertId } from './alertDelivery';
+import { indexRoadData, subscribeToRoadData } from './roadData';
+
+export interface AlertEngine {
+  handleFix: (fix: Fix) => void;
+  /** Leaves the road, because no more fixes will arrive. */
+  resetTracking: () => void;
+  dismissCheckpointAlert: () => void;
+  dismissHazardAlert: () => void;
+  stop: () => void;
+}
+
+function getOpenAlertIds({ memory, hazardAlerts }: AlertEvaluation): string[] {
+  return [
+    ...memory.checkpointPasses.map(pass => getCheckpointAlertId(pass.checkpoint.id)),
+    ...hazardAlerts.map(alert => getHazardAlertId(alert.event.id)),
+  ];
+}
+
+/** Runs tracking and the alert rules on each fix, each second without one, and on new data. */
+export function startAlertEngine(store: AppStore, delivery: AlertDelivery): AlertEngine {
+  let roadData = indexRoadData(store);
+  let tracker = INITIAL_TRACKER;
+  let memory = EMPTY_ALERT_MEMORY;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishState(progress: Progress | null, evaluation: AlertEvaluation): void {
+    store.tracking.setState(({ lastFix }) => ({
+      lastFix: tracker.history.lastFix ?? lastFix,
+      position: progress?.position ?? null,
+      signal: progress?.signal ?? 'measured',
+      averageSpeedZone: evaluation.zone,
+    }));
+    const hasOverlay = store.session.getState().isForeground && progress?.signal !== 'lost';
+    store.alerts.setState({
+      checkpointAlert: hasOverlay ? evaluation.checkpointAlert : null,
+      hazardAlert: hasOverlay ? (evaluation.hazardAlerts[0] ?? null) : null,
+    });
+  }
+
+  function evaluate(): void {
+    const nowMs = Date.now();
+    tracker = expireTrip(tracker, nowMs);
+    const { trip } = tracker;
+    clearTimeout(timer);
+    timer = trip ? setTimeout(evaluate, getProgressDelayMs(trip, nowMs)) : undefined;
+
+    const progress = trip && getProgress(trip, roadData.roadIndex, nowMs);
+    const settings = store.settings.getState();
+    const alertLog = store.alertLog.getState().entries;
+    const evaluation = evaluateAlerts(memory, { ...roadData, progress, settings, alertLog, nowMs });
+    memory = evaluation.memory;
+
+    if (evaluation.alertLog !== alertLog) {
+      store.alertLog.setState({ entries: evaluation.alertLog });
+    }
+    publishState(progress, evaluation);
+    evaluation.firedAlerts.forEach(alert => delivery.deliverAlert(alert));
+    delivery.closeAlertsExcept(getOpenAlertIds(evaluation));
+  }
+
+  return {
+    handleFix: fix => {
+      tracker = trackFix(tracker, roadData.roadIndex, fix, Date.now());
+      evaluate();
+    },
+    resetTracking: () => {
+      tracker = INITIAL_TRACKER;
+      evaluate();
+    },
+    dismissCheckpointAlert: () => {
+      const { checkpointAlert } = store.alerts.getState();
+      if (checkpointAlert) {
+        memory = dismissCheckpoint(memory, checkpointAlert.checkpoint.id);
+        delivery.closeAlert(getCheckpointAlertId(checkpointAlert.checkpoint.id));
+        evaluate();
+      }
+    },
+    dismissHazardAlert: () => {
+      const { hazardAlert } = store.alerts.getState();
+      if (hazardAlert) {
+        memory = dismissHazard(memory, hazardAlert.event.id);
+        evaluate();
+      }
+    },
+    stop: combineUnsubscribes(
+      subscribeToRoadData(store, () => {
+        roadData = indexRoadData(store);
+        evaluate();
+      }),
+      store.settings.subscribe(evaluate),
+      store.session.subscribe((session, previous) => {
+        if (session.isForeground !== previous.isForeground) {
+          evaluate();
+        }
+      }),
+      () => clearTimeout(timer),
+    ),
+  };
+}

@@ -1,0 +1,40 @@
+import type { FiredAlert } from '../../domain/alerts/types';
+import { combineUnsubscribes, type RuntimeContext } from '../context';
+import { createAlertDelivery } from './alertDelivery';
+import { startAlertEngine } from './alertEngine';
+import { startLocationLifecycle } from './locationLifecycle';
+import { startNotifier } from './notifier';
+import { startRoadAlertPush } from './roadAlertPush';
+
+export interface DrivingController {
+  dismissCheckpointAlert: () => void;
+  dismissHazardAlert: () => void;
+  /** Plays the checkpoint tone at the set volume. Resolves to false when it cannot be played. */
+  playTestTone: () => Promise<boolean>;
+  stop: () => void;
+}
+
+/** Starts tracking and alerts. `onAlert` observes each alert at the moment that it fires. */
+export function startDriving(
+  context: RuntimeContext,
+  onAlert?: (alert: FiredAlert) => void,
+): DrivingController {
+  const notifier = startNotifier(context);
+  const delivery = createAlertDelivery(context, notifier);
+  const engine = startAlertEngine(context.store, {
+    ...delivery,
+    deliverAlert: alert => {
+      delivery.deliverAlert(alert);
+      onAlert?.(alert);
+    },
+  });
+  const stopPush = startRoadAlertPush(context);
+  const stopLocation = startLocationLifecycle(context, engine, notifier);
+
+  return {
+    dismissCheckpointAlert: engine.dismissCheckpointAlert,
+    dismissHazardAlert: engine.dismissHazardAlert,
+    playTestTone: delivery.playTestTone,
+    stop: combineUnsubscribes(stopLocation, stopPush, engine.stop, notifier.stop),
+  };
+}
