@@ -1,4 +1,3 @@
-from typing import Self
 from uuid import uuid4
 
 from django.db import models
@@ -14,24 +13,16 @@ class ImageQuality(models.TextChoices):
     HIGH = "high"
 
 
-class CameraQuerySet(models.QuerySet["Camera"]):
-    def prefetch_latest_frame(self) -> Self:
-        frames = Frame.objects.order_by("camera_id", "-captured_at").distinct("camera_id")
-        return self.prefetch_related(models.Prefetch("frames", frames))
-
-
 class Camera(RoadPoint):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     snapshot_url = models.URLField(max_length=SNAPSHOT_URL_MAX_LENGTH, blank=True)
-
-    objects = CameraQuerySet.as_manager()
 
     def __str__(self) -> str:
         return self.name
 
     @property
     def latest_frame(self) -> "Frame | None":
-        return self.frames.first()
+        return next(iter(self.frames.all()), None)
 
 
 def generate_frame_path(frame: "Frame", filename: str) -> str:
@@ -67,3 +58,9 @@ class Frame(models.Model):
     def _build_url(self, quality: ImageQuality) -> str:
         query = {"q": quality.value, "frame": str(self.pk)}
         return reverse("camera-image", args=[self.camera_id], query=query)
+
+
+def build_latest_frame_prefetch() -> models.Prefetch:
+    """Loads `Camera.latest_frame` for any number of cameras in one query."""
+    frames = Frame.objects.order_by("camera_id", "-captured_at").distinct("camera_id")
+    return models.Prefetch("frames", frames)

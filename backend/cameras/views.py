@@ -1,4 +1,3 @@
-
 from django.http import HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils.cache import get_conditional_response
@@ -8,7 +7,7 @@ from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from cameras.models import Camera, Frame, ImageQuality
+from cameras.models import Camera, Frame, ImageQuality, build_latest_frame_prefetch
 from cameras.serializers import CameraFrameSerializer, CameraSerializer, ImageQuerySerializer
 from cameras.services import LISTED_FRAME_COUNT
 from core.negotiation import IgnoreAcceptNegotiation
@@ -24,7 +23,8 @@ class CameraListView(APIView):
         return get_cached_response(request, self.build_payload)
 
     def build_payload(self) -> object:
-        return CameraSerializer(Camera.objects.prefetch_latest_frame(), many=True).data
+        cameras = Camera.objects.prefetch_related(build_latest_frame_prefetch())
+        return CameraSerializer(cameras, many=True).data
 
 
 class CameraFrameListView(APIView):

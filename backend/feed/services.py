@@ -32,6 +32,14 @@ class FeedError:
     index: int | None = None
     field: str | None = None
 
+    def __str__(self) -> str:
+        location = self.section or "document"
+        if self.index is not None:
+            location += f"[{self.index}]"
+        if self.field is not None:
+            location += f".{self.field}"
+        return f"{location}: {self.message}"
+
 
 @dataclass
 class FeedResult:

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.utils import timezone
 
-from cameras.models import Camera
+from cameras.models import Camera, build_latest_frame_prefetch
 from cameras.serializers import CameraFrameSerializer
 from feed.exceptions import RoadNotImportedError
 from feed.serializers import StaticDataSerializer
@@ -20,7 +20,7 @@ def build_static_data() -> dict[str, Any]:
         "road": road,
         "segments": RoadSegment.objects.all(),
         "checkpoints": Checkpoint.objects.exclude_expired(timezone.now()),
-        "cameras": Camera.objects.prefetch_latest_frame(),
+        "cameras": Camera.objects.prefetch_related(build_latest_frame_prefetch()),
         "serviceAreas": ServiceArea.objects.prefetch_related("prices"),
     }
     static_data = StaticDataSerializer(content).data

@@ -35,4 +35,4 @@ def pull_feed() -> None:
     )
     errors = apply_feed(parse_json(content)).errors
     if errors:
-        logger.warning("The pulled feed has %d errors. The first is %s", len(errors), errors[0])
+        logger.warning("The pulled feed has %d errors. First: %s", len(errors), errors[0])

@@ -134,7 +134,8 @@ class ServiceArea(RoadPoint):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
 
     def __str__(self) -> str:
-        return self.name
+        # Areas on opposite carriageways often share a name.
+        return f"{self.name} (km {self.km:.1f} {self.direction})"
 
 
 class FuelPrice(models.Model):

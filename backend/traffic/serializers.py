@@ -1,3 +1,5 @@
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from road.fields import TimestampField
@@ -8,7 +10,8 @@ MINUTES_DECIMALS = 1
 MIN_PUBLISHED_MINUTES = 0.1
 
 
-class MinutesField(serializers.FloatField):
+@extend_schema_field(OpenApiTypes.DOUBLE)
+class MinutesField(serializers.Field):
     def to_representation(self, value: float) -> float:
         return max(round(value, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)
 

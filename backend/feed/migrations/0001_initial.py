@@ -4,25 +4,26 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='FeedSection',
+            name="FeedSection",
             fields=[
-                ('name', models.CharField(max_length=20, primary_key=True, serialize=False)),
-                ('generated_at', models.DateTimeField()),
-                ('accepted_count', models.PositiveIntegerField(verbose_name='accepted records')),
-                ('rejected_count', models.PositiveIntegerField(verbose_name='rejected records')),
-                ('errors', models.JSONField(help_text='The first errors, as in the reply to the feed.')),
+                ("name", models.CharField(max_length=20, primary_key=True, serialize=False)),
+                ("generated_at", models.DateTimeField()),
+                ("accepted_count", models.PositiveIntegerField(verbose_name="accepted records")),
+                ("rejected_count", models.PositiveIntegerField(verbose_name="rejected records")),
+                (
+                    "errors",
+                    models.JSONField(help_text="The first errors, as in the reply to the feed."),
+                ),
             ],
             options={
-                'ordering': ['name'],
-                'permissions': [('publish_feed', 'Can publish feed documents and camera frames')],
+                "ordering": ["name"],
+                "permissions": [("publish_feed", "Can publish feed documents and camera frames")],
             },
         ),
     ]

@@ -76,12 +76,14 @@ def _check_junctions_are_near(
     carriageway: Feature, line: MeasuredLine, junctions: Sequence[Feature]
 ) -> None:
     distant = [item for item in junctions if not is_near_line(item.positions[0], line)]
-    messages = [
-        f"{item.label}: {describe_distant_position(item.positions[0], line)}" for item in distant
-    ]
     if len(distant) == len(junctions):
-        raise RoadFileError(f"{carriageway.label} is near none of the junctions.", messages[0])
+        cause = describe_distant_position(junctions[0].positions[0], line)
+        raise RoadFileError(f"{carriageway.label} is near none of the junctions. {cause}")
     if distant:
+        messages = [
+            f"{item.label}: {describe_distant_position(item.positions[0], line)}"
+            for item in distant
+        ]
         raise RoadFileError(*messages)
 
 

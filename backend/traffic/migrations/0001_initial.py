@@ -6,69 +6,193 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('road', '0001_initial'),
+        ("road", "0001_initial"),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='TrafficEvent',
+            name="TrafficEvent",
             fields=[
-                ('id', models.CharField(editable=False, max_length=100, primary_key=True, serialize=False)),
-                ('type', models.CharField(choices=[('accident', 'Accident'), ('queue', 'Queue'), ('roadwork', 'Roadwork'), ('closure', 'Closure'), ('weather', 'Weather'), ('other', 'Other')], max_length=10)),
-                ('direction', models.CharField(choices=[('E', 'East'), ('W', 'West')], max_length=1)),
-                ('start_km', models.FloatField()),
-                ('end_km', models.FloatField()),
-                ('description', models.TextField(blank=True, max_length=500)),
-                ('started_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('ends_at', models.DateTimeField(blank=True, null=True)),
-                ('status', models.CharField(choices=[('active', 'Active'), ('cleared', 'Cleared')], db_index=True, default='active', max_length=10)),
-                ('source', models.CharField(choices=[('road_file', 'Road File'), ('feed', 'Feed'), ('desk', 'Desk')], editable=False, max_length=10)),
-                ('feed_digest', models.CharField(blank=True, editable=False, help_text="Digest of the event's record in the latest feed snapshot; empty if absent.", max_length=32)),
+                (
+                    "id",
+                    models.CharField(
+                        editable=False, max_length=100, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "type",
+                    models.CharField(
+                        choices=[
+                            ("accident", "Accident"),
+                            ("queue", "Queue"),
+                            ("roadwork", "Roadwork"),
+                            ("closure", "Closure"),
+                            ("weather", "Weather"),
+                            ("other", "Other"),
+                        ],
+                        max_length=10,
+                    ),
+                ),
+                (
+                    "direction",
+                    models.CharField(choices=[("E", "East"), ("W", "West")], max_length=1),
+                ),
+                ("start_km", models.FloatField()),
+                ("end_km", models.FloatField()),
+                ("description", models.TextField(blank=True, max_length=500)),
+                ("started_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("ends_at", models.DateTimeField(blank=True, null=True)),
+                (
+                    "status",
+                    models.CharField(
+                        choices=[("active", "Active"), ("cleared", "Cleared")],
+                        db_index=True,
+                        default="active",
+                        max_length=10,
+                    ),
+                ),
+                (
+                    "source",
+                    models.CharField(
+                        choices=[("road_file", "Road File"), ("feed", "Feed"), ("desk", "Desk")],
+                        editable=False,
+                        max_length=10,
+                    ),
+                ),
+                (
+                    "feed_digest",
+                    models.CharField(
+                        blank=True,
+                        editable=False,
+                        help_text="Digest of the event's record in the latest feed snapshot; empty if absent.",
+                        max_length=32,
+                    ),
+                ),
             ],
             options={
-                'verbose_name': 'event',
-                'ordering': ['direction', 'start_km', 'id'],
+                "verbose_name": "event",
+                "ordering": ["direction", "start_km", "id"],
             },
         ),
         migrations.CreateModel(
-            name='RoadAlert',
+            name="RoadAlert",
             fields=[
-                ('event', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, primary_key=True, related_name='alert', serialize=False, to='traffic.trafficevent')),
-                ('event_type', models.CharField(choices=[('accident', 'Accident'), ('queue', 'Queue'), ('roadwork', 'Roadwork'), ('closure', 'Closure'), ('weather', 'Weather'), ('other', 'Other')], max_length=10)),
+                (
+                    "event",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        primary_key=True,
+                        related_name="alert",
+                        serialize=False,
+                        to="traffic.trafficevent",
+                    ),
+                ),
+                (
+                    "event_type",
+                    models.CharField(
+                        choices=[
+                            ("accident", "Accident"),
+                            ("queue", "Queue"),
+                            ("roadwork", "Roadwork"),
+                            ("closure", "Closure"),
+                            ("weather", "Weather"),
+                            ("other", "Other"),
+                        ],
+                        max_length=10,
+                    ),
+                ),
             ],
         ),
         migrations.CreateModel(
-            name='SensorReading',
+            name="SensorReading",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('direction', models.CharField(choices=[('E', 'East'), ('W', 'West')], max_length=1)),
-                ('km', models.FloatField()),
-                ('speed_kmh', models.FloatField()),
-                ('measured_at', models.DateTimeField()),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                (
+                    "direction",
+                    models.CharField(choices=[("E", "East"), ("W", "West")], max_length=1),
+                ),
+                ("km", models.FloatField()),
+                ("speed_kmh", models.FloatField()),
+                ("measured_at", models.DateTimeField()),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('direction', 'km'), name='unique_sensor')],
+                "constraints": [
+                    models.UniqueConstraint(fields=("direction", "km"), name="unique_sensor")
+                ],
             },
         ),
         migrations.CreateModel(
-            name='TravelTime',
+            name="TravelTime",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('is_derived', models.BooleanField()),
-                ('minutes', models.FloatField()),
-                ('free_flow_minutes', models.FloatField(help_text="Overrides the segment's value when the feed states one.", null=True)),
-                ('speed_state', models.CharField(choices=[('free', 'Free'), ('slow', 'Slow'), ('queued', 'Queued'), ('closed', 'Closed')], max_length=10)),
-                ('trend', models.CharField(choices=[('increasing', 'Increasing'), ('stable', 'Stable'), ('decreasing', 'Decreasing')], default='stable', max_length=10)),
-                ('updated_at', models.DateTimeField()),
-                ('history', models.JSONField(default=list, help_text='Recent [Unix time, minutes] samples, oldest first.')),
-                ('segment', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='travel_times', to='road.roadsegment')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("is_derived", models.BooleanField()),
+                ("minutes", models.FloatField()),
+                (
+                    "free_flow_minutes",
+                    models.FloatField(
+                        help_text="Overrides the segment's value when the feed states one.",
+                        null=True,
+                    ),
+                ),
+                (
+                    "speed_state",
+                    models.CharField(
+                        choices=[
+                            ("free", "Free"),
+                            ("slow", "Slow"),
+                            ("queued", "Queued"),
+                            ("closed", "Closed"),
+                        ],
+                        max_length=10,
+                    ),
+                ),
+                (
+                    "trend",
+                    models.CharField(
+                        choices=[
+                            ("increasing", "Increasing"),
+                            ("stable", "Stable"),
+                            ("decreasing", "Decreasing"),
+                        ],
+                        default="stable",
+                        max_length=10,
+                    ),
+                ),
+                ("updated_at", models.DateTimeField()),
+                (
+                    "history",
+                    models.JSONField(
+                        default=list, help_text="Recent [Unix time, minutes] samples, oldest first."
+                    ),
+                ),
+                (
+                    "segment",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="travel_times",
+                        to="road.roadsegment",
+                    ),
+                ),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('segment', 'is_derived'), name='unique_travel_time')],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("segment", "is_derived"), name="unique_travel_time"
+                    )
+                ],
             },
         ),
     ]

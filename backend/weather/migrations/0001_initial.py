@@ -5,30 +5,89 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='Forecast',
+            name="Forecast",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('province', models.CharField(max_length=100)),
-                ('date', models.DateField()),
-                ('icon', models.CharField(choices=[('sunny', 'Sunny'), ('partly_cloudy', 'Partly cloudy'), ('cloudy', 'Cloudy'), ('fog', 'Fog'), ('showers', 'Showers'), ('rain', 'Rain'), ('thunderstorm', 'Thunderstorm'), ('snow', 'Snow')], max_length=20, verbose_name='conditions')),
-                ('min_c', models.FloatField(validators=[django.core.validators.MinValueValidator(-60), django.core.validators.MaxValueValidator(60)], verbose_name='minimum (°C)')),
-                ('max_c', models.FloatField(validators=[django.core.validators.MinValueValidator(-60), django.core.validators.MaxValueValidator(60)], verbose_name='maximum (°C)')),
-                ('rain_pct', models.PositiveSmallIntegerField(validators=[django.core.validators.MaxValueValidator(100)], verbose_name='rain probability (%)')),
-                ('wind_kmh', models.PositiveSmallIntegerField(validators=[django.core.validators.MaxValueValidator(300)], verbose_name='wind (km/h)')),
-                ('updated_at', models.DateTimeField()),
-                ('feed_digest', models.CharField(blank=True, editable=False, help_text='Digest of the feed record that was last applied.', max_length=32)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("province", models.CharField(max_length=100)),
+                ("date", models.DateField()),
+                (
+                    "icon",
+                    models.CharField(
+                        choices=[
+                            ("sunny", "Sunny"),
+                            ("partly_cloudy", "Partly cloudy"),
+                            ("cloudy", "Cloudy"),
+                            ("fog", "Fog"),
+                            ("showers", "Showers"),
+                            ("rain", "Rain"),
+                            ("thunderstorm", "Thunderstorm"),
+                            ("snow", "Snow"),
+                        ],
+                        max_length=20,
+                        verbose_name="conditions",
+                    ),
+                ),
+                (
+                    "min_c",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(-60),
+                            django.core.validators.MaxValueValidator(60),
+                        ],
+                        verbose_name="minimum (°C)",
+                    ),
+                ),
+                (
+                    "max_c",
+                    models.FloatField(
+                        validators=[
+                            django.core.validators.MinValueValidator(-60),
+                            django.core.validators.MaxValueValidator(60),
+                        ],
+                        verbose_name="maximum (°C)",
+                    ),
+                ),
+                (
+                    "rain_pct",
+                    models.PositiveSmallIntegerField(
+                        validators=[django.core.validators.MaxValueValidator(100)],
+                        verbose_name="rain probability (%)",
+                    ),
+                ),
+                (
+                    "wind_kmh",
+                    models.PositiveSmallIntegerField(
+                        validators=[django.core.validators.MaxValueValidator(300)],
+                        verbose_name="wind (km/h)",
+                    ),
+                ),
+                ("updated_at", models.DateTimeField()),
+                (
+                    "feed_digest",
+                    models.CharField(
+                        blank=True,
+                        editable=False,
+                        help_text="Digest of the feed record that was last applied.",
+                        max_length=32,
+                    ),
+                ),
             ],
             options={
-                'ordering': ['province', 'date'],
-                'constraints': [models.UniqueConstraint(fields=('province', 'date'), name='unique_forecast')],
+                "ordering": ["province", "date"],
+                "constraints": [
+                    models.UniqueConstraint(fields=("province", "date"), name="unique_forecast")
+                ],
             },
         ),
     ]

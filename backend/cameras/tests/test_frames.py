@@ -1,0 +1,139 @@
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+from cameras.tests.factories import CameraFactory, create_frame
+from road.tests.helpers import format_time, read_json
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def camera():
+    return CameraFactory(id="camera-1")
+
+
+def create_frames(camera, count):
+    return [create_frame(camera, shade=index, age_minutes=count - index) for index in range(count)]
+
+
+def get_width(response):
+    return Image.open(BytesIO(response.content)).width
+
+
+def test_camera_without_a_frame_has_null_frame_fields(camera):
+    [payload] = read_json("/cameras")
+
+    assert (payload["capturedAt"], payload["imageUrl"], payload["thumbUrl"]) == (None, None, None)
+
+
+def test_camera_names_its_latest_frame(camera):
+    latest = create_frames(camera, 2)[-1]
+
+    [payload] = read_json("/cameras")
+
+    assert payload["capturedAt"] == format_time(latest.captured_at)
+    assert payload["thumbUrl"] == f"/cameras/camera-1/image?q=low&frame={latest.pk}"
+    assert payload["imageUrl"] == f"/cameras/camera-1/image?q=high&frame={latest.pk}"
+
+
+def test_lists_the_last_five_frames_oldest_first(camera):
+    frames = create_frames(camera, 7)
+
+    payload = read_json("/cameras/camera-1/frames")
+
+    assert [frame["thumbUrl"] for frame in payload] == [frame.thumb_url for frame in frames[2:]]
+
+
+def test_unchanged_picture_is_not_a_new_frame(camera):
+    first = create_frame(camera, shade=1, age_minutes=12)
+
+    create_frame(camera, shade=1)
+
+    assert read_json("/cameras")[0]["capturedAt"] == format_time(first.captured_at)
+
+
+def test_picture_equal_to_an_earlier_frame_is_a_new_frame(camera):
+    create_frames(camera, 2)
+
+    create_frame(camera, shade=0)
+
+    assert len(read_json("/cameras/camera-1/frames")) == 3
+
+
+def test_picture_older_than_the_latest_frame_is_discarded(camera):
+    create_frame(camera, shade=1)
+
+    create_frame(camera, shade=2, age_minutes=1)
+
+    assert len(read_json("/cameras/camera-1/frames")) == 1
+
+
+def test_prunes_old_frames_and_their_files(camera, media_root, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks(execute=True):
+        frames = create_frames(camera, 12)
+
+    assert set(camera.frames.all()) == set(frames[2:])
+    assert len(list(media_root.rglob("*.jpg"))) == 2 * 10
+
+
+def test_deleting_a_camera_deletes_its_files(
+    camera, media_root, django_capture_on_commit_callbacks
+):
+    create_frame(camera)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        camera.delete()
+
+    assert list(media_root.rglob("*.jpg")) == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_width"), [("q=low", 480), ("q=high", 1280), ("", 1280)]
+)
+def test_serves_the_latest_image_in_the_requested_quality(client, camera, query, expected_width):
+    create_frame(camera, age_minutes=1)
+    create_frame(camera, shade=1, size=(1280, 720))
+
+    response = client.get(f"/cameras/camera-1/image?{query}", headers={"Accept": "image/*"})
+
+    assert response["Content-Type"] == "image/jpeg"
+    assert get_width(response) == expected_width
+
+
+def test_frame_url_stays_on_its_frame_and_is_immutable(client, camera):
+    frame = create_frame(camera, age_minutes=1, size=(100, 50))
+    create_frame(camera, shade=1)
+
+    response = client.get(frame.image_url)
+
+    assert get_width(response) == 100
+    assert "immutable" in response["Cache-Control"]
+
+
+def test_latest_image_is_revalidated(client, camera):
+    create_frame(camera)
+    etag = client.get("/cameras/camera-1/image")["ETag"]
+
+    response = client.get("/cameras/camera-1/image", headers={"If-None-Match": etag})
+
+    assert response.status_code == 304
+    assert "max-age=0" in response["Cache-Control"]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_status"),
+    [
+        ("/cameras/unknown/frames", 404),
+        ("/cameras/unknown/image", 404),
+        ("/cameras/camera-1/image?frame=0", 404),
+        ("/cameras/camera-1/image?frame=99999999999999999999", 404),
+        ("/cameras/camera-1/image?frame=first", 400),
+        ("/cameras/camera-1/image?q=medium", 400),
+    ],
+)
+def test_refuses_a_request_for_an_unknown_image(client, camera, path, expected_status):
+    create_frame(camera)
+
+    assert client.get(path).status_code == expected_status

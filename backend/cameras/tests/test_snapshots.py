@@ -1,0 +1,72 @@
+import threading
+
+import httpx
+import pytest
+
+from cameras.models import Frame
+from cameras.tasks import pull_snapshots
+from cameras.tests.factories import CameraFactory, create_jpeg
+
+WAIT_TIMEOUT_SECONDS = 10
+
+pytestmark = pytest.mark.django_db
+
+
+def create_camera(name, km=1):
+    return CameraFactory(id=name, km=km, snapshot_url=f"http://{name}.test/snapshot.jpg")
+
+
+def test_pulls_only_the_cameras_with_a_snapshot_url(respx_mock):
+    create_camera("pulled")
+    CameraFactory(id="pushed")
+    respx_mock.get(host="pulled.test").respond(content=create_jpeg())
+
+    pull_snapshots()
+
+    assert Frame.objects.get().camera_id == "pulled"
+
+
+def test_frozen_camera_gets_no_new_frame(respx_mock):
+    create_camera("frozen")
+    respx_mock.get().respond(content=create_jpeg())
+
+    pull_snapshots()
+    pull_snapshots()
+
+    assert Frame.objects.count() == 1
+
+
+@pytest.mark.parametrize(
+    "response",
+    [httpx.Response(500), httpx.Response(200, text="Sign in"), httpx.ConnectError("refused")],
+    ids=["error status", "not an image", "unreachable"],
+)
+def test_failed_camera_is_logged_and_does_not_stop_the_others(respx_mock, caplog, response):
+    create_camera("broken", km=1)
+    create_camera("working", km=2)
+    respx_mock.get(host="broken.test").mock(side_effect=[response])
+    respx_mock.get(host="working.test").respond(content=create_jpeg())
+
+    pull_snapshots()
+
+    assert Frame.objects.get().camera_id == "working"
+    assert "camera broken failed" in caplog.text
+
+
+def test_frame_is_stored_while_another_camera_still_hangs(respx_mock, monkeypatch):
+    create_camera("hung", km=1)
+    create_camera("working", km=2)
+    frame_stored = threading.Event()
+    was_stored_during_hang = []
+
+    def hang(request):
+        was_stored_during_hang.append(frame_stored.wait(WAIT_TIMEOUT_SECONDS))
+        raise httpx.ReadTimeout("timeout")
+
+    monkeypatch.setattr("cameras.tasks.store_frame", lambda **kwargs: frame_stored.set())
+    respx_mock.get(host="hung.test").mock(side_effect=hang)
+    respx_mock.get(host="working.test").respond(content=create_jpeg())
+
+    pull_snapshots()
+
+    assert was_stored_during_hang == [True]

@@ -1,0 +1,274 @@
+from functools import partial
+
+import pytest
+from django.core.management import CommandError, call_command
+
+from cameras.models import Camera
+from cameras.tests.factories import create_frame
+from feed.tests.road_files import build_features, build_point, get_coordinates, import_features
+from road.models import RoadSegment, Source
+from road.tests.factories import CheckpointFactory, FuelPriceFactory, get_position
+from road.tests.helpers import read_json
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def run_import(tmp_path):
+    return partial(import_features, tmp_path)
+
+
+@pytest.fixture
+def features():
+    return build_features()
+
+
+def get_vertices(feature):
+    geometry = feature["geometry"]
+    return [geometry["coordinates"]] if geometry["type"] == "Point" else geometry["coordinates"]
+
+
+def swap_axes(feature):
+    for vertex in get_vertices(feature):
+        vertex.reverse()
+
+
+class TestValidFile:
+    def test_splits_both_carriageways_at_the_junctions_in_driving_order(self, run_import, features):
+        run_import(features)
+
+        segments = read_json("/static")["segments"]
+
+        assert {segment["id"]: (segment["startKm"], segment["endKm"]) for segment in segments} == {
+            "w-alpha-bravo": (0, 6),
+            "w-bravo-charlie": (6, 15),
+            "e-charlie-bravo": (15, 6),
+            "e-bravo-alpha": (6, 0),
+        }
+
+    def test_polyline_is_the_rounded_part_of_its_carriageway(self, run_import, features):
+        run_import(features)
+
+        polyline = RoadSegment.objects.get(id="e-bravo-alpha").polyline
+
+        assert polyline == [list(get_position(km, offset_m=-5).round()) for km in range(6, -1, -1)]
+
+    def test_free_flow_time_is_the_length_at_the_free_flow_speed(self, run_import, features):
+        run_import(features)
+
+        assert RoadSegment.objects.get(id="w-alpha-bravo").free_flow_minutes == pytest.approx(4)
+
+    def test_derives_the_km_of_each_point(self, run_import, features):
+        run_import(features)
+
+        static_data = read_json("/static")
+
+        kms = [static_data[name][0]["km"] for name in ["checkpoints", "cameras", "serviceAreas"]]
+        assert kms == pytest.approx([2.5, 7, 11], abs=0.002)
+
+    def test_stores_a_snapshot_url_without_publishing_it(self, run_import, features):
+        features["camera"]["properties"]["snapshotUrl"] = "http://camera7/still.jpg"
+
+        run_import(features)
+
+        assert Camera.objects.get().snapshot_url == "http://camera7/still.jpg"
+        assert "still.jpg" not in str(read_json("/static"))
+
+    def test_options_supply_the_members_that_gis_tools_drop(self, run_import, features):
+        run_import(features, "--name=Ring", "--province=A", "--province=B", provinces=None)
+
+        road = read_json("/static")["road"]
+        assert (road["name"], road["provinces"]) == ("Ring", ["A", "B"])
+
+
+class TestRepeatedImport:
+    def test_keeps_prices_frames_and_other_checkpoints(self, run_import, features):
+        run_import(features)
+        FuelPriceFactory(service_area=None, service_area_id="area-1")
+        create_frame(Camera.objects.get())
+        CheckpointFactory(source=Source.DESK)
+        CheckpointFactory(source=Source.FEED)
+        expected = read_json("/static")
+
+        run_import(features)
+
+        assert read_json("/static") == expected
+
+    def test_removes_what_the_file_no_longer_has(self, run_import, features):
+        run_import(features)
+
+        run_import({name: features[name] for name in ["west", "east", "Alpha", "Charlie"]})
+
+        static_data = read_json("/static")
+        names = ["segments", "checkpoints", "cameras", "serviceAreas"]
+        assert [len(static_data[name]) for name in names] == [2, 0, 0, 0]
+
+    def test_invalid_file_changes_nothing(self, run_import, features):
+        run_import(features)
+        expected = read_json("/static")
+        del features["Bravo"]
+        swap_axes(features["area"])
+
+        with pytest.raises(CommandError):
+            run_import(features, name="Renamed")
+
+        assert read_json("/static") == expected
+
+
+def add_elevations(features):
+    for feature in features.values():
+        for vertex in get_vertices(feature):
+            vertex.append(35.5)
+
+
+def add_table_columns(features):
+    for feature in features.values():
+        feature["properties"] = {"fid": 1, "km": None, "snapshotUrl": "", **feature["properties"]}
+
+
+def promote_to_multi_geometries(features):
+    for feature in features.values():
+        geometry = feature["geometry"]
+        geometry.update(type=f"Multi{geometry['type']}", coordinates=[geometry["coordinates"]])
+
+
+def split_a_carriageway_into_parts(features):
+    vertices = get_vertices(features["west"])
+    features["west"]["geometry"] = {
+        "type": "MultiLineString",
+        "coordinates": [vertices[4:], vertices[:5]],
+    }
+
+
+def repeat_a_vertex(features):
+    get_vertices(features["west"]).insert(0, get_vertices(features["west"])[0])
+
+
+def reverse_the_feature_order(features):
+    for name in reversed(list(features)):
+        features[name] = features.pop(name)
+
+
+def change_the_value_types(features):
+    features["checkpoint"]["properties"].update(id=12.0, limitKmh="90", type="Checkpoint")
+
+
+def move_an_id_to_its_feature(features):
+    features["camera"]["id"] = features["camera"]["properties"].pop("id")
+
+
+class TestFileFromGisTools:
+    @pytest.mark.parametrize(
+        "edit",
+        [
+            add_elevations,
+            add_table_columns,
+            promote_to_multi_geometries,
+            split_a_carriageway_into_parts,
+            repeat_a_vertex,
+            reverse_the_feature_order,
+            change_the_value_types,
+            move_an_id_to_its_feature,
+        ],
+    )
+    def test_gives_the_same_road(self, run_import, features, edit):
+        run_import(features)
+        expected = read_json("/static")
+        edit(features)
+
+        run_import(features)
+
+        assert read_json("/static") == expected
+
+    def test_may_start_with_a_byte_order_mark(self, run_import, features):
+        run_import(features, encoding="utf-8-sig")
+
+        assert RoadSegment.objects.count() == 4
+
+
+class TestInvalidFile:
+    def assert_refused(self, run_import, features, pattern, **header):
+        with pytest.raises(CommandError, match=pattern):
+            run_import(features, **header)
+
+    def test_missing_carriageway(self, run_import, features):
+        del features["east"]
+
+        self.assert_refused(run_import, features, "carriageway with direction E is missing")
+
+    def test_carriageway_drawn_backwards(self, run_import, features):
+        get_vertices(features["east"]).reverse()
+
+        self.assert_refused(run_import, features, "both start at 'Alpha'")
+
+    def test_single_junction(self, run_import, features):
+        del features["Bravo"], features["Charlie"]
+
+        self.assert_refused(run_import, features, "At least two junctions")
+
+    @pytest.mark.parametrize(
+        ("name", "label"),
+        [
+            ("camera", "camera 'Overpass'"),
+            ("Bravo", "junction 'Bravo'"),
+            ("east", "carriageway 'E'"),
+        ],
+    )
+    def test_swapped_axes_in_one_feature(self, run_import, features, name, label):
+        swap_axes(features[name])
+
+        self.assert_refused(run_import, features, f"{label}.*longitude are swapped")
+
+    def test_swapped_axes_in_the_whole_file(self, run_import, features):
+        for feature in features.values():
+            swap_axes(feature)
+
+        self.assert_refused(run_import, features, "latitude and longitude are swapped in the file")
+
+    @pytest.mark.parametrize(
+        ("name", "geometry", "pattern"),
+        [
+            ("area", {"coordinates": get_coordinates(11, 305)}, "'Meadow'.* 300 m from the road"),
+            ("area", {"coordinates": [678000.0, 4848000.0]}, "'Meadow'.*EPSG:4326"),
+            ("area", {"coordinates": "10,45"}, "'Meadow'.*not a GeoJSON geometry"),
+            ("area", {"coordinates": []}, "'Meadow'.*geometry"),
+            ("west", {"type": "Point", "coordinates": [10, 45]}, "'W'.*Expected a LineString"),
+        ],
+    )
+    def test_wrong_geometry(self, run_import, features, name, geometry, pattern):
+        features[name]["geometry"].update(geometry)
+
+        self.assert_refused(run_import, features, pattern)
+
+    @pytest.mark.parametrize(
+        ("name", "properties", "pattern"),
+        [
+            ("Charlie", {"km": 17.5}, "'Bravo'.*'Charlie'.*9.0 km apart along the road, not 11.5"),
+            ("Bravo", {"name": "Alpha"}, "name: .*'Alpha'.* has the same value"),
+            ("checkpoint", {"limitKmh": None}, r"features\[5\] \(checkpoint '12'\): limitKmh"),
+            ("camera", {"type": "webcam"}, "'Overpass'.*type: .*received 'webcam'"),
+            ("camera", {"id": "a/b"}, "'Overpass'.*id: "),
+            ("camera", {"snapshotUrl": "rtsp://camera7"}, "'Overpass'.*http or https URL"),
+        ],
+    )
+    def test_wrong_property(self, run_import, features, name, properties, pattern):
+        features[name]["properties"].update(properties)
+
+        self.assert_refused(run_import, features, pattern)
+
+    def test_junctions_out_of_order(self, run_import, features):
+        features["Delta"] = build_point("junction", 10, name="Delta", km=4)
+
+        self.assert_refused(run_import, features, "'Delta'.* and .*'Bravo'.* are out of order")
+
+    def test_repeated_id(self, run_import, features):
+        features["second camera"] = features["camera"]
+
+        self.assert_refused(run_import, features, r"features\[8\].*id: features\[6\]")
+
+    def test_missing_provinces(self, run_import, features):
+        self.assert_refused(run_import, features, "provinces: .*--province", provinces=None)
+
+    def test_missing_file(self, tmp_path):
+        with pytest.raises(CommandError, match="No such file"):
+            call_command("import_road", tmp_path / "absent.geojson")

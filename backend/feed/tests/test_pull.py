@@ -1,0 +1,89 @@
+import httpx
+import pytest
+from django.conf import settings as django_settings
+from django.utils.module_loading import import_string
+
+from feed.tasks import pull_feed
+from feed.tests.records import build_event
+from road.downloads import DownloadError
+from road.tests.helpers import read_json
+
+FEED_URL = "http://operator.test/feed.json"
+
+pytestmark = pytest.mark.usefixtures("road")
+
+
+@pytest.fixture
+def feed_route(settings, respx_mock):
+    settings.OPERATOR_FEED_URL = FEED_URL
+    return respx_mock.get(FEED_URL)
+
+
+def test_applies_the_pulled_document(feed_route):
+    feed_route.respond(json={"events": [build_event()]})
+
+    pull_feed()
+
+    assert len(read_json("/events")) == 1
+
+
+def test_requests_nothing_without_a_url(settings, respx_mock):
+    settings.OPERATOR_FEED_URL = ""
+
+    pull_feed()
+
+    assert not respx_mock.calls
+
+
+def test_sends_the_configured_authorization(feed_route, settings):
+    settings.OPERATOR_FEED_AUTHORIZATION = "Bearer abc"
+    feed_route.respond(json={})
+
+    pull_feed()
+
+    assert feed_route.calls.last.request.headers["Authorization"] == "Bearer abc"
+
+
+def test_logs_invalid_records(feed_route, caplog):
+    feed_route.respond(json={"events": [build_event(startKm=99)]})
+
+    pull_feed()
+
+    assert "events[0].startKm: km 99 is outside the road" in caplog.text
+
+
+@pytest.mark.parametrize(
+    "failure",
+    [httpx.Response(503), httpx.ReadTimeout("timeout"), httpx.Response(200, text='{"events": [')],
+    ids=["error status", "timeout", "partial file"],
+)
+def test_retries_after_a_failure(feed_route, failure):
+    feed_route.side_effect = [failure, httpx.Response(200, json={"events": [build_event()]})]
+
+    pull_feed.apply()
+
+    assert len(read_json("/events")) == 1
+
+
+def test_fails_after_two_retries(feed_route):
+    feed_route.respond(503)
+
+    result = pull_feed.apply()
+
+    assert isinstance(result.result, DownloadError)
+    assert feed_route.call_count == 3
+
+
+def test_refuses_a_document_over_the_size_limit(feed_route, settings):
+    settings.OPERATOR_FEED_MAX_BYTES = 50
+    feed_route.respond(json={"events": [build_event()]})
+
+    with pytest.raises(DownloadError, match="exceeds 50 bytes"):
+        pull_feed()
+
+
+@pytest.mark.parametrize("task_name", django_settings.FEED_BEAT_SCHEDULE)
+def test_scheduled_task_exists_under_its_name(task_name):
+    scheduled_name = django_settings.CELERY_BEAT_SCHEDULE[task_name]["task"]
+
+    assert import_string(scheduled_name).name == scheduled_name

@@ -1,0 +1,84 @@
+from datetime import timedelta
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.http import HttpRequest
+from django.utils import timezone
+
+from road.admin_base import (
+    DirectionAdmin,
+    DirectionFilter,
+    RoadDataAdmin,
+    format_age,
+    format_window_status,
+)
+from road.forms import MobileCheckpointForm
+from road.models import Checkpoint, CheckpointKind, FuelPrice, Source, generate_desk_id
+
+# The age at which the app notes that a price may be outdated.
+FUEL_PRICE_STALE_AFTER = timedelta(days=7)
+
+
+@admin.register(Checkpoint)
+class CheckpointAdmin(DirectionAdmin):
+    """Only the desk's own checkpoints are editable: the others would be overwritten."""
+
+    form = MobileCheckpointForm
+    list_display = [
+        "__str__",
+        "get_direction_label",
+        "limit_kmh",
+        "get_status",
+        "active_from",
+        "active_to",
+        "source",
+    ]
+    list_filter = ["kind", DirectionFilter, "source"]
+
+    def has_change_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
+        return _is_desk_owned(obj) and super().has_change_permission(request, obj)
+
+    def has_delete_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
+        return _is_desk_owned(obj) and super().has_delete_permission(request, obj)
+
+    def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
+        return {"active_from": timezone.now()}
+
+    def save_model(
+        self, request: HttpRequest, obj: Checkpoint, form: forms.ModelForm, change: bool
+    ) -> None:
+        if not change:
+            obj.id = generate_desk_id()
+            obj.kind = CheckpointKind.MOBILE
+            obj.source = Source.DESK
+        obj.lat, obj.lng = form.cleaned_data["lat"], form.cleaned_data["lng"]
+        super().save_model(request, obj, form, change)
+
+    @admin.display(description="status")
+    def get_status(self, checkpoint: Checkpoint) -> str:
+        return format_window_status(checkpoint.active_from, checkpoint.active_to)
+
+
+def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
+    return checkpoint is None or checkpoint.source == Source.DESK
+
+
+@admin.register(FuelPrice)
+class FuelPriceAdmin(RoadDataAdmin):
+    fields = ["service_area", "fuel", "eur_per_litre"]
+    list_display = ["service_area", "fuel", "eur_per_litre", "get_age"]
+    list_editable = ["eur_per_litre"]
+    list_filter = ["fuel", "service_area"]
+    list_select_related = ["service_area"]
+    ordering = ["service_area__km", "service_area", "fuel"]
+
+    def save_model(
+        self, request: HttpRequest, obj: FuelPrice, form: forms.ModelForm, change: bool
+    ) -> None:
+        obj.updated_at = timezone.now()
+        super().save_model(request, obj, form, change)
+
+    @admin.display(description="updated", ordering="updated_at")
+    def get_age(self, price: FuelPrice) -> str:
+        return format_age(price.updated_at, stale_after=FUEL_PRICE_STALE_AFTER)

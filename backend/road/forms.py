@@ -1,0 +1,54 @@
+from typing import Any
+
+from django import forms
+
+from road.geometry import load_carriageways
+from road.models import Checkpoint
+from road.validation import FieldValues, clean_checkpoint
+
+
+class DecimalCommaMixin(forms.Field):
+    """Accepts 12,5 as well as 12.5, which a browser's number input does only in some locales."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        kwargs["widget"] = forms.TextInput(attrs={"inputmode": "decimal", "size": 8})
+        super().__init__(**kwargs)
+
+    def to_python(self, value: Any) -> Any:
+        return super().to_python(value.replace(",", ".") if isinstance(value, str) else value)
+
+
+class FloatField(DecimalCommaMixin, forms.FloatField):
+    pass
+
+
+class DecimalField(DecimalCommaMixin, forms.DecimalField):
+    pass
+
+
+class RoadDataForm(forms.ModelForm):
+    """Applies the rules that the feed applies, once each field is valid on its own."""
+
+    def clean(self) -> FieldValues:
+        super().clean()
+        if self.errors:
+            return self.cleaned_data
+        return self.apply_rules(self.cleaned_data)
+
+    def apply_rules(self, values: FieldValues) -> FieldValues:
+        raise NotImplementedError
+
+
+class MobileCheckpointForm(RoadDataForm):
+    class Meta:
+        model = Checkpoint
+        fields = ["direction", "km", "limit_kmh", "active_from", "active_to"]
+        help_texts = {
+            "km": "The position on the map is derived from the km.",
+            "active_to": "Drivers are alerted until this time.",
+        }
+
+    def apply_rules(self, values: FieldValues) -> FieldValues:
+        if values["active_to"] is None:
+            raise forms.ValidationError({"active_to": "A mobile checkpoint needs an end time."})
+        return clean_checkpoint(values, load_carriageways())

@@ -1,0 +1,185 @@
+import pytest
+
+from road.geometry import load_carriageways
+from road.tests.helpers import format_time, get_time, read_json
+from traffic.models import SensorReading, TravelTime
+from traffic.sensors import store_sensor_readings
+from traffic.tests.factories import TrafficEventFactory
+from traffic.travel_times import store_travel_times
+
+# 6 km long, and 4 minutes at free flow.
+SEGMENT_ID = "w-alpha-bravo"
+
+pytestmark = pytest.mark.usefixtures("frozen_time")
+
+
+@pytest.fixture
+def frozen_time(time_machine):
+    time_machine.move_to(get_time(), tick=False)
+
+
+def store_reading(*, km=3, speed_kmh=90, age_minutes=0, direction="W"):
+    measured_at = get_time(minutes=-age_minutes)
+    reading = SensorReading(
+        direction=direction, km=km, speed_kmh=speed_kmh, measured_at=measured_at
+    )
+    store_sensor_readings([reading], load_carriageways())
+
+
+def store_explicit_time(*, minutes, age_minutes=0):
+    travel_time = TravelTime(
+        segment_id=SEGMENT_ID,
+        minutes=minutes,
+        speed_state="slow",
+        updated_at=get_time(minutes=-age_minutes),
+    )
+    store_travel_times([travel_time], is_derived=False)
+
+
+def read_travel_times():
+    return {row["segmentId"]: row for row in read_json("/traveltimes")}
+
+
+def read_travel_time():
+    return read_travel_times()[SEGMENT_ID]
+
+
+class TestSensors:
+    def test_lists_only_the_segment_that_contains_the_sensor(self):
+        store_reading(speed_kmh=72)
+
+        assert read_json("/traveltimes") == [
+            {
+                "segmentId": SEGMENT_ID,
+                "minutes": 5,
+                "freeFlowMinutes": 4,
+                "speedState": "free",
+                "trend": "stable",
+                "updatedAt": format_time(get_time()),
+            }
+        ]
+
+    @pytest.mark.parametrize(
+        ("direction", "segment_id"), [("W", SEGMENT_ID), ("E", "e-bravo-alpha")]
+    )
+    def test_weights_each_sensor_by_the_length_that_it_covers(self, direction, segment_id):
+        store_reading(direction=direction, km=1, speed_kmh=20)
+        store_reading(direction=direction, km=3, speed_kmh=80)
+
+        # 2 km at 20 km/h, then 4 km at 80 km/h.
+        assert read_travel_times()[segment_id]["minutes"] == 9
+
+    def test_sensor_at_a_junction_counts_for_both_segments(self):
+        store_reading(km=6)
+
+        assert set(read_travel_times()) == {SEGMENT_ID, "w-bravo-charlie"}
+
+    def test_stopped_sensor_gives_a_finite_time(self):
+        store_reading(speed_kmh=0)
+
+        assert read_travel_time()["minutes"] == 72
+
+    @pytest.mark.parametrize(
+        ("speed_kmh", "expected_state"), [(64, "free"), (62, "slow"), (32, "slow"), (31, "queued")]
+    )
+    def test_speed_state_follows_the_ratio_to_free_flow(self, speed_kmh, expected_state):
+        store_reading(speed_kmh=speed_kmh)
+
+        assert read_travel_time()["speedState"] == expected_state
+
+    @pytest.mark.parametrize(("lag_minutes", "expected_minutes"), [(5, 8), (6, 4)])
+    def test_sensor_is_ignored_once_it_lags_the_others(self, lag_minutes, expected_minutes):
+        store_reading(km=1, speed_kmh=30, age_minutes=lag_minutes)
+        store_reading(km=5, speed_kmh=90)
+
+        assert read_travel_time()["minutes"] == expected_minutes
+
+    def test_older_reading_does_not_replace_a_newer_one(self):
+        store_reading(speed_kmh=90)
+        store_reading(speed_kmh=10, age_minutes=1)
+
+        assert read_travel_time()["minutes"] == 4
+
+    def test_segment_goes_stale_while_only_other_segments_have_readings(self):
+        store_reading(km=3, age_minutes=20)
+        store_reading(km=7)
+
+        assert read_travel_time()["updatedAt"] == format_time(get_time(minutes=-20))
+
+
+class TestExplicitTimes:
+    @pytest.mark.parametrize(("age_minutes", "expected_minutes"), [(0, 7), (10, 7), (11, 4)])
+    def test_wins_over_sensors_while_it_is_recent(self, age_minutes, expected_minutes):
+        store_explicit_time(minutes=7, age_minutes=age_minutes)
+        store_reading(speed_kmh=90)
+
+        assert read_travel_time()["minutes"] == expected_minutes
+
+    def test_older_time_does_not_replace_a_newer_one(self):
+        store_explicit_time(minutes=7)
+        store_explicit_time(minutes=20, age_minutes=1)
+
+        assert read_travel_time()["minutes"] == 7
+
+
+class TestTrend:
+    @pytest.mark.parametrize(
+        ("minutes", "expected_trend"),
+        [(11.1, "increasing"), (10.9, "stable"), (9.1, "stable"), (8.9, "decreasing")],
+    )
+    def test_compares_with_ten_minutes_earlier(self, minutes, expected_trend):
+        store_explicit_time(minutes=30, age_minutes=14)
+        store_explicit_time(minutes=10, age_minutes=10)
+        store_explicit_time(minutes=2, age_minutes=6)
+        store_explicit_time(minutes=minutes)
+
+        assert read_travel_time()["trend"] == expected_trend
+
+    @pytest.mark.parametrize("age_minutes", [4, 16])
+    def test_is_stable_without_a_value_from_about_ten_minutes_earlier(self, age_minutes):
+        store_explicit_time(minutes=4, age_minutes=age_minutes)
+        store_explicit_time(minutes=20)
+
+        assert read_travel_time()["trend"] == "stable"
+
+    def test_history_stays_bounded_under_frequent_updates(self):
+        for index in reversed(range(80)):
+            store_explicit_time(minutes=4, age_minutes=index / 4)
+
+        assert len(TravelTime.objects.get().history) <= 16
+
+
+class TestClosures:
+    @pytest.mark.parametrize(
+        ("direction", "start_km", "end_km", "expected_ids"),
+        [
+            ("W", 0, 6, {"w-alpha-bravo"}),
+            ("W", 5, 7, {"w-alpha-bravo", "w-bravo-charlie"}),
+            ("W", 3, 3, {"w-alpha-bravo"}),
+            ("W", 6, 6, {"w-bravo-charlie"}),
+            ("E", 6, 0, {"e-bravo-alpha"}),
+            ("E", 6, 6, {"e-bravo-alpha"}),
+        ],
+    )
+    def test_closes_the_segments_that_it_covers(self, direction, start_km, end_km, expected_ids):
+        store_reading(km=6, direction="W")
+        store_reading(km=6, direction="E")
+        TrafficEventFactory(type="closure", direction=direction, start_km=start_km, end_km=end_km)
+
+        rows = read_json("/traveltimes")
+
+        assert {row["segmentId"] for row in rows if row["speedState"] == "closed"} == expected_ids
+
+    def test_closes_a_segment_that_has_never_had_data(self):
+        TrafficEventFactory(type="closure")
+
+        assert read_travel_time()["speedState"] == "closed"
+
+    @pytest.mark.parametrize(
+        "values", [{"type": "closure", "status": "cleared"}, {"type": "queue"}]
+    )
+    def test_only_an_active_closure_closes_a_segment(self, values):
+        store_reading()
+        TrafficEventFactory(**values)
+
+        assert read_travel_time()["speedState"] == "free"
