@@ -27,7 +27,7 @@ function useRecordedProps<Props>(propsById: Map<string, Props>, props: Props): v
   }, [propsById, id, props]);
 }
 
-/** Markers render as buttons named by their label. The map itself has the test id `map`. */
+/** A marker renders as a button or image named by its label. The map itself has the test id `map`. */
 export function createFakeMap(): FakeMap {
   const views = new Map<string, MapViewProps>();
   const polylines = new Map<string, MapPolylineProps>();
@@ -40,7 +40,7 @@ export function createFakeMap(): FakeMap {
     useImperativeHandle(props.ref, () => ({
       moveCamera: (camera, durationMs) => {
         cameraMoves.push(camera);
-        setTimeout(() => props.onCameraChange(camera), durationMs);
+        setTimeout(() => props.onCameraChange(camera, false), durationMs);
       },
     }));
     return (
@@ -60,7 +60,8 @@ export function createFakeMap(): FakeMap {
   function Marker(props: MapMarkerProps): ReactElement {
     renderCounts.marker += 1;
     useRecordedProps(markers, props);
-    return <Pressable role="button" aria-label={props.label} onPress={props.onPress} />;
+    const role = props.onPress ? 'button' : 'img';
+    return <Pressable role={role} aria-label={props.label} onPress={props.onPress} />;
   }
 
   return {

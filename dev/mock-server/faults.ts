@@ -28,6 +28,13 @@ function waitUnlessAborted(signal: AbortSignal, delayMs?: number): Promise<void>
   });
 }
 
+/** A 304 has no body to truncate. */
+function withoutEtag(request: Request): Request {
+  const headers = new Headers(request.headers);
+  headers.delete('If-None-Match');
+  return new Request(request, { headers });
+}
+
 async function truncateBody(response: Response): Promise<Response> {
   const body = await response.text();
   return new Response(body.slice(0, body.length / 2), { headers: response.headers });
@@ -57,6 +64,6 @@ export async function handleWithFault(
         const headers = { 'Content-Type': 'text/html' };
         return new Response('<html><body>Sign in to the Wi-Fi</body></html>', { headers });
       }
-      return truncateBody(await handleRequest(new Request(request, { headers: {} })));
+      return truncateBody(await handleRequest(withoutEtag(request)));
   }
 }

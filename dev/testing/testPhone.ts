@@ -1,10 +1,11 @@
 import { type Runtime, startRuntime } from '../../src/runtime/startRuntime';
-import { HOUR_MS, SECOND_MS } from '../../src/shared/constants/units';
+import { SECOND_MS } from '../../src/shared/constants/units';
 import type { MapComponents, Permissions } from '../../src/shared/services';
 import { createSettingsStore, type Settings } from '../../src/store/settingsStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createMockServer, type MockServer } from '../mock-server/createMockServer';
 import type { MockData } from '../mock-server/mockData';
+import { getKmEachSecond } from './simulatedDrive';
 import { createFix, type FixOptions } from './factories';
 import { createTestClock, type StepRunner, type TestClock } from './testClock';
 
@@ -71,12 +72,13 @@ afterEach(async () => {
 });
 
 function getDriveFixes({ fromKm, toKm, speedKmh = 80, ...overrides }: DriveOptions): FixOptions[] {
-  const stepKm = (speedKmh * SECOND_MS) / HOUR_MS;
-  const stepCount = Math.ceil(Number((Math.abs(toKm - fromKm) / stepKm).toFixed(6)));
-  const kmSign = Math.sign(toKm - fromKm);
-  const kms = Array.from({ length: stepCount }, (_, index) => fromKm + index * stepKm * kmSign);
-  const direction = kmSign < 0 ? 'E' : 'W';
-  return [...kms, toKm].map(km => ({ direction, km, speedKmh, ...overrides }));
+  const direction = toKm < fromKm ? 'E' : 'W';
+  return getKmEachSecond(fromKm, toKm, speedKmh).map(km => ({
+    direction,
+    km,
+    speedKmh,
+    ...overrides,
+  }));
 }
 
 export async function startTestPhone(

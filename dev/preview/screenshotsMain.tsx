@@ -1,0 +1,87 @@
+/** The entry point of `npm run screenshots`: the app on fakes alone, launched by each spec. */
+import { type Runtime, startRuntime } from '../../src/runtime/startRuntime';
+import type { Permissions } from '../../src/shared/services';
+import type { Language } from '../../src/shared/types/language';
+import { type AppStore, createAppStore } from '../../src/store/appStore';
+import { SECOND_MS } from '../../src/shared/constants/units';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createInitialState, type InitialRoute } from '../testing/initialState';
+import type { UntimedFix } from '../testing/simulatedDrive';
+import { previewMap } from './map';
+import { renderPhone } from './phone/renderPhone';
+
+type StoredState<Name extends 'settings' | 'commute' | 'reports' | 'rescue'> = Partial<
+  ReturnType<AppStore[Name]['getState']>
+>;
+
+export interface LaunchOptions {
+  /** Opens on this route, above Home. Without it, the app chooses its first screen. */
+  route?: InitialRoute;
+  /** Onboarding is complete unless these say otherwise. */
+  settings?: StoredState<'settings'>;
+  commute?: StoredState<'commute'>;
+  reports?: StoredState<'reports'>;
+  rescue?: StoredState<'rescue'>;
+  /** Every permission is granted unless these say otherwise. */
+  permissions?: Partial<Permissions>;
+  isOnline?: boolean;
+  /** False simulates a build without a Maps key. */
+  hasMap?: boolean;
+}
+
+export interface LaunchedPhone {
+  fakes: FakeServices;
+  runtime: Runtime;
+  /** Delivers `fix` now, and again each second that passes without another. Null stops that. */
+  holdFix: (fix: UntimedFix | null) => void;
+}
+
+declare global {
+  interface Window {
+    launchApp: typeof launchApp;
+  }
+}
+
+async function saveStoredState(fakes: FakeServices, options: LaunchOptions): Promise<void> {
+  const { settings, commute, reports, rescue } = await createAppStore(fakes);
+  settings.setState({ hasCompletedOnboarding: true, ...options.settings });
+  commute.setState(options.commute ?? {});
+  reports.setState(options.reports ?? {});
+  rescue.setState(options.rescue ?? {});
+  await Promise.all([settings, commute, reports, rescue].map(store => store.waitUntilSaved()));
+}
+
+function createFixHolder(fakes: FakeServices): LaunchedPhone['holdFix'] {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return function holdFix(fix) {
+    clearTimeout(timer);
+    if (fix) {
+      fakes.location.emitFix({ ...fix, timestampMs: Date.now() });
+      timer = setTimeout(() => holdFix(fix), SECOND_MS);
+    }
+  };
+}
+
+async function launchApp(
+  apiBaseUrl: string,
+  language: Language,
+  options: LaunchOptions,
+): Promise<LaunchedPhone> {
+  const { route, permissions = {}, isOnline = true, hasMap = true } = options;
+  const fakes = createFakeServices({
+    apiBaseUrl,
+    fetch: request => fetch(request),
+    map: hasMap ? previewMap : null,
+  });
+  fakes.locale.languageCodes = [language];
+  fakes.network.setConnected(isOnline);
+  fakes.permissions.setPermissions(permissions);
+  fakes.photos.getPhotoUri = photoId => `${apiBaseUrl}/fake-photos/${photoId}`;
+  await saveStoredState(fakes, options);
+
+  const runtimePromise = startRuntime(fakes);
+  renderPhone(fakes, runtimePromise, route && createInitialState(route));
+  return { fakes, runtime: await runtimePromise, holdFix: createFixHolder(fakes) };
+}
+
+window.launchApp = launchApp;

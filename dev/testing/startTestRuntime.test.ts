@@ -1,0 +1,32 @@
+import { DAY_MS, MINUTE_MS } from '../../src/shared/constants/units';
+import { startTestRuntime } from './startTestRuntime';
+
+describe('startTestRuntime', () => {
+  it('completes the request of each timer before the next timer fires', async () => {
+    const phone = await startTestRuntime();
+
+    await phone.advanceTime(3 * MINUTE_MS);
+
+    const statuses = phone.server.getRequests('/events').map(request => request.status);
+    expect(statuses).toEqual([200, 304, 304, 304]);
+  });
+
+  it('ends a drive exactly at the requested km', async () => {
+    const phone = await startTestRuntime();
+
+    await phone.drive({ fromKm: 10, toKm: 9.5 });
+
+    const { position } = phone.runtime.store.tracking.getState();
+    expect(position?.direction).toBe('E');
+    expect(position?.km).toBeCloseTo(9.5, 3);
+  });
+
+  it('keeps the storage across a restart', async () => {
+    const phone = await startTestRuntime();
+    const { deviceId } = phone.runtime.store;
+
+    await phone.restart({ afterMs: DAY_MS });
+
+    expect(phone.runtime.store.deviceId).toBe(deviceId);
+  });
+});

@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+
+import { LANGUAGES } from '../../src/shared/types/language';
+import { getChromiumLaunchOptions } from '../support/chromium';
+import type { ScreenshotOptions } from './harness';
+
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+  { width: 430, height: 932 },
+];
+const PORT = process.env.SCREENSHOTS_PORT ?? '5174';
+const BASE_URL = `http://localhost:${PORT}`;
+
+// The specs build their data in Node, which must agree with the browser on the date.
+process.env.TZ = 'Europe/Rome';
+// Playwright empties its output directory, so concurrent runs need one each. Workers inherit this.
+process.env.SCREENSHOTS_RUN_ID ??= String(process.pid);
+
+export default defineConfig<ScreenshotOptions>({
+  outputDir: `../../build/test-results/screenshots-${process.env.SCREENSHOTS_RUN_ID}`,
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    actionTimeout: 15_000,
+    deviceScaleFactor: 2,
+    timezoneId: process.env.TZ,
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  projects: VIEWPORTS.flatMap(viewport =>
+    LANGUAGES.map(language => ({
+      name: `${viewport.width}x${viewport.height}-${language}`,
+      use: { viewport, language },
+    })),
+  ),
+  webServer: {
+    command: `vite --config dev/preview/vite.config.mjs --mode screenshots --port ${PORT}`,
+    cwd: '../..',
+    url: `${BASE_URL}/screenshots.html`,
+    reuseExistingServer: true,
+  },
+});

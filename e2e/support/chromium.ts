@@ -1,0 +1,13 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const pathMatches = EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true }));
+  const executablePath = process.env.CHROMIUM_PATH ?? pathMatches.find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return { executablePath };
+}
