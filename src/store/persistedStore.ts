@@ -27,8 +27,13 @@ export async function createPersistedStore<State extends object>(
   { name, version, schema }: PersistedStoreOptions<State>,
 ): Promise<PersistedStore<State>> {
   let latestWrite = Promise.resolve(true);
+  let hasReadEntry = false;
 
   async function writeItem(key: string, value: string): Promise<boolean> {
+    // An entry that could not be read may be intact, so it is kept for the next launch.
+    if (!hasReadEntry) {
+      return false;
+    }
     try {
       await storage.setItem(key, value);
       return true;
@@ -39,7 +44,12 @@ export async function createPersistedStore<State extends object>(
   }
 
   const orderedStorage: StateStorage = {
-    ...storage,
+    removeItem: storage.removeItem,
+    getItem: async key => {
+      const value = await storage.getItem(key);
+      hasReadEntry = true;
+      return value;
+    },
     // Chained, so that an older state never overwrites a newer one.
     setItem: (key, value) => {
       latestWrite = latestWrite.then(() => writeItem(key, value));

@@ -1,9 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
+import { hashKey, hydrate, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import type { PersistenceServices } from './persistedStore';
 
@@ -29,7 +26,11 @@ export async function persistQuery(
   });
 
   try {
-    await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+    // Not persistQueryClientRestore, which deletes the entry when a read fails.
+    const stored = await persister.restoreClient();
+    if (stored) {
+      hydrate(queryClient, stored.clientState);
+    }
   } catch (error) {
     logger.warn(`Cannot load storage key "${key}"`, error);
   }

@@ -4,10 +4,10 @@ import { runWithTimeout } from './runWithTimeout';
 export const READ_TIMEOUT_MS = 15_000;
 const HTTP_NOT_MODIFIED = 304;
 
-interface ReadOptions {
+type ReadOptions = {
   headers: { 'If-None-Match'?: string };
   signal: AbortSignal;
-}
+};
 
 /**
  * Wraps one GET so that an unchanged resource costs only its headers.

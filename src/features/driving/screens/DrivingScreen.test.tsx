@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCamera,
+  createCheckpoint,
+  createEvent,
+  createServiceArea,
+  createTravelTimes,
+  getIsoTime,
+} from '../../../../dev/testing/factories';
+import { openDrivingDisplay } from '../../../../dev/testing/openDrivingDisplay';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
+
+describe('opening and closing', () => {
+  it('acceptance check 2: opens after two fixes on the road, with both section times', async () => {
+    const travelTimes = createTravelTimes({
+      'w-bravo-charlie': { minutes: 5 },
+      'w-charlie-delta': { minutes: 9 },
+    });
+    const app = await renderApp({ data: { travelTimes } });
+    await app.emitFix({ km: 6, speedKmh: 80 });
+    await app.emitFix({ km: 6.022, speedKmh: 80 });
+
+    await app.press(/Driving display/);
+
+    expect(screen.getByText('5 min')).toBeOnTheScreen();
+    expect(screen.getByText('9 min')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 6: closes with a toast after three fixes off the road', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.leaveRoad();
+
+    expect(screen.queryByText('This section')).not.toBeOnTheScreen();
+    expect(screen.getByText('You have left the road')).toBeOnTheScreen();
+  });
+
+  it('has Close as its only button', async () => {
+    await openDrivingDisplay(6);
+
+    expect(screen.getByRole('button')).toHaveTextContent(/Close/);
+  });
+
+  it('keeps the screen awake', async () => {
+    const app = await openDrivingDisplay(6);
+
+    expect(app.fakes.keepAwake.isActive).toBe(true);
+  });
+
+  it('lets the screen sleep after Close', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.press('Close');
+
+    expect(app.fakes.keepAwake.isActive).toBe(false);
+  });
+
+  it('suspends the 60 s poll', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.advanceTime(2 * MINUTE_MS);
+
+    expect(app.server.getRequests('/traveltimes')).toHaveLength(1);
+  });
+});
+
+describe('sections', () => {
+  it('shows "n/a" for a travel time older than 15 min', async () => {
+    const travelTimes = createTravelTimes({
+      'w-bravo-charlie': { updatedAt: getIsoTime(-16 * MINUTE_MS) },
+    });
+
+    await openDrivingDisplay(6, { data: { travelTimes } });
+
+    expect(screen.getByText('n/a')).toBeOnTheScreen();
+  });
+
+  it('shows a closed section without a time', async () => {
+    const travelTimes = createTravelTimes({ 'w-charlie-delta': { speedState: 'closed' } });
+
+    await openDrivingDisplay(6, { data: { travelTimes } });
+
+    expect(screen.getByText('Closed')).toBeOnTheScreen();
+  });
+
+  it('has no next section in the last one', async () => {
+    await openDrivingDisplay(27);
+
+    expect(screen.getByText('End of the road')).toBeOnTheScreen();
+  });
+});
+
+describe('what is ahead', () => {
+  it('shows the type and distance of the nearest event', async () => {
+    await openDrivingDisplay(6, { data: { events: [createEvent({ startKm: 8.3 })] } });
+
+    expect(screen.getByText('Accident')).toBeOnTheScreen();
+    expect(screen.getByText('2.3 km')).toBeOnTheScreen();
+  });
+
+  it('shows "Now" inside an event', async () => {
+    await openDrivingDisplay(6, {
+      data: { events: [createEvent({ type: 'roadwork', startKm: 5, endKm: 8 })] },
+    });
+
+    expect(screen.getByText('Now')).toBeOnTheScreen();
+  });
+
+  it('shows the distances to the next camera and service area', async () => {
+    await openDrivingDisplay(6, {
+      data: { cameras: [createCamera({ km: 7.7 })], serviceAreas: [createServiceArea({ km: 21 })] },
+    });
+
+    expect(screen.getByText('1.7 km')).toBeOnTheScreen();
+    expect(screen.getByText('15 km')).toBeOnTheScreen();
+  });
+
+  it.each(['No events ahead', 'No camera ahead', 'No service area'])(
+    'shows "%s" on an empty road',
+    async text => {
+      await openDrivingDisplay(6);
+
+      expect(screen.queryAllByText(text)).not.toHaveLength(0);
+    },
+  );
+
+  it('does not promise a clear road while offline', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.setOnline(false);
+
+    expect(screen.getByText('No recent event data')).toBeOnTheScreen();
+  });
+});
+
+describe('without GPS', () => {
+  it('shows "Weak GPS signal"', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.advanceTime(3 * SECOND_MS);
+
+    expect(screen.getByText('Weak GPS signal')).toBeOnTheScreen();
+  });
+
+  it('hides distances once the estimate has expired', async () => {
+    const app = await openDrivingDisplay(6, {
+      data: {
+        events: [createEvent({ startKm: 20 })],
+        serviceAreas: [createServiceArea({ km: 21 })],
+      },
+    });
+
+    await app.advanceTime(65 * SECOND_MS);
+
+    expect(screen.queryByText(/\d km$/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('in an average-speed zone', () => {
+  function createZoneData() {
+    return {
+      checkpoints: [
+        createCheckpoint({ kind: 'average_start', km: 10 }),
+        createCheckpoint({ kind: 'average_end', km: 13 }),
+      ],
+    };
+  }
+
+  it('shows the running average and the distance left', async () => {
+    const app = await openDrivingDisplay(9.96, { data: createZoneData() });
+
+    await app.drive({ fromKm: 9.98, toKm: 10.2, speedKmh: 72 });
+
+    expect(screen.getByText('Average · 2.8 km left')).toBeOnTheScreen();
+  });
+
+  it('says that the average is over the limit', async () => {
+    const app = await openDrivingDisplay(9.96, { data: createZoneData() });
+
+    await app.drive({ fromKm: 9.99, toKm: 10.2, speedKmh: 108 });
+
+    expect(screen.getByText('Too fast · 2.8 km left')).toBeOnTheScreen();
+  });
+
+  it('shows no average to a driver who joined inside the zone', async () => {
+    await openDrivingDisplay(11, { data: createZoneData() });
+
+    expect(screen.getByText('Zone · 2.0 km left')).toBeOnTheScreen();
+  });
+});
