@@ -1,0 +1,22 @@
+import { AppState } from 'react-native';
+
+import type { AppStateService } from '../shared/services';
+
+/** iOS is `inactive` under a system dialog or a call banner, while the app is still visible. */
+function isForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export const appState: AppStateService = {
+  isForeground,
+  subscribe: listener => {
+    let wasForeground = isForeground();
+    const subscription = AppState.addEventListener('change', () => {
+      if (isForeground() !== wasForeground) {
+        wasForeground = isForeground();
+        listener(wasForeground);
+      }
+    });
+    return () => subscription.remove();
+  },
+};

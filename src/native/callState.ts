@@ -1,0 +1,6 @@
+import type { CallStateService } from '../shared/services';
+import NativeCallState from './specs/NativeCallState';
+
+export const callState: CallStateService = {
+  isCallActive: () => NativeCallState.isCallActive(),
+};
