@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Corsia</string>
+    <string name="app_name" translatable="false">Corsia</string>
 </resources>

@@ -1,0 +1,5 @@
+import { generateIcons } from './generateIcons';
+import { generateTones } from './generateTones';
+
+generateTones();
+generateIcons();
