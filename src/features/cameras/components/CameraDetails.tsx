@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { findSegmentAt } from '../../../domain/roadOrder';
+import type { Camera } from '../../../shared/api/types';
+import { Card } from '../../../shared/components/Card';
+import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
+import { RoundButton } from '../../../shared/components/RoundButton';
+import { screenContentStyle } from '../../../shared/components/Screen';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { ShowOnMapButton } from '../../../shared/components/ShowOnMapButton';
+import { Text } from '../../../shared/components/Text';
+import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
+import { useNowMs } from '../../../shared/hooks/useNowMs';
+import type { RootStackParamList } from '../../../shared/types/navigation';
+import type { QueryStatus } from '../../../shared/types/queryStatus';
+import { useSections } from '../../../store/hooks/useRoadData';
+import type { CameraFeed } from '../hooks/useCameraFeed';
+import { getNeighbours } from '../utils/cameraOrder';
+import { CameraTile } from './CameraTile';
+import { TileRow } from './TileRow';
+
+function CaptureTime({ capturedAt }: Pick<Camera, 'capturedAt'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge, formatTime } = useFormatter();
+  const nowMs = useNowMs();
+  const label = capturedAt
+    ? t('cameras.takenAt', { time: formatTime(capturedAt), age: formatAge(capturedAt, nowMs) })
+    : t('cameras.noImage');
+  return <Text variant="rowTitle">{label}</Text>;
+}
+
+interface CameraDetailsProps {
+  camera: Camera;
+  feed: CameraFeed;
+  status: QueryStatus;
+}
+
+/** Everything below the image: its time, the traffic there, and the neighbouring cameras. */
+export function CameraDetails({ camera, feed, status }: CameraDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList, 'Camera'>>();
+  const { road, segments } = feed.staticData;
+  const locationLabel = useLocationLabel(road, camera);
+  const segment = findSegmentAt(segments, camera);
+  const section = useSections().find(candidate => candidate.segment.id === segment?.id);
+  const { previous, next } = getNeighbours(camera, feed.cameras, segments);
+
+  function renderNeighbour(neighbour: Camera, title: string): ReactElement {
+    return (
+      <CameraTile
+        camera={neighbour}
+        title={title}
+        retryKey={feed.refreshedAtMs}
+        onPress={cameraId => navigation.setParams({ cameraId })}
+      />
+    );
+  }
+
+  return (
+    <ScrollView
+      contentContainerStyle={screenContentStyle}
+      refreshControl={renderRefreshControl(status)}
+    >
+      <View style={styles.summary}>
+        <View style={styles.texts}>
+          <CaptureTime capturedAt={camera.capturedAt} />
+          <Text variant="caption" color={colors.textMuted}>
+            {locationLabel}
+          </Text>
+        </View>
+        <RoundButton
+          icon="refresh"
+          label={t('cameras.refresh')}
+          isBusy={status.isRefreshing}
+          onPress={status.refresh}
+        />
+      </View>
+      {section && (
+        <>
+          <SectionLabel>{t('cameras.onThisStretch')}</SectionLabel>
+          <Card style={styles.section}>
+            <TravelTimeRow section={section} />
+          </Card>
+        </>
+      )}
+      {(previous ?? next) && (
+        <>
+          <SectionLabel>{t('cameras.alongTheRoad')}</SectionLabel>
+          <TileRow
+            left={previous && renderNeighbour(previous, `‹ ${previous.name}`)}
+            right={next && renderNeighbour(next, `${next.name} ›`)}
+          />
+        </>
+      )}
+      <View style={styles.spacer} />
+      <ShowOnMapButton selection={{ kind: 'camera', id: camera.id }} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.lg },
+  texts: { flex: 1 },
+  section: { paddingVertical: spacing.xs },
+  spacer: { flexGrow: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Camera } from '../../../shared/api/types';
+import { RemoteImage } from '../../../shared/components/RemoteImage';
+import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { useResolveUrl } from '../../../shared/hooks/useResolveUrl';
+import { useSettings } from '../../../store/hooks/useAppStore';
+import { StalePill } from './StalePill';
+import { ZoomableView } from './ZoomableView';
+
+interface CameraImageProps {
+  camera: Camera;
+  retryKey: number;
+}
+
+/** The latest frame at full width: high quality, or low quality with data saver on. */
+export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElement {
+  const { t } = useTranslation();
+  const dataSaver = useSettings(settings => settings.dataSaver);
+  const resolveUrl = useResolveUrl();
+  const nowMs = useNowMs();
+
+  const image = (
+    <RemoteImage
+      uri={resolveUrl(dataSaver ? camera.thumbUrl : camera.imageUrl)}
+      previewUri={resolveUrl(camera.thumbUrl)}
+      label={t('cameras.imageLabel', { name: camera.name })}
+      retryKey={retryKey}
+      hasRetryButton
+      resizeMode="contain"
+      style={styles.image}
+    />
+  );
+  if (camera.capturedAt === null) {
+    return image;
+  }
+  return (
+    <View>
+      <ZoomableView>{image}</ZoomableView>
+      <StalePill capturedAt={camera.capturedAt} nowMs={nowMs} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { borderRadius: 0 },
+});

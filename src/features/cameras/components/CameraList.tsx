@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { Camera } from '../../../shared/api/types';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Notice } from '../../../shared/components/Notice';
+import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
+import type { QueryStatus } from '../../../shared/types/queryStatus';
+import { useSettings } from '../../../store/hooks/useAppStore';
+import type { CameraFeed } from '../hooks/useCameraFeed';
+import { type CameraRow, type CameraSection, getCameraSections } from '../utils/cameraOrder';
+import { CameraTile } from './CameraTile';
+import { TileRow } from './TileRow';
+
+// Every mounted row downloads its thumbnails, so the list mounts little beyond the viewport.
+const INITIAL_ROW_COUNT = 5;
+const WINDOW_SIZE_VIEWPORTS = 2;
+
+interface CameraListProps {
+  feed: CameraFeed;
+  status: QueryStatus;
+}
+
+export function CameraList({ feed, status }: CameraListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dataSaver = useSettings(settings => settings.dataSaver);
+  const { cameras, refreshedAtMs } = feed;
+  const { road, segments } = feed.staticData;
+  const sections = useMemo(() => getCameraSections(cameras, segments), [cameras, segments]);
+
+  function renderTile(camera: Camera): ReactElement {
+    return (
+      <CameraTile
+        key={camera.id}
+        camera={camera}
+        retryKey={refreshedAtMs}
+        onPress={cameraId => navigation.navigate('Camera', { cameraId })}
+      />
+    );
+  }
+
+  return (
+    <SectionList<CameraRow, CameraSection>
+      sections={sections}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE_VIEWPORTS}
+      stickySectionHeadersEnabled
+      contentContainerStyle={styles.content}
+      refreshControl={renderRefreshControl(status)}
+      ListHeaderComponent={
+        dataSaver ? (
+          <Notice icon="leaf" color={colors.info} message={t('cameras.dataSaver')} />
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={CAMERA_ICON}
+          title={t('cameras.empty.title')}
+          message={t('cameras.empty.message')}
+        />
+      }
+      renderSectionHeader={({ section }) => (
+        <View style={styles.heading}>
+          <SectionLabel>
+            {t('common.towards', { destination: road.destinations[section.key] })}
+          </SectionLabel>
+        </View>
+      )}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <TileRow left={renderTile(item.first)} right={item.second && renderTile(item.second)} />
+        </View>
+      )}
+    />
+  );
+}
+
+// Padding instead of `gap`, which the list leaves out when it measures unmounted rows.
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  heading: { paddingBottom: spacing.sm, backgroundColor: colors.background },
+  row: { paddingBottom: spacing.md },
+});

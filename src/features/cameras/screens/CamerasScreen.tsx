@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LivePill } from '../../../shared/components/LivePill';
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { useSettings } from '../../../store/hooks/useAppStore';
+import { CameraList } from '../components/CameraList';
+import { CameraListSkeleton } from '../components/CameraSkeletons';
+import { useCameraFeed } from '../hooks/useCameraFeed';
+
+export function CamerasScreen(): ReactElement {
+  const { t } = useTranslation();
+  const autoRefresh = useSettings(settings => !settings.dataSaver);
+  const { feed, status } = useCameraFeed({ autoRefresh });
+
+  return (
+    <Screen
+      title={t('cameras.title')}
+      status={status}
+      headerAccessory={status.isLive && autoRefresh && <LivePill />}
+    >
+      {feed ? (
+        <CameraList feed={feed} status={status} />
+      ) : (
+        <QueryPlaceholder status={status} skeleton={<CameraListSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { getLowestPrices, PRICE_FRACTION_DIGITS } from '../../../domain/fuelPrices';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { useCommute } from '../../../store/hooks/useCommute';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+
+/** The commute, with its time only when that needs no caveat. */
+export function useTravelTimesSubtitle(): string {
+  const { t } = useTranslation();
+  const { formatMinutes } = useFormatter();
+  const commute = useCommute();
+
+  if (commute.status !== 'ready') {
+    return t('more.travelTimesSubtitle');
+  }
+  const route = `${commute.entry} › ${commute.exit}`;
+  const { minutes, hasStaleSection, hasClosedSection } = commute.total;
+  if (minutes === null || hasStaleSection || hasClosedSection) {
+    return route;
+  }
+  return `${route}, ${formatMinutes(minutes)} ${t('common.minutesUnit')}`;
+}
+
+/** The lowest petrol price that is not outdated. */
+export function useServiceAreasSubtitle(): string {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const serviceAreas = useStaticDataQuery().data?.serviceAreas ?? [];
+  const { petrol } = getLowestPrices(serviceAreas, useNowMs());
+
+  return petrol === undefined
+    ? t('serviceAreas.fuelPrices')
+    : t('more.petrolFrom', { price: formatNumber(petrol, PRICE_FRACTION_DIGITS) });
+}

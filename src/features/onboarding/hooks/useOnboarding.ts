@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { useRuntime } from '../../../runtime/useRuntime';
+import type { PermissionName, Permissions } from '../../../shared/services';
+import type { AlertLimitation } from '../../../shared/types/alertLimitation';
+import { usePermissions } from '../../../store/hooks/usePermissions';
+
+/** One card for each permission, in the order in which they are requested. */
+export const STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
+
+const LIMITATIONS: Record<PermissionName, AlertLimitation> = {
+  location: 'location_denied',
+  backgroundLocation: 'background_location_denied',
+  notifications: 'notifications_denied',
+};
+
+export interface Onboarding {
+  step: PermissionName;
+  /** `denied` until the driver has answered on this card, unless the permission is granted. */
+  status: Permissions[PermissionName];
+  isRequesting: boolean;
+  requestPermission: () => Promise<void>;
+  /** For a `blocked` or `approximate` status: asks again, or opens the phone's settings. */
+  resolveStatus: () => Promise<void>;
+  /** After the last card, completes the onboarding. */
+  goForward: () => void;
+  /** Undefined on the first card. */
+  goBack: (() => void) | undefined;
+}
+
+export function useOnboarding(): Onboarding {
+  const runtime = useRuntime();
+  const permissions = usePermissions(state => state.permissions);
+  const [step, setStep] = useState<PermissionName>(STEPS[0]);
+  const [answer, setAnswer] = useState<Onboarding['status']>('denied');
+  const [isRequesting, setIsRequesting] = useState(false);
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  const nextStep = STEPS[STEPS.indexOf(step) + 1];
+
+  function openStep(newStep: PermissionName): void {
+    setStep(newStep);
+    setAnswer('denied');
+  }
+
+  function goForward(): void {
+    if (nextStep) {
+      openStep(nextStep);
+    } else {
+      runtime.store.settings.setState({ hasCompletedOnboarding: true });
+    }
+  }
+
+  /** Both platforms grant background location only on top of foreground location. */
+  async function getAnswer(): Promise<Onboarding['status']> {
+    if (step === 'backgroundLocation' && permissions.location !== 'granted') {
+      const locationAnswer = await runtime.permissions.requestPermission('location');
+      if (locationAnswer !== 'granted') {
+        return locationAnswer;
+      }
+    }
+    return runtime.permissions.requestPermission(step);
+  }
+
+  async function requestPermission(): Promise<void> {
+    setIsRequesting(true);
+    const newAnswer = await getAnswer();
+    setIsRequesting(false);
+    if (newAnswer === 'blocked' || newAnswer === 'approximate') {
+      setAnswer(newAnswer);
+    } else {
+      goForward();
+    }
+  }
+
+  return {
+    step,
+    status: permissions[step] === 'granted' ? 'granted' : answer,
+    isRequesting,
+    requestPermission,
+    resolveStatus: () => runtime.permissions.resolveLimitation(LIMITATIONS[step]),
+    goForward,
+    goBack: previousStep && (() => openStep(previousStep)),
+  };
+}

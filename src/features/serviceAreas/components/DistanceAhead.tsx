@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPointsAhead } from '../../../domain/roadOrder';
+import type { ServiceArea } from '../../../shared/api/types';
+import { Text } from '../../../shared/components/Text';
+import { colors } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useTracking } from '../../../store/hooks/useAppStore';
+
+/** Renders nothing unless the service area is ahead of a driver whose position is known. */
+export function DistanceAhead({ serviceArea }: { serviceArea: ServiceArea }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const distance = useTracking(({ position, signal }) => {
+    const [ahead] = position && signal !== 'lost' ? getPointsAhead([serviceArea], position) : [];
+    return ahead && formatDistance(ahead.distanceM);
+  });
+
+  if (distance === undefined) {
+    return null;
+  }
+  return (
+    <Text variant="captionStrong" color={colors.accent}>
+      {t('serviceAreas.distanceAhead', { distance })}
+    </Text>
+  );
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { getLowestPrices } from '../../../domain/fuelPrices';
+import { getDirections, getPointsInDrivingOrder } from '../../../domain/roadOrder';
+import type { ServiceArea, StaticData } from '../../../shared/api/types';
+import { type DirectionChoice, DirectionFilter } from '../../../shared/components/DirectionFilter';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Pill } from '../../../shared/components/Pill';
+import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
+import { screenContentStyle } from '../../../shared/components/Screen';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
+import { useNowMs } from '../../../shared/hooks/useNowMs';
+import type { QueryStatus } from '../../../shared/types/queryStatus';
+import { useTracking } from '../../../store/hooks/useAppStore';
+import { LOWEST_PRICE_ICON } from './FuelPriceGrid';
+import { ServiceAreaCard } from './ServiceAreaCard';
+
+/** One direction is in driving order, and both together are in km order. */
+function selectServiceAreas(staticData: StaticData, direction: DirectionChoice): ServiceArea[] {
+  const { serviceAreas, segments } = staticData;
+  return direction === 'both'
+    ? [...serviceAreas].sort((first, second) => first.km - second.km)
+    : getPointsInDrivingOrder(serviceAreas, segments, direction);
+}
+
+function PriceLegend({ hasLowestPrice }: { hasLowestPrice: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.legend}>
+      <Text variant="caption" color={colors.textMuted} style={styles.units}>
+        {t('serviceAreas.units')}
+      </Text>
+      {hasLowestPrice && (
+        <Pill
+          icon={LOWEST_PRICE_ICON}
+          label={t('serviceAreas.lowestPrice')}
+          color={colors.success}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ServiceAreaListProps {
+  staticData: StaticData;
+  status: QueryStatus;
+}
+
+export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const drivingDirection = useTracking(tracking => tracking.position?.direction);
+  const [direction, setDirection] = useState<DirectionChoice>(drivingDirection ?? 'both');
+
+  const { road, segments } = staticData;
+  const roadHasServiceAreas = staticData.serviceAreas.length > 0;
+  const serviceAreas = selectServiceAreas(staticData, direction);
+  const lowestPrices = getLowestPrices(serviceAreas, nowMs);
+
+  return (
+    <>
+      {roadHasServiceAreas && (
+        <View style={styles.filter}>
+          <DirectionFilter
+            road={road}
+            directions={getDirections(segments)}
+            value={direction}
+            onChange={setDirection}
+          />
+        </View>
+      )}
+      <FlatList
+        // A new filter starts from the top.
+        key={direction}
+        data={serviceAreas}
+        contentContainerStyle={screenContentStyle}
+        refreshControl={renderRefreshControl(status)}
+        ListHeaderComponent={
+          serviceAreas.length > 0 ? (
+            <PriceLegend hasLowestPrice={Object.keys(lowestPrices).length > 0} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SERVICE_AREA_ICON}
+            title={t('serviceAreas.empty.title')}
+            message={t(
+              roadHasServiceAreas ? 'serviceAreas.emptyDirection' : 'serviceAreas.empty.message',
+            )}
+          />
+        }
+        renderItem={({ item }) => (
+          <ServiceAreaCard
+            road={road}
+            serviceArea={item}
+            lowestPrices={lowestPrices}
+            onPress={serviceAreaId => navigation.navigate('ServiceArea', { serviceAreaId })}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  units: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FUELS } from '../../../domain/fuelPrices';
+import { Card } from '../../../shared/components/Card';
+import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
+import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+
+const LIST_CARD_COUNT = 4;
+
+export function ServiceAreaListSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton style={styles.filter} />
+      {Array.from({ length: LIST_CARD_COUNT }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <SkeletonCards count={1} />
+          <View style={styles.cells}>
+            {FUELS.map(fuel => (
+              <Skeleton key={fuel} style={styles.cell} />
+            ))}
+          </View>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { height: MIN_TOUCH_TARGET_DP },
+  card: { padding: 0 },
+  cells: { flexDirection: 'row', gap: 6, padding: spacing.lg, paddingTop: 0 },
+  cell: { flex: 1, height: 56 },
+});

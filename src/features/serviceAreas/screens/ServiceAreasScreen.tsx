@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { ServiceAreaList } from '../components/ServiceAreaList';
+import { ServiceAreaListSkeleton } from '../components/ServiceAreaListSkeleton';
+
+export function ServiceAreasScreen(): ReactElement {
+  const { t } = useTranslation();
+  const staticQuery = useStaticDataQuery();
+  const status = useQueryStatus([staticQuery]);
+
+  return (
+    <Screen title={t('serviceAreas.title')} status={status}>
+      {staticQuery.data ? (
+        <ServiceAreaList staticData={staticQuery.data} status={status} />
+      ) : (
+        <QueryPlaceholder status={status} skeleton={<ServiceAreaListSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Icon } from '../../../shared/components/Icon';
+import { Text } from '../../../shared/components/Text';
+import { showToast } from '../../../shared/components/Toast';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { useSettings } from '../../../store/hooks/useAppStore';
+
+const VOLUME_STEP = 0.05;
+
+export function VolumeRow(): ReactElement {
+  const { t } = useTranslation();
+  const { driving, store } = useRuntime();
+  const volume = useSettings(settings => settings.volume);
+
+  async function playTestTone(): Promise<void> {
+    const hasPlayed = await driving.playTestTone();
+    if (!hasPlayed) {
+      showToast(t('settings.testToneFailed'), 'volume-off');
+    }
+  }
+
+  // The native slider computes its steps in floating point, and can overshoot the maximum.
+  function saveVolume(value: number): void {
+    store.settings.setState({ volume: Number(value.toFixed(2)) });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <Text variant="rowTitle" style={styles.title}>
+          {t('settings.volume')}
+        </Text>
+        <Touchable onPress={() => void playTestTone()} style={styles.test}>
+          <Icon name="play" size={20} color={colors.accent} />
+          <Text variant="button" color={colors.accent}>
+            {t('settings.testTone')}
+          </Text>
+        </Touchable>
+      </View>
+      <View style={styles.line}>
+        <Icon name={volume === 0 ? 'volume-off' : 'volume-low'} color={colors.textMuted} />
+        <Slider
+          accessibilityLabel={t('settings.volume')}
+          value={volume}
+          step={VOLUME_STEP}
+          onValueChange={saveVolume}
+          tapToSeek
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.white}
+          style={styles.slider}
+        />
+        <Icon name="volume-high" color={colors.textMuted} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  test: { minHeight: MIN_TOUCH_TARGET_DP, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  slider: { flex: 1, height: MIN_TOUCH_TARGET_DP },
+});

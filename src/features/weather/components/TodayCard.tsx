@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import type { Forecast } from '../../../shared/api/types';
+import { Card } from '../../../shared/components/Card';
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { NumberText } from '../../../shared/components/NumberText';
+import { Divider } from '../../../shared/components/RowGroup';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
+import { TemperatureRange } from './TemperatureRange';
+
+function Sky({ glowColor }: { glowColor: string }): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="sky" x1="0" y1="0" x2="0.3" y2="1">
+            <Stop offset="0" stopColor={colors.info} stopOpacity={0.26} />
+            <Stop offset="1" stopColor={colors.info} stopOpacity={0} />
+          </LinearGradient>
+          <RadialGradient id="glow" cx="80%" cy="30%" fx="80%" fy="30%" r="45%">
+            <Stop offset="0" stopColor={glowColor} stopOpacity={0.22} />
+            <Stop offset="1" stopColor={glowColor} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#sky)" />
+        <Rect width="100%" height="100%" fill="url(#glow)" />
+      </Svg>
+    </View>
+  );
+}
+
+interface MeasureProps {
+  icon: IconName;
+  value: string;
+  label: string;
+}
+
+function Measure({ icon, value, label }: MeasureProps): ReactElement {
+  return (
+    <View accessible style={styles.measure}>
+      <Icon name={icon} color={colors.accent} />
+      <NumberText value={value} size={24} />
+      <Text variant="caption" color={colors.textSecondary} style={styles.measureLabel}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { icon, color } = FORECAST_APPEARANCES[forecast.icon];
+
+  return (
+    <Card style={styles.card}>
+      <Sky glowColor={color} />
+      <View accessible>
+        <Text variant="label" color={colors.textSecondary}>
+          {t('weather.today', { date: formatDate(forecast.date, 'ddd D MMM') })}
+        </Text>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <TemperatureRange forecast={forecast} size={68} allowFontScaling={false} />
+            <Text variant="title">{t(`weather.condition.${forecast.icon}`)}</Text>
+          </View>
+          <Icon name={icon} color={color} size={104} />
+        </View>
+      </View>
+      <Divider />
+      <View style={styles.measures}>
+        <Measure icon="water" value={`${forecast.rainPct}%`} label={t('weather.rain')} />
+        <Measure
+          icon="weather-windy"
+          value={`${forecast.windKmh} km/h`}
+          label={t('weather.wind')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: 20, overflow: 'hidden' },
+  summary: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
+  texts: { flex: 1 },
+  measures: { flexDirection: 'row' },
+  measure: { flex: 1, alignItems: 'center', gap: 2 },
+  measureLabel: { textAlign: 'center' },
+});

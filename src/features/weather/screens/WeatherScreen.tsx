@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
+import { Screen, screenContentStyle } from '../../../shared/components/Screen';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
+import { MIN_TOUCH_TARGET_DP } from '../../../shared/constants/theme';
+import { HOUR_MS } from '../../../shared/constants/units';
+import { useAppStore } from '../../../store/hooks/useAppStore';
+import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { ProvinceForecast } from '../components/ProvinceForecast';
+
+/** Forecasts change slowly and are not polled, so they count as live for longer than traffic. */
+const MAX_LIVE_AGE_MS = HOUR_MS;
+
+function WeatherSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton style={styles.tabsSkeleton} />
+      <Skeleton style={styles.todaySkeleton} />
+      <SkeletonCards count={2} />
+    </>
+  );
+}
+
+export function WeatherScreen(): ReactElement {
+  const { t } = useTranslation();
+  const staticQuery = useStaticDataQuery();
+  const forecastsQuery = useQuery(useAppStore().queries.forecasts);
+  const status = useQueryStatus([staticQuery, forecastsQuery], MAX_LIVE_AGE_MS);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const provinces = staticQuery.data?.road.provinces;
+
+  return (
+    <Screen title={t('weather.title')} status={status}>
+      {provinces && forecastsQuery.data ? (
+        <ScrollView
+          contentContainerStyle={screenContentStyle}
+          refreshControl={renderRefreshControl(status)}
+        >
+          <SegmentedControl
+            label={t('weather.province')}
+            options={provinces.map((province, index) => ({ value: index, label: province }))}
+            value={selectedIndex}
+            onChange={setSelectedIndex}
+          />
+          <ProvinceForecast
+            forecasts={forecastsQuery.data}
+            province={provinces[selectedIndex] ?? ''}
+          />
+        </ScrollView>
+      ) : (
+        <QueryPlaceholder status={status} skeleton={<WeatherSkeleton />} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabsSkeleton: { height: MIN_TOUCH_TARGET_DP },
+  todaySkeleton: { height: 280 },
+});
