@@ -4,8 +4,8 @@ import { check, PERMISSIONS } from 'react-native-permissions';
 
 import { colors } from '../shared/constants/theme';
 import type { ForegroundService } from '../shared/services';
+import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
 import { NOTIFICATION_ICON_NAME } from './androidResources';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
 
 export const START_TIMEOUT_MS = 10_000;
 

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 import type { SoundService, Tone } from '../shared/services';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
+import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
 import { getToneResourceName } from './toneFiles';
 
 /** Above the longest tone. iOS never calls back when it refuses to play. */

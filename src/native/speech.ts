@@ -3,7 +3,7 @@ import { type EventSubscription, Platform } from 'react-native';
 
 import type { SpeechService } from '../shared/services';
 import type { Language } from '../shared/types/language';
-import { rejectAfterTimeout } from './rejectAfterTimeout';
+import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
 
 /** Above the longest phrase, with the start of the speech engine. */
 export const SPEECH_TIMEOUT_MS = 12_000;
