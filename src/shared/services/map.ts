@@ -9,6 +9,9 @@ export interface MapCamera {
   zoom: number;
 }
 
+export const MIN_MAP_ZOOM = 6;
+export const MAX_MAP_ZOOM = 17;
+
 export interface MapHandle {
   moveCamera: (camera: MapCamera, durationMs: number) => void;
 }
@@ -30,6 +33,7 @@ export interface MapMarkerProps {
   coordinates: Coordinates;
   image: MarkerImageName;
   label: string;
+  /** Android reads it only on mount. */
   zIndex: number;
   rotationDeg?: number;
   onPress?: () => void;
@@ -41,7 +45,7 @@ export interface MapViewProps {
   /** The area that other views cover. A camera's `center` is the centre of the remainder. */
   padding: MapPadding;
   /** Called when a gesture or `moveCamera` ends. */
-  onCameraChange: (camera: MapCamera) => void;
+  onCameraChange: (camera: MapCamera, isGesture: boolean) => void;
   /** Called for a press on the map itself, not on a marker. */
   onPress: () => void;
   children: ReactNode;

@@ -1,0 +1,7 @@
+import type { LatLng } from 'react-native-maps';
+
+import type { Coordinates } from '../../shared/types/geo';
+
+export function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
