@@ -1,11 +1,12 @@
 import os
 import warnings
+from typing import cast
 
 import socketio
 from django.conf import settings
 from django.core.asgi import get_asgi_application
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.types import Receive, Scope, Send
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from devices.sockets import create_socket_server
 
@@ -14,7 +15,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # WhiteNoise streams the desk's small assets synchronously, and Django buffers them.
 warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume synchronous")
 
-django_application = get_asgi_application()
+django_application = cast(ASGIApp, get_asgi_application())
 
 
 async def limit_request_body(scope: Scope, receive: Receive, send: Send) -> None:

@@ -34,6 +34,7 @@ class SubmissionAdmin(admin.ModelAdmin):
     list_per_page = 50
     show_facets = admin.ShowFacets.NEVER
     show_full_result_count = False
+    sortable_by = []
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
@@ -48,7 +49,7 @@ class SubmissionAdmin(admin.ModelAdmin):
     def has_status_permission(self, request: HttpRequest) -> bool:
         return super().has_change_permission(request)
 
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Submission]:
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         direction_cases = [
             When(direction=value, then=Value(label)) for value, label in get_direction_choices()
         ]
@@ -121,7 +122,7 @@ class SubmissionAdmin(admin.ModelAdmin):
         return format_html('<span class="status-buttons">{}</span>', markup)
 
     @admin.display(description="Status")
-    def show_status(self, submission: Submission) -> str:
+    def show_status(self, submission: Any) -> str:
         variant = self.status_variants[submission.status]
         return format_badge(submission.get_status_display(), variant)
 

@@ -35,4 +35,4 @@ def enqueue_mail_task() -> None:
     """Start the task now if the broker answers at once. Otherwise Celery beat starts it later."""
     transport_options = {**settings.REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
     with current_app.connection_for_write(transport_options=transport_options) as connection:
-        send_queued_mail.apply_async(connection=connection, retry=False)
+        send_queued_mail.apply_async(producer=current_app.amqp.Producer(connection), retry=False)

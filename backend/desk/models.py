@@ -1,9 +1,7 @@
 from collections.abc import Mapping, Sequence
-from typing import ClassVar
+from typing import Any, ClassVar
 
 from django.conf import settings
-from django.contrib.contenttypes.fields import GenericForeignKey, GenericRelation
-from django.contrib.contenttypes.models import ContentType
 from django.db import models
 from django.utils import timezone
 
@@ -13,15 +11,14 @@ from road.models import Direction
 class StatusChange(models.Model):
     """The audit record of one status change of a report or rescue request."""
 
-    content_type = models.ForeignKey(ContentType, on_delete=models.CASCADE)
-    object_id = models.UUIDField(db_index=True)
-    submission = GenericForeignKey()
     status = models.CharField(max_length=16)
     changed_at = models.DateTimeField()
     # Null when the driver made the change.
     changed_by = models.ForeignKey(settings.AUTH_USER_MODEL, null=True, on_delete=models.PROTECT)
 
     class Meta:
+        abstract = True
+        default_permissions = ()
         ordering = ["changed_at"]
 
     def __str__(self) -> str:
@@ -38,6 +35,9 @@ class Submission(models.Model):
     # The statuses from which the retention period runs.
     CLOSED_STATUSES: ClassVar[Sequence[str]]
 
+    # The reverse relation of the subclass's StatusChange model.
+    status_changes: models.Manager[Any]
+
     # Generated on the phone, so that a retry is recognised.
     id = models.UUIDField(primary_key=True)
     device_id = models.UUIDField(db_index=True)
@@ -47,7 +47,6 @@ class Submission(models.Model):
     # Each subclass redeclares it with its own choices.
     status = models.CharField(max_length=16)
     status_updated_at = models.DateTimeField(default=timezone.now)
-    status_changes = GenericRelation(StatusChange)
     erased_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:

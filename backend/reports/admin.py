@@ -33,8 +33,7 @@ class ReportAdmin(SubmissionAdmin):
         "show_photos",
         "show_phone",
     ]
-    search_fields = ["text", "contact_phone"]
-    sortable_by = []
+    search_fields = ["text"]
     status_variants = {
         ReportStatus.PENDING: "info",
         ReportStatus.RECEIVED: "warning",

@@ -1,7 +1,7 @@
 from django.db import models
 from django.urls import reverse
 
-from desk.models import Submission
+from desk.models import StatusChange, Submission
 
 
 class ReportCategory(models.TextChoices):
@@ -67,6 +67,7 @@ class ReportPhoto(models.Model):
     file = models.FileField(upload_to=get_photo_path)
 
     class Meta:
+        default_permissions = ()
         ordering = ["index"]
         constraints = [
             models.UniqueConstraint(fields=["report", "index"], name="unique_photo_index")
@@ -77,3 +78,7 @@ class ReportPhoto(models.Model):
 
     def get_absolute_url(self) -> str:
         return reverse("report-photo", args=[self.report_id, self.index])
+
+
+class ReportStatusChange(StatusChange):
+    report = models.ForeignKey(Report, on_delete=models.CASCADE, related_name="status_changes")

@@ -12,23 +12,15 @@ from desk.admin import SubmissionAdmin
 from desk.formatting import format_phone_link
 from rescue.models import Rescue, RescueStatus
 
+COLUMNS = ("show_status", "kind", "show_age", "show_location", "show_position", "show_phone")
 MAP_URL = "https://www.google.com/maps/search/?api=1&query="
 
 
 @admin.register(Rescue)
 class RescueAdmin(SubmissionAdmin):
-    list_display = [
-        "show_status",
-        "kind",
-        "show_age",
-        "show_location",
-        "show_position",
-        "show_phone",
-    ]
+    list_display = COLUMNS
     list_display_links = ["kind"]
-    fields = list_display
-    search_fields = ["phone"]
-    sortable_by = []
+    fields = COLUMNS
     status_variants = {
         RescueStatus.SENT: "alarm",
         RescueStatus.ACKNOWLEDGED: "warning",

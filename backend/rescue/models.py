@@ -1,6 +1,6 @@
 from django.db import models
 
-from desk.models import Submission
+from desk.models import StatusChange, Submission
 
 
 class RescueKind(models.TextChoices):
@@ -57,3 +57,7 @@ class Rescue(Submission):
         self.accuracy_m = None
         self.phone = None
         super().erase_personal_data()
+
+
+class RescueStatusChange(StatusChange):
+    rescue = models.ForeignKey(Rescue, on_delete=models.CASCADE, related_name="status_changes")

@@ -1,7 +1,7 @@
 from config.settings.environment import env
 
 # Below the app's 8 s rescue timeout, so that an outage gives a 503 instead of no reply.
-DATABASE_TIMEOUT_SECONDS = 5
+DATABASE_TIMEOUT_SECONDS = env.int("DATABASE_TIMEOUT_SECONDS", default=5)
 
 DATABASES = {
     "default": {

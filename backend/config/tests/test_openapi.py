@@ -1,0 +1,73 @@
+"""Sends generated requests, valid and invalid, to every operation of the committed OpenAPI file."""
+
+from io import StringIO
+
+import pytest
+import schemathesis
+from django.core.management import call_command
+from hypothesis import HealthCheck, Phase, settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from cameras.tests.factories import CameraFactory, create_frame
+from config.tests.processes import BACKEND_DIRECTORY
+from reports.tests.factories import ReportPhotoFactory
+from road.tests.factories import CheckpointFactory, FuelPriceFactory, create_road
+from traffic.tests.factories import TrafficEventFactory
+from weather.tests.factories import ForecastFactory
+
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+
+# The coverage phase enumerates several thousand requests, which is too slow for every run.
+config = schemathesis.Config.from_dict(
+    {"generation": {"deterministic": True}, "phases": {"coverage": {"enabled": False}}}
+)
+schema = schemathesis.openapi.from_path(BACKEND_DIRECTORY / "openapi.yaml", config=config)
+
+
+@pytest.fixture
+def headers(transactional_db, device_id):
+    output = StringIO()
+    call_command("create_feed_token", "schema-test", stdout=output)
+    return {"Authorization": f"Token {output.getvalue().strip()}", "X-Device-Id": str(device_id)}
+
+
+@pytest.fixture
+def stored_ids(transactional_db, device_id, settings, server_log_path):
+    """Store one record of each kind, and return the ids that paths take."""
+    settings.MEDIA_ROOT = server_log_path.parent / "media"
+    create_road()
+    CheckpointFactory()
+    FuelPriceFactory()
+    TrafficEventFactory()
+    ForecastFactory()
+    camera = CameraFactory()
+    create_frame(camera)
+    photo = ReportPhotoFactory(report__device_id=device_id)
+    return {"cameras": camera.id, "reports": str(photo.report_id)}
+
+
+@schema.parametrize()
+@settings(
+    max_examples=40,
+    deadline=None,
+    phases=[Phase.explicit, Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
+def test_reply_matches_the_schema(case, server_url, headers, stored_ids):
+    case.call_and_validate(base_url=server_url, headers=headers, checks=CHECKS)
+
+    # A generated id is almost always unknown, so the request is repeated with a stored one.
+    if "{id}" in case.path:
+        resource_name = case.path.split("/{id}")[0].rpartition("/")[2]
+        case.path_parameters["id"] = stored_ids[resource_name]
+        case.call_and_validate(base_url=server_url, headers=headers, checks=CHECKS)

@@ -1,0 +1,20 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from desk.formatting import format_age
+
+
+@pytest.mark.parametrize(
+    ("age", "expected_text"),
+    [
+        (timedelta(seconds=-5), "Just now"),
+        (timedelta(seconds=30), "Just now"),
+        (timedelta(minutes=59), "59 min"),
+        (timedelta(minutes=61), "1 h 1 min"),
+        (timedelta(hours=24), "1 d"),
+    ],
+)
+def test_age_uses_the_largest_useful_unit(age, expected_text):
+    assert format_age(timezone.now() - age) == expected_text

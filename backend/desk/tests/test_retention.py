@@ -1,0 +1,93 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+from pytest_django.asserts import assertContains, assertNotContains
+
+from desk.models import QueuedMail
+from desk.tasks import erase_expired_data
+from reports.models import Report
+from reports.tests.factories import ReportFactory, ReportPhotoFactory
+from rescue.models import Rescue
+from rescue.tests.factories import RescueFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def run_retention(settings, time_machine):
+    """Run the task `elapsed_days` from now, with a retention period of 30 days."""
+
+    def run(*, elapsed_days):
+        settings.RETENTION_DAYS = 30
+        time_machine.move_to(timezone.now() + timedelta(days=elapsed_days))
+        erase_expired_data()
+
+    return run
+
+
+def test_retention_is_off_by_default():
+    RescueFactory(status="closed", status_updated_at=timezone.now() - timedelta(days=3650))
+
+    erase_expired_data()
+
+    assert Rescue.objects.get().phone is not None
+
+
+def test_closed_rescue_loses_its_phone_number_and_position(run_retention):
+    RescueFactory(status="closed")
+
+    run_retention(elapsed_days=30.1)
+
+    values = Rescue.objects.values_list("phone", "lat", "lng", "accuracy_m", "km", "direction")
+    assert set(values.get()) == {None}
+
+
+@pytest.mark.parametrize("status", ["closed", "withdrawn"])
+def test_closed_report_loses_its_phone_number_position_and_photos(
+    run_retention, media_root, status
+):
+    ReportPhotoFactory(report__status=status)
+
+    run_retention(elapsed_days=30.1)
+
+    assert set(Report.objects.values_list("contact_phone", "km", "direction", "photos").get()) == {
+        None
+    }
+    assert list(media_root.rglob("*.jpg")) == []
+
+
+def test_data_is_kept_within_the_period(run_retention):
+    RescueFactory(status="closed")
+
+    run_retention(elapsed_days=29.9)
+
+    assert Rescue.objects.get().phone is not None
+
+
+def test_open_submissions_are_kept(run_retention):
+    RescueFactory(status="dispatched")
+    ReportFactory(status="in_progress")
+
+    run_retention(elapsed_days=365)
+
+    assert Rescue.objects.get().phone is not None
+    assert Report.objects.get().contact_phone is not None
+
+
+def test_unsent_mail_expires_too(run_retention):
+    QueuedMail.objects.create(subject="RESCUE REQUEST: Breakdown", body="Phone: +390000000002")
+
+    run_retention(elapsed_days=30.1)
+
+    assert not QueuedMail.objects.exists()
+
+
+def test_erased_request_is_shown_but_cannot_be_reopened(desk_client):
+    rescue = RescueFactory(status="closed")
+    rescue.erase_personal_data()
+
+    response = desk_client.get(f"/desk/rescue/rescue/{rescue.id}/change/")
+
+    assertContains(response, "Personal data erased")
+    assertNotContains(response, "Reopen")

@@ -1,0 +1,188 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from core.tests.helpers import run_concurrently
+from desk.models import QueuedMail
+from reports.models import Report, ReportPhoto
+from reports.tests.factories import ReportFactory, create_report_body, create_upload
+
+NOW = datetime(2027, 1, 10, 12, tzinfo=UTC)
+
+
+def post_report(client, **overrides):
+    return client.post("/reports", create_report_body(**overrides))
+
+
+def test_report_is_stored_as_pending(device_client, time_machine):
+    time_machine.move_to(NOW, tick=False)
+    body = create_report_body(
+        direction="W", km="12.5", contactPhone="+390000000001", photos=[create_upload()]
+    )
+
+    response = device_client.post("/reports", body)
+
+    assert response.status_code == 201
+    assert response.json() == {
+        "id": body["id"],
+        "category": "debris",
+        "direction": "W",
+        "km": 12.5,
+        "text": body["text"],
+        "photoUrls": [f"/reports/{body['id']}/photos/0"],
+        "contactPhone": "+390000000001",
+        "createdAt": "2027-01-10T12:00:00Z",
+        "status": "pending",
+        "statusUpdatedAt": "2027-01-10T12:00:00Z",
+    }
+
+
+def test_blank_optional_fields_become_null(device_client):
+    report = post_report(device_client, direction="", km="", contactPhone=" ").json()
+
+    assert (report["direction"], report["km"], report["contactPhone"]) == (None, None, None)
+
+
+def test_km_may_have_a_decimal_comma(device_client):
+    assert post_report(device_client, km=" 12,5 ").json()["km"] == 12.5
+
+
+def test_text_is_trimmed(device_client):
+    assert post_report(device_client, text="  Deep pothole\n").json()["text"] == "Deep pothole"
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["x" * 10, "x" * 1000, "\U0001f6a7" * 1000, "x\r\n" * 499 + "xx"],
+    ids=["shortest", "longest", "astral", "crlf"],
+)
+def test_text_length_is_counted_in_code_points(device_client, text):
+    assert post_report(device_client, text=text).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("id", "1234"),
+        ("category", "complaint"),
+        ("direction", "N"),
+        ("km", "-0.1"),
+        ("km", "2000.1"),
+        ("km", "nan"),
+        ("km", "twelve"),
+        ("text", "x" * 9),
+        ("text", "   short     "),
+        ("text", "null \x00 character"),
+        pytest.param("text", "x" * 1001, id="text-too-long"),
+        ("contactPhone", "12345"),
+        ("createdAt", "yesterday"),
+    ],
+)
+def test_invalid_field_is_named_in_the_error(device_client, field, value):
+    response = post_report(device_client, **{field: value})
+
+    assert response.status_code == 400
+    assert list(response.json()["fields"]) == [field]
+
+
+def test_report_written_offline_keeps_its_time(device_client):
+    written_at = timezone.now() - timedelta(hours=3)
+
+    post_report(device_client, createdAt=written_at.isoformat())
+
+    assert Report.objects.get().created_at == written_at
+
+
+@pytest.mark.parametrize("phone_time", ["2027-01-10T12:00:01Z", "1970-01-01T00:00:00Z"])
+def test_implausible_phone_time_is_replaced(device_client, time_machine, phone_time):
+    time_machine.move_to(NOW, tick=False)
+
+    post_report(device_client, createdAt=phone_time)
+
+    assert Report.objects.get().created_at == NOW
+
+
+def test_repeat_returns_the_stored_report_unchanged(device_client, device_id):
+    report = ReportFactory(device_id=device_id, status="received")
+
+    response = post_report(device_client, id=report.id, text="Different text")
+
+    assert response.status_code == 200
+    assert (response.json()["status"], response.json()["text"]) == ("received", report.text)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_repeats_store_one_report(device_id, media_root, mailoutbox):
+    body = create_report_body()
+
+    def send_report():
+        client = APIClient(headers={"X-Device-Id": str(device_id)})
+        return client.post("/reports", {**body, "photos": [create_upload(), create_upload()]})
+
+    responses = run_concurrently([send_report] * 5)
+
+    assert sorted(response.status_code for response in responses) == [200, 200, 200, 200, 201]
+    assert {len(response.json()["photoUrls"]) for response in responses} == {2}
+    assert len(list(media_root.rglob("*.jpg"))) == 2
+    assert len(mailoutbox) == 1
+
+
+def test_id_of_another_device_is_refused_without_revealing_the_report(device_client):
+    report = ReportFactory()
+
+    response = post_report(device_client, id=report.id, text="Different text")
+
+    assert response.status_code == 409
+    assert report.text not in response.text
+    assert Report.objects.get().text == report.text
+
+
+def test_storage_failure_leaves_no_row_or_file(device_client, media_root, monkeypatch):
+    save_photo = ReportPhoto.save
+
+    def fail_on_second_photo(photo):
+        if photo.index == 1:
+            raise OSError("No space left on device")
+        save_photo(photo)
+
+    monkeypatch.setattr(ReportPhoto, "save", fail_on_second_photo)
+    device_client.raise_request_exception = False
+
+    response = post_report(device_client, photos=[create_upload(), create_upload()])
+
+    assert response.status_code == 500
+    assert not Report.objects.exists()
+    assert not QueuedMail.objects.exists()
+    assert list(media_root.rglob("*.jpg")) == []
+
+
+class TestRateLimit:
+    @pytest.fixture(autouse=True)
+    def reports(self, db, device_id):
+        return ReportFactory.create_batch(59, device_id=device_id)
+
+    def test_sixty_first_report_in_an_hour_is_refused(self, device_client, media_root):
+        last_accepted = post_report(device_client)
+        first_refused = post_report(device_client, photos=[create_upload()])
+
+        assert (last_accepted.status_code, first_refused.status_code) == (201, 429)
+        assert Report.objects.count() == 60
+        assert not media_root.exists()
+
+    def test_repeat_is_not_limited(self, device_client, reports):
+        post_report(device_client)
+
+        assert post_report(device_client, id=reports[0].id).status_code == 200
+
+    def test_limit_resets_after_an_hour(self, device_client, time_machine):
+        post_report(device_client)
+        time_machine.move_to(timezone.now() + timedelta(minutes=61))
+
+        assert post_report(device_client).status_code == 201
+
+    def test_other_devices_do_not_count(self, device_client):
+        ReportFactory()
+
+        assert post_report(device_client).status_code == 201

@@ -1,0 +1,142 @@
+from datetime import UTC, datetime
+
+import pytest
+from rest_framework.test import APIClient
+
+from core.tests.helpers import run_concurrently
+from rescue.models import Rescue
+from rescue.tests.factories import RescueFactory, create_rescue_body
+
+
+def post_rescue(client, **overrides):
+    return client.post("/rescue", create_rescue_body(**overrides), format="json")
+
+
+def test_request_is_stored_as_sent(device_client, time_machine):
+    time_machine.move_to(datetime(2027, 1, 10, 12, tzinfo=UTC), tick=False)
+    body = create_rescue_body(direction="W", km=16.9, accuracyM=8.5)
+
+    response = device_client.post("/rescue", body, format="json")
+
+    assert response.status_code == 201
+    assert response.json() == {
+        **body,
+        "createdAt": "2027-01-10T12:00:00Z",
+        "status": "sent",
+        "statusUpdatedAt": "2027-01-10T12:00:00Z",
+    }
+
+
+def test_request_off_the_road_needs_no_km_or_direction(device_client):
+    assert post_rescue(device_client, km=None, direction=None, accuracyM=None).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("typed_phone", "expected_phone"),
+    [
+        (" +39 (000) 000-00.02 ", "+390000000002"),
+        ("\u202a+39\u00a0000\u20110000002\u202c", "+390000000002"),
+        ("123456", "123456"),
+        ("+123456789012345", "+123456789012345"),
+    ],
+)
+def test_phone_number_is_accepted_as_typed(device_client, typed_phone, expected_phone):
+    assert post_rescue(device_client, phone=typed_phone).json()["phone"] == expected_phone
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("phone", ""),
+        ("phone", None),
+        ("phone", "12 34 5"),
+        ("phone", "1234567890123456"),
+        ("phone", "39+0000000"),
+        ("phone", "call me"),
+        ("lat", 90.1),
+        ("lat", -90.1),
+        ("lat", "NaN"),
+        ("lat", True),
+        ("lng", 180.1),
+        ("lng", -180.1),
+        ("accuracyM", -1),
+        ("accuracyM", "Infinity"),
+        ("kind", "fire"),
+    ],
+)
+def test_invalid_field_is_named_in_the_error(device_client, field, value):
+    response = post_rescue(device_client, **{field: value})
+
+    assert response.status_code == 400
+    assert list(response.json()["fields"]) == [field]
+
+
+def test_repeat_corrects_an_open_request_and_keeps_its_status(device_client, device_id):
+    rescue = RescueFactory(device_id=device_id, status="dispatched")
+
+    response = post_rescue(device_client, id=rescue.id, km=7.0)
+
+    assert (response.status_code, response.json()["status"]) == (200, "dispatched")
+    assert Rescue.objects.get().km == 7.0
+
+
+def test_correction_clears_the_fields_that_it_omits(device_client, device_id):
+    rescue = RescueFactory(device_id=device_id, km=2.5)
+
+    post_rescue(device_client, id=rescue.id, lat=46.0)
+
+    assert Rescue.objects.get().km is None
+
+
+def test_identical_repeat_is_not_a_correction(device_client):
+    rescue_id = post_rescue(device_client).json()["id"]
+
+    post_rescue(device_client, id=rescue_id)
+
+    assert Rescue.objects.get().corrected_at is None
+
+
+def test_repeat_does_not_change_a_closed_request(device_client, device_id):
+    rescue = RescueFactory(device_id=device_id, status="closed", km=2.5)
+
+    response = post_rescue(device_client, id=rescue.id, km=7.0)
+
+    assert (response.status_code, response.json()["status"]) == (200, "closed")
+    assert Rescue.objects.get().km == 2.5
+
+
+def test_another_device_neither_reads_nor_overwrites_a_request(device_client):
+    rescue = RescueFactory(phone="+390000000009")
+
+    response = post_rescue(device_client, id=rescue.id)
+
+    assert response.status_code == 409
+    assert rescue.phone not in response.text
+    assert Rescue.objects.get().phone == rescue.phone
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_repeats_store_one_request(device_id, mailoutbox):
+    body = create_rescue_body()
+
+    def send_request():
+        return post_rescue(APIClient(headers={"X-Device-Id": str(device_id)}), **body).status_code
+
+    status_codes = run_concurrently([send_request] * 5)
+
+    assert sorted(status_codes) == [200, 200, 200, 200, 201]
+    assert len(mailoutbox) == 1
+
+
+def test_twenty_first_request_in_an_hour_is_refused(device_client, device_id):
+    RescueFactory.create_batch(19, device_id=device_id)
+
+    status_codes = [post_rescue(device_client).status_code for _ in range(2)]
+
+    assert status_codes == [201, 429]
+
+
+def test_first_request_is_never_throttled(device_client, settings):
+    settings.MAX_RESCUES_PER_HOUR = 0
+
+    assert post_rescue(device_client).status_code == 201
