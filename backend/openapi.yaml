@@ -1,4 +1,4 @@
-openapi: 3.0.3
+openapi: 3.1.0
 info:
   title: Corsia API
   version: 1.0.0
@@ -584,15 +584,18 @@ components:
         name:
           type: string
         capturedAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         imageUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         thumbUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - capturedAt
       - direction
@@ -638,13 +641,15 @@ components:
         limitKmh:
           type: integer
         activeFrom:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         activeTo:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
       required:
       - activeFrom
       - activeTo
@@ -735,13 +740,15 @@ components:
           maximum: 200
           minimum: 10
         activeFrom:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         activeTo:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
       required:
       - direction
       - id
@@ -753,9 +760,10 @@ components:
         block the others.
       properties:
         generatedAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
           description: Defaults to the time of arrival.
         events:
           type: array
@@ -785,15 +793,18 @@ components:
       type: object
       properties:
         section:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         index:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
           description: Zero-based, within the section.
         field:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         message:
           type: string
       required:
@@ -818,9 +829,10 @@ components:
           type: number
           format: double
         endKm:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         description:
           type: string
           maxLength: 500
@@ -828,9 +840,10 @@ components:
           type: string
           format: date-time
         endsAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         status:
           $ref: '#/components/schemas/EventStatus'
       required:
@@ -1059,8 +1072,9 @@ components:
         redis:
           type: boolean
         feedAgeSeconds:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
       required:
       - database
       - feedAgeSeconds
@@ -1079,13 +1093,12 @@ components:
         category:
           $ref: '#/components/schemas/ReportCategory'
         direction:
-          allOf:
-          - $ref: '#/components/schemas/Direction'
-          nullable: true
+          $ref: '#/components/schemas/Direction'
         km:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         text:
           type: string
         photoUrls:
@@ -1093,8 +1106,9 @@ components:
           items:
             type: string
         contactPhone:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         createdAt:
           type: string
           format: date-time
@@ -1126,22 +1140,22 @@ components:
         category:
           $ref: '#/components/schemas/ReportCategory'
         direction:
-          allOf:
-          - $ref: '#/components/schemas/Direction'
-          nullable: true
+          $ref: '#/components/schemas/Direction'
         km:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
           maximum: 2000
           minimum: 0
-          nullable: true
         text:
           type: string
           minLength: 10
           maxLength: 1000
         contactPhone:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         createdAt:
           type: string
           format: date-time
@@ -1194,28 +1208,31 @@ components:
         kind:
           $ref: '#/components/schemas/RescueKind'
         lat:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         lng:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         accuracyM:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         direction:
-          allOf:
-          - $ref: '#/components/schemas/Direction'
-          nullable: true
+          $ref: '#/components/schemas/Direction'
         km:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
-          nullable: true
         phone:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         createdAt:
           type: string
           format: date-time
@@ -1257,20 +1274,20 @@ components:
           maximum: 180
           minimum: -180
         accuracyM:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
           minimum: 0
-          nullable: true
         direction:
-          allOf:
-          - $ref: '#/components/schemas/Direction'
-          nullable: true
+          $ref: '#/components/schemas/Direction'
         km:
-          type: number
+          type:
+          - number
+          - 'null'
           format: double
           maximum: 2000
           minimum: 0
-          nullable: true
         phone:
           type: string
           minLength: 1
@@ -1443,9 +1460,10 @@ components:
           type: string
           format: date-time
         endsAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         status:
           $ref: '#/components/schemas/EventStatus'
       required:
