@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { getEventsAhead } from '../../../domain/events';
+import type { TrafficEvent } from '../../../shared/api/types';
+import { useTracking } from '../../../store/hooks/useAppStore';
+import { type EventGroup, groupEvents } from '../utils/eventList';
+
+/** A fix renders the caller again only when it changes the order. */
+export function useEventGroups(events: TrafficEvent[]): EventGroup[] {
+  const aheadIds = useTracking(
+    useShallow(({ position }) =>
+      position ? getEventsAhead(events, position).map(({ item }) => item.id) : [],
+    ),
+  );
+  return useMemo(() => groupEvents(events, aheadIds), [events, aheadIds]);
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRoadIndex } from '../../../domain/roadGeometry';
+import type { RoadSegment } from '../../../shared/api/types';
+import type { MapComponents } from '../../../shared/services';
+import { useTracking } from '../../../store/hooks/useAppStore';
+import { getDriverLocation } from '../utils/driverMarker';
+import { MARKER_LAYERS } from './mapLayers';
+
+interface DriverMarkerProps {
+  map: MapComponents;
+  segments: RoadSegment[];
+  zoom: number;
+}
+
+/** The only part of the map that renders for each fix. */
+export function DriverMarker({ map, segments, zoom }: DriverMarkerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const tracking = useTracking(state => state);
+  const location = getDriverLocation(tracking, getRoadIndex(segments), zoom);
+
+  if (!location) {
+    return null;
+  }
+  return (
+    <map.Marker
+      coordinates={location.coordinates}
+      image={location.headingDeg === null ? 'driver_dot' : 'driver_arrow'}
+      rotationDeg={location.headingDeg ?? 0}
+      label={t('map.marker.driver')}
+      zIndex={MARKER_LAYERS.driver}
+    />
+  );
+}

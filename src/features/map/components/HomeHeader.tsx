@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
+import { spacing } from '../../../shared/constants/theme';
+import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import {
+  useEventsQuery,
+  useStaticDataQuery,
+  useTravelTimesQuery,
+} from '../../../store/hooks/useRoadData';
+import { OpenRescueBanner } from '../../rescue/components/OpenRescueBanner';
+import { EventBanner } from './EventBanner';
+import { LimitationBanner } from './LimitationBanner';
+
+interface HomeHeaderProps {
+  /** An open sheet needs the room that the secondary banners take. */
+  isSheetOpen: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const queries = [useStaticDataQuery(), useEventsQuery(), useTravelTimesQuery()];
+  // Whatever has loaded is on screen, so its age counts even while another query has no data.
+  const loadedQueries = queries.filter(query => query.data !== undefined);
+  const { isLive, updatedAtMs } = useQueryStatus(loadedQueries);
+
+  return (
+    <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <EventBanner isLive={isLive} />
+      {!isSheetOpen && <OpenRescueBanner />}
+      {!isSheetOpen && <LimitationBanner />}
+      {loadedQueries.length > 0 && !isLive && <LastUpdatedBadge updatedAtMs={updatedAtMs} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: 'box-none', gap: 6, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,102 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import { getRoadIndex } from '../../../domain/roadGeometry';
+import type { StaticData } from '../../../shared/api/types';
+import type { ItemImageName } from '../../../shared/constants/markerImages';
+import { colors } from '../../../shared/constants/theme';
+import type { MapComponents } from '../../../shared/services';
+import type { Coordinates } from '../../../shared/types/geo';
+import type { MapSelection } from '../../../shared/types/navigation';
+import { projectCoordinates } from '../../../shared/utils/mercator';
+import { useItemTexts } from '../hooks/useItemTexts';
+import { isNearViewport, type Viewport } from '../utils/camera';
+import type { MapItem } from '../utils/mapItems';
+import { layOutMarkers } from '../utils/markerLayout';
+import { MARKER_LAYERS, POLYLINE_LAYERS } from './mapLayers';
+
+const STEM_WIDTH_DP = 1.5;
+
+/** Primitive values only, so that a new layout redraws just the markers that it changed. */
+interface ItemMarkerProps extends MapSelection, Coordinates {
+  map: MapComponents;
+  image: ItemImageName;
+  label: string;
+  isSelected: boolean;
+  roadLat: number;
+  roadLng: number;
+  onPress: (selection: MapSelection) => void;
+}
+
+const ItemMarker = memo(function ItemMarker(props: ItemMarkerProps): ReactElement {
+  const { map, kind, id, image, label, isSelected, onPress } = props;
+  const coordinates = { lat: props.lat, lng: props.lng };
+  const layer = kind === 'event' ? MARKER_LAYERS.event : MARKER_LAYERS.item;
+  return (
+    <>
+      <map.Polyline
+        coordinates={[{ lat: props.roadLat, lng: props.roadLng }, coordinates]}
+        color={colors.white}
+        widthDp={STEM_WIDTH_DP}
+        zIndex={POLYLINE_LAYERS.stem}
+      />
+      <map.Marker
+        // Mounted again on selection, because Android reads `zIndex` only on mount.
+        key={String(isSelected)}
+        coordinates={coordinates}
+        image={isSelected ? `${image}_selected` : image}
+        label={label}
+        zIndex={isSelected ? MARKER_LAYERS.selected : layer}
+        onPress={() => onPress({ kind, id })}
+      />
+    </>
+  );
+});
+
+interface ItemMarkersProps {
+  map: MapComponents;
+  staticData: StaticData;
+  items: MapItem[];
+  selectedItem: MapItem | undefined;
+  center: Coordinates;
+  zoom: number;
+  viewport: Viewport;
+  onPress: (selection: MapSelection) => void;
+}
+
+export function ItemMarkers({
+  map,
+  staticData,
+  items,
+  selectedItem,
+  center,
+  zoom,
+  viewport,
+  onPress,
+}: ItemMarkersProps): ReactElement[] {
+  const { formatMarkerLabel } = useItemTexts(staticData);
+  const roadIndex = getRoadIndex(staticData.segments);
+  const markers = useMemo(
+    () => layOutMarkers({ items, selectedItem, roadIndex, zoom }),
+    [items, selectedItem, roadIndex, zoom],
+  );
+  const centerPoint = projectCoordinates(center, zoom);
+
+  return markers
+    .filter(marker => isNearViewport(marker.point, centerPoint, viewport))
+    .map(({ item, isSelected, coordinates, roadCoordinates }) => (
+      <ItemMarker
+        key={`${item.kind}:${item.id}`}
+        map={map}
+        kind={item.kind}
+        id={item.id}
+        image={item.image}
+        label={formatMarkerLabel(item)}
+        isSelected={isSelected}
+        lat={coordinates.lat}
+        lng={coordinates.lng}
+        roadLat={roadCoordinates.lat}
+        roadLng={roadCoordinates.lng}
+        onPress={onPress}
+      />
+    ));
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors, fonts, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import type { AlertLimitation } from '../../../shared/types/alertLimitation';
+import { useAlertLimitations } from '../../../store/hooks/usePermissions';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { bannerStyles } from './bannerStyles';
+
+type Action = 'turnOn' | 'allow' | 'retry';
+
+const APPEARANCES: Record<AlertLimitation, { icon: IconName; action: Action }> = {
+  location_denied: { icon: 'map-marker-off', action: 'turnOn' },
+  location_approximate: { icon: 'map-marker-question', action: 'turnOn' },
+  location_switched_off: { icon: 'map-marker-off', action: 'turnOn' },
+  no_road_data: { icon: 'bell-off', action: 'retry' },
+  background_location_denied: { icon: 'map-marker-alert', action: 'allow' },
+  notifications_denied: { icon: 'bell-off', action: 'turnOn' },
+  background_service_failed: { icon: 'bell-alert', action: 'retry' },
+};
+
+/** Names the most serious thing that prevents alerts. Resolving it reveals the next. */
+export function LimitationBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { permissions } = useRuntime();
+  const isLoadingRoad = useStaticDataQuery().isPending;
+  const limitation = useAlertLimitations().find(
+    candidate => !(candidate === 'no_road_data' && isLoadingRoad),
+  );
+
+  if (!limitation) {
+    return null;
+  }
+  const { icon, action } = APPEARANCES[limitation];
+  return (
+    <Touchable
+      onPress={() => void permissions.resolveLimitation(limitation)}
+      style={[bannerStyles.banner, styles.banner]}
+    >
+      <Icon name={icon} size={20} color={colors.warning} />
+      <Text style={[bannerStyles.texts, styles.text]}>{t(`map.limitation.${limitation}`)}</Text>
+      <Text color={colors.accent} style={styles.text}>
+        {t(`map.limitationAction.${action}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_TARGET_DP,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  text: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 19 },
+});

@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { getDirections } from '../../../domain/roadOrder';
+import type { StaticData } from '../../../shared/api/types';
+import type { MapCamera, MapComponents } from '../../../shared/services';
+import type { MapSelection } from '../../../shared/types/navigation';
+import { useSession } from '../../../store/hooks/useAppStore';
+import { type MapFocus, useMapCamera } from '../hooks/useMapCamera';
+import { getLayoutZoom, type Viewport } from '../utils/camera';
+import type { MapItem } from '../utils/mapItems';
+import { Carriageway } from './Carriageway';
+import { DriverMarker } from './DriverMarker';
+import { ItemMarkers } from './ItemMarkers';
+
+interface RoadMapProps {
+  map: MapComponents;
+  staticData: StaticData;
+  items: MapItem[];
+  selectedItem: MapItem | undefined;
+  viewport: Viewport;
+  focus: MapFocus;
+  onGesture: () => void;
+  onItemPress: (selection: MapSelection) => void;
+  onMapPress: () => void;
+}
+
+export function RoadMap({
+  map,
+  staticData,
+  items,
+  selectedItem,
+  viewport,
+  focus,
+  onGesture,
+  onItemPress,
+  onMapPress,
+}: RoadMapProps): ReactElement {
+  const { segments } = staticData;
+  const isFocused = useIsFocused();
+  const isForeground = useSession(session => session.isForeground);
+  const { mapRef, camera, setCamera } = useMapCamera({
+    segments,
+    viewport,
+    focus,
+    selectedPoint: selectedItem,
+  });
+  const zoom = getLayoutZoom(camera.zoom);
+
+  function handleCameraChange(nextCamera: MapCamera, isGesture: boolean): void {
+    setCamera(nextCamera);
+    if (isGesture) {
+      onGesture();
+    }
+  }
+
+  return (
+    <map.MapView
+      ref={mapRef}
+      initialCamera={camera}
+      padding={viewport.padding}
+      onCameraChange={handleCameraChange}
+      onPress={onMapPress}
+    >
+      {getDirections(segments).map(direction => (
+        <Carriageway
+          key={direction}
+          map={map}
+          segments={segments}
+          direction={direction}
+          zoom={zoom}
+        />
+      ))}
+      <ItemMarkers
+        map={map}
+        staticData={staticData}
+        items={items}
+        selectedItem={selectedItem}
+        center={camera.center}
+        zoom={zoom}
+        viewport={viewport}
+        onPress={onItemPress}
+      />
+      {/* Unmounted while nobody sees it, so that a fix then costs Home nothing. */}
+      {isFocused && isForeground && <DriverMarker map={map} segments={segments} zoom={zoom} />}
+    </map.MapView>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getKmSign } from '../../../../domain/roadOrder';
+import { getTravelTotal } from '../../../../domain/travelTimes';
+import type { TrafficEvent } from '../../../../shared/api/types';
+import { IconCircle } from '../../../../shared/components/IconCircle';
+import { Text } from '../../../../shared/components/Text';
+import { colors } from '../../../../shared/constants/theme';
+import { EVENT_APPEARANCES } from '../../../../shared/constants/trafficAppearance';
+import { useFormatter } from '../../../../shared/hooks/useFormatter';
+import { useNowMs } from '../../../../shared/hooks/useNowMs';
+import type { Section } from '../../../../shared/types/traffic';
+import { useSections } from '../../../../store/hooks/useRoadData';
+import { useItemTexts } from '../../hooks/useItemTexts';
+import { findNearestCamera, getEventSections } from '../../utils/itemContext';
+import { DetailFigures, type Figure } from './DetailFigures';
+import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
+import { NearestCameraRow } from './NearestCameraRow';
+
+function useDelayText(sections: Section[]): string {
+  const { t } = useTranslation();
+  const total = getTravelTotal(sections);
+  if (total.hasClosedSection) {
+    return t('common.sectionState.closed');
+  }
+  if (total.hasStaleSection || total.minutes === null) {
+    return t('common.notAvailable');
+  }
+  const minutes = Math.round(total.delayMinutes);
+  return minutes > 0 ? t('common.delay', { minutes }) : t('map.event.noDelay');
+}
+
+export function EventDetails({
+  event,
+  staticData,
+  onClose,
+}: DetailsProps & { event: TrafficEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatKmRange, formatTimeOrDate } = useFormatter();
+  const { formatSections } = useItemTexts(staticData);
+  const nowMs = useNowMs();
+  const kmSign = getKmSign(staticData.segments, event.direction);
+  const sections = getEventSections(useSections(), event, kmSign);
+  const delayText = useDelayText(sections);
+
+  const { icon, color } = EVENT_APPEARANCES[event.type];
+  const start = { direction: event.direction, km: event.startKm };
+  const camera = findNearestCamera(staticData.cameras, start);
+  const figures: Figure[] = [
+    {
+      icon: 'map-marker-distance',
+      value: formatKmRange(event.startKm, event.endKm),
+      label: t('map.figure.km'),
+    },
+    {
+      icon: 'clock-outline',
+      value: formatTimeOrDate(event.startedAt, nowMs),
+      label: t('map.figure.since'),
+    },
+    { icon: 'timer-sand', value: delayText, label: t('map.figure.delay') },
+  ];
+
+  return (
+    <>
+      <DetailHeader
+        icon={<IconCircle name={icon} color={color} size={DETAIL_ICON_SIZE_DP} />}
+        title={t(`common.eventType.${event.type}`)}
+        subtitle={formatSections(start, sections.at(-1)?.segment)}
+        onClose={onClose}
+      />
+      {event.description !== '' && <Text>{event.description}</Text>}
+      {event.endsAt !== null && (
+        <Text variant="caption" color={colors.textSecondary}>
+          {t('map.event.endsAt', { time: formatDateTime(event.endsAt, nowMs) })}
+        </Text>
+      )}
+      <DetailFigures figures={figures} />
+      {camera && <NearestCameraRow camera={camera} />}
+    </>
+  );
+}

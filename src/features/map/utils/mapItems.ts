@@ -1,0 +1,73 @@
+import { isCheckpointActive } from '../../../domain/checkpoints';
+import { compareBySeverity } from '../../../domain/events';
+import type { RoadPoint } from '../../../domain/roadOrder';
+import type {
+  Camera,
+  Checkpoint,
+  ServiceArea,
+  StaticData,
+  TrafficEvent,
+} from '../../../shared/api/types';
+import { type ItemImageName, MARKER_LIMITS_KMH } from '../../../shared/constants/markerImages';
+import type { MapSelection } from '../../../shared/types/navigation';
+
+interface BaseItem<Kind extends MapSelection['kind'], Data> extends RoadPoint {
+  kind: Kind;
+  id: string;
+  image: ItemImageName;
+  data: Data;
+}
+
+/** Anything that has a marker and a detail sheet. */
+export type MapItem =
+  | BaseItem<'event', TrafficEvent>
+  | BaseItem<'checkpoint', Checkpoint>
+  | BaseItem<'serviceArea', ServiceArea>
+  | BaseItem<'camera', Camera>;
+
+function getCheckpointImage({ kind, limitKmh }: Checkpoint): ItemImageName {
+  const markerLimitKmh = MARKER_LIMITS_KMH.find(candidate => candidate === limitKmh);
+  if (kind === 'average_end' || markerLimitKmh === undefined) {
+    return `checkpoint_${kind}`;
+  }
+  return `checkpoint_${kind}_${markerLimitKmh}`;
+}
+
+function createPointItem<
+  Kind extends MapSelection['kind'],
+  Data extends RoadPoint & { id: string },
+>(kind: Kind, data: Data, image: ItemImageName): BaseItem<Kind, Data> {
+  return { kind, id: data.id, direction: data.direction, km: data.km, image, data };
+}
+
+/** An event's marker stands where a driver reaches it. */
+function createEventItem(event: TrafficEvent): MapItem {
+  const { id, direction, startKm, type } = event;
+  return { kind: 'event', id, direction, km: startKm, image: `event_${type}`, data: event };
+}
+
+/** A driver may know the permanent checkpoints, but not a mobile one. */
+function compareMobileFirst(first: Checkpoint, second: Checkpoint): number {
+  return Number(second.kind === 'mobile') - Number(first.kind === 'mobile');
+}
+
+/** Highest priority first: events by severity, active checkpoints, service areas, cameras. */
+export function getMapItems(
+  { checkpoints, serviceAreas, cameras }: StaticData,
+  events: TrafficEvent[],
+  nowMs: number,
+): MapItem[] {
+  const activeCheckpoints = checkpoints
+    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
+    .sort(compareMobileFirst);
+  return [
+    ...[...events].sort(compareBySeverity).map(createEventItem),
+    ...activeCheckpoints.map(data => createPointItem('checkpoint', data, getCheckpointImage(data))),
+    ...serviceAreas.map(data => createPointItem('serviceArea', data, 'service_area')),
+    ...cameras.map(data => createPointItem('camera', data, 'camera')),
+  ];
+}
+
+export function findMapItem(items: MapItem[], { kind, id }: MapSelection): MapItem | undefined {
+  return items.find(item => item.kind === kind && item.id === id);
+}
