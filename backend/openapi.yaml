@@ -1358,8 +1358,9 @@ components:
           type: array
           items:
             type: array
-            items:
-              type: number
+            prefixItems:
+            - type: number
+            - type: number
             minItems: 2
             maxItems: 2
           description: '[lat, lng] pairs, in driving order.'

@@ -1,11 +1,10 @@
 """Reading of the JSON that operators' tools write, for both feed documents and road files."""
 
 import json
-from collections.abc import Iterator, Mapping
-from typing import IO, Any
+from collections.abc import Iterator
+from typing import Any
 
 from rest_framework.exceptions import ParseError, ValidationError
-from rest_framework.parsers import BaseParser
 from rest_framework.serializers import as_serializer_error
 from rest_framework.settings import api_settings
 
@@ -20,20 +19,6 @@ def parse_json(content: bytes) -> Any:
         ) from error
     except (ValueError, RecursionError) as error:
         raise ParseError(f"Invalid JSON: {error}.") from error
-
-
-class FeedParser(BaseParser):
-    """Parses a pushed document exactly as a pulled one. DRF's parser rejects a byte order mark."""
-
-    media_type = "application/json"
-
-    def parse(
-        self,
-        stream: IO[bytes],
-        media_type: str | None = None,
-        parser_context: Mapping[str, Any] | None = None,
-    ) -> Any:
-        return parse_json(stream.read())
 
 
 def omit_empty_values(data: Any) -> Any:

@@ -13,7 +13,7 @@ from cameras.models import Camera
 from cameras.serializers import CameraFrameSerializer
 from cameras.services import store_frame
 from feed.health import check_health
-from feed.parsing import FeedParser
+from feed.parsing import parse_json
 from feed.permissions import CanPublishFeed
 from feed.serializers import (
     FeedDocumentSerializer,
@@ -63,14 +63,14 @@ class OperatorView(APIView):
 
 
 class OperatorFeedView(OperatorView):
-    parser_classes = [FeedParser]
-
     @extend_schema(
         operation_id="publishFeed", request=FeedDocumentSerializer, responses=FeedResultSerializer
     )
     def post(self, request: Request) -> Response:
         """Store a feed document's valid records, and list the errors of the others."""
-        return Response(FeedResultSerializer(apply_feed(request.data)).data)
+        # request.data rejects a byte order mark, and reads an empty body as an empty document.
+        result = apply_feed(parse_json(request.body))
+        return Response(FeedResultSerializer(result).data)
 
 
 class OperatorFrameView(OperatorView):

@@ -73,11 +73,14 @@ class SpeedLimitField(serializers.IntegerField):
         super().__init__(min_value=SPEED_LIMIT_MIN_KMH, max_value=SPEED_LIMIT_MAX_KMH, **kwargs)
 
 
-@extend_schema_field(
-    {
-        "type": "array",
-        "items": {"type": "array", "items": {"type": "number"}, "minItems": 2, "maxItems": 2},
-    }
-)
+POSITION_SCHEMA = {
+    "type": "array",
+    "prefixItems": [{"type": "number"}, {"type": "number"}],
+    "minItems": 2,
+    "maxItems": 2,
+}
+
+
+@extend_schema_field({"type": "array", "items": POSITION_SCHEMA})
 class PolylineField(serializers.JSONField):
     """[lat, lng] pairs."""

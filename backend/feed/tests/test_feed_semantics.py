@@ -10,7 +10,7 @@ from feed.tests.records import (
     build_travel_time,
     format_relative_time,
 )
-from road.models import Source
+from road.models import Road, Source
 from road.tests.factories import CheckpointFactory, ServiceAreaFactory, get_position
 from road.tests.helpers import get_time, read_json
 from traffic.models import TrafficEvent
@@ -249,9 +249,11 @@ class TestForecasts:
         assert read_json("/forecasts")[0]["icon"] == expected_icon
 
     def test_province_is_spelled_as_in_the_road_file(self, publish):
-        publish(forecasts=[build_forecast(province="NORTHSHIRE")])
+        Road.objects.update(provinces=["Città Alta"])
 
-        assert read_json("/forecasts")[0]["province"] == "Northshire"
+        publish(forecasts=[build_forecast(province="CITTA\N{COMBINING GRAVE ACCENT}\xa0ALTA")])
+
+        assert read_json("/forecasts")[0]["province"] == "Città Alta"
 
     def test_past_days_are_deleted(self, publish):
         ForecastFactory(date=get_time(days=-2).date())

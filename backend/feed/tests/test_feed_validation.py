@@ -137,12 +137,13 @@ def test_reads_unicode_with_or_without_a_byte_order_mark(operator_client, encodi
     [
         (b'{"events": [}', "line 1 column 13"),
         (b'{"events": "\xe0"}', "not valid UTF-8"),
+        (b"", "Invalid JSON"),
         (b"[]", "Expected a dictionary"),
         (b"null", "No data"),
         (b"[" * 100_000, "Invalid JSON"),
         (b'{"generatedAt": "2999-01-01T00:00:00Z"}', "ahead of the server"),
     ],
-    ids=["syntax", "encoding", "array", "null", "nesting", "future"],
+    ids=["syntax", "encoding", "empty", "array", "null", "nesting", "future"],
 )
 def test_unreadable_document_is_refused_with_its_cause(operator_client, content, cause):
     response = post_bytes(operator_client, content)

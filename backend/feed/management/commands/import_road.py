@@ -31,11 +31,10 @@ class Command(BaseCommand):
         except OSError as error:
             raise CommandError(f"Cannot read {file}: {error.strerror}.") from error
         try:
-            road_file = parse_road_file(content, overrides)
-            counts = import_road(road_file)
+            counts = import_road(parse_road_file(content, overrides))
         except RoadFileError as error:
             raise CommandError(
                 f"The road file is invalid, and nothing changed.\n{error}"
             ) from error
-        summary = ", ".join(f"{count} {name}" for name, count in counts.items())
-        self.stdout.write(f"Imported {road_file.header['name']}: {summary}.")
+        summary = ", ".join(f"{name}: {count}" for name, count in counts.items())
+        self.stdout.write(f"Imported {summary}.")
