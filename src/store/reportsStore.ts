@@ -30,8 +30,7 @@ const storedReportSchema = reportContentSchema.extend({
 });
 
 /** The form's fields as the driver typed them. */
-const reportDraftSchema = reportContentSchema.extend({
-  category: reportContentSchema.shape.category.nullable(),
+export const reportDraftSchema = reportContentSchema.extend({
   km: z.string(),
   contactPhone: z.string(),
 });

@@ -11,15 +11,14 @@ import {
 export const RESCUE_KINDS = ['breakdown', 'accident', 'medical', 'other'] as const;
 
 const rescuePositionSchema = z.object({
-  /** `marker` and `section` are the driver's own statement, placed on the road's geometry. */
-  source: z.enum(['gps', 'marker', 'section']),
+  source: z.enum(['gps', 'manual']),
   lat: z.number(),
   lng: z.number(),
   accuracyM: z.number(),
   km: z.number().nullable(),
 });
 
-const rescueDetailsSchema = z.object({
+export const rescueDetailsSchema = z.object({
   kind: z.enum(RESCUE_KINDS),
   phone: z.string(),
   direction: z.enum(['E', 'W']).nullable(),
@@ -45,7 +44,6 @@ const rescueSchema = z.object({
   phone: z.string().catch(''),
 });
 
-export type RescuePosition = z.infer<typeof rescuePositionSchema>;
 export type RescueDetails = z.infer<typeof rescueDetailsSchema>;
 export type StoredRescue = z.infer<typeof storedRescueSchema>;
 export type RescueState = z.infer<typeof rescueSchema>;

@@ -5,6 +5,9 @@ import type { RescuePhase } from './hooks/useRescuePhase';
 
 export const EMERGENCY_NUMBER = '112';
 
+/** Below this height, the round button and the large status icon would force scrolling. */
+export const MIN_TALL_WINDOW_HEIGHT_DP = 820;
+
 export const KIND_ICONS: Record<RescueKind, IconName> = {
   breakdown: 'car-wrench',
   accident: 'car-emergency',

@@ -53,13 +53,8 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
 
   function handleConnectionChange(isConnected: boolean): void {
     isSocketConnected = isConnected;
-    if (!isConnected) {
-      return;
-    }
-    fetchIfRelevant();
-    if (store.tracking.getState().position) {
-      // Road alerts that were broadcast while the socket was down are not repeated.
-      void store.queryClient.prefetchQuery({ ...store.queries.events, staleTime: 0 });
+    if (isConnected) {
+      fetchIfRelevant();
     }
   }
 

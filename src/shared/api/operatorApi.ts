@@ -40,7 +40,8 @@ function createReportFormData(fields: ReportFields, photos: UploadPart[]): FormD
       formData.append(name, String(value));
     }
   }
-  photos.forEach(photo => formData.append('photos', photo));
+  // React Native's FormData takes a file reference, which the standard type does not declare.
+  photos.forEach(photo => formData.append('photos', photo as Blob));
   return formData;
 }
 

@@ -27,6 +27,28 @@ export function createSocketServices(baseUrl: string): SocketServices {
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
   let referenceCount = 0;
+  let rejectionCount = 0;
+  let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Socket.IO reconnects by itself, except after the server has refused or dismissed the client. */
+  function reconnectIfRejected(): void {
+    if (socket.active || referenceCount === 0) {
+      return;
+    }
+    const delayMs = MIN_RECONNECTION_DELAY_MS * 2 ** rejectionCount;
+    rejectionCount += 1;
+    clearTimeout(reconnectionTimer);
+    reconnectionTimer = setTimeout(
+      () => socket.connect(),
+      Math.min(delayMs, MAX_RECONNECTION_DELAY_MS),
+    );
+  }
+
+  socket.on('connect_error', reconnectIfRejected);
+  socket.on('disconnect', reconnectIfRejected);
+  socket.on('connect', () => {
+    rejectionCount = 0;
+  });
 
   function retainConnection(deviceId: string): Unsubscribe {
     referenceCount += 1;
@@ -37,6 +59,7 @@ export function createSocketServices(baseUrl: string): SocketServices {
     return () => {
       referenceCount -= 1;
       if (referenceCount === 0) {
+        clearTimeout(reconnectionTimer);
         socket.disconnect();
       }
     };

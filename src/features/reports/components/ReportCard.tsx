@@ -1,0 +1,93 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../shared/components/Card';
+import type { IconName } from '../../../shared/components/Icon';
+import { IconCircle } from '../../../shared/components/IconCircle';
+import { Pill } from '../../../shared/components/Pill';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import type { StoredReport } from '../../../store/reportsStore';
+import { CATEGORY_ICONS } from '../constants';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoThumbnail } from './PhotoThumbnail';
+import { ReportActions } from './ReportActions';
+import { ReportProgress } from './ReportProgress';
+
+const STATUS_APPEARANCES: Record<StoredReport['status'], { color: string; icon?: IconName }> = {
+  sending: { color: colors.warning, icon: 'cloud-upload-outline' },
+  failed: { color: colors.error, icon: 'alert-circle-outline' },
+  pending: { color: colors.accent },
+  received: { color: colors.success },
+  in_progress: { color: colors.success },
+  closed: { color: colors.textSecondary, icon: 'check' },
+  withdrawn: { color: colors.textSecondary, icon: 'undo' },
+};
+
+function ReportCaption({ report }: { report: StoredReport }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatKm, formatTime } = useFormatter();
+  const destinations = useStaticDataQuery().data?.road.destinations;
+  const nowMs = useNowMs();
+  const { km, direction, createdAt } = report;
+
+  const parts: string[] = [];
+  if (km !== null) {
+    parts.push(t('common.km', { km: formatKm(km) }));
+  }
+  if (direction && destinations) {
+    parts.push(t('common.towards', { destination: destinations[direction] }));
+  }
+  const isToday = dayjs(createdAt).isSame(nowMs, 'day');
+  parts.push(
+    isToday ? t('reports.list.today', { time: formatTime(createdAt) }) : formatDate(createdAt),
+  );
+  return (
+    <Text variant="caption" color={colors.textMuted}>
+      {parts.join(' · ')}
+    </Text>
+  );
+}
+
+export function ReportCard({ report }: { report: StoredReport }): ReactElement {
+  const { t } = useTranslation();
+  const { category, status, text, photoIds } = report;
+  const appearance = STATUS_APPEARANCES[status];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconCircle name={CATEGORY_ICONS[category]} size={40} />
+        <View style={styles.fill}>
+          <View style={styles.row}>
+            <Text role="heading" variant="rowTitle" style={styles.fill}>
+              {t(`reports.category.${category}`)}
+            </Text>
+            <Pill label={t(`reports.status.${status}`)} {...appearance} />
+          </View>
+          <ReportCaption report={report} />
+        </View>
+      </View>
+      <Text color={colors.textSecondary}>{text}</Text>
+      {photoIds.length > 0 && (
+        <PhotoGrid>
+          {photoIds.map(photoId => (
+            <PhotoThumbnail key={photoId} photoId={photoId} photoIds={photoIds} />
+          ))}
+        </PhotoGrid>
+      )}
+      <ReportProgress status={status} color={appearance.color} />
+      <ReportActions report={report} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

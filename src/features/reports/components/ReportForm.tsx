@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { countCodePoints, normalizeText } from '../../../domain/formInput';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../shared/components/Button';
+import { FormScreen } from '../../../shared/components/FormScreen';
+import { Notice } from '../../../shared/components/Notice';
+import { TextField } from '../../../shared/components/TextField';
+import { colors } from '../../../shared/constants/theme';
+import type { RootStackParamList } from '../../../shared/types/navigation';
+import type { ReportContent, ReportDraft } from '../../../store/reportsStore';
+import { MAX_TEXT_LENGTH } from '../constants';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
+import { useReportForm } from '../hooks/useReportForm';
+import { CategoryField } from './CategoryField';
+import { LocationFields } from './LocationFields';
+import { PhotoField } from './PhotoField';
+
+interface ReportFormProps {
+  draftKey: string;
+  onDiscardDraft: () => void;
+}
+
+export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const { operator } = useRuntime();
+  const { form, origin } = useReportForm(draftKey);
+  const picker = usePhotoPicker();
+  const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
+  const textLength = countCodePoints(normalizeText(form.watch('text')));
+
+  async function submitReport(content: ReportContent): Promise<void> {
+    if (await operator.submitReport(content, draftKey)) {
+      navigation.popTo('MyReports');
+    } else {
+      form.setError('root', { message: t('reports.errors.notSaved') });
+    }
+  }
+
+  const footer = (
+    <>
+      {errors.root?.message !== undefined && (
+        <Notice color={colors.error} message={errors.root.message} />
+      )}
+      <Button
+        label={t('reports.form.send')}
+        icon="send"
+        disabled={picker.state.status === 'picking'}
+        isBusy={isSubmitting || isSubmitSuccessful}
+        onPress={() => void form.handleSubmit(submitReport)()}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={t('reports.form.title')} footer={footer}>
+        {origin === 'draft' && (
+          <Notice
+            icon="file-document-edit-outline"
+            color={colors.info}
+            message={t('reports.form.draftRestored')}
+            action={{ label: t('reports.form.discardDraft'), onPress: onDiscardDraft }}
+          />
+        )}
+        <CategoryField />
+        <LocationFields shouldPrefill={origin === 'empty'} />
+        <TextField<ReportDraft>
+          name="text"
+          label={t('reports.form.text')}
+          placeholder={t('reports.form.textPlaceholder')}
+          counter={`${textLength} / ${MAX_TEXT_LENGTH}`}
+          multiline
+        />
+        <PhotoField picker={picker} />
+        <TextField<ReportDraft>
+          name="contactPhone"
+          label={t('reports.form.contactPhone')}
+          placeholder={t('reports.form.contactPhonePlaceholder')}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Notice } from '../../../shared/components/Notice';
+import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
+import { Screen, screenContentStyle } from '../../../shared/components/Screen';
+import { useSession } from '../../../store/hooks/useAppStore';
+import { useReports } from '../../../store/hooks/useReports';
+import { isReportOpen } from '../../../store/reportsStore';
+import { ReportCard } from '../components/ReportCard';
+
+export function MyReportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { operator } = useRuntime();
+  const reports = useReports(state => state.reports);
+  const isConnected = useSession(session => session.isConnected);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshReports(): Promise<void> {
+    setIsRefreshing(true);
+    await operator.refreshReports();
+    setIsRefreshing(false);
+  }
+
+  const hasReportAtDesk = reports.some(report => isReportOpen(report) && report.statusUpdatedAt);
+  const offlineNotice = <Notice icon="cloud-off-outline" message={t('reports.list.offline')} />;
+
+  return (
+    <Screen
+      title={t('reports.list.title')}
+      footer={
+        <Button
+          label={t('reports.list.newReport')}
+          icon="plus"
+          onPress={() => navigation.navigate('Report')}
+        />
+      }
+    >
+      <FlatList
+        data={reports}
+        keyExtractor={report => report.id}
+        renderItem={({ item }) => <ReportCard report={item} />}
+        contentContainerStyle={screenContentStyle}
+        refreshControl={renderRefreshControl({
+          isRefreshing,
+          refresh: () => void refreshReports(),
+        })}
+        ListHeaderComponent={!isConnected && hasReportAtDesk ? offlineNotice : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="message-alert-outline"
+            title={t('reports.list.emptyTitle')}
+            message={t('reports.list.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

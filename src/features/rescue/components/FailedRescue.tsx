@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../shared/components/Button';
+import { Screen, screenContentStyle } from '../../../shared/components/Screen';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
+import { dismissRescue, type RescueDetails } from '../../../store/rescueStore';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { PhaseSummary } from './PhaseSummary';
+import { PositionCard } from './PositionCard';
+
+interface FailedRescueProps {
+  details: RescueDetails;
+  onCorrectPosition: () => void;
+  onEdit: () => void;
+}
+
+export function FailedRescue({
+  details,
+  onCorrectPosition,
+  onEdit,
+}: FailedRescueProps): ReactElement {
+  const { t } = useTranslation();
+  const { operator, store } = useRuntime();
+  const gpsPosition = useGpsPosition();
+  // The car may have moved since the attempt, but the driver's own statement outranks the GPS.
+  const position =
+    details.position.source === 'gps' && gpsPosition ? gpsPosition : details.position;
+
+  const footer = (
+    <>
+      <EmergencyCallButton isUrgent />
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={() => void operator.sendRescue({ ...details, position })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('rescue.title')} footer={footer}>
+      <ScrollView contentContainerStyle={screenContentStyle}>
+        <PhaseSummary phase="failed" />
+        <SectionLabel>{t('rescue.position.readOut')}</SectionLabel>
+        <PositionCard
+          position={position}
+          direction={details.direction}
+          onCorrect={onCorrectPosition}
+        />
+        <View style={styles.actions}>
+          <Button variant="plain" label={t('rescue.edit')} onPress={onEdit} style={styles.action} />
+          <Button
+            variant="plain"
+            label={t('rescue.discard')}
+            onPress={() => dismissRescue(store.rescue)}
+            style={styles.action}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginTop: -spacing.xs, marginBottom: -spacing.lg },
+  action: { flex: 1, minHeight: MIN_TOUCH_TARGET_DP },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView } from 'react-native';
+
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Screen, screenContentStyle } from '../../../shared/components/Screen';
+import { StatusSteps } from '../../../shared/components/StatusSteps';
+import { useAppStore } from '../../../store/hooks/useAppStore';
+import { dismissRescue, type StoredRescue } from '../../../store/rescueStore';
+import { PHASE_APPEARANCES } from '../constants';
+import { useRescuePhase } from '../hooks/useRescuePhase';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { PhaseSummary } from './PhaseSummary';
+import { PositionCard } from './PositionCard';
+import { SafetyAdvice } from './SafetyAdvice';
+
+const STEPS = ['sent', 'acknowledged', 'dispatched', 'closed'] as const;
+
+interface RescueProgressProps {
+  request: StoredRescue;
+  correctionNotice: ReactNode;
+  onCorrectPosition: () => void;
+}
+
+/** A request from its sending to its closure. */
+export function RescueProgress({
+  request,
+  correctionNotice,
+  onCorrectPosition,
+}: RescueProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const { rescue } = useAppStore();
+  const phase = useRescuePhase(request);
+  const { color } = PHASE_APPEARANCES[phase];
+  const { position, direction } = request.details;
+
+  const footer = (
+    <>
+      {phase === 'closed' && (
+        <Button icon="plus" label={t('rescue.newRequest')} onPress={() => dismissRescue(rescue)} />
+      )}
+      <EmergencyCallButton isUrgent={phase === 'overdue'} />
+    </>
+  );
+
+  return (
+    <Screen title={t('rescue.title')} footer={footer}>
+      <ScrollView contentContainerStyle={screenContentStyle}>
+        <PhaseSummary phase={phase} />
+        <Card>
+          {phase === 'sending' ? (
+            <ActivityIndicator size="large" color={color} aria-label={t('common.loading')} />
+          ) : (
+            <StatusSteps
+              labels={STEPS.map(step => t(`rescue.steps.${step}`))}
+              currentIndex={STEPS.findIndex(step => step === request.status)}
+              color={color}
+            />
+          )}
+        </Card>
+        {phase !== 'sending' && phase !== 'closed' && correctionNotice}
+        {phase !== 'closed' && (
+          <>
+            <PositionCard position={position} direction={direction} onCorrect={onCorrectPosition} />
+            <SafetyAdvice />
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { getFixPosition, type StatedPosition } from '../../domain/statedPosition';
+import { SECOND_MS } from '../../shared/constants/units';
+import { useNowMs } from '../../shared/hooks/useNowMs';
+import { useTracking } from './useAppStore';
+import { useStaticDataQuery } from './useRoadData';
+
+const MAX_FIX_AGE_MS = 15 * SECOND_MS;
+
+/** The position of the latest fix, or null once that is too old. It re-renders every second. */
+export function useGpsPosition(): StatedPosition | null {
+  const fix = useTracking(tracking => tracking.lastFix);
+  const segments = useStaticDataQuery().data?.segments;
+  const nowMs = useNowMs(SECOND_MS);
+  const recentFix = fix && nowMs - fix.timestampMs <= MAX_FIX_AGE_MS ? fix : null;
+  return useMemo(
+    () => recentFix && getFixPosition(segments ?? [], recentFix),
+    [segments, recentFix],
+  );
+}
