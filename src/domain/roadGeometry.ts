@@ -3,6 +3,7 @@ import Flatbush from 'flatbush';
 
 import type { Direction, RoadSegment } from '../shared/api/types';
 import type { Coordinates } from '../shared/types/geo';
+import { findPartitionPoint } from '../shared/utils/findPartitionPoint';
 import { getKmSign, getSegmentsInDrivingOrder, type KmSign, type RoadPoint } from './roadOrder';
 
 const DIRECTIONS: Direction[] = ['E', 'W'];
@@ -154,7 +155,8 @@ export function findNearestRoadPoint(
 /** A km beyond the road gives its nearest end. Throws when `direction` has no geometry. */
 export function getLocationAtKm(index: RoadIndex, { direction, km }: RoadPoint): RoadLocation {
   const { edges, kmSign } = index[direction];
-  const edge = edges.find(({ endKm }) => (endKm - km) * kmSign > 0) ?? edges[edges.length - 1];
+  const edgeIndex = findPartitionPoint(edges, ({ endKm }) => (endKm - km) * kmSign <= 0);
+  const edge = edges[edgeIndex] ?? edges[edges.length - 1];
   if (!edge) {
     throw new Error(`The road has no geometry in direction "${direction}"`);
   }

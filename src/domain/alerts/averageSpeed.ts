@@ -1,5 +1,6 @@
 import type { Checkpoint, Direction, RoadSegment } from '../../shared/api/types';
 import { KMH_PER_MPS, SECOND_MS } from '../../shared/constants/units';
+import { findPartitionPoint } from '../../shared/utils/findPartitionPoint';
 import { isCheckpointActive } from '../checkpoints';
 import { getDistanceAheadM, getPointsInDrivingOrder } from '../roadOrder';
 import { hasPassed, type Progress } from '../tracking/progress';
@@ -12,10 +13,13 @@ export interface AverageSpeedZone {
   remainingM: number;
 }
 
-export interface ZoneBounds {
+interface ZoneBounds {
   start: Checkpoint;
   end: Checkpoint;
 }
+
+/** Each direction's zones, in driving order. */
+export type ZoneIndex = Record<Direction, ZoneBounds[]>;
 
 /** What is needed to time a zone. It holds measurements only, never an estimate. */
 export interface ZoneTimer {
@@ -27,7 +31,7 @@ export const IDLE_ZONE_TIMER: ZoneTimer = { previousTrip: null, entry: null };
 
 interface ZoneInput {
   progress: Progress;
-  zones: ZoneBounds[];
+  zones: ZoneIndex;
   nowMs: number;
 }
 
@@ -47,11 +51,11 @@ function getZonesInDirection(
 }
 
 /** Pairs each `average_start` with the `average_end` that follows it. */
-export function getZones(checkpoints: Checkpoint[], segments: RoadSegment[]): ZoneBounds[] {
-  return [
-    ...getZonesInDirection(checkpoints, segments, 'E'),
-    ...getZonesInDirection(checkpoints, segments, 'W'),
-  ];
+export function createZoneIndex(checkpoints: Checkpoint[], segments: RoadSegment[]): ZoneIndex {
+  return {
+    E: getZonesInDirection(checkpoints, segments, 'E'),
+    W: getZonesInDirection(checkpoints, segments, 'W'),
+  };
 }
 
 function hasReached(progress: Progress, km: number): boolean {
@@ -59,13 +63,11 @@ function hasReached(progress: Progress, km: number): boolean {
 }
 
 function findCurrentZone({ progress, zones, nowMs }: ZoneInput): ZoneBounds | undefined {
-  return zones.find(
-    ({ start, end }) =>
-      start.direction === progress.position.direction &&
-      hasReached(progress, start.km) &&
-      !hasReached(progress, end.km) &&
-      isCheckpointActive(start, nowMs),
-  );
+  const ownZones = zones[progress.position.direction];
+  const zone = ownZones[findPartitionPoint(ownZones, ({ end }) => hasReached(progress, end.km))];
+  const isInside =
+    zone && hasReached(progress, zone.start.km) && isCheckpointActive(zone.start, nowMs);
+  return isInside ? zone : undefined;
 }
 
 /** Interpolates between the last fix before `start` and the position after it. */
@@ -85,7 +87,8 @@ function getEntryTimeMs(
   if (beforeStartM <= 0 || stepM < beforeStartM) {
     return null;
   }
-  return previousTrip.timeMs + (progress.timeMs - previousTrip.timeMs) * (beforeStartM / stepM);
+  const { timeMs } = previousTrip.sample;
+  return timeMs + (progress.timeMs - timeMs) * (beforeStartM / stepM);
 }
 
 function getAverageKmh(

@@ -4,17 +4,15 @@ import {
   type AverageSpeedZone,
   evaluateZone,
   IDLE_ZONE_TIMER,
-  type ZoneBounds,
   type ZoneTimer,
 } from './averageSpeed';
 import {
-  type CheckpointIndex,
   type CheckpointPass,
   evaluateCheckpoints,
   getVisibleCheckpointAlert,
 } from './checkpointAlerts';
 import { evaluateHazards, getOpenHazardAlerts, type HazardPass } from './hazardAlerts';
-import type { HazardIndex } from './hazardIndex';
+import type { RoadData } from './roadData';
 import type { AlertSettings, CheckpointAlert, FiredAlert, HazardAlert } from './types';
 
 /** What the rules remember between two evaluations. */
@@ -30,12 +28,10 @@ export const EMPTY_ALERT_MEMORY: AlertMemory = {
   zoneTimer: IDLE_ZONE_TIMER,
 };
 
-export interface AlertInput {
+interface AlertInput {
   /** Null while the driver is off the road. */
   progress: Progress | null;
-  checkpoints: CheckpointIndex;
-  hazards: HazardIndex;
-  zones: ZoneBounds[];
+  roadData: RoadData;
   settings: AlertSettings;
   alertLog: AlertLogEntry[];
   nowMs: number;
@@ -54,8 +50,9 @@ export interface AlertEvaluation {
 }
 
 export function evaluateAlerts(memory: AlertMemory, input: AlertInput): AlertEvaluation {
-  const { progress, alertLog } = input;
-  const hazards = evaluateHazards(memory.hazardPasses, input);
+  const { progress, roadData, settings, alertLog, nowMs } = input;
+  const hazardInput = { progress, hazards: roadData.hazards, settings, nowMs };
+  const hazards = evaluateHazards(memory.hazardPasses, hazardInput);
   if (!progress) {
     return {
       memory: { ...EMPTY_ALERT_MEMORY, hazardPasses: hazards.passes },
@@ -67,9 +64,19 @@ export function evaluateAlerts(memory: AlertMemory, input: AlertInput): AlertEva
     };
   }
 
-  const onRoadInput = { ...input, progress };
-  const checkpoints = evaluateCheckpoints(memory.checkpointPasses, onRoadInput);
-  const { timer, zone } = evaluateZone(memory.zoneTimer, onRoadInput);
+  const checkpointInput = {
+    progress,
+    checkpoints: roadData.checkpoints,
+    settings,
+    alertLog,
+    nowMs,
+  };
+  const checkpoints = evaluateCheckpoints(memory.checkpointPasses, checkpointInput);
+  const { timer, zone } = evaluateZone(memory.zoneTimer, {
+    progress,
+    zones: roadData.zones,
+    nowMs,
+  });
   return {
     memory: {
       checkpointPasses: checkpoints.passes,
@@ -79,7 +86,7 @@ export function evaluateAlerts(memory: AlertMemory, input: AlertInput): AlertEva
     alertLog: checkpoints.alertLog,
     firedAlerts: [...checkpoints.firedAlerts, ...hazards.firedAlerts],
     checkpointAlert: getVisibleCheckpointAlert(checkpoints.passes, progress),
-    hazardAlerts: getOpenHazardAlerts(hazards.passes, input),
+    hazardAlerts: getOpenHazardAlerts(hazards.passes, hazardInput),
     zone,
   };
 }

@@ -1,5 +1,6 @@
 import type { Direction } from '../../shared/api/types';
 import { METRES_PER_KM } from '../../shared/constants/units';
+import { findPartitionPoint } from '../../shared/utils/findPartitionPoint';
 import { getPointsAhead, type ItemAhead, type RoadPoint, type RoadPosition } from '../roadOrder';
 
 /** Each direction's points by ascending km, so that a look-up does not scan the whole road. */
@@ -13,21 +14,6 @@ export function createPointIndex<Point extends RoadPoint>(points: Point[]): Poin
   };
 }
 
-/** Binary search for the first point at or above `km`. */
-function findLowerBound(points: RoadPoint[], km: number): number {
-  let low = 0;
-  let high = points.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (points[middle]!.km < km) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 /** The points ahead in the driver's direction, up to `maxDistanceM`, nearest first. */
 export function findPointsWithin<Point extends RoadPoint>(
   index: PointIndex<Point>,
@@ -38,8 +24,8 @@ export function findPointsWithin<Point extends RoadPoint>(
   // One metre more, so that a point at exactly `maxDistanceM` is in the slice.
   const marginKm = (maxDistanceM + 1) / METRES_PER_KM;
   const nearbyPoints = points.slice(
-    findLowerBound(points, position.km - marginKm),
-    findLowerBound(points, position.km + marginKm),
+    findPartitionPoint(points, ({ km }) => km < position.km - marginKm),
+    findPartitionPoint(points, ({ km }) => km < position.km + marginKm),
   );
   return getPointsAhead(nearbyPoints, position).filter(
     ({ distanceM }) => distanceM <= maxDistanceM,

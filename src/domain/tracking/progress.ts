@@ -15,13 +15,14 @@ export type Signal = 'measured' | 'estimated' | 'lost';
 export interface Progress {
   position: RoadPosition;
   signal: Signal;
-  /** When the driver is at `position`, on the clock of `trip.timeMs`. */
+  /** When the driver is at `position`, on the clock of `Sample.timeMs`. */
   timeMs: number;
   trip: Trip;
 }
 
 export function getProgress(trip: Trip, index: RoadIndex, nowMs: number): Progress {
-  const { position, timeMs } = trip;
+  const { position } = trip;
+  const { timeMs } = trip.sample;
   const ageMs = nowMs - trip.receivedAtMs;
   if (ageMs < ESTIMATE_DELAY_MS) {
     return { position, signal: 'measured', timeMs, trip };

@@ -22,6 +22,13 @@ export function findEntryMatch(index: RoadIndex, sample: Sample): RoadMatch | un
     : undefined;
 }
 
+/** False for a car that crosses the road, on a bridge or a loop ramp, and for one that stands. */
+export function isAlongRoad(from: Sample, to: Sample, kmChangeM: number): boolean {
+  return (
+    kmChangeM !== 0 && Math.abs(kmChangeM) >= MIN_ALONG_ROAD_RATIO * getDistanceBetweenM(from, to)
+  );
+}
+
 /** Both km values come from one carriageway, because the two can disagree at the same place. */
 function getKmChangeM(index: RoadIndex, from: Sample, to: RoadMatch): number {
   const origin = findNearestRoadPoint(index, from, COMPARISON_DISTANCE_M, to.direction);
@@ -45,12 +52,9 @@ export function findEntryPosition(
   match: RoadMatch,
 ): RoadPosition | undefined {
   const changeM = getKmChangeM(index, previous, match);
-  const isAlongRoad =
-    changeM !== 0 &&
-    Math.abs(changeM) >= MIN_ALONG_ROAD_RATIO * getDistanceBetweenM(previous, current);
   // At low speed, noise can exceed one second of travel and point the wrong way.
   const contradictsTrend = changeM * getKmChangeM(index, oldest, match) < 0;
-  if (!isAlongRoad || contradictsTrend) {
+  if (!isAlongRoad(previous, current, changeM) || contradictsTrend) {
     return undefined;
   }
 

@@ -42,7 +42,7 @@ function trackOffRoad(tracker: Tracker, index: RoadIndex, current: Sample, nowMs
   const oldest = history.samples[0] ?? current;
   const position = previous && findEntryPosition(index, { oldest, previous, current }, match);
   return position
-    ? { history, entryCandidate: null, trip: startTrip(position, current.timeMs, nowMs) }
+    ? { history, entryCandidate: null, trip: startTrip(position, current, nowMs) }
     : { history, entryCandidate: current, trip: null };
 }
 

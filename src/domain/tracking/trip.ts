@@ -7,6 +7,7 @@ import {
 } from '../roadGeometry';
 import { getDistanceAheadM, type RoadPosition } from '../roadOrder';
 import { isDrivingSpeed, type Sample } from './fixHistory';
+import { findEntryMatch, isAlongRoad } from './roadEntry';
 
 const MAX_ON_ROAD_DISTANCE_M = 80;
 const EXIT_FIX_COUNT = 3;
@@ -14,7 +15,7 @@ const REVERSAL_DISTANCE_M = 60;
 /** An outlier, and the return from one, also cover the reversal distance, but in fewer steps. */
 const MIN_REVERSAL_STEP_COUNT = 3;
 
-/** Successive steps against the direction, all at driving speed. */
+/** The steps backwards along the road, at driving speed, since the last step forwards. */
 interface BackwardRun {
   distanceM: number;
   stepCount: number;
@@ -25,8 +26,8 @@ const NO_BACKWARD_RUN: BackwardRun = { distanceM: 0, stepCount: 0 };
 /** What has been measured since the driver entered the road or reversed. It holds no estimate. */
 export interface Trip {
   position: RoadPosition;
-  /** The `timeMs` of the sample that gave `position`. */
-  timeMs: number;
+  /** The sample that gave `position`. */
+  sample: Sample;
   /** The phone's time when that sample arrived. */
   receivedAtMs: number;
   furthestKm: number;
@@ -34,10 +35,10 @@ export interface Trip {
   offRoadFixCount: number;
 }
 
-export function startTrip(position: RoadPosition, timeMs: number, nowMs: number): Trip {
+export function startTrip(position: RoadPosition, sample: Sample, nowMs: number): Trip {
   return {
     position,
-    timeMs,
+    sample,
     receivedAtMs: nowMs,
     furthestKm: position.km,
     backwardRun: NO_BACKWARD_RUN,
@@ -62,11 +63,19 @@ function countOffRoadFix(trip: Trip): Trip | null {
   return offRoadFixCount < EXIT_FIX_COUNT ? { ...trip, offRoadFixCount } : null;
 }
 
-function extendBackwardRun(run: BackwardRun, stepM: number, speedKmh: number): BackwardRun {
-  if (stepM > 0 || !isDrivingSpeed(speedKmh)) {
+function extendBackwardRun(
+  trip: Trip,
+  index: RoadIndex,
+  sample: Sample,
+  stepM: number,
+): BackwardRun {
+  const { backwardRun: run } = trip;
+  if (stepM > 0 || !findEntryMatch(index, sample)) {
     return NO_BACKWARD_RUN;
   }
-  return stepM === 0 ? run : { distanceM: run.distanceM - stepM, stepCount: run.stepCount + 1 };
+  return isAlongRoad(trip.sample, sample, stepM)
+    ? { distanceM: run.distanceM - stepM, stepCount: run.stepCount + 1 }
+    : run;
 }
 
 function getFurthestKm(trip: Trip, position: RoadPosition, stepM: number): number {
@@ -90,7 +99,7 @@ function reverseTrip(
   }
   const reversed: RoadPosition = { ...position, direction, kmSign };
   const { km } = findMatch(index, sample, reversed) ?? position;
-  return startTrip({ ...reversed, km }, sample.timeMs, nowMs);
+  return startTrip({ ...reversed, km }, sample, nowMs);
 }
 
 /** Returns null when the driver has left the road. */
@@ -107,7 +116,7 @@ export function applySample(
 
   const position = { ...trip.position, km: match.km, speedKmh: sample.speedKmh };
   const stepM = getDistanceAheadM(trip.position, match.km);
-  const backwardRun = extendBackwardRun(trip.backwardRun, stepM, sample.speedKmh);
+  const backwardRun = extendBackwardRun(trip, index, sample, stepM);
   if (
     backwardRun.distanceM >= REVERSAL_DISTANCE_M &&
     backwardRun.stepCount >= MIN_REVERSAL_STEP_COUNT
@@ -116,7 +125,7 @@ export function applySample(
   }
   return {
     position,
-    timeMs: sample.timeMs,
+    sample,
     receivedAtMs: nowMs,
     furthestKm: getFurthestKm(trip, position, stepM),
     backwardRun,

@@ -2,11 +2,12 @@ import { getDeliveryPlan } from '../../domain/alerts/deliveryPlan';
 import type { FiredAlert } from '../../domain/alerts/types';
 import { SECOND_MS } from '../../shared/constants/units';
 import type { NotificationChannel, Tone } from '../../shared/services';
+import { rejectAfterTimeout } from '../../shared/utils/rejectAfterTimeout';
 import { getLanguage } from '../../store/settingsStore';
 import type { RuntimeContext } from '../context';
 import { type AlertTexts, getAlertTexts } from './alertTexts';
 import type { Notifier } from './notifier';
-import { attemptCall, createTaskQueue, rejectAfter } from './serviceCalls';
+import { attemptCall, createTaskQueue } from './serviceCalls';
 
 const CALL_STATE_TIMEOUT_MS = 500;
 const TONE_TIMEOUT_MS = 5 * SECOND_MS;
@@ -49,7 +50,11 @@ export function createAlertDelivery(
 
   async function detectCall(): Promise<boolean> {
     try {
-      return await rejectAfter(CALL_STATE_TIMEOUT_MS, services.callState.isCallActive());
+      return await rejectAfterTimeout(
+        services.callState.isCallActive(),
+        CALL_STATE_TIMEOUT_MS,
+        'Call state',
+      );
     } catch (error) {
       logger.warn('Cannot read the call state', error);
       // A call in progress usually hides the app, and the call path is the louder one.
@@ -58,9 +63,9 @@ export function createAlertDelivery(
   }
 
   function playTone(tone: Tone, isCallActive: boolean): Promise<boolean> {
-    const { volume } = store.settings.getState();
+    const options = { volume: store.settings.getState().volume, isCallActive };
     return attemptCall(logger, `play tone "${tone}"`, () =>
-      rejectAfter(TONE_TIMEOUT_MS, services.sound.playTone(tone, { volume, isCallActive })),
+      rejectAfterTimeout(services.sound.playTone(tone, options), TONE_TIMEOUT_MS, 'Tone'),
     );
   }
 
@@ -92,7 +97,11 @@ export function createAlertDelivery(
     if (plan.shouldSpeak) {
       const options = { language, volume: settings.volume };
       enqueuePhrase(() =>
-        rejectAfter(SPEECH_TIMEOUT_MS, services.speech.speak(texts.phrase, options)),
+        rejectAfterTimeout(
+          services.speech.speak(texts.phrase, options),
+          SPEECH_TIMEOUT_MS,
+          'Speech',
+        ),
       );
     }
   }

@@ -11,7 +11,7 @@ import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, getHazardAlertId } from './alertDelivery';
-import { indexRoadData, subscribeToRoadData } from './roadData';
+import { getRoadData, subscribeToRoadData } from './cachedRoadData';
 
 export interface AlertEngine {
   handleFix: (fix: Fix) => void;
@@ -31,7 +31,7 @@ function getOpenAlertIds({ memory, hazardAlerts }: AlertEvaluation): string[] {
 
 /** Runs tracking and the alert rules on each fix, each second without one, and on new data. */
 export function startAlertEngine(store: AppStore, delivery: AlertDelivery): AlertEngine {
-  let roadData = indexRoadData(store);
+  let roadData = getRoadData(store);
   let tracker = INITIAL_TRACKER;
   let memory = EMPTY_ALERT_MEMORY;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -60,7 +60,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     const progress = trip && getProgress(trip, roadData.roadIndex, nowMs);
     const settings = store.settings.getState();
     const alertLog = store.alertLog.getState().entries;
-    const evaluation = evaluateAlerts(memory, { ...roadData, progress, settings, alertLog, nowMs });
+    const evaluation = evaluateAlerts(memory, { roadData, progress, settings, alertLog, nowMs });
     memory = evaluation.memory;
 
     if (evaluation.alertLog !== alertLog) {
@@ -97,7 +97,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     },
     stop: combineUnsubscribes(
       subscribeToRoadData(store, () => {
-        roadData = indexRoadData(store);
+        roadData = getRoadData(store);
         evaluate();
       }),
       store.settings.subscribe(evaluate),

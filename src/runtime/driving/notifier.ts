@@ -1,7 +1,8 @@
 import { SECOND_MS } from '../../shared/constants/units';
 import type { LocalNotification } from '../../shared/services';
+import { rejectAfterTimeout } from '../../shared/utils/rejectAfterTimeout';
 import type { RuntimeContext } from '../context';
-import { createTaskQueue, rejectAfter } from './serviceCalls';
+import { createTaskQueue } from './serviceCalls';
 
 const NOTIFICATION_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -17,7 +18,7 @@ export function startNotifier({ services, store }: RuntimeContext): Notifier {
   const enqueueTask = createTaskQueue(logger, 'update notifications');
 
   function enqueueCall(call: () => Promise<void>): void {
-    enqueueTask(() => rejectAfter(NOTIFICATION_TIMEOUT_MS, call()));
+    enqueueTask(() => rejectAfterTimeout(call(), NOTIFICATION_TIMEOUT_MS, 'Notification call'));
   }
 
   function createChannels(): void {

@@ -1,14 +1,5 @@
 import type { Logger } from '../../shared/services';
 
-/** Rejects when `promise` has not settled in time. A native call may never answer. */
-export function rejectAfter<Value>(timeoutMs: number, promise: Promise<Value>): Promise<Value> {
-  let timer: ReturnType<typeof setTimeout>;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`No answer within ${timeoutMs} ms`)), timeoutMs);
-  });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
-}
-
 /** Resolves to whether `call` succeeded. A failure is logged as "Cannot `action`". */
 export async function attemptCall(
   logger: Logger,

@@ -1,29 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getZones } from '../../domain/alerts/averageSpeed';
-import { createCheckpointIndex } from '../../domain/alerts/checkpointAlerts';
-import type { AlertInput } from '../../domain/alerts/evaluateAlerts';
-import { createHazardIndex } from '../../domain/alerts/hazardIndex';
-import { getRoadIndex, type RoadIndex } from '../../domain/roadGeometry';
+import { indexRoadData, type RoadData } from '../../domain/alerts/roadData';
 import type { Unsubscribe } from '../../shared/services';
 import type { AppStore } from '../../store/appStore';
 import { getDatedEvents, getPushedEvents } from '../../store/pushedEvents';
 
-/** The cached server data, indexed so that a fix costs the same on a road of any length. */
-export interface RoadData extends Pick<AlertInput, 'checkpoints' | 'hazards' | 'zones'> {
-  roadIndex: RoadIndex;
-}
-
 /** Without a cache every index is empty, so the driver is off the road. */
-export function indexRoadData({ queryClient, queries }: AppStore): RoadData {
+export function getRoadData({ queryClient, queries }: AppStore): RoadData {
   const { segments = [], checkpoints = [] } =
     queryClient.getQueryData(queries.staticData.queryKey) ?? {};
-  return {
-    roadIndex: getRoadIndex(segments),
-    checkpoints: createCheckpointIndex(checkpoints),
-    hazards: createHazardIndex(getDatedEvents(queryClient), segments),
-    zones: getZones(checkpoints, segments),
-  };
+  return indexRoadData({ segments, checkpoints, events: getDatedEvents(queryClient) });
 }
 
 function getSources({ queryClient, queries }: AppStore): unknown[] {
@@ -36,7 +22,7 @@ function getSources({ queryClient, queries }: AppStore): unknown[] {
   ];
 }
 
-/** Calls `listener` when the result of `indexRoadData` would change. */
+/** Calls `listener` when the result of `getRoadData` would change. */
 export function subscribeToRoadData(store: AppStore, listener: () => void): Unsubscribe {
   let sources = getSources(store);
   return store.queryClient.getQueryCache().subscribe(event => {

@@ -1,0 +1,121 @@
+import { parse } from 'csv-parse/sync';
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+
+import type { StaticData } from '../../src/shared/api/types';
+import { KMH_PER_MPS } from '../../src/shared/constants/units';
+import type { Fix } from '../../src/shared/types/geo';
+
+const DEFAULT_ACCURACY_M = 10;
+
+export type ReplayRoad = Pick<StaticData, 'segments' | 'checkpoints'>;
+
+const latSchema = z.number().min(-90).max(90);
+const lngSchema = z.number().min(-180).max(180);
+const directionSchema = z.enum(['E', 'W']);
+const optionalTimeSchema = z.iso.datetime({ offset: true }).nullable().default(null);
+
+// The file comes from a person, not from the server, so its shape is checked.
+const roadSchema = z.object({
+  segments: z
+    .array(
+      z.object({
+        id: z.string(),
+        fromJunction: z.string(),
+        toJunction: z.string(),
+        direction: directionSchema,
+        startKm: z.number(),
+        endKm: z.number(),
+        polyline: z.array(z.tuple([latSchema, lngSchema])).min(2),
+      }),
+    )
+    .min(1),
+  checkpoints: z.array(
+    z.object({
+      id: z.string(),
+      kind: z.enum(['fixed', 'mobile', 'average_start', 'average_end']),
+      direction: directionSchema,
+      km: z.number(),
+      lat: latSchema,
+      lng: lngSchema,
+      limitKmh: z.number(),
+      activeFrom: optionalTimeSchema,
+      activeTo: optionalTimeSchema,
+    }),
+  ),
+}) satisfies z.ZodType<ReplayRoad>;
+
+const traceRowSchema = z.object({
+  timestamp_ms: z.number().min(0),
+  lat: latSchema,
+  lng: lngSchema,
+  accuracy_m: z.number().min(0).default(DEFAULT_ACCURACY_M),
+  speed_mps: z.number().optional(),
+  heading_deg: z.number().optional(),
+});
+
+function validate<Value>(schema: z.ZodType<Value>, input: unknown, location: string): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    throw new Error(`${location}, field "${issue?.path.join('.')}": ${issue?.message}`);
+  }
+  return result.data;
+}
+
+function parseFile<Value>(path: string, parseText: (text: string) => Value): Value {
+  try {
+    return parseText(readFileSync(path, 'utf8').replace(/^\uFEFF/, ''));
+  } catch (error) {
+    throw new Error(`${path}: ${error instanceof Error ? error.message : String(error)}`, {
+      cause: error,
+    });
+  }
+}
+
+/** Receivers write an unknown speed or heading as a negative number. */
+function getKnownValue(value: number | undefined): number | null {
+  return value === undefined || value < 0 ? null : value;
+}
+
+function convertToFix(row: z.infer<typeof traceRowSchema>): Fix {
+  const speedMps = getKnownValue(row.speed_mps);
+  return {
+    lat: row.lat,
+    lng: row.lng,
+    timestampMs: Math.round(row.timestamp_ms),
+    accuracyM: row.accuracy_m,
+    speedKmh: speedMps === null ? null : speedMps * KMH_PER_MPS,
+    headingDeg: getKnownValue(row.heading_deg),
+  };
+}
+
+function parseTrace(text: string): Fix[] {
+  const rows = parse(text, {
+    columns: true,
+    info: true,
+    skip_empty_lines: true,
+    trim: true,
+    cast: (value, { header }) => (header ? value : parseCell(value)),
+  }) as { record: unknown; info: { lines: number } }[];
+  if (rows.length === 0) {
+    throw new Error('the trace has no fixes');
+  }
+  return rows.map(({ record, info }) =>
+    convertToFix(validate(traceRowSchema, record, `line ${info.lines}`)),
+  );
+}
+
+function parseCell(value: string): number | undefined {
+  return value === '' ? undefined : Number(value);
+}
+
+/** Throws an error that names the file and the field at fault. */
+export function readRoadFile(path: string): ReplayRoad {
+  return parseFile(path, text => validate(roadSchema, JSON.parse(text), 'invalid road'));
+}
+
+/** Throws an error that names the file, and the line and column at fault. */
+export function readTraceFile(path: string): Fix[] {
+  return parseFile(path, parseTrace);
+}

@@ -1,0 +1,24 @@
+import { parseArgs } from 'node:util';
+
+import { readRoadFile, readTraceFile } from './inputFiles';
+import { replayDrive } from './replayDrive';
+
+const USAGE = 'Usage: npm run --silent replay -- --static FILE --trace FILE';
+
+async function printReplay(): Promise<void> {
+  const { values } = parseArgs({
+    options: { static: { type: 'string' }, trace: { type: 'string' } },
+  });
+  if (!values.static || !values.trace) {
+    throw new Error(USAGE);
+  }
+  const events = await replayDrive(readRoadFile(values.static), readTraceFile(values.trace));
+  for (const event of events) {
+    console.log(JSON.stringify(event));
+  }
+}
+
+printReplay().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,48 @@
+import { DENIED_PERMISSIONS, GRANTED_PERMISSIONS } from '../../dev/fakes/location';
+import { type AlertConditions, getAlertLimitations } from './alertLimitations';
+
+const UNLIMITED: AlertConditions = {
+  permissions: GRANTED_PERMISSIONS,
+  isLocationSwitchedOff: false,
+  hasBackgroundServiceFailed: false,
+  hasRoadData: true,
+  backgroundAlerts: true,
+};
+
+const FULLY_LIMITED: AlertConditions = {
+  permissions: DENIED_PERMISSIONS,
+  isLocationSwitchedOff: true,
+  hasBackgroundServiceFailed: true,
+  hasRoadData: false,
+  backgroundAlerts: true,
+};
+
+it('lists nothing when alerts can work', () => {
+  expect(getAlertLimitations(UNLIMITED)).toEqual([]);
+});
+
+it('lists the most serious limitation first', () => {
+  expect(getAlertLimitations(FULLY_LIMITED)).toEqual([
+    'location_denied',
+    'location_switched_off',
+    'no_road_data',
+    'background_location_denied',
+    'notifications_denied',
+    'background_service_failed',
+  ]);
+});
+
+it('omits background limitations while background alerts are off', () => {
+  const limitations = getAlertLimitations({ ...FULLY_LIMITED, backgroundAlerts: false });
+
+  expect(limitations).toEqual(['location_denied', 'location_switched_off', 'no_road_data']);
+});
+
+it.each([
+  ['blocked', 'location_denied'],
+  ['approximate', 'location_approximate'],
+] as const)('reports %s location as %s', (location, expected) => {
+  const permissions = { ...GRANTED_PERMISSIONS, location };
+
+  expect(getAlertLimitations({ ...UNLIMITED, permissions })).toEqual([expected]);
+});

@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+
+import { createCheckpoint, createEvent, type FixOptions } from '../../../dev/testing/factories';
+import { createTestRoadSegments } from '../../../dev/testing/testRoad';
+import { createOnRoadTracker, trackFixes } from '../../../dev/testing/trackingFactories';
+import type { Checkpoint, Direction, TrafficEvent } from '../../shared/api/types';
+import { getProgress } from '../tracking/progress';
+import { INITIAL_TRACKER } from '../tracking/tracker';
+import type { AlertLogEntry } from './alertLog';
+import { EMPTY_ALERT_MEMORY, evaluateAlerts } from './evaluateAlerts';
+import { indexRoadData } from './roadData';
+import type { FiredAlert } from './types';
+
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 40 };
+const SETTINGS = { alertDistanceM: 500, mobileAlerts: true, hazardAlerts: true };
+const SECONDS_PER_HOUR = 3_600;
+const START_KM = 15;
+const DRIVE_LENGTH_KM = 4;
+
+interface Drive {
+  direction: Direction;
+  fixes: FixOptions[];
+}
+
+function getKm(direction: Direction, travelledKm: number): number {
+  return direction === 'W' ? START_KM + travelledKm : START_KM - travelledKm;
+}
+
+const directionArbitrary = fc.constantFrom<Direction>('E', 'W');
+
+const fixErrorArbitrary = fc.record({
+  alongM: fc.integer({ min: -4, max: 4 }),
+  offsetM: fc.integer({ min: -15, max: 15 }),
+  accuracyM: fc.constantFrom(5, 5, 20, 50, 200),
+  hasSpeed: fc.boolean(),
+});
+
+/** A drive at a steady speed, with position noise, inaccurate fixes and missing speeds. */
+const driveArbitrary = fc
+  .tuple(
+    directionArbitrary,
+    fc.integer({ min: 50, max: 160 }),
+    fc.array(fixErrorArbitrary, { minLength: 20, maxLength: 20 }),
+  )
+  .map(([direction, speedKmh, errors]): Drive => {
+    const stepKm = speedKmh / SECONDS_PER_HOUR;
+    const fixes = Array.from({ length: Math.ceil(DRIVE_LENGTH_KM / stepKm) }, (_, index) => {
+      const { alongM, hasSpeed, ...error } = errors[index % errors.length]!;
+      const km = getKm(direction, index * stepKm + alongM / 1_000);
+      return { ...error, direction, km, speedKmh: hasSpeed ? speedKmh : null };
+    });
+    return { direction, fixes };
+  });
+
+function collectAlerts(
+  fixes: FixOptions[],
+  checkpoints: Checkpoint[],
+  events: TrafficEvent[],
+): FiredAlert[] {
+  const datedEvents = events.map(event => ({ event, receivedAtMs: 0 }));
+  const roadData = indexRoadData({
+    segments: createTestRoadSegments(),
+    checkpoints,
+    events: datedEvents,
+  });
+  let tracker = INITIAL_TRACKER;
+  let memory = EMPTY_ALERT_MEMORY;
+  let alertLog: AlertLogEntry[] = [];
+  return fixes.flatMap(fix => {
+    tracker = trackFixes([fix], tracker);
+    const nowMs = tracker.history.lastReceivedAtMs;
+    const progress = tracker.trip && getProgress(tracker.trip, roadData.roadIndex, nowMs);
+    const evaluation = evaluateAlerts(memory, {
+      progress,
+      roadData,
+      settings: SETTINGS,
+      alertLog,
+      nowMs,
+    });
+    ({ memory, alertLog } = evaluation);
+    return evaluation.firedAlerts;
+  });
+}
+
+it("alerts once and in time for each checkpoint of the driver's direction, and for no other", () => {
+  const distancesArbitrary = fc.uniqueArray(fc.integer({ min: 1_500, max: 3_900 }), {
+    maxLength: 6,
+  });
+
+  fc.assert(
+    fc.property(driveArbitrary, distancesArbitrary, ({ direction, fixes }, distancesM) => {
+      const kms = distancesM
+        .sort((first, second) => first - second)
+        .map(distanceM => getKm(direction, distanceM / 1_000));
+      const checkpoints = kms.flatMap(km => [
+        createCheckpoint({ direction: 'E', km }),
+        createCheckpoint({ direction: 'W', km }),
+      ]);
+
+      const alerts = collectAlerts(fixes, checkpoints, []).filter(
+        ({ type }) => type === 'checkpoint',
+      );
+
+      expect(alerts).toMatchObject(kms.map(km => ({ checkpoint: { direction, km } })));
+      expect(alerts.filter(({ distanceM }) => distanceM < 350 || distanceM > 500)).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it("alerts once for an accident exactly when it is in the driver's direction", () => {
+  fc.assert(
+    fc.property(
+      driveArbitrary,
+      directionArbitrary,
+      fc.integer({ min: 1_500, max: 5_500 }),
+      (drive, direction, distanceM) => {
+        const event = createEvent({
+          direction,
+          startKm: getKm(drive.direction, distanceM / 1_000),
+        });
+
+        const alerts = collectAlerts(drive.fixes, [], [event]);
+
+        expect(alerts).toHaveLength(direction === drive.direction ? 1 : 0);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('keeps the direction through any jitter of up to 25 m in a queue', () => {
+  const jitterArbitrary = fc.record({
+    km: fc.integer({ min: -25, max: 25 }).map(alongM => 10 + alongM / 1_000),
+    offsetM: fc.integer({ min: -25, max: 25 }),
+    speedKmh: fc.constantFrom(0, null),
+  });
+
+  fc.assert(
+    fc.property(fc.array(jitterArbitrary, { minLength: 60, maxLength: 60 }), fixes => {
+      expect(trackFixes(fixes, createOnRoadTracker()).trip?.position.direction).toBe('W');
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('never alerts twice for one checkpoint within 10 min, whatever the fixes', () => {
+  const erraticFixArbitrary = fc.record({
+    km: fc.integer({ min: 9_300, max: 10_700 }).map(metres => metres / 1_000),
+    offsetM: fc.constantFrom(0, 0, 0, 60, 300),
+    accuracyM: fc.constantFrom(5, 5, 500),
+    speedKmh: fc.constantFrom(0, 80, 400, null),
+    timestampMs: fc.integer({ min: 0, max: 100_000 }),
+  });
+
+  fc.assert(
+    fc.property(fc.array(erraticFixArbitrary, { minLength: 100, maxLength: 100 }), fixes => {
+      const alerts = collectAlerts(fixes, [createCheckpoint({ km: 10 })], []);
+
+      expect(alerts.filter(({ type }) => type === 'checkpoint').length).toBeLessThanOrEqual(1);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
