@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { colors, typography } from '../constants/theme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;

@@ -22,7 +22,8 @@ function getVisibleFrameIndex() {
 async function waitInQueue(app: RenderedApp, minuteCount: number) {
   for (let minute = 0; minute < minuteCount; minute += 1) {
     await app.emitFix({ km: 6, speedKmh: 0 });
-    await app.advanceTime(MINUTE_MS - SECOND_MS);
+    // One step, so that the loop does not render sixty times.
+    await app.perform(() => jest.advanceTimersByTime(MINUTE_MS - SECOND_MS));
   }
 }
 
