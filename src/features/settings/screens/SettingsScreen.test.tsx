@@ -1,0 +1,113 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+describe('the settings', () => {
+  it.each([
+    { name: 'Alert sound', expected: { soundOn: false } },
+    { name: 'Spoken alerts', expected: { spokenAlerts: true } },
+    { name: 'Mobile checkpoints', expected: { mobileAlerts: false } },
+    { name: 'Hazard alerts', expected: { hazardAlerts: false } },
+    { name: 'Background alerts', expected: { backgroundAlerts: false } },
+    { name: 'Data saver', expected: { dataSaver: true } },
+  ])('toggle $name from its default', async ({ name, expected }) => {
+    const app = await renderApp({ route: 'Settings' });
+
+    await app.press(screen.getByRole('switch', { name }));
+
+    expect(app.runtime.store.settings.getState()).toMatchObject(expected);
+  });
+
+  it('keep the alert distance across a restart', async () => {
+    const app = await renderApp({ route: 'Settings' });
+
+    await app.press(screen.getByRole('radio', { name: '800 m' }));
+    await app.restart();
+
+    expect(screen.getByRole('radio', { name: '800 m' })).toBeChecked();
+  });
+
+  it('change the language at once', async () => {
+    const app = await renderApp({ route: 'Settings' });
+
+    await app.press(screen.getByRole('radio', { name: 'Italiano' }));
+
+    expect(screen.getByRole('heading', { name: 'Impostazioni' })).toBeOnTheScreen();
+  });
+
+  it('tell the driver to open the app before each trip', async () => {
+    await renderApp({ route: 'Settings' });
+
+    expect(screen.getByText(/Open Corsia before each trip/)).toBeOnTheScreen();
+  });
+});
+
+describe('the test tone', () => {
+  it('plays at the volume just set', async () => {
+    const app = await renderApp({ route: 'Settings' });
+
+    await app.perform(() =>
+      fireEvent(screen.getByLabelText('Volume'), 'valueChange', 0.3500000238),
+    );
+    await app.press('Test');
+
+    expect(app.fakes.sound.playedTones).toMatchObject([{ volume: 0.35 }]);
+  });
+
+  it('says so when it cannot be played', async () => {
+    const app = await renderApp({ route: 'Settings' });
+    app.fakes.sound.shouldFail = true;
+
+    await app.press('Test');
+
+    expect(screen.getByText('The tone could not be played')).toBeOnTheScreen();
+  });
+});
+
+describe('the alert limitations', () => {
+  it('are absent when nothing prevents alerts', async () => {
+    await renderApp({ route: 'Settings' });
+
+    expect(screen.queryByText(/^Alerts (are off|only work|cannot)/)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    { permissions: { location: 'denied' }, message: /cannot use your location/ },
+    { permissions: { location: 'approximate' }, message: /approximate location/ },
+    { permissions: { backgroundLocation: 'denied' }, message: /only work while Corsia is open/ },
+    { permissions: { notifications: 'denied' }, message: /because notifications are off/ },
+  ] as const)('explain $permissions', async ({ permissions, message }) => {
+    await renderApp({ route: 'Settings', permissions });
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('disappear once their action has obtained the permission', async () => {
+    const app = await renderApp({ route: 'Settings', permissions: { notifications: 'denied' } });
+
+    await app.press('Allow notifications');
+
+    expect(screen.queryByText(/because notifications are off/)).not.toBeOnTheScreen();
+  });
+
+  it("lead to the phone's settings for a blocked permission", async () => {
+    const app = await renderApp({
+      route: 'Settings',
+      permissions: { backgroundLocation: 'blocked' },
+    });
+
+    await app.press('Allow all the time');
+
+    expect(app.fakes.permissions.openedSettingsPages).toEqual(['app']);
+  });
+
+  it('include a permission that was revoked while the app was in the background', async () => {
+    const app = await renderApp({ route: 'Settings' });
+    await app.setForeground(false);
+    app.fakes.permissions.setPermissions({ location: 'blocked' });
+
+    await app.setForeground(true);
+
+    expect(screen.getByText(/cannot use your location/)).toBeOnTheScreen();
+  });
+});
