@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
-from road.public_reads import compute_digest
+from road.digests import compute_digest
 
 SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
 SOURCE_MAX_PIXELS = 16_000_000

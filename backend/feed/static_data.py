@@ -6,8 +6,8 @@ from cameras.models import Camera, build_latest_frame_prefetch
 from cameras.serializers import CameraFrameSerializer
 from feed.exceptions import RoadNotImportedError
 from feed.serializers import StaticDataSerializer
+from road.digests import compute_json_digest
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea
-from road.public_reads import compute_json_digest
 
 
 def build_static_data() -> dict[str, Any]:

@@ -6,9 +6,9 @@ from datetime import datetime
 from django.utils import timezone
 
 from feed.context import FeedContext
+from road.digests import compute_json_digest
 from road.models import Checkpoint, FuelPrice, Source
 from road.persistence import upsert, upsert_newest
-from road.public_reads import compute_json_digest
 from road.validation import FieldValues
 from traffic.alerts import broadcast_new_alerts
 from traffic.models import EventStatus, SensorReading, TrafficEvent, TravelTime

@@ -70,20 +70,18 @@ def test_picture_older_than_the_latest_frame_is_discarded(camera):
     assert len(read_json("/cameras/camera-1/frames")) == 1
 
 
-def test_prunes_old_frames_and_their_files(camera, media_root, django_capture_on_commit_callbacks):
-    with django_capture_on_commit_callbacks(execute=True):
+def test_prunes_old_frames_and_their_files(camera, media_root, run_commit_hooks):
+    with run_commit_hooks():
         frames = create_frames(camera, 12)
 
     assert set(camera.frames.all()) == set(frames[2:])
     assert len(list(media_root.rglob("*.jpg"))) == 2 * 10
 
 
-def test_deleting_a_camera_deletes_its_files(
-    camera, media_root, django_capture_on_commit_callbacks
-):
+def test_deleting_a_camera_deletes_its_files(camera, media_root, run_commit_hooks):
     create_frame(camera)
 
-    with django_capture_on_commit_callbacks(execute=True):
+    with run_commit_hooks():
         camera.delete()
 
     assert list(media_root.rglob("*.jpg")) == []

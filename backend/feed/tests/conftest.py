@@ -1,8 +1,11 @@
+from functools import partial
+
 import pytest
 from django.contrib.auth.models import Group, User
 from rest_framework.authtoken.models import Token
 from rest_framework.test import APIClient
 
+from feed.tests.road_files import build_features, import_features
 from road.tests.factories import create_road
 
 
@@ -31,8 +34,10 @@ def publish(road, operator_client):
 
 
 @pytest.fixture
-def desk_client(client, road):
-    user = User.objects.create_user("desk-user", is_staff=True)
-    user.groups.add(Group.objects.get(name="Operator desk"))
-    client.force_login(user, backend="django.contrib.auth.backends.ModelBackend")
-    return client
+def run_import(tmp_path):
+    return partial(import_features, tmp_path)
+
+
+@pytest.fixture
+def features():
+    return build_features()

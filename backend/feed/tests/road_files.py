@@ -63,3 +63,13 @@ def import_features(directory, features, *arguments, encoding="utf-8", **header)
     path = directory / "road.geojson"
     path.write_text(json.dumps(collection), encoding=encoding)
     call_command("import_road", path, *arguments, stdout=StringIO())
+
+
+def get_vertices(feature):
+    geometry = feature["geometry"]
+    return [geometry["coordinates"]] if geometry["type"] == "Point" else geometry["coordinates"]
+
+
+def swap_axes(feature):
+    for vertex in get_vertices(feature):
+        vertex.reverse()

@@ -12,6 +12,8 @@ from road.tests.helpers import format_time, get_time, read_json
 from traffic.tests.factories import TrafficEventFactory
 from weather.tests.factories import ForecastFactory
 
+pytestmark = pytest.mark.usefixtures("road")
+
 
 def build_time_fields(name, time):
     local_time = timezone.localtime(time)
@@ -58,8 +60,8 @@ class TestEvents:
 
         assert read_json("/events")[0]["endKm"] == 2.5
 
-    def test_new_accident_is_broadcast(self, desk_client, emit, django_capture_on_commit_callbacks):
-        with django_capture_on_commit_callbacks(execute=True):
+    def test_new_accident_is_broadcast(self, desk_client, emit, run_commit_hooks):
+        with run_commit_hooks():
             self.add_event(desk_client)
 
         emit.assert_called_once_with("road:alert", read_json("/events")[0], room=None)

@@ -155,10 +155,8 @@ class TestEvents:
 
         assert len(read_json("/events")) == expected_count
 
-    def test_new_accident_is_broadcast_once(
-        self, publish, emit, django_capture_on_commit_callbacks
-    ):
-        with django_capture_on_commit_callbacks(execute=True):
+    def test_new_accident_is_broadcast_once(self, publish, emit, run_commit_hooks):
+        with run_commit_hooks():
             publish(events=[build_event()])
             publish(events=[build_event()])
 

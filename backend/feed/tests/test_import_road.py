@@ -1,36 +1,14 @@
-from functools import partial
-
 import pytest
-from django.core.management import CommandError, call_command
+from django.core.management import CommandError
 
 from cameras.models import Camera
 from cameras.tests.factories import create_frame
-from feed.tests.road_files import build_features, build_point, get_coordinates, import_features
+from feed.tests.road_files import get_vertices, swap_axes
 from road.models import RoadSegment, Source
 from road.tests.factories import CheckpointFactory, FuelPriceFactory, get_position
 from road.tests.helpers import read_json
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def run_import(tmp_path):
-    return partial(import_features, tmp_path)
-
-
-@pytest.fixture
-def features():
-    return build_features()
-
-
-def get_vertices(feature):
-    geometry = feature["geometry"]
-    return [geometry["coordinates"]] if geometry["type"] == "Point" else geometry["coordinates"]
-
-
-def swap_axes(feature):
-    for vertex in get_vertices(feature):
-        vertex.reverse()
 
 
 class TestValidFile:
@@ -184,91 +162,3 @@ class TestFileFromGisTools:
         run_import(features, encoding="utf-8-sig")
 
         assert RoadSegment.objects.count() == 4
-
-
-class TestInvalidFile:
-    def assert_refused(self, run_import, features, pattern, **header):
-        with pytest.raises(CommandError, match=pattern):
-            run_import(features, **header)
-
-    def test_missing_carriageway(self, run_import, features):
-        del features["east"]
-
-        self.assert_refused(run_import, features, "carriageway with direction E is missing")
-
-    def test_carriageway_drawn_backwards(self, run_import, features):
-        get_vertices(features["east"]).reverse()
-
-        self.assert_refused(run_import, features, "both start at 'Alpha'")
-
-    def test_single_junction(self, run_import, features):
-        del features["Bravo"], features["Charlie"]
-
-        self.assert_refused(run_import, features, "At least two junctions")
-
-    @pytest.mark.parametrize(
-        ("name", "label"),
-        [
-            ("camera", "camera 'Overpass'"),
-            ("Bravo", "junction 'Bravo'"),
-            ("east", "carriageway 'E'"),
-        ],
-    )
-    def test_swapped_axes_in_one_feature(self, run_import, features, name, label):
-        swap_axes(features[name])
-
-        self.assert_refused(run_import, features, f"{label}.*longitude are swapped")
-
-    def test_swapped_axes_in_the_whole_file(self, run_import, features):
-        for feature in features.values():
-            swap_axes(feature)
-
-        self.assert_refused(run_import, features, "latitude and longitude are swapped in the file")
-
-    @pytest.mark.parametrize(
-        ("name", "geometry", "pattern"),
-        [
-            ("area", {"coordinates": get_coordinates(11, 305)}, "'Meadow'.* 300 m from the road"),
-            ("area", {"coordinates": [678000.0, 4848000.0]}, "'Meadow'.*EPSG:4326"),
-            ("area", {"coordinates": "10,45"}, "'Meadow'.*not a GeoJSON geometry"),
-            ("area", {"coordinates": []}, "'Meadow'.*geometry"),
-            ("west", {"type": "Point", "coordinates": [10, 45]}, "'W'.*Expected a LineString"),
-        ],
-    )
-    def test_wrong_geometry(self, run_import, features, name, geometry, pattern):
-        features[name]["geometry"].update(geometry)
-
-        self.assert_refused(run_import, features, pattern)
-
-    @pytest.mark.parametrize(
-        ("name", "properties", "pattern"),
-        [
-            ("Charlie", {"km": 17.5}, "'Bravo'.*'Charlie'.*9.0 km apart along the road, not 11.5"),
-            ("Bravo", {"name": "Alpha"}, "name: .*'Alpha'.* has the same value"),
-            ("checkpoint", {"limitKmh": None}, r"features\[5\] \(checkpoint '12'\): limitKmh"),
-            ("camera", {"type": "webcam"}, "'Overpass'.*type: .*received 'webcam'"),
-            ("camera", {"id": "a/b"}, "'Overpass'.*id: "),
-            ("camera", {"snapshotUrl": "rtsp://camera7"}, "'Overpass'.*http or https URL"),
-        ],
-    )
-    def test_wrong_property(self, run_import, features, name, properties, pattern):
-        features[name]["properties"].update(properties)
-
-        self.assert_refused(run_import, features, pattern)
-
-    def test_junctions_out_of_order(self, run_import, features):
-        features["Delta"] = build_point("junction", 10, name="Delta", km=4)
-
-        self.assert_refused(run_import, features, "'Delta'.* and .*'Bravo'.* are out of order")
-
-    def test_repeated_id(self, run_import, features):
-        features["second camera"] = features["camera"]
-
-        self.assert_refused(run_import, features, r"features\[8\].*id: features\[6\]")
-
-    def test_missing_provinces(self, run_import, features):
-        self.assert_refused(run_import, features, "provinces: .*--province", provinces=None)
-
-    def test_missing_file(self, tmp_path):
-        with pytest.raises(CommandError, match="No such file"):
-            call_command("import_road", tmp_path / "absent.geojson")

@@ -100,6 +100,11 @@ class TestReadCache:
         with django_assert_num_queries(0):
             client.get(path)
 
+    def test_cached_body_does_not_answer_other_methods(self, client):
+        client.get("/events")
+
+        assert client.post("/events").status_code == 405
+
     def test_write_of_another_process_is_visible_after_two_seconds(self, client, time_machine):
         time_machine.move_to(get_time(), tick=False)
         etag = client.get("/events")["ETag"]
@@ -109,12 +114,10 @@ class TestReadCache:
 
         assert len(client.get("/events", headers={"If-None-Match": etag}).json()) == 1
 
-    def test_published_document_is_visible_at_once(
-        self, client, publish, django_capture_on_commit_callbacks
-    ):
+    def test_published_document_is_visible_at_once(self, client, publish, run_commit_hooks):
         client.get("/events")
 
-        with django_capture_on_commit_callbacks(execute=True):
+        with run_commit_hooks():
             publish(events=[build_event(type="roadwork")])
 
         assert len(client.get("/events").json()) == 1

@@ -7,9 +7,9 @@ from traffic.tests.factories import TrafficEventFactory
 
 
 @pytest.fixture
-def broadcast(emit, django_capture_on_commit_callbacks):
+def broadcast(emit, run_commit_hooks):
     def run_task():
-        with django_capture_on_commit_callbacks(execute=True):
+        with run_commit_hooks():
             broadcast_scheduled_alerts()
 
     return run_task
