@@ -6,9 +6,7 @@ import { colors, fonts, radii, spacing } from '../constants/theme';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { FocusedFieldContext } from './FormScreen';
 import { SectionLabel } from './SectionLabel';
-import { Text } from './Text';
-
-const MAX_FONT_SCALE = 1.6;
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   name: FieldPathByValue<Values, string>;

@@ -18,7 +18,7 @@ import { useServices } from '../../../shared/services/ServicesContext';
 import type { ReportDraft } from '../../../store/reportsStore';
 import { MAX_PHOTO_COUNT } from '../constants';
 import type { PhotoPicker } from '../hooks/usePhotoPicker';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoRow } from './PhotoRow';
 import { PhotoSourceTile } from './PhotoSourceTile';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
@@ -46,7 +46,7 @@ export function PhotoField({ picker }: { picker: PhotoPicker }): ReactElement {
 
   return (
     <>
-      <PhotoGrid>
+      <PhotoRow>
         {photoIds.map((photoId, index) => (
           <View key={photoId}>
             <PhotoThumbnail photoId={photoId} photoIds={photoIds} />
@@ -70,7 +70,7 @@ export function PhotoField({ picker }: { picker: PhotoPicker }): ReactElement {
               onPress={() => void addPhotos(source)}
             />
           ))}
-      </PhotoGrid>
+      </PhotoRow>
       {state.status === 'failed' && <Notice message={t('reports.photos.failed')} />}
       {state.status === 'permission_denied' && (
         <Notice

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { colors, radii } from '../../../shared/constants/theme';
 import type { PhotoSource } from '../../../shared/services';
 import { THUMBNAIL_ASPECT_RATIO } from './PhotoThumbnail';
 
@@ -37,7 +37,9 @@ export function PhotoSourceTile({
       ) : (
         <Icon name={SOURCE_ICONS[source]} size={26} color={colors.accent} />
       )}
-      <Text variant="captionStrong">{t(`reports.photos.${source}`)}</Text>
+      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {t(`reports.photos.${source}`)}
+      </Text>
     </Touchable>
   );
 }
@@ -47,7 +49,6 @@ const styles = StyleSheet.create({
     aspectRatio: THUMBNAIL_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     borderRadius: radii.field,
     borderWidth: 1,
     borderStyle: 'dashed',

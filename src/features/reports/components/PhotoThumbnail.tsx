@@ -7,7 +7,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { PhotoViewer } from './PhotoViewer';
 
-export const THUMBNAIL_ASPECT_RATIO = 1.4;
+export const THUMBNAIL_ASPECT_RATIO = 1.25;
 
 interface PhotoThumbnailProps {
   photoId: string;

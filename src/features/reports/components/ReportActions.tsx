@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
+import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toast';
-import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { useSession } from '../../../store/hooks/useAppStore';
 import type { StoredReport } from '../../../store/reportsStore';
 
 type DeletionCase = 'unsent' | 'attempted' | 'failed' | 'pending' | 'delivered';
@@ -19,12 +21,15 @@ function getDeletionCase({ status, hasAttemptedUpload }: StoredReport): Deletion
   return status === 'failed' || status === 'pending' ? status : 'delivered';
 }
 
+/** The action that the status allows, or else a note on that status, beside Delete. */
 export function ReportActions({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { operator } = useRuntime();
   const [openSheet, setOpenSheet] = useState<'withdraw' | 'delete' | null>(null);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const isConnected = useSession(session => session.isConnected);
+  const { status } = report;
   const closeSheet = (): void => setOpenSheet(null);
 
   async function withdrawReport(): Promise<void> {
@@ -37,22 +42,27 @@ export function ReportActions({ report }: { report: StoredReport }): ReactElemen
 
   return (
     <View style={styles.actions}>
-      {report.status === 'pending' && (
+      {status === 'pending' && (
         <Button
           variant="secondary"
           label={t('reports.withdraw.action')}
           isBusy={isWithdrawing}
           onPress={() => setOpenSheet('withdraw')}
-          style={[styles.button, styles.mainButton]}
+          style={[styles.button, styles.fill]}
         />
       )}
-      {report.status === 'failed' && (
+      {status === 'failed' && (
         <Button
           variant="secondary"
           label={t('reports.list.resend')}
           onPress={() => navigation.navigate('Report', { failedReportId: report.id })}
-          style={[styles.button, styles.mainButton]}
+          style={[styles.button, styles.fill]}
         />
+      )}
+      {status !== 'pending' && status !== 'failed' && (
+        <Text variant="caption" color={colors.textMuted} style={styles.fill}>
+          {t(`reports.note.${status === 'sending' && !isConnected ? 'offline' : status}`)}
+        </Text>
       )}
       <Button
         variant="plain"
@@ -83,7 +93,7 @@ export function ReportActions({ report }: { report: StoredReport }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: { minHeight: MIN_TOUCH_TARGET_DP },
-  mainButton: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -14,7 +14,7 @@ import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import type { StoredReport } from '../../../store/reportsStore';
 import { CATEGORY_ICONS } from '../constants';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoRow } from './PhotoRow';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ReportActions } from './ReportActions';
 import { ReportProgress } from './ReportProgress';
@@ -74,11 +74,11 @@ export function ReportCard({ report }: { report: StoredReport }): ReactElement {
       </View>
       <Text color={colors.textSecondary}>{text}</Text>
       {photoIds.length > 0 && (
-        <PhotoGrid>
+        <PhotoRow>
           {photoIds.map(photoId => (
             <PhotoThumbnail key={photoId} photoId={photoId} photoIds={photoIds} />
           ))}
-        </PhotoGrid>
+        </PhotoRow>
       )}
       <ReportProgress status={status} color={appearance.color} />
       <ReportActions report={report} />

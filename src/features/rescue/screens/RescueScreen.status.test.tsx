@@ -1,0 +1,147 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { sendRescue } from '../../../../dev/testing/operatorActions';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
+
+const CALL_BUTTON = { name: 'Call emergency number' };
+
+async function renderFailedRequest(): Promise<{ app: RenderedApp; id: string }> {
+  const app = await renderApp({ route: 'Rescue' });
+  app.server.setFault({ type: 'unreachable' }, '/rescue');
+  const id = await sendRescue(app);
+  app.server.clearFaults();
+  return { app, id };
+}
+
+async function correctKm(app: RenderedApp, km: string): Promise<void> {
+  await app.press('Correct position');
+  const input = screen.getByLabelText('Number on the nearest km sign');
+  await app.perform(() => fireEvent.changeText(input, km));
+  await app.press('Use this position');
+}
+
+it('shows the sending state with the emergency call', async () => {
+  const app = await renderApp({ route: 'Rescue' });
+  app.server.setFault({ type: 'no_answer' });
+
+  await sendRescue(app);
+
+  expect(screen.getByText('Sending your request')).toBeOnTheScreen();
+  expect(screen.getByRole('button', CALL_BUTTON)).toBeEnabled();
+});
+
+it.each([
+  ['sent', 'Request sent'],
+  ['acknowledged', 'The operator has seen it'],
+  ['dispatched', 'Help is on the way'],
+  ['closed', 'Request closed'],
+] as const)('shows the %s state with the emergency call', async (status, title) => {
+  const app = await renderApp({ route: 'Rescue' });
+  const id = await sendRescue(app);
+
+  await app.perform(() => app.server.setRescueStatus(id, status));
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByRole('button', CALL_BUTTON)).toBeEnabled();
+});
+
+it('advises calling 112 after 2 min without acknowledgement', async () => {
+  const app = await renderApp({ route: 'Rescue' });
+  await sendRescue(app);
+
+  await app.advanceTime(2 * MINUTE_MS - SECOND_MS);
+  expect(screen.queryByText(/Call 112 now/)).not.toBeOnTheScreen();
+  await app.advanceTime(SECOND_MS);
+
+  expect(screen.getByText(/Call 112 now/)).toBeOnTheScreen();
+});
+
+it('does not advise calling 112 for an acknowledged request', async () => {
+  const app = await renderApp({ route: 'Rescue' });
+  const id = await sendRescue(app);
+  await app.perform(() => app.server.setRescueStatus(id, 'acknowledged'));
+
+  await app.restart({ afterMs: 5 * MINUTE_MS });
+
+  expect(screen.queryByText(/Call 112 now/)).not.toBeOnTheScreen();
+});
+
+it('shows an open request on Home after a restart', async () => {
+  const app = await renderApp();
+  await sendRescue(app);
+  await app.restart();
+
+  await app.press('Rescue request sent');
+
+  expect(screen.getByText('Request sent')).toBeOnTheScreen();
+});
+
+describe('after a failure', () => {
+  it('gives the position to read out', async () => {
+    await renderFailedRequest();
+
+    expect(screen.getByText(/· km 16\.9$/)).toBeOnTheScreen();
+    expect(screen.getByText('Towards Westport, between Delta and Echo')).toBeOnTheScreen();
+  });
+
+  it('tries again under the same id, with a corrected position', async () => {
+    const { app, id } = await renderFailedRequest();
+    await correctKm(app, '21');
+
+    await app.press('Try again');
+
+    expect(app.server.data.rescues).toMatchObject([{ id, km: 21 }]);
+  });
+
+  it('tries again from where the car now is', async () => {
+    const { app } = await renderFailedRequest();
+    await app.emitFix({ km: 18, speedKmh: 0 });
+
+    await app.press('Try again');
+
+    expect(app.server.data.rescues).toMatchObject([{ km: 18 }]);
+  });
+
+  it('sends an edited request under the same id', async () => {
+    const { app, id } = await renderFailedRequest();
+    await app.emitFix({ km: 18, speedKmh: 0 });
+    await app.press('Edit request');
+    await app.press(screen.getByRole('radio', { name: 'Accident' }));
+    await app.press('Request rescue');
+    await app.finishAnimations();
+
+    await app.press('Send request');
+
+    expect(app.server.data.rescues).toMatchObject([{ id, kind: 'accident' }]);
+  });
+
+  it('returns to the form when the request is discarded', async () => {
+    const { app } = await renderFailedRequest();
+
+    await app.press('Discard');
+
+    expect(screen.getByRole('button', { name: 'Request rescue' })).toBeOnTheScreen();
+  });
+});
+
+describe('correction of a sent request', () => {
+  it('reaches the desk at once', async () => {
+    const app = await renderApp({ route: 'Rescue' });
+    const id = await sendRescue(app);
+
+    await correctKm(app, '21');
+
+    expect(app.server.data.rescues).toMatchObject([{ id, km: 21 }]);
+  });
+
+  it('says so when it fails', async () => {
+    const app = await renderApp({ route: 'Rescue' });
+    await sendRescue(app);
+    await app.setOnline(false);
+
+    await correctKm(app, '21');
+
+    expect(screen.getByText('The operator may not have your correction.')).toBeOnTheScreen();
+  });
+});

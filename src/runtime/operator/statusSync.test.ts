@@ -1,0 +1,181 @@
+import { getIsoTime } from '../../../dev/testing/factories';
+import {
+  getReports,
+  getRescue,
+  sendRescue,
+  submitReport,
+} from '../../../dev/testing/operatorActions';
+import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
+import type { TestPhone } from '../../../dev/testing/testPhone';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
+
+async function countPollsInThreeMinutes(phone: TestPhone): Promise<number> {
+  const initialCount = phone.server.getRequests('/status').length;
+  await phone.advanceTime(3 * MINUTE_MS + SECOND_MS);
+  return phone.server.getRequests('/status').length - initialCount;
+}
+
+describe('socket', () => {
+  it('stays closed while nothing is open', async () => {
+    const phone = await startTestRuntime();
+
+    expect(phone.fakes.socket.isConnected()).toBe(false);
+  });
+
+  it('delivers the status of a report', async () => {
+    const phone = await startTestRuntime();
+    const id = await submitReport(phone);
+
+    await phone.perform(() => phone.server.setReportStatus(id, 'in_progress'));
+
+    expect(getReports(phone)).toMatchObject([{ status: 'in_progress' }]);
+  });
+
+  it('closes with the last open report', async () => {
+    const phone = await startTestRuntime();
+    const id = await submitReport(phone);
+
+    await phone.perform(() => phone.server.setReportStatus(id, 'closed'));
+
+    expect(phone.fakes.socket.isConnected()).toBe(false);
+  });
+
+  it('closes in the background when only a report is open', async () => {
+    const phone = await startTestRuntime();
+    await submitReport(phone);
+
+    await phone.setForeground(false);
+
+    expect(phone.fakes.socket.isConnected()).toBe(false);
+  });
+
+  it('delivers the status of a rescue request in the background', async () => {
+    const phone = await startTestRuntime();
+    const id = await sendRescue(phone);
+    await phone.setForeground(false);
+
+    await phone.perform(() => phone.server.setRescueStatus(id, 'dispatched'));
+
+    expect(getRescue(phone)?.status).toBe('dispatched');
+  });
+});
+
+describe('/status', () => {
+  it('is never fetched for a driver who has sent nothing', async () => {
+    const phone = await startTestRuntime();
+
+    await phone.advanceTime(3 * MINUTE_MS);
+
+    expect(phone.server.getRequests('/status')).toEqual([]);
+  });
+
+  it('is not polled for a report while the socket is connected', async () => {
+    const phone = await startTestRuntime();
+    await submitReport(phone);
+
+    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+  });
+
+  it('is polled every 60 s while the socket is down', async () => {
+    const phone = await startTestRuntime();
+    await submitReport(phone);
+    phone.fakes.socket.setReachable(false);
+
+    expect(await countPollsInThreeMinutes(phone)).toBe(3);
+  });
+
+  it('is not polled for a report in the background', async () => {
+    const phone = await startTestRuntime();
+    await submitReport(phone);
+    await phone.setForeground(false);
+
+    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+  });
+
+  it('is polled every 60 s during a rescue, even while connected', async () => {
+    const phone = await startTestRuntime();
+    await sendRescue(phone);
+
+    expect(await countPollsInThreeMinutes(phone)).toBe(3);
+  });
+
+  it('is not polled once the rescue is closed', async () => {
+    const phone = await startTestRuntime();
+    const id = await sendRescue(phone);
+    await phone.perform(() => phone.server.setRescueStatus(id, 'closed'));
+
+    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+  });
+
+  it.each<[string, (phone: TestPhone) => Promise<void>]>([
+    ['a socket connection', phone => phone.perform(() => phone.fakes.socket.setReachable(true))],
+    ['foregrounding', phone => phone.setForeground(false).then(() => phone.setForeground(true))],
+    ['reconnection', phone => phone.setOnline(false).then(() => phone.setOnline(true))],
+    ['launch', phone => phone.restart()],
+  ])('brings a missed change on %s', async (_name, trigger) => {
+    const phone = await startTestRuntime();
+    const id = await submitReport(phone);
+    phone.fakes.socket.setReachable(false);
+    phone.server.setReportStatus(id, 'received');
+
+    await trigger(phone);
+
+    expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
+  });
+
+  it('does not bring back a deleted report', async () => {
+    const phone = await startTestRuntime();
+    const keptId = await submitReport(phone);
+    const deletedId = await submitReport(phone);
+    phone.runtime.operator.deleteReport(deletedId);
+
+    await phone.perform(phone.runtime.operator.refreshReports);
+
+    expect(getReports(phone)).toMatchObject([{ id: keptId }]);
+  });
+});
+
+describe('order of updates', () => {
+  it('keeps a newer socket event over an older poll', async () => {
+    const phone = await startTestRuntime();
+    const id = await submitReport(phone);
+    const statusUpdatedAt = getIsoTime(SECOND_MS);
+    phone.fakes.socket.emitReportStatus({ id, status: 'received', statusUpdatedAt });
+
+    await phone.perform(phone.runtime.operator.refreshReports);
+
+    expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
+  });
+
+  it('ignores a rescue event that arrives late', async () => {
+    const phone = await startTestRuntime();
+    const id = await sendRescue(phone);
+    const { socket } = phone.fakes;
+    socket.emitRescueStatus({ id, status: 'dispatched', statusUpdatedAt: getIsoTime(2_000) });
+
+    socket.emitRescueStatus({ id, status: 'acknowledged', statusUpdatedAt: getIsoTime(1_000) });
+
+    expect(getRescue(phone)?.status).toBe('dispatched');
+  });
+
+  it('ignores an event for an earlier rescue request', async () => {
+    const phone = await startTestRuntime();
+    await sendRescue(phone);
+    const statusUpdatedAt = getIsoTime(SECOND_MS);
+
+    phone.fakes.socket.emitRescueStatus({ id: 'earlier', status: 'closed', statusUpdatedAt });
+
+    expect(getRescue(phone)?.status).toBe('sent');
+  });
+
+  it("takes the server's status although the phone's clock is a day ahead", async () => {
+    const phone = await startTestRuntime();
+    phone.server.setFault({ type: 'unreachable' }, '/rescue');
+    const id = await sendRescue(phone);
+    const statusUpdatedAt = getIsoTime(-DAY_MS);
+
+    phone.fakes.socket.emitRescueStatus({ id, status: 'acknowledged', statusUpdatedAt });
+
+    expect(getRescue(phone)?.status).toBe('acknowledged');
+  });
+});
