@@ -1,0 +1,128 @@
+import createClient from 'openapi-fetch';
+
+import { hasEnded } from '../../src/domain/events';
+import type { RoadPoint } from '../../src/domain/roadOrder';
+import { getDataOrThrow } from '../../src/shared/api/apiError';
+import { createRoadApi } from '../../src/shared/api/roadApi';
+import type { paths } from '../../src/shared/api/schema';
+import type { Camera, RoadSegment, TrafficEvent } from '../../src/shared/api/types';
+import { HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
+import { readDemoFrame } from '../demo-data/cameraFrames';
+import { getForecasts, getFuelPrices } from './dailyData';
+import { createManualAccident, getMobileCheckpoint, getRecurringEvents } from './events';
+import type { FeedDocument, SensorReading } from './feedTypes';
+import { getSensorReadings } from './sensors';
+
+const DEFAULT_FREE_FLOW_SPEED_KMH = 90;
+/** The server's trend compares with the travel time of this long ago. */
+const TREND_LOOKBACK_MS = 10 * MINUTE_MS;
+const MINUTES_BEFORE_LATEST_FRAME = [4, 3, 2, 1, 0];
+const CONCURRENT_CAMERA_COUNT = 4;
+
+export interface FeedSimulator {
+  /** Publishes earlier sensor readings, so that the first travel times have a trend. */
+  publishHistory: () => Promise<void>;
+  publishTraffic: () => Promise<void>;
+  /** Uploads whichever of its last five frames each camera lacks. */
+  publishFrames: () => Promise<void>;
+  /** Publishes the accident now, and keeps it in every snapshot until it ends. */
+  publishAccident: (point: RoadPoint) => Promise<void>;
+}
+
+/** Publishes through the operator API, for whichever road the server holds. */
+export function createFeedSimulator(baseUrl: string, token: string): FeedSimulator {
+  const client = createClient<paths>({ baseUrl, headers: { Authorization: `Token ${token}` } });
+  const api = createRoadApi(client);
+  let manualAccidents: TrafficEvent[] = [];
+
+  function getEvents(segments: RoadSegment[], nowMs: number): TrafficEvent[] {
+    manualAccidents = manualAccidents.filter(accident => !hasEnded(accident, nowMs));
+    return [...getRecurringEvents(segments, nowMs), ...manualAccidents];
+  }
+
+  /** The API gives the free-flow speed only through travel times, which an empty server lacks. */
+  async function fetchFreeFlowSpeedKmh(segments: RoadSegment[]): Promise<number> {
+    const travelTimes = await api.getTravelTimes();
+    if (travelTimes.length < segments.length) {
+      return DEFAULT_FREE_FLOW_SPEED_KMH;
+    }
+    const lengthKm = segments.reduce(
+      (sum, { startKm, endKm }) => sum + Math.abs(endKm - startKm),
+      0,
+    );
+    const minutes = travelTimes.reduce((sum, time) => sum + time.freeFlowMinutes, 0);
+    return (lengthKm * HOUR_MS) / (minutes * MINUTE_MS);
+  }
+
+  async function measureSpeeds(segments: RoadSegment[], nowMs: number): Promise<SensorReading[]> {
+    const freeFlowSpeedKmh = await fetchFreeFlowSpeedKmh(segments);
+    const events = getEvents(segments, nowMs);
+    return getSensorReadings({ segments, events, freeFlowSpeedKmh, nowMs });
+  }
+
+  async function sendDocument(body: FeedDocument): Promise<void> {
+    const { errors } = getDataOrThrow(await client.POST('/operator/feed', { body }));
+    if (errors.length > 0) {
+      throw new Error(`The server refused feed records: ${JSON.stringify(errors)}`);
+    }
+  }
+
+  async function uploadMissingFrames(camera: Camera, events: TrafficEvent[]): Promise<void> {
+    const currentMinute = Math.floor(Date.now() / MINUTE_MS);
+    const latestFrameMs = camera.capturedAt ? Date.parse(camera.capturedAt) : 0;
+    const missingMinutes = MINUTES_BEFORE_LATEST_FRAME.map(age => currentMinute - age).filter(
+      minute => minute * MINUTE_MS > latestFrameMs,
+    );
+    for (const minute of missingMinutes) {
+      const image = new Blob([readDemoFrame(camera, events, minute)], { type: 'image/jpeg' });
+      const capturedAt = new Date(minute * MINUTE_MS).toISOString();
+      const result = await client.POST('/operator/cameras/{id}/frames', {
+        params: { path: { id: camera.id } },
+        body: { image, capturedAt },
+        bodySerializer: () => createFrameForm(image, capturedAt),
+      });
+      getDataOrThrow(result);
+    }
+  }
+
+  async function publishTraffic(): Promise<void> {
+    const { road, segments, serviceAreas } = await api.getStaticData();
+    const nowMs = Date.now();
+    await sendDocument({
+      sensorReadings: await measureSpeeds(segments, nowMs),
+      events: getEvents(segments, nowMs),
+      checkpoints: [getMobileCheckpoint(segments, nowMs)],
+      fuelPrices: getFuelPrices(serviceAreas, nowMs),
+      forecasts: getForecasts(road.provinces, nowMs),
+    });
+  }
+
+  return {
+    publishTraffic,
+    publishHistory: async () => {
+      const { segments } = await api.getStaticData();
+      const sensorReadings = await measureSpeeds(segments, Date.now() - TREND_LOOKBACK_MS);
+      await sendDocument({ sensorReadings });
+    },
+    publishFrames: async () => {
+      const { segments, cameras } = await api.getStaticData();
+      const events = getEvents(segments, Date.now());
+      for (let index = 0; index < cameras.length; index += CONCURRENT_CAMERA_COUNT) {
+        const batch = cameras.slice(index, index + CONCURRENT_CAMERA_COUNT);
+        await Promise.all(batch.map(camera => uploadMissingFrames(camera, events)));
+      }
+    },
+    publishAccident: async point => {
+      const { segments } = await api.getStaticData();
+      manualAccidents.push(createManualAccident(segments, point, Date.now()));
+      await publishTraffic();
+    },
+  };
+}
+
+function createFrameForm(image: Blob, capturedAt: string): FormData {
+  const form = new FormData();
+  form.append('image', image, 'frame.jpg');
+  form.append('capturedAt', capturedAt);
+  return form;
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { PreviewPhone } from '../main';
+import { PanelButton, PanelSection } from './controls';
+import {
+  driveToCheckpoint,
+  findCheckpoints,
+  publishAccidentAhead,
+  type Simulation,
+  startDriving,
+} from './scenarios';
+import { useSimulation } from './useSimulation';
+
+function ScenarioButtons({ simulation }: { simulation: Simulation }): ReactElement {
+  const checkpoints = findCheckpoints(simulation.staticData, ['fixed', 'mobile']);
+  const zoneStarts = findCheckpoints(simulation.staticData, ['average_start']);
+  return (
+    <div className="button-grid">
+      <PanelButton
+        icon="speedometer"
+        label="Drive to a checkpoint"
+        isPrimary
+        isDisabled={checkpoints.length === 0}
+        onClick={() => driveToCheckpoint(simulation, checkpoints)}
+      />
+      <PanelButton
+        icon="car-emergency"
+        label="Accident ahead"
+        onClick={() => void publishAccidentAhead(simulation)}
+      />
+      <PanelButton
+        icon="timer-outline"
+        label="Average-speed zone"
+        isDisabled={zoneStarts.length === 0}
+        onClick={() => driveToCheckpoint(simulation, zoneStarts)}
+      />
+    </div>
+  );
+}
+
+function VehicleControls({ simulation }: { simulation: Simulation }): ReactElement {
+  const { vehicle, staticData } = simulation;
+  const { direction, km, speedKmh, isMoving, isOffRoad, hasGps } = useStore(vehicle.state);
+  const { setState } = vehicle.state;
+  const detail = `Towards ${staticData.road.destinations[direction]} · km ${km.toFixed(1)}`;
+
+  return (
+    <PanelSection title="Car" detail={detail}>
+      <label className="speed">
+        <input
+          type="range"
+          aria-label="Speed"
+          min={5}
+          max={160}
+          step={5}
+          value={speedKmh}
+          onChange={event => setState({ speedKmh: event.target.valueAsNumber })}
+        />
+        <span>
+          <b>{speedKmh}</b> km/h
+        </span>
+      </label>
+      <div className="button-grid">
+        <PanelButton
+          icon={isMoving ? 'pause' : 'play'}
+          label={isMoving ? 'Stop' : 'Drive'}
+          onClick={() => (isMoving ? setState({ isMoving: false }) : startDriving(simulation))}
+        />
+        <PanelButton
+          icon="swap-horizontal"
+          label="Reverse direction"
+          onClick={vehicle.reverseDirection}
+        />
+        <PanelButton
+          icon="exit-to-app"
+          label="Leave the road"
+          isPressed={isOffRoad}
+          onClick={() => setState({ isOffRoad: !isOffRoad })}
+        />
+        <PanelButton
+          icon="crosshairs-off"
+          label="Lose GPS"
+          isPressed={!hasGps}
+          onClick={() => setState({ hasGps: !hasGps })}
+        />
+      </div>
+    </PanelSection>
+  );
+}
+
+export function DrivingControls({ phone }: { phone: PreviewPhone }): ReactElement {
+  const simulation = useSimulation(phone);
+  if (!simulation) {
+    return <p className="hint">The car appears once the app has loaded the road.</p>;
+  }
+  return (
+    <>
+      <ScenarioButtons simulation={simulation} />
+      <VehicleControls simulation={simulation} />
+    </>
+  );
+}

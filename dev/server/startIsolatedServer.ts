@@ -1,0 +1,77 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { DEMO_ROAD_FILE } from '../demo-data/demoRoad';
+import { BACKEND_DIRECTORY, type Environment, loadEnvironment } from './environment';
+import { probePort, waitUntilResponding } from './network';
+import { dropDatabase, prepareDatabase, PYTHON, UVICORN_ARGUMENTS } from './python';
+
+interface IsolatedServerOptions {
+  /** `npm run dev` uses 0 and pytest 15. Servers on one index receive each other's broadcasts. */
+  redisIndex: number;
+  roadFile?: string;
+  workerCount?: number;
+}
+
+export interface IsolatedServer {
+  baseUrl: string;
+  /** The server's environment, with the test credentials. */
+  env: Environment;
+  /** Stops the server, and deletes its database and media directory. */
+  stop: () => Promise<void>;
+}
+
+function replacePath(url: string, pathname: string): string {
+  return Object.assign(new URL(url), { pathname }).href;
+}
+
+/** The real server under uvicorn, with its own database, media directory and port. */
+export async function startIsolatedServer({
+  redisIndex,
+  roadFile = DEMO_ROAD_FILE,
+  workerCount = 1,
+}: IsolatedServerOptions): Promise<IsolatedServer> {
+  const defaults = loadEnvironment();
+  const port = await probePort(0);
+  const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'corsia-media-'));
+  const env: Environment = {
+    ...defaults,
+    DATABASE_URL: replacePath(defaults.DATABASE_URL, `/corsia_isolated_${port}`),
+    REDIS_URL: replacePath(defaults.REDIS_URL, `/${redisIndex}`),
+    MEDIA_ROOT: mediaDirectory,
+    SERVER_PORT: String(port),
+    DEBUG: 'false',
+  };
+  prepareDatabase(env, roadFile);
+
+  const uvicorn = spawn(
+    PYTHON,
+    [...UVICORN_ARGUMENTS, `--port=${port}`, `--workers=${workerCount}`],
+    {
+      cwd: BACKEND_DIRECTORY,
+      env,
+      stdio: 'inherit',
+    },
+  );
+  const exitController = new AbortController();
+  const exited = once(uvicorn, 'exit').then(() => exitController.abort('uvicorn exited'));
+
+  async function stop(): Promise<void> {
+    uvicorn.kill();
+    await exited;
+    dropDatabase(env);
+    rmSync(mediaDirectory, { recursive: true });
+  }
+
+  const baseUrl = `http://127.0.0.1:${port}`;
+  try {
+    await waitUntilResponding(`${baseUrl}/health`, exitController.signal);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { baseUrl, env, stop };
+}
