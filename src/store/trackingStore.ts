@@ -10,6 +10,8 @@ export type { AverageSpeedZone };
 export interface TrackingState {
   /** The latest fix from the receiver, on or off the road. Never an estimate. */
   lastFix: Fix | null;
+  /** The phone's time when `lastFix` arrived. A fix's own timestamp may be satellite time. */
+  lastFixReceivedAtMs: number;
   /** Null while the driver is off the road. */
   position: RoadPosition | null;
   signal: Signal;
@@ -19,6 +21,7 @@ export interface TrackingState {
 export function createTrackingStore(): StoreApi<TrackingState> {
   return createStore<TrackingState>(() => ({
     lastFix: null,
+    lastFixReceivedAtMs: 0,
     position: null,
     signal: 'measured',
     averageSpeedZone: null,

@@ -25,7 +25,7 @@ export interface CheckpointPass {
   hasOverspeedFired: boolean;
 }
 
-export interface CheckpointInput {
+interface CheckpointInput {
   progress: Progress;
   checkpoints: CheckpointIndex;
   settings: AlertSettings;

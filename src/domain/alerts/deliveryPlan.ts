@@ -1,6 +1,6 @@
 import type { NotificationChannel, Tone } from '../../shared/services';
 
-export interface DeliveryConditions {
+interface DeliveryConditions {
   isForeground: boolean;
   isCallActive: boolean;
   soundOn: boolean;
@@ -8,7 +8,7 @@ export interface DeliveryConditions {
 }
 
 /** How one alert reaches the driver, besides the overlay and the vibration. */
-export interface DeliveryPlan {
+interface DeliveryPlan {
   channel: NotificationChannel | null;
   shouldPlayTone: boolean;
   /** The channel on which the notification is shown again if the player fails. */

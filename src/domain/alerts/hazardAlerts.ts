@@ -22,7 +22,7 @@ export interface HazardPass {
   isDismissed: boolean;
 }
 
-export interface HazardInput {
+interface HazardInput {
   /** Null while the driver is off the road. */
   progress: Progress | null;
   hazards: HazardIndex;

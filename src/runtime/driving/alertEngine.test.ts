@@ -160,6 +160,16 @@ describe('storage', () => {
   });
 });
 
+it("dates the last fix by the phone's clock, whatever its timestamp", async () => {
+  const phone = await startTestRuntime();
+  await phone.emitFix({ timestampMs: Date.now() - 5 * MINUTE_MS });
+  const receivedAtMs = Date.now();
+
+  await phone.advanceTime(5 * SECOND_MS);
+
+  expect(getTracking(phone).lastFixReceivedAtMs).toBe(receivedAtMs);
+});
+
 it('publishes fixes while there is no road data', async () => {
   const phone = await startTestRuntime({
     beforeLaunch: ({ server }) => server.setFault({ type: 'unreachable' }),

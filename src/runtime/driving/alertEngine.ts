@@ -37,12 +37,14 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function publishState(progress: Progress | null, evaluation: AlertEvaluation): void {
-    store.tracking.setState(({ lastFix }) => ({
-      lastFix: tracker.history.lastFix ?? lastFix,
+    const { lastFix, lastReceivedAtMs } = tracker.history;
+    store.tracking.setState({
+      // The last fix outlives a reset of the tracker.
+      ...(lastFix && { lastFix, lastFixReceivedAtMs: lastReceivedAtMs }),
       position: progress?.position ?? null,
       signal: progress?.signal ?? 'measured',
       averageSpeedZone: evaluation.zone,
-    }));
+    });
     const hasOverlay = store.session.getState().isForeground && progress?.signal !== 'lost';
     store.alerts.setState({
       checkpointAlert: hasOverlay ? evaluation.checkpointAlert : null,

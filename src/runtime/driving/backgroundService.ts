@@ -1,7 +1,7 @@
 import type { RuntimeContext } from '../context';
 import { attemptCall, createTaskQueue } from './serviceCalls';
 
-export interface BackgroundService {
+interface BackgroundService {
   /** Starts the service if the app is visible. Android refuses a start from the background. */
   start: () => void;
   stop: () => void;

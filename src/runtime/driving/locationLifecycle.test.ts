@@ -93,13 +93,15 @@ describe('the location switch', () => {
 
   it('is reported as off for as long as it is', async () => {
     const phone = await startSwitchedOff();
-    const listener = jest.fn();
-    phone.runtime.store.permissions.subscribe(state => state.isLocationSwitchedOff || listener());
+    const reportedStates = new Set<boolean>();
+    phone.runtime.store.permissions.subscribe(state =>
+      reportedStates.add(state.isLocationSwitchedOff),
+    );
 
     await phone.advanceTime(MINUTE_MS);
 
     expect(getPermissionsState(phone).isLocationSwitchedOff).toBe(true);
-    expect(listener).not.toHaveBeenCalled();
+    expect(reportedStates).not.toContain(false);
   });
 
   it('is reported as on at the first fix', async () => {

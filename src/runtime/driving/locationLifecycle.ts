@@ -80,16 +80,9 @@ export function startLocationLifecycle(
     applyConditions();
   }
 
-  /** The ongoing notification takes its texts when the service starts. */
-  function handleLanguageChange(): void {
-    if (store.session.getState().isForeground) {
-      service.stop();
-      updateService();
-    }
-  }
-
   handleVisibilityChange();
-  store.i18n.on('languageChanged', handleLanguageChange);
+  // Starting a running service updates the texts of its notification.
+  store.i18n.on('languageChanged', updateService);
   return combineUnsubscribes(
     store.session.subscribe((session, previous) => {
       if (session.isForeground !== previous.isForeground) {
@@ -113,7 +106,7 @@ export function startLocationLifecycle(
         restartIdleTimer();
       }
     }),
-    () => store.i18n.off('languageChanged', handleLanguageChange),
+    () => store.i18n.off('languageChanged', updateService),
     () => clearTimeout(idleTimer),
     watch.stop,
     service.stop,

@@ -8,7 +8,7 @@ const SWITCHED_OFF_RETRY_MS = 10 * SECOND_MS;
 /** A new watch reports within this time that location is still off. */
 const SWITCHED_OFF_REPORT_MS = 2 * SECOND_MS;
 
-export interface LocationWatch {
+interface LocationWatch {
   /** Replaces the active watch, if there is one. */
   restart: () => void;
   stop: () => void;
