@@ -78,7 +78,7 @@ export function LeafletMarker({
       src={IMAGE_URLS[`${IMAGE_DIRECTORY}/${image}@3x.png`]}
       alt={label}
       draggable={false}
-      style={{ rotate: `${rotationDeg}deg` }}
+      style={{ display: 'block', width: sizeDp, rotate: `${rotationDeg}deg` }}
     />,
     content,
   );

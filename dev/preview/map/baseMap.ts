@@ -9,9 +9,9 @@ type TownRank = 1 | 2 | 3;
 type Town = Feature<Point, { type: 'town'; name: string; rank: TownRank }>;
 type Shape = Feature<Geometry, { type: ShapeType }>;
 
-const BASE_PANE = 'base';
-/** Below Leaflet's overlay pane (400), which holds the app's polylines. */
-const BASE_PANE_Z_INDEX = '200';
+/** Two of Leaflet's own panes, both below the app's polylines. */
+const SHAPE_PANE = 'tilePane';
+const LABEL_PANE = 'overlayPane';
 const TOWN_MIN_ZOOMS: Record<TownRank, number> = { 1: 0, 2: 8.3, 3: 10 };
 /** Moves a name off the road that runs through its town. */
 const TOWN_LABEL_ANCHOR: L.PointTuple = [0, -16];
@@ -43,7 +43,7 @@ function addTownLabel(map: L.Map, { geometry, properties: { name, rank } }: Town
     iconAnchor: TOWN_LABEL_ANCHOR,
   });
   const position = L.GeoJSON.coordsToLatLng(geometry.coordinates as L.PointTuple);
-  L.marker(position, { icon, pane: BASE_PANE, interactive: false, keyboard: false }).addTo(map);
+  L.marker(position, { icon, pane: LABEL_PANE, interactive: false, keyboard: false }).addTo(map);
 
   function updateVisibility(): void {
     text.hidden = map.getZoom() < TOWN_MIN_ZOOMS[rank];
@@ -55,8 +55,7 @@ function addTownLabel(map: L.Map, { geometry, properties: { name, rank } }: Town
 /** Draws demo-base-map.geojson: approximate demo data, not a survey of the area. */
 export function addBaseMap(map: L.Map): void {
   map.getContainer().style.background = mapColors.land;
-  map.createPane(BASE_PANE).style.zIndex = BASE_PANE_Z_INDEX;
-  const renderer = L.svg({ pane: BASE_PANE, padding: 1 });
+  const renderer = L.svg({ pane: SHAPE_PANE, padding: 1 });
 
   for (const feature of features) {
     if (isTown(feature)) {

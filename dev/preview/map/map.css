@@ -15,8 +15,3 @@
 .preview-map-town-rank-1 span {
   font: 13px Barlow-SemiBold;
 }
-
-.preview-map-marker img {
-  display: block;
-  width: 100%;
-}

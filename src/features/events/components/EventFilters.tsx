@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDirections } from '../../../domain/roadOrder';
 import type { EventType, StaticData } from '../../../shared/api/types';
 import { Chip } from '../../../shared/components/Chip';
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { DirectionFilter } from '../../../shared/components/DirectionFilter';
 import { spacing } from '../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
 import type { EventFilter } from '../utils/eventList';
@@ -20,17 +20,13 @@ interface EventFiltersProps {
 
 export function EventFilters({ staticData, filter, onChange }: EventFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const directionOptions = getDirections(staticData.segments).map(direction => ({
-    value: direction,
-    label: t('common.to', { destination: staticData.road.destinations[direction] }),
-  }));
 
   return (
     <View style={styles.filters}>
       <View style={styles.directions}>
-        <SegmentedControl
-          label={t('common.direction')}
-          options={[{ value: null, label: t('common.bothDirections') }, ...directionOptions]}
+        <DirectionFilter
+          road={staticData.road}
+          directions={getDirections(staticData.segments)}
           value={filter.direction}
           onChange={direction => onChange({ ...filter, direction })}
         />
@@ -39,8 +35,8 @@ export function EventFilters({ staticData, filter, onChange }: EventFiltersProps
         <View role="radiogroup" aria-label={t('events.typeFilter')} style={styles.types}>
           <Chip
             label={t('events.allTypes')}
-            isSelected={filter.type === null}
-            onPress={() => onChange({ ...filter, type: null })}
+            isSelected={filter.type === 'all'}
+            onPress={() => onChange({ ...filter, type: 'all' })}
           />
           {EVENT_TYPES.map(type => (
             <Chip

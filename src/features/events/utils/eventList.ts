@@ -1,12 +1,12 @@
-import type { Direction, EventType, TrafficEvent } from '../../../shared/api/types';
+import type { EventType, TrafficEvent } from '../../../shared/api/types';
+import type { DirectionChoice } from '../../../shared/components/DirectionFilter';
 
-/** Null lets every value pass. */
 export interface EventFilter {
-  direction: Direction | null;
-  type: EventType | null;
+  direction: DirectionChoice;
+  type: EventType | 'all';
 }
 
-export const NO_EVENT_FILTER: EventFilter = { direction: null, type: null };
+export const NO_EVENT_FILTER: EventFilter = { direction: 'both', type: 'all' };
 
 export interface EventGroup {
   key: 'ahead' | 'elsewhere' | 'all';
@@ -16,8 +16,8 @@ export interface EventGroup {
 export function filterEvents(events: TrafficEvent[], filter: EventFilter): TrafficEvent[] {
   return events.filter(
     event =>
-      (filter.direction === null || event.direction === filter.direction) &&
-      (filter.type === null || event.type === filter.type),
+      (filter.direction === 'both' || event.direction === filter.direction) &&
+      (filter.type === 'all' || event.type === filter.type),
   );
 }
 

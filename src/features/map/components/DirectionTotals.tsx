@@ -19,44 +19,62 @@ import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { Section } from '../../../shared/types/traffic';
 import { useStaticDataQuery, useTravelTimesQuery } from '../../../store/hooks/useRoadData';
 
-interface DirectionTotalProps {
+interface TotalProps {
   destination: string;
   sections: Section[];
-  isCompact: boolean;
+  onPress: () => void;
 }
 
-function DirectionTotal({ destination, sections, isCompact }: DirectionTotalProps): ReactElement {
+function TotalRow({ destination, sections, onPress }: TotalProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const total = getTravelTotal(sections);
   const hasCaveat = total.hasClosedSection || total.hasStaleSection;
-  const pill = hasCaveat ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />;
-
   return (
-    <Touchable
-      onPress={() => navigation.navigate('TravelTimes')}
-      style={[styles.total, isCompact && styles.column]}
-    >
+    <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.line}>
-        <Text
-          variant={isCompact ? 'captionStrong' : 'button'}
-          numberOfLines={1}
-          style={styles.destination}
-        >
-          {t(isCompact ? 'common.to' : 'common.towards', { destination })}
+        <Text variant="button" numberOfLines={1} style={styles.fill}>
+          {t('common.towards', { destination })}
         </Text>
-        {!isCompact && pill}
-        <TotalMinutes total={total} size={isCompact ? 20 : 24} />
+        {hasCaveat ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />}
+        <TotalMinutes total={total} size={24} />
       </View>
       <SectionBar sections={sections} />
-      {isCompact && hasCaveat && <View style={styles.line}>{pill}</View>}
+    </Touchable>
+  );
+}
+
+/** Half as wide as a row. A caveat takes the place of the bar and the delay. */
+function TotalColumn({ destination, sections, onPress }: TotalProps): ReactElement {
+  const { t } = useTranslation();
+  const total = getTravelTotal(sections);
+  const hasCaveat = total.hasClosedSection || total.hasStaleSection;
+  return (
+    <Touchable onPress={onPress} style={styles.column}>
+      <View style={styles.line}>
+        <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
+          {t('common.to', { destination })}
+        </Text>
+        <TotalMinutes total={total} size={20} />
+      </View>
+      <View style={[styles.line, styles.pillLine]}>
+        {hasCaveat ? (
+          <TotalCaveatPill total={total} />
+        ) : (
+          <>
+            <View style={styles.fill}>
+              <SectionBar sections={sections} />
+            </View>
+            <TotalDelayPill total={total} />
+          </>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 function TotalSkeleton({ isCompact }: { isCompact: boolean }): ReactElement {
   return (
-    <View style={[styles.total, isCompact && styles.column]}>
+    <View style={isCompact ? styles.column : styles.row}>
       <Skeleton style={styles.titleSkeleton} />
       <Skeleton style={styles.barSkeleton} />
     </View>
@@ -68,6 +86,7 @@ export function DirectionTotals({ isCompact }: { isCompact: boolean }): ReactEle
   const { data: staticData, isError: hasRoadFailed } = useStaticDataQuery();
   const { data: travelTimes = [], isPending } = useTravelTimesQuery();
   const nowMs = useNowMs();
+  const navigation = useNavigation();
 
   if (!staticData && hasRoadFailed) {
     return null;
@@ -81,14 +100,15 @@ export function DirectionTotals({ isCompact }: { isCompact: boolean }): ReactEle
     );
   }
   const { road, segments } = staticData;
+  const Total = isCompact ? TotalColumn : TotalRow;
   return (
     <View style={isCompact && styles.columns}>
       {getDirections(segments).map(direction => (
-        <DirectionTotal
+        <Total
           key={direction}
           destination={road.destinations[direction]}
           sections={getSections(getSegmentsInDrivingOrder(segments, direction), travelTimes, nowMs)}
-          isCompact={isCompact}
+          onPress={() => navigation.navigate('TravelTimes')}
         />
       ))}
     </View>
@@ -97,10 +117,11 @@ export function DirectionTotals({ isCompact }: { isCompact: boolean }): ReactEle
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1 },
-  total: { minHeight: MIN_TOUCH_TARGET_DP, gap: 6, paddingVertical: 6 },
+  column: { flex: 1, minHeight: MIN_TOUCH_TARGET_DP },
+  row: { minHeight: MIN_TOUCH_TARGET_DP, gap: 6, paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  destination: { flex: 1 },
+  pillLine: { minHeight: 27 },
+  fill: { flex: 1 },
   titleSkeleton: { width: '45%', height: 16, marginVertical: 6 },
   barSkeleton: { height: 8 },
 });

@@ -1,14 +1,17 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getRoadIndex } from '../../../domain/roadGeometry';
-import type { StaticData } from '../../../shared/api/types';
+import type { RoadPoint } from '../../../domain/roadOrder';
+import type { Road, StaticData } from '../../../shared/api/types';
 import type { ItemImageName } from '../../../shared/constants/markerImages';
 import { colors } from '../../../shared/constants/theme';
+import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
 import type { MapComponents } from '../../../shared/services';
 import type { Coordinates } from '../../../shared/types/geo';
 import type { MapSelection } from '../../../shared/types/navigation';
 import { projectCoordinates } from '../../../shared/utils/mercator';
-import { useItemTexts } from '../hooks/useItemTexts';
 import { isNearViewport, type Viewport } from '../utils/camera';
 import type { MapItem } from '../utils/mapItems';
 import { layOutMarkers } from '../utils/markerLayout';
@@ -16,11 +19,12 @@ import { MARKER_LAYERS, POLYLINE_LAYERS } from './mapLayers';
 
 const STEM_WIDTH_DP = 1.5;
 
-/** Primitive values only, so that a new layout redraws just the markers that it changed. */
-interface ItemMarkerProps extends MapSelection, Coordinates {
+/** Primitive and stable values only, so that a new layout redraws just the markers that it changed. */
+interface ItemMarkerProps extends MapSelection, RoadPoint, Coordinates {
   map: MapComponents;
+  road: Road;
   image: ItemImageName;
-  label: string;
+  name: string;
   isSelected: boolean;
   roadLat: number;
   roadLng: number;
@@ -28,7 +32,8 @@ interface ItemMarkerProps extends MapSelection, Coordinates {
 }
 
 const ItemMarker = memo(function ItemMarker(props: ItemMarkerProps): ReactElement {
-  const { map, kind, id, image, label, isSelected, onPress } = props;
+  const { map, road, kind, id, direction, km, image, name, isSelected, onPress } = props;
+  const locationLabel = useLocationLabel(road, { direction, km });
   const coordinates = { lat: props.lat, lng: props.lng };
   const layer = kind === 'event' ? MARKER_LAYERS.event : MARKER_LAYERS.item;
   return (
@@ -44,13 +49,27 @@ const ItemMarker = memo(function ItemMarker(props: ItemMarkerProps): ReactElemen
         key={String(isSelected)}
         coordinates={coordinates}
         image={isSelected ? `${image}_selected` : image}
-        label={label}
+        label={`${name} · ${locationLabel}`}
         zIndex={isSelected ? MARKER_LAYERS.selected : layer}
         onPress={() => onPress({ kind, id })}
       />
     </>
   );
 });
+
+function formatItemName({ kind, data }: MapItem, t: TFunction): string {
+  switch (kind) {
+    case 'event':
+      return t(`common.eventType.${data.type}`);
+    case 'checkpoint':
+      return t('map.marker.checkpoint', {
+        kind: t(`common.checkpointKind.${data.kind}`),
+        limit: data.limitKmh,
+      });
+    default:
+      return t(`map.marker.${kind}`, { name: data.name });
+  }
+}
 
 interface ItemMarkersProps {
   map: MapComponents;
@@ -73,7 +92,7 @@ export function ItemMarkers({
   viewport,
   onPress,
 }: ItemMarkersProps): ReactElement[] {
-  const { formatMarkerLabel } = useItemTexts(staticData);
+  const { t } = useTranslation();
   const roadIndex = getRoadIndex(staticData.segments);
   const markers = useMemo(
     () => layOutMarkers({ items, selectedItem, roadIndex, zoom }),
@@ -90,7 +109,10 @@ export function ItemMarkers({
         kind={item.kind}
         id={item.id}
         image={item.image}
-        label={formatMarkerLabel(item)}
+        name={formatItemName(item, t)}
+        road={staticData.road}
+        direction={item.direction}
+        km={item.km}
         isSelected={isSelected}
         lat={coordinates.lat}
         lng={coordinates.lng}

@@ -6,10 +6,7 @@ import type { Camera } from '../../../../shared/api/types';
 import { Button } from '../../../../shared/components/Button';
 import { IconCircle } from '../../../../shared/components/IconCircle';
 import { CAMERA_ICON } from '../../../../shared/constants/trafficAppearance';
-import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../../shared/hooks/useNowMs';
-import { useItemTexts } from '../../hooks/useItemTexts';
-import { useLatestCamera } from '../../hooks/useLatestCamera';
+import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { CameraThumbnail } from './CameraThumbnail';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
 
@@ -19,25 +16,18 @@ export function CameraDetails({
   onClose,
 }: DetailsProps & { camera: Camera }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormatter();
-  const { formatLocation } = useItemTexts(staticData);
+  const locationLabel = useLocationLabel(staticData.road, camera);
   const navigation = useNavigation();
-  const nowMs = useNowMs();
-  const latestCamera = useLatestCamera(camera.id);
-  const capturedAt = latestCamera?.capturedAt;
 
   return (
     <>
       <DetailHeader
         icon={<IconCircle name={CAMERA_ICON} size={DETAIL_ICON_SIZE_DP} />}
         title={camera.name}
-        subtitle={formatLocation(camera)}
+        subtitle={locationLabel}
         onClose={onClose}
       />
-      <CameraThumbnail
-        camera={latestCamera}
-        caption={capturedAt ? formatAge(capturedAt, nowMs) : undefined}
-      />
+      <CameraThumbnail camera={camera} showAge />
       <Button
         icon="fullscreen"
         label={t('map.camera.open')}

@@ -1,43 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { isFrameStale } from '../../../../domain/cameras';
 import type { Camera } from '../../../../shared/api/types';
-import { Pill } from '../../../../shared/components/Pill';
 import { RemoteImage } from '../../../../shared/components/RemoteImage';
 import { Text } from '../../../../shared/components/Text';
-import { colors, radii } from '../../../../shared/constants/theme';
+import { colors, radii, spacing } from '../../../../shared/constants/theme';
+import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import { useResolveUrl } from '../../../../shared/hooks/useResolveUrl';
+import { useCamerasQuery } from '../../../../store/hooks/useRoadData';
+import { StalePill } from '../../../cameras/components/StalePill';
 
 interface CameraThumbnailProps {
-  /** Undefined shows the placeholder. */
-  camera: Camera | undefined;
-  caption?: string;
+  camera: Camera;
+  showAge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CameraThumbnail({ camera, caption, style }: CameraThumbnailProps): ReactElement {
+/** Shows the frame that /cameras names: the one in the static data may be long gone. */
+export function CameraThumbnail({
+  camera,
+  showAge = false,
+  style,
+}: CameraThumbnailProps): ReactElement {
   const { t } = useTranslation();
+  const { formatAge } = useFormatter();
   const resolveUrl = useResolveUrl();
   const nowMs = useNowMs();
-  const capturedAt = camera?.capturedAt;
+  const latestCamera = useCamerasQuery().data?.find(({ id }) => id === camera.id);
+  const capturedAt = latestCamera?.capturedAt ?? null;
 
   return (
     <RemoteImage
-      uri={resolveUrl(camera?.thumbUrl ?? null)}
-      label={t('map.camera.image', { name: camera?.name })}
+      key={camera.id}
+      uri={resolveUrl(latestCamera?.thumbUrl ?? null)}
+      label={t('map.camera.image', { name: camera.name })}
       style={style}
     >
-      {!!capturedAt && isFrameStale(capturedAt, nowMs) && (
-        <View style={styles.staleMark}>
-          <Pill isSolid label={t('common.stale')} color={colors.warning} />
-        </View>
-      )}
-      {caption !== undefined && (
-        <Text variant="captionStrong" style={styles.caption}>
-          {caption}
+      <StalePill capturedAt={capturedAt} nowMs={nowMs} />
+      {showAge && capturedAt !== null && (
+        <Text variant="captionStrong" style={styles.age}>
+          {formatAge(capturedAt, nowMs)}
         </Text>
       )}
     </RemoteImage>
@@ -45,11 +49,10 @@ export function CameraThumbnail({ camera, caption, style }: CameraThumbnailProps
 }
 
 const styles = StyleSheet.create({
-  staleMark: { position: 'absolute', top: 6, left: 6 },
-  caption: {
+  age: {
     position: 'absolute',
-    bottom: 6,
-    left: 6,
+    bottom: spacing.sm,
+    left: spacing.sm,
     paddingVertical: 3,
     paddingHorizontal: 10,
     overflow: 'hidden',

@@ -10,7 +10,7 @@ import { METRES_PER_KM } from '../../../../shared/constants/units';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import { useSettings } from '../../../../store/hooks/useAppStore';
-import { useItemTexts } from '../../hooks/useItemTexts';
+import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { getZoneLengthKm } from '../../utils/itemContext';
 import { DetailFigures, type Figure } from './DetailFigures';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
@@ -44,7 +44,7 @@ export function CheckpointDetails({
   onClose,
 }: DetailsProps & { checkpoint: Checkpoint }): ReactElement {
   const { t } = useTranslation();
-  const { formatSections } = useItemTexts(staticData);
+  const sectionLabel = useSectionLabel(staticData, checkpoint);
   const figures = useCheckpointFigures(checkpoint, staticData);
   const mobileAlerts = useSettings(settings => settings.mobileAlerts);
 
@@ -53,7 +53,7 @@ export function CheckpointDetails({
       <DetailHeader
         icon={<SpeedLimitSign limitKmh={checkpoint.limitKmh} size={DETAIL_ICON_SIZE_DP} />}
         title={t(`common.checkpointKind.${checkpoint.kind}`)}
-        subtitle={formatSections(checkpoint)}
+        subtitle={sectionLabel}
         onClose={onClose}
       />
       <Text>{t(`map.checkpoint.${checkpoint.kind}`)}</Text>

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import type { Section } from '../../../../shared/types/traffic';
 import { useSections } from '../../../../store/hooks/useRoadData';
-import { useItemTexts } from '../../hooks/useItemTexts';
+import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { findNearestCamera, getEventSections } from '../../utils/itemContext';
 import { DetailFigures, type Figure } from './DetailFigures';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
@@ -38,14 +38,14 @@ export function EventDetails({
 }: DetailsProps & { event: TrafficEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatKmRange, formatTimeOrDate } = useFormatter();
-  const { formatSections } = useItemTexts(staticData);
   const nowMs = useNowMs();
   const kmSign = getKmSign(staticData.segments, event.direction);
   const sections = getEventSections(useSections(), event, kmSign);
   const delayText = useDelayText(sections);
+  const start = { direction: event.direction, km: event.startKm };
+  const sectionLabel = useSectionLabel(staticData, start, sections.at(-1)?.segment);
 
   const { icon, color } = EVENT_APPEARANCES[event.type];
-  const start = { direction: event.direction, km: event.startKm };
   const camera = findNearestCamera(staticData.cameras, start);
   const figures: Figure[] = [
     {
@@ -66,7 +66,7 @@ export function EventDetails({
       <DetailHeader
         icon={<IconCircle name={icon} color={color} size={DETAIL_ICON_SIZE_DP} />}
         title={t(`common.eventType.${event.type}`)}
-        subtitle={formatSections(start, sections.at(-1)?.segment)}
+        subtitle={sectionLabel}
         onClose={onClose}
       />
       {event.description !== '' && <Text>{event.description}</Text>}

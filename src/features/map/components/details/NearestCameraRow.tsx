@@ -9,20 +9,18 @@ import { Text } from '../../../../shared/components/Text';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { colors, spacing } from '../../../../shared/constants/theme';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useLatestCamera } from '../../hooks/useLatestCamera';
 import { CameraThumbnail } from './CameraThumbnail';
 
 export function NearestCameraRow({ camera }: { camera: Camera }): ReactElement {
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
   const navigation = useNavigation();
-  const latestCamera = useLatestCamera(camera.id);
   return (
     <Touchable
       onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}
       style={styles.row}
     >
-      <CameraThumbnail camera={latestCamera} style={styles.thumbnail} />
+      <CameraThumbnail camera={camera} style={styles.thumbnail} />
       <View style={styles.texts}>
         <Text variant="rowTitle">{t('map.event.nearestCamera')}</Text>
         <Text variant="caption" color={colors.textMuted}>

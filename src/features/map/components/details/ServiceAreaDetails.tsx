@@ -8,9 +8,9 @@ import { Button } from '../../../../shared/components/Button';
 import { IconCircle } from '../../../../shared/components/IconCircle';
 import { spacing } from '../../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../../shared/constants/trafficAppearance';
+import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { FuelPriceGrid } from '../../../serviceAreas/components/FuelPriceGrid';
 import { NavigateButton } from '../../../serviceAreas/components/NavigateButton';
-import { useItemTexts } from '../../hooks/useItemTexts';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
 
 export function ServiceAreaDetails({
@@ -19,14 +19,14 @@ export function ServiceAreaDetails({
   onClose,
 }: DetailsProps & { serviceArea: ServiceArea }): ReactElement {
   const { t } = useTranslation();
-  const { formatLocation } = useItemTexts(staticData);
+  const locationLabel = useLocationLabel(staticData.road, serviceArea);
   const navigation = useNavigation();
   return (
     <>
       <DetailHeader
         icon={<IconCircle name={SERVICE_AREA_ICON} size={DETAIL_ICON_SIZE_DP} />}
         title={serviceArea.name}
-        subtitle={formatLocation(serviceArea)}
+        subtitle={locationLabel}
         onClose={onClose}
       />
       <FuelPriceGrid serviceArea={serviceArea} />

@@ -1,0 +1,122 @@
+import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
+import { createEvent, getIsoTime } from '../../dev/testing/factories';
+import { DAY_MS, HOUR_MS } from '../../src/shared/constants/units';
+import type { MapSelection } from '../../src/shared/types/navigation';
+import type { StoredRescue } from '../../src/store/rescueStore';
+import { expect, test } from './harness';
+import { testNetworkStates } from './networkStates';
+
+const SHEETS: Record<string, MapSelection> = {
+  event: { kind: 'event', id: 'accident' },
+  'fixed-checkpoint': { kind: 'checkpoint', id: 'checkpoint-03' },
+  'mobile-checkpoint': { kind: 'checkpoint', id: 'mobile' },
+  'zone-end': { kind: 'checkpoint', id: 'checkpoint-10' },
+  camera: { kind: 'camera', id: 'camera-04' },
+  'service-area': { kind: 'serviceArea', id: 'service-area-06' },
+};
+
+function createOpenRescue(): StoredRescue {
+  const position = { source: 'gps', lat: 43.7, lng: 10.9, accuracyM: 8, km: 30 } as const;
+  return {
+    id: 'rescue',
+    details: { kind: 'breakdown', phone: '+393331234567', direction: 'W', position },
+    status: 'dispatched',
+    statusUpdatedAt: getIsoTime(),
+    requestedAtMs: Date.now(),
+    hasUnsentCorrection: false,
+    isDismissed: false,
+  };
+}
+
+testNetworkStates('home', 'Home');
+
+test('home on the road', async ({ app, page }) => {
+  await app.open({ commute: { isPromptDismissed: true } });
+  await app.drive({ fromKm: 37, toKm: 37.1 });
+  await app.capture('home-on-road');
+
+  await page.getByRole('button', { name: app.t('map.locate') }).click();
+  await app.capture('home-located');
+});
+
+test('home with every banner and a commute', async ({ app }) => {
+  await app.open({
+    permissions: DENIED_PERMISSIONS,
+    commute: { junctions: { entry: 'Scandicci', exit: 'Empoli' } },
+    rescue: { request: createOpenRescue() },
+  });
+  await app.setOnline(false);
+  await app.capture('home-crowded');
+});
+
+test('home with no events and background location denied', async ({ app }) => {
+  app.server.data.events = [];
+  await app.open({ permissions: { backgroundLocation: 'denied' } });
+  await app.capture('home-no-events');
+});
+
+test('home with a stopped feed', async ({ app }) => {
+  app.server.data.events = [];
+  app.server.data.travelTimes.forEach(time => (time.updatedAt = getIsoTime(-HOUR_MS)));
+  await app.open();
+  await app.capture('home-feed-stopped');
+});
+
+test('home with long names, a closure and many events', async ({ app }) => {
+  const { data } = app.server;
+  data.road.destinations = { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' };
+  data.travelTimes[8]!.speedState = 'closed';
+  data.events = Array.from({ length: 150 }, (_, index) =>
+    createEvent({
+      id: `event-${index}`,
+      type: index % 40 === 0 ? 'closure' : 'roadwork',
+      direction: index % 3 === 0 ? 'E' : 'W',
+      startKm: index / 2,
+      endKm: index / 2,
+    }),
+  );
+  await app.open();
+  await app.capture('home-long-names');
+});
+
+test('home without a Maps key', async ({ app }) => {
+  await app.open({ hasMap: false });
+  await app.capture('home-no-map');
+});
+
+for (const [name, selection] of Object.entries(SHEETS)) {
+  test(`home sheet ${name}`, async ({ app }) => {
+    await app.open({
+      route: { name: 'Home', params: { selection } },
+      settings: { mobileAlerts: false },
+    });
+    await app.capture(`home-sheet-${name}`);
+  });
+}
+
+test('home sheet with a long description', async ({ app }) => {
+  app.server.data.events.push(
+    createEvent({
+      id: 'long',
+      type: 'roadwork',
+      startKm: 34,
+      endKm: 46.5,
+      description: 'Resurfacing at night, with one lane open and a lower speed limit. '.repeat(12),
+      startedAt: getIsoTime(-8 * DAY_MS),
+      endsAt: getIsoTime(10 * DAY_MS),
+    }),
+  );
+  await app.open({ route: { name: 'Home', params: { selection: { kind: 'event', id: 'long' } } } });
+  await app.capture('home-sheet-long');
+});
+
+test('home after closing the sheet of a pressed marker', async ({ app, page }) => {
+  await app.open();
+  const accidentName = app.t('common.eventType.accident');
+
+  await page.getByRole('button', { name: `${accidentName} ·` }).click();
+  await expect(page.getByRole('heading', { name: accidentName })).toBeVisible();
+  await page.getByRole('button', { name: app.t('common.close'), exact: true }).click();
+
+  await app.capture('home');
+});

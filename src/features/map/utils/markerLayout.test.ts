@@ -1,0 +1,154 @@
+import fc from 'fast-check';
+
+import {
+  createCamera,
+  createCheckpoint,
+  createEvent,
+  createServiceArea,
+  createStaticData,
+} from '../../../../dev/testing/factories';
+import { getTestRoadCoordinates } from '../../../../dev/testing/testRoad';
+import { getRoadIndex } from '../../../domain/roadGeometry';
+import type { StaticData, TrafficEvent } from '../../../shared/api/types';
+import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
+import { getDistanceDp } from '../../../shared/utils/mercator';
+import { getMapItems } from './mapItems';
+import { layOutMarkers, type PlacedMarker } from './markerLayout';
+
+const OVERVIEW_ZOOM = 9;
+const STREET_ZOOM = 13;
+
+interface LayoutOptions extends Partial<StaticData> {
+  events?: TrafficEvent[];
+  zoom?: number;
+  selectedId?: string;
+}
+
+function layOut({
+  events = [],
+  zoom = OVERVIEW_ZOOM,
+  selectedId,
+  ...overrides
+}: LayoutOptions): PlacedMarker[] {
+  const staticData = createStaticData(overrides);
+  const items = getMapItems(staticData, events, Date.now());
+  const selectedItem = items.find(item => item.id === selectedId);
+  return layOutMarkers({ items, selectedItem, roadIndex: getRoadIndex(staticData.segments), zoom });
+}
+
+function getKinds(markers: PlacedMarker[]): string[] {
+  return markers.map(marker => marker.item.kind);
+}
+
+function findOverlaps(markers: PlacedMarker[]): PlacedMarker[] {
+  const getRadiusDp = ({ isSelected }: PlacedMarker) =>
+    (isSelected ? MARKER_DIAMETERS_DP.selected : MARKER_DIAMETERS_DP.event) / 2;
+  return markers.filter(first =>
+    markers.some(
+      second =>
+        first !== second &&
+        getDistanceDp(first.point, second.point) < getRadiusDp(first) + getRadiusDp(second),
+    ),
+  );
+}
+
+it('puts a westbound marker north of the road', () => {
+  const [marker] = layOut({ cameras: [createCamera({ direction: 'W', km: 10 })] });
+
+  expect(marker?.coordinates.lat).toBeGreaterThan(getTestRoadCoordinates('W', 10, 1_000).lat);
+});
+
+it('puts an eastbound marker south of the road', () => {
+  const [marker] = layOut({ cameras: [createCamera({ direction: 'E', km: 10 })] });
+
+  expect(marker?.coordinates.lat).toBeLessThan(getTestRoadCoordinates('E', 10, 1_000).lat);
+});
+
+it('shows the markers of both carriageways at one km', () => {
+  const cameras = [createCamera({ direction: 'W' }), createCamera({ direction: 'E' })];
+
+  expect(layOut({ cameras })).toHaveLength(2);
+});
+
+it('prefers an event to a checkpoint', () => {
+  const markers = layOut({
+    checkpoints: [createCheckpoint({ km: 10 })],
+    events: [createEvent({ startKm: 11 })],
+  });
+
+  expect(getKinds(markers)).toEqual(['event']);
+});
+
+it('prefers a checkpoint to a service area', () => {
+  const markers = layOut({
+    serviceAreas: [createServiceArea()],
+    checkpoints: [createCheckpoint()],
+  });
+
+  expect(getKinds(markers)).toEqual(['checkpoint']);
+});
+
+it('prefers a service area to a camera', () => {
+  const markers = layOut({ cameras: [createCamera()], serviceAreas: [createServiceArea()] });
+
+  expect(getKinds(markers)).toEqual(['serviceArea']);
+});
+
+it('prefers the more serious of two events', () => {
+  const events = [createEvent({ type: 'roadwork' }), createEvent({ type: 'accident' })];
+
+  expect(layOut({ events }).map(marker => marker.item.image)).toEqual(['event_accident']);
+});
+
+it('prefers the selected item to an event', () => {
+  const markers = layOut({
+    events: [createEvent({ startKm: 10 })],
+    cameras: [createCamera({ id: 'selected', km: 10 })],
+    selectedId: 'selected',
+  });
+
+  expect(getKinds(markers)).toEqual(['camera']);
+});
+
+it('shows more markers at a higher zoom', () => {
+  const cameras = [10, 12, 14].map(km => createCamera({ km }));
+
+  expect(layOut({ cameras, zoom: OVERVIEW_ZOOM })).toHaveLength(1);
+  expect(layOut({ cameras, zoom: 12 })).toHaveLength(3);
+});
+
+it('stacks items that share a km once zoomed in', () => {
+  const markers = layOut({
+    events: [createEvent({ startKm: 10 })],
+    checkpoints: [createCheckpoint({ km: 10 })],
+    cameras: [createCamera({ km: 10 })],
+    zoom: STREET_ZOOM,
+  });
+
+  expect(getKinds(markers)).toEqual(['event', 'checkpoint', 'camera']);
+});
+
+it('never overlaps two markers', () => {
+  const roadPoints = fc.array(
+    fc.record({
+      direction: fc.constantFrom('E' as const, 'W' as const),
+      km: fc.double({ min: 0, max: 30, noNaN: true }),
+    }),
+    { maxLength: 60, size: 'max' },
+  );
+  const zooms = fc.double({ min: 6, max: 17, noNaN: true });
+
+  fc.assert(
+    fc.property(roadPoints, roadPoints, zooms, (eventPoints, cameraPoints, zoom) => {
+      const events = eventPoints.map(({ direction, km }) =>
+        createEvent({ direction, startKm: km }),
+      );
+      const cameras = cameraPoints.map(point => createCamera(point));
+
+      const markers = layOut({ events, cameras, zoom, selectedId: cameras[0]?.id });
+
+      expect(findOverlaps(markers)).toEqual([]);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
