@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import { relative } from 'node:path';
+
+import { OUTPUT_DIRECTORY, type Platform, readJson, runCommand, runReactNative } from './common';
+
+const BYTES_PER_MB = 1_000_000;
+const MAX_BYTECODE_MB = 6;
+const MAX_WORKER_COUNT = 2;
+const DEVELOPMENT_ONLY_MODULE =
+  /^(dev|e2e|benchmarks)\/|^src\/.*\.test\.|node_modules\/(react-native-web|react-dom|leaflet)\//;
+
+const HERMES_COMPILER_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILER_DIRECTORY}/hermesc`;
+
+function getSizeMb(path: string): number {
+  return statSync(path).size / BYTES_PER_MB;
+}
+
+function checkBundledModules(sourceMapPath: string): void {
+  const { sources } = readJson<{ sources: string[] }>(sourceMapPath);
+  const modules = sources.map(source => relative('.', source));
+  assert(modules.includes('src/native/createServices.ts'), 'The bundle has no native services');
+  const unexpectedModules = modules.filter(path => DEVELOPMENT_ONLY_MODULE.test(path));
+  assert(
+    unexpectedModules.length === 0,
+    `The bundle has development code: ${unexpectedModules.join(', ')}`,
+  );
+}
+
+/** Builds with the options of Gradle's and Xcode's release builds, and returns the sizes. */
+export function checkReleaseBundle(platform: Platform): string {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+
+  runReactNative([
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    `--max-workers=${MAX_WORKER_COUNT}`,
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
+  ]);
+  checkBundledModules(sourceMapPath);
+
+  const compilerFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];
+  runCommand(HERMES_COMPILER, [...compilerFlags, '-out', bytecodePath, bundlePath]);
+  const bytecodeMb = getSizeMb(bytecodePath);
+  const sizes = `JavaScript ${getSizeMb(bundlePath).toFixed(2)} MB, Hermes bytecode ${bytecodeMb.toFixed(2)} MB`;
+  assert(bytecodeMb <= MAX_BYTECODE_MB, `${sizes}; the bytecode limit is ${MAX_BYTECODE_MB} MB`);
+  return sizes;
+}
