@@ -35,6 +35,7 @@ class CheckpointAdmin(DirectionAdmin):
         "source",
     ]
     list_filter = ["kind", DirectionFilter, "source"]
+    ordering = ["source", "-active_to", "km"]
 
     def has_change_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
         return _is_desk_owned(obj) and super().has_change_permission(request, obj)

@@ -23,7 +23,7 @@ class Direction(models.TextChoices):
 class Source(models.TextChoices):
     """The owner of a record. A road file or feed snapshot replaces only its own records."""
 
-    ROAD_FILE = "road_file"
+    ROAD_FILE = "road_file", "Road file"
     FEED = "feed"
     DESK = "desk"
 
@@ -127,7 +127,7 @@ class Checkpoint(RoadPoint):
     objects = CheckpointQuerySet.as_manager()
 
     def __str__(self) -> str:
-        return f"{self.get_kind_display()} checkpoint at km {self.km:g}"
+        return f"{self.get_kind_display()} at km {self.km:g}"
 
 
 class ServiceArea(RoadPoint):

@@ -30,7 +30,6 @@ class ForecastForm(RoadDataForm):
 class ForecastAdmin(RoadDataAdmin):
     form = ForecastForm
     list_display = [*ForecastForm.Meta.fields, "updated_at"]
-    list_filter = ["province"]
     ordering = ["-date", "province"]
 
     def save_model(

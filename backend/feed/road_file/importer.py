@@ -10,6 +10,7 @@ from road.geometry import Carriageways, build_carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source, lock_road
 from road.persistence import replace_rows
 from road.validation import FieldValues, project_to_km
+from weather.models import Forecast
 
 
 @transaction.atomic
@@ -38,6 +39,7 @@ def import_road(road_file: RoadFile) -> dict[str, int]:
     replace_rows(Checkpoint.objects.filter(source=Source.ROAD_FILE), checkpoints)
     replace_rows(Camera.objects.all(), cameras)
     replace_rows(ServiceArea.objects.all(), service_areas)
+    Forecast.objects.exclude(province__in=road_file.header["provinces"]).delete()
     return {
         "segments": len(segments),
         "checkpoints": len(checkpoints),

@@ -7,6 +7,7 @@ from feed.tests.road_files import get_vertices, swap_axes
 from road.models import RoadSegment, Source
 from road.tests.factories import CheckpointFactory, FuelPriceFactory, get_position
 from road.tests.helpers import read_json
+from weather.tests.factories import ForecastFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -80,6 +81,14 @@ class TestRepeatedImport:
         static_data = read_json("/static")
         names = ["segments", "checkpoints", "cameras", "serviceAreas"]
         assert [len(static_data[name]) for name in names] == [2, 0, 0, 0]
+
+    def test_removes_the_forecasts_of_a_removed_province(self, run_import, features):
+        ForecastFactory(province="Northshire")
+        ForecastFactory(province="Southshire")
+
+        run_import(features, provinces=["Southshire"])
+
+        assert [forecast["province"] for forecast in read_json("/forecasts")] == ["Southshire"]
 
     def test_invalid_file_changes_nothing(self, run_import, features):
         run_import(features)

@@ -88,7 +88,7 @@ def test_refuses_wrong_property(run_import, features, name, properties, pattern)
 def test_refuses_junctions_out_of_order(run_import, features):
     features["Delta"] = build_point("junction", 10, name="Delta", km=4)
 
-    with pytest.raises(CommandError, match="'Delta'.* and .*'Bravo'.* are out of order"):
+    with pytest.raises(CommandError, match=r"'Delta'.* and .*'Bravo'.* are out of order"):
         run_import(features)
 
 
@@ -100,7 +100,7 @@ def test_refuses_repeated_id(run_import, features):
 
 
 def test_refuses_missing_provinces(run_import, features):
-    with pytest.raises(CommandError, match="provinces: .*--province"):
+    with pytest.raises(CommandError, match=r"provinces: .*--province"):
         run_import(features, provinces=None)
 
 

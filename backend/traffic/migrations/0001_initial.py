@@ -57,7 +57,7 @@ class Migration(migrations.Migration):
                 (
                     "source",
                     models.CharField(
-                        choices=[("road_file", "Road File"), ("feed", "Feed"), ("desk", "Desk")],
+                        choices=[("road_file", "Road file"), ("feed", "Feed"), ("desk", "Desk")],
                         editable=False,
                         max_length=10,
                     ),
