@@ -33,7 +33,6 @@ class SubmissionAdmin(admin.ModelAdmin):
     change_list_template = "desk/submission_list.html"
     list_per_page = 50
     show_facets = admin.ShowFacets.NEVER
-    show_full_result_count = False
     sortable_by = []
 
     def has_add_permission(self, request: HttpRequest) -> bool:

@@ -1,8 +1,10 @@
 from io import BytesIO
 
 from django.core.files import File
-from PIL import Image, ImageOps
+from PIL import Image
 from rest_framework.exceptions import ValidationError
+
+from core.images import decode_upright_pixels
 
 MAX_PHOTO_BYTES = 500 * 1024
 # The app sends at most 1280 x 1280 px. Decoding takes 4 bytes of memory per pixel.
@@ -22,13 +24,12 @@ def sanitize_photo(upload: File) -> bytes:
             # Opening reads only the header, so this check precedes decoding.
             if image.width * image.height > MAX_PHOTO_PIXELS:
                 raise ValidationError(TOO_MANY_PIXELS_MESSAGE)
-            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+            upright_image = decode_upright_pixels(image)
     except Image.DecompressionBombError as error:
         raise ValidationError(TOO_MANY_PIXELS_MESSAGE) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ValidationError("The photo is not a complete JPEG file.") from error
 
-    upright_image.info.clear()
     output = BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

@@ -54,28 +54,24 @@ def run_process(command, **options):
 
 
 @contextmanager
-def run_web_process(log_path, *, worker_count=1, **environment):
-    """Run the Procfile's `web` command, and yield its URL."""
+def run_procfile_entry(name, log_path, **environment):
     lines = (DEPLOY_DIRECTORY / "Procfile").read_text().splitlines()
-    command = dict(line.split(": ", 1) for line in lines)["web"]
-    port = find_free_port()
-    environment = create_environment(
-        PORT=str(port),
-        WEB_CONCURRENCY=str(worker_count),
-        MEDIA_ROOT=str(log_path.parent / "media"),
-        **environment,
-    )
+    command = dict(line.split(": ", 1) for line in lines)[name]
+    environment = create_environment(MEDIA_ROOT=str(log_path.parent / "media"), **environment)
+    options = {"cwd": BACKEND_DIRECTORY, "env": environment, "stderr": subprocess.STDOUT}
     with (
         log_path.open("w") as log,
-        run_process(
-            f"exec {command}",
-            shell=True,
-            cwd=BACKEND_DIRECTORY,
-            env=environment,
-            stdout=log,
-            stderr=log,
-        ),
+        run_process(["sh", "-c", f"exec {command}"], stdout=log, **options),
     ):
+        yield
+
+
+@contextmanager
+def run_web_process(log_path, *, worker_count=1, **environment):
+    """Run uvicorn, and yield its URL."""
+    port = find_free_port()
+    environment = {"PORT": str(port), "WEB_CONCURRENCY": str(worker_count), **environment}
+    with run_procfile_entry("web", log_path, **environment):
         wait_until(lambda: log_path.read_text().count("startup complete") == worker_count)
         wait_until(lambda: is_listening(port))
         yield f"http://127.0.0.1:{port}"

@@ -6,10 +6,11 @@ from urllib.parse import urlsplit
 import httpx
 import pytest
 
-from config.tests.processes import create_environment, run_web_process
+from config.tests.processes import create_environment, run_procfile_entry, run_web_process
 from config.tests.proxy import TcpProxy
 from config.tests.sockets import connect_device, get_statuses
 from core.tests.helpers import wait_until
+from desk.models import QueuedMail
 from desk.tasks import send_queued_mail
 from reports.tests.factories import ReportFactory
 from rescue.models import Rescue
@@ -42,13 +43,18 @@ def redis_proxy():
 
 
 @pytest.fixture(scope="module")
-def proxied_server_url(django_db_setup, tmp_path_factory, database_proxy, redis_proxy):
-    with run_web_process(
-        tmp_path_factory.mktemp("server") / "server.log",
-        DATABASE_TIMEOUT_SECONDS="2",
-        DATABASE_URL=get_proxied_url("DATABASE_URL", database_proxy),
-        REDIS_URL=get_proxied_url("REDIS_URL", redis_proxy),
-    ) as url:
+def proxied_environment(django_db_setup, database_proxy, redis_proxy):
+    return {
+        "DATABASE_TIMEOUT_SECONDS": "2",
+        "DATABASE_URL": get_proxied_url("DATABASE_URL", database_proxy),
+        "REDIS_URL": get_proxied_url("REDIS_URL", redis_proxy),
+    }
+
+
+@pytest.fixture(scope="module")
+def proxied_server_url(tmp_path_factory, proxied_environment):
+    log_path = tmp_path_factory.mktemp("server") / "server.log"
+    with run_web_process(log_path, **proxied_environment) as url:
         yield url
 
 
@@ -143,3 +149,22 @@ def test_retry_after_a_database_outage_is_stored_once(client, database_proxy, st
     wait_until(lambda: client.post("/rescue", json=body).is_success)
 
     assert Rescue.objects.count() == 1
+
+
+def test_mail_worker_resumes_after_both_outages(
+    client, database_proxy, redis_proxy, proxied_environment, tmp_path
+):
+    log_path = tmp_path / "mail.log"
+
+    def request_rescue_and_wait_for_mail(kind):
+        wait_until(lambda: client.post("/rescue", json=create_rescue_body(kind=kind)).is_success)
+        wait_until(lambda: not QueuedMail.objects.exists())
+
+    with run_procfile_entry("mail", log_path, EMAIL_URL="consolemail://", **proxied_environment):
+        request_rescue_and_wait_for_mail("breakdown")
+        for proxy in [database_proxy, redis_proxy]:
+            proxy.drop_connections()
+            proxy.restore_service()
+        request_rescue_and_wait_for_mail("medical")
+
+    assert "Subject: RESCUE REQUEST: Medical" in log_path.read_text()

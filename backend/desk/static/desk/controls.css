@@ -45,7 +45,8 @@ fieldset.module,
   background: none;
 }
 
-thead th {
+#changelist table thead th {
+  white-space: normal;
   border-top: 0;
   font-size: 0.75rem;
   letter-spacing: 0.06em;
@@ -70,6 +71,12 @@ thead th {
 
 .form-row {
   padding: 14px 16px;
+}
+
+.help,
+form div.help,
+.timezonewarning {
+  font-size: 0.8125rem;
 }
 
 input,
@@ -107,7 +114,7 @@ input[type='submit'],
   background-image: none;
 }
 
-.submit-row input.default,
+input.default[type='submit'],
 .login .submit-row input {
   background: var(--accent);
   color: var(--on-accent);

@@ -9,58 +9,46 @@
 
 #monitor p {
   margin: 0;
-  padding: 12px 24px;
-}
-
-#monitor-alarm {
-  background: var(--danger);
-  font-size: 1.25rem;
-  font-weight: 600;
-}
-
-#monitor-alarm a {
-  display: block;
-  color: var(--text);
 }
 
 #monitor-failure {
+  padding: 12px 24px;
   background: var(--warning);
   color: var(--on-accent);
   font-size: 1.125rem;
 }
 
-#monitor #monitor-summary {
+/* The same height with and without an alarm, so that no button moves under the pointer. */
+#monitor-bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  min-height: 32px;
-  padding-block: 4px;
+  gap: 4px 24px;
+  min-height: 52px;
+  padding: 0 24px;
   border-bottom: 1px solid var(--border);
   background: var(--background);
   color: var(--text-secondary);
-  font-size: 0.875rem;
 }
 
-#monitor-time::before {
-  content: '';
-  display: inline-block;
-  width: 8px;
-  height: 8px;
-  margin-right: 8px;
-  border-radius: 50%;
-  background: var(--success);
+#monitor-bar:has(#monitor-alarm:not([hidden])) {
+  background: var(--danger);
+  color: var(--text);
 }
 
-#monitor:has(#monitor-failure:not([hidden])) #monitor-time::before {
-  background: var(--warning);
+#monitor-alarm a {
+  color: inherit;
+  font-size: 1.375rem;
+  font-weight: 600;
 }
 
 #monitor-sound {
-  padding: 6px 14px;
+  margin-left: auto;
+  padding: 9px 14px;
   border: 0;
   border-radius: 8px;
   background: var(--warning);
   color: var(--on-accent);
-  font: 600 0.875rem var(--font-family-primary);
+  font: 600 0.9375rem var(--font-family-primary);
   cursor: pointer;
 }

@@ -26,8 +26,9 @@
   overflow-wrap: anywhere;
 }
 
-td.field-show_excerpt {
-  min-width: 10rem;
+td.field-show_excerpt,
+td.field-show_location {
+  min-width: 11rem;
 }
 
 #changelist table tbody tr:has(.badge--alarm) {
@@ -39,6 +40,12 @@ td.field-show_excerpt {
 .photos {
   display: flex;
   gap: 6px;
+}
+
+@media (width < 1400px) {
+  .status-buttons {
+    flex-wrap: wrap;
+  }
 }
 
 .status-buttons button {

@@ -99,6 +99,7 @@ h1 {
 }
 
 #site-name strong {
+  font-weight: 600;
   color: var(--text);
   font-size: 1.5rem;
 }
@@ -122,28 +123,17 @@ div.breadcrumbs {
 }
 
 #nav-sidebar {
-  flex-basis: 224px;
-  left: -225px;
-  margin-left: -225px;
+  flex-basis: 168px;
+  left: -169px;
+  margin-left: -169px;
 }
 
 .main.shifted > #nav-sidebar + .content {
-  max-width: calc(100% - 248px);
+  max-width: calc(100% - 192px);
 }
 
 #nav-sidebar .module {
   margin: 0;
-}
-
-#nav-sidebar caption {
-  padding: 16px 16px 4px;
-  background: none;
-}
-
-#nav-sidebar caption a:any-link {
-  color: var(--text-secondary);
-  font-size: 0.75rem;
-  letter-spacing: 0.08em;
 }
 
 #nav-sidebar tr {
@@ -151,6 +141,7 @@ div.breadcrumbs {
 }
 
 #nav-sidebar :is(th, td) {
+  padding-block: 12px;
   border: 0;
 }
 
@@ -164,6 +155,7 @@ div.breadcrumbs {
   box-shadow: inset 3px 0 var(--accent);
 }
 
+#nav-sidebar caption,
 #nav-sidebar .addlink,
 #nav-filter {
   display: none;

@@ -1,9 +1,5 @@
 {% extends "admin/change_list.html" %}
 
-{% block title %}{{ opts.verbose_name_plural|capfirst }} | {{ site_title }}{% endblock %}
-{% block bodyclass %}{{ block.super }} submissions{% endblock %}
-{% block content_title %}<h1>{{ opts.verbose_name_plural|capfirst }}</h1>{% endblock %}
-
 {# monitor.js replaces the content of each live region. #}
 {% block result_list %}
   <div id="live-results" data-live-region>
