@@ -1079,6 +1079,8 @@ components:
       - database
       - feedAgeSeconds
       - redis
+    'Null':
+      type: 'null'
     Report:
       type: object
       properties:
@@ -1093,7 +1095,9 @@ components:
         category:
           $ref: '#/components/schemas/ReportCategory'
         direction:
-          $ref: '#/components/schemas/Direction'
+          oneOf:
+          - $ref: '#/components/schemas/Direction'
+          - $ref: '#/components/schemas/Null'
         km:
           type:
           - number
@@ -1140,7 +1144,9 @@ components:
         category:
           $ref: '#/components/schemas/ReportCategory'
         direction:
-          $ref: '#/components/schemas/Direction'
+          oneOf:
+          - $ref: '#/components/schemas/Direction'
+          - $ref: '#/components/schemas/Null'
         km:
           type:
           - number
@@ -1223,7 +1229,9 @@ components:
           - 'null'
           format: double
         direction:
-          $ref: '#/components/schemas/Direction'
+          oneOf:
+          - $ref: '#/components/schemas/Direction'
+          - $ref: '#/components/schemas/Null'
         km:
           type:
           - number
@@ -1280,7 +1288,9 @@ components:
           format: double
           minimum: 0
         direction:
-          $ref: '#/components/schemas/Direction'
+          oneOf:
+          - $ref: '#/components/schemas/Direction'
+          - $ref: '#/components/schemas/Null'
         km:
           type:
           - number

@@ -27,7 +27,6 @@ SPECTACULAR_SETTINGS = {
     # 3.1 has prefixItems, which types a polyline's points as pairs.
     "OAS_VERSION": "3.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         **FEED_ENUM_NAME_OVERRIDES,

@@ -1,3 +1,4 @@
+/* global AudioContext, GainNode, OscillatorNode */
 const TONE_FREQUENCIES_HZ = [880, 660, 880, 660];
 const TONE_DURATION_S = 0.3;
 const TONE_GAIN = 0.25;

@@ -1,3 +1,4 @@
+/* global AbortSignal, DOMParser, Worker */
 // Runs on every desk page: polls for unacknowledged rescue requests and refreshes live regions.
 import { connectSoundButton, playAlarm } from './alarm.js';
 
