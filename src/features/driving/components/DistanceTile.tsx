@@ -50,7 +50,8 @@ export function DistanceTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 156,
     height: 76,
     flexDirection: 'row',
     alignItems: 'center',

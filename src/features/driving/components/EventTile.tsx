@@ -53,8 +53,8 @@ export function EventTile({ position }: { position: RoadPosition }): ReactElemen
     nearest.distanceM === 0 ? { value: t('driving.now') } : getDistanceQuantity(nearest.distanceM);
   return (
     <View accessible style={[styles.tile, { borderColor: color, backgroundColor: getTint(color) }]}>
-      <Icon name={icon} size={40} color={color} />
-      <GlanceText size={32} weight="bold" style={styles.title}>
+      <Icon name={icon} size={36} color={color} />
+      <GlanceText size={30} weight="bold" style={styles.title}>
         {t(`common.eventType.${nearest.item.type}`)}
       </GlanceText>
       {!isSignalLost && <GlanceNumber {...distance} size={DISTANCE_SIZE} />}

@@ -16,7 +16,7 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { Section } from '../../../shared/types/traffic';
 import { useSections } from '../../../store/hooks/useRoadData';
 
-const VALUE_SIZE = 52;
+const VALUE_SIZE = 56;
 const WORD_SIZE = 36;
 
 function SectionValue({ section: { state, travelTime } }: { section: Section }): ReactElement {
@@ -59,7 +59,7 @@ function SectionTile({ label, section }: SectionTileProps): ReactElement {
       ) : (
         <Icon name="flag-checkered" size={WORD_SIZE} color={colors.textMuted} />
       )}
-      <GlanceText size={18}>
+      <GlanceText size={17} numberOfLines={2}>
         {section
           ? t('driving.toJunction', { junction: section.segment.toJunction })
           : t('driving.lastSection')}

@@ -37,7 +37,7 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
 
   return (
     <View style={[styles.display, isLandscape && styles.row]}>
-      <View style={[styles.column, isLandscape && styles.fill]}>
+      <View style={[styles.column, isLandscape && styles.landscapeMain]}>
         <DrivingHeader
           position={position}
           destination={staticData.road.destinations[position.direction]}
@@ -56,7 +56,7 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
       </View>
       <View style={[styles.column, styles.fill]}>
         <CameraTile camera={nextCamera?.item} />
-        <View style={styles.row}>
+        <View style={[styles.row, styles.wrap]}>
           <DistanceTile
             icon={CAMERA_ICON}
             label={t('driving.nextCamera')}
@@ -99,4 +99,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
   fill: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  // As wide as on the narrowest phone in portrait.
+  landscapeMain: { flex: 1, minWidth: 336 },
 });
