@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   type InitialState,
@@ -46,7 +46,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
           <Stack.Navigator
             screenOptions={{ headerShown: false, orientation: 'portrait_up', animation }}
@@ -80,7 +80,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             )}
           </Stack.Navigator>
         </NavigationContainer>
-      </BottomSheetModalProvider>
+      </PortalProvider>
       <ToastHost />
       <AlertOverlay />
     </>

@@ -1,11 +1,11 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Portal } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,31 +48,31 @@ interface SheetProps {
  * Its content renders outside the navigator, so it cannot call `useNavigation`.
  */
 export function Sheet({ onClose, children }: SheetProps): ReactElement {
-  const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-
-  useEffect(() => modalRef.current?.present(), []);
   useBackButton(onClose);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION}
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      topInset={insets.top}
-      onDismiss={onClose}
-    >
-      <BottomSheetScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+    // Not BottomSheetModal, which stays on screen when it is unmounted before it has opened.
+    <Portal>
+      <BottomSheet
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        topInset={insets.top}
+        onClose={onClose}
       >
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
   );
 }
 
