@@ -1,8 +1,10 @@
+import struct
 from io import BytesIO
 from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
+from core.images import decode_upright_pixels
 from road.digests import compute_digest
 
 SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -46,13 +48,11 @@ def _decode(content: bytes) -> Image.Image:
                     f"The image has {source.width} x {source.height} pixels; "
                     f"the maximum is {SOURCE_MAX_PIXELS} pixels."
                 )
-            image = ImageOps.exif_transpose(source).convert("RGB")
+            return decode_upright_pixels(source)
     except Image.DecompressionBombError as error:
         raise InvalidImageError(f"The image exceeds {SOURCE_MAX_PIXELS} pixels.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidImageError("The file is not a complete JPEG, PNG or WebP image.") from error
-    image.info.clear()
-    return image
 
 
 def _encode_low_jpeg(image: Image.Image) -> bytes:

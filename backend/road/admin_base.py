@@ -20,10 +20,13 @@ def format_badge(text: str, variant: str) -> str:
 
 
 def format_age(time: datetime, *, stale_after: timedelta) -> str:
-    age = f"{timesince(time, depth=1)} ago"
-    if timezone.now() - time > stale_after:
-        return format_badge(f"Stale: {age}", "warning")
-    return format_badge(age, "success")
+    age = timezone.now() - time
+    if age < timedelta(minutes=1):
+        return format_badge("Just now", "success")
+    text = f"{timesince(time, depth=1)} ago"
+    if age > stale_after:
+        return format_badge(f"Stale: {text}", "warning")
+    return format_badge(text, "success")
 
 
 def format_window_status(start: datetime | None, end: datetime | None) -> str:

@@ -135,7 +135,7 @@ class ServiceArea(RoadPoint):
 
     def __str__(self) -> str:
         # Areas on opposite carriageways often share a name.
-        return f"{self.name} (km {self.km:.1f} {self.direction})"
+        return f"{self.name} (km {self.km:.1f}, {self.get_direction_display().lower()}bound)"
 
 
 class FuelPrice(models.Model):

@@ -79,3 +79,10 @@ def test_rejects_more_than_16_million_pixels():
 
     with pytest.raises(InvalidImageError, match="4001 x 4000"):
         encode_picture(content)
+
+
+def test_truncated_exif_header_gives_a_validation_error():
+    content = save_image(Image.new("L", (8, 8)), "WEBP", exif=b"II*\x00\x08")
+
+    with pytest.raises(InvalidImageError):
+        encode_picture(content)
