@@ -139,6 +139,12 @@ describe('a closure', () => {
     expect(openAlerts).toMatchObject([{ exitName: 'Charlie' }]);
   });
 
+  it('that starts 60 m before a junction has the previous one as its exit', () => {
+    const { openAlerts } = evaluateSteps([{ ...closure, startKm: 9.94 }], [{ km: 4 }]);
+
+    expect(openAlerts).toMatchObject([{ exitName: 'Bravo' }]);
+  });
+
   it('counts down to the closure for a driver beyond the exit', () => {
     const { openAlerts } = evaluateSteps([closure], [{ km: 10.5 }]);
 

@@ -22,7 +22,11 @@ describe('entering the road', () => {
   it.each([{ accuracyM: 51 }, { offsetM: 41 }, { speedKmh: 20 }])(
     'does not happen when a fix with %o interrupts',
     options => {
-      const tracker = trackFixes([{ km: 10 }, { km: 10.02, ...options }, { km: 10.04 }]);
+      const tracker = trackFixes([
+        { km: 10, offsetM: 39 },
+        { km: 10.02, offsetM: 39, ...options },
+        { km: 10.04, offsetM: 39 },
+      ]);
 
       expect(tracker.trip).toBeNull();
     },
