@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getIsoTime } from '../../dev/testing/factories';
 import { createStoredReport } from '../../dev/testing/operatorFactories';
 import { DAY_MS, HOUR_MS } from '../../src/shared/constants/units';
-import { test } from './harness';
+import { expect, test } from './harness';
 
 const PHOTO_IDS = ['photo-1', 'photo-2', 'photo-3'];
 const LONG_TEXT =
@@ -47,6 +47,17 @@ test('report form problems', async ({ app, page }) => {
   await pressButton(page, app.t('reports.form.send'));
   await page.getByText(app.t('reports.photos.openSettings')).scrollIntoViewIfNeeded();
   await app.capture('report-not-saved');
+});
+
+test('report form in the area that a keyboard leaves', async ({ app, page }) => {
+  await app.open({ route: 'Report' });
+  const input = page.getByRole('textbox', { name: app.t('reports.form.text') });
+  await input.fill(LONG_TEXT);
+
+  await page.setViewportSize({ width: 360, height: 360 });
+
+  await expect(input).toBeInViewport({ ratio: 1 });
+  await app.capture('report-keyboard');
 });
 
 test('no reports', async ({ app }) => {

@@ -42,7 +42,6 @@ function FormScrollView({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       ref={scrollRef}
-      testID="form-scroll-view"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       scrollEventThrottle={16}

@@ -4,7 +4,6 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getKmRange } from '../../../domain/formInput';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import {
@@ -37,7 +36,6 @@ function hasContent({ text, photoIds, contactPhone }: ReportDraft): boolean {
 /** Starts from the draft or the failed report that `draftKey` names, and stores each change. */
 export function useReportForm(draftKey: string): ReportForm {
   const { t } = useTranslation();
-  const { formatKm } = useFormatter();
   const { reports } = useAppStore();
   const segments = useStaticDataQuery().data?.segments ?? [];
 
@@ -48,7 +46,7 @@ export function useReportForm(draftKey: string): ReportForm {
       return draft ? { origin: 'draft', values: draft } : { origin: 'empty', values: EMPTY_DRAFT };
     }
     const { category, direction, text, photoIds } = failedReport;
-    const km = failedReport.km === null ? '' : formatKm(failedReport.km);
+    const km = failedReport.km?.toString() ?? '';
     const contactPhone = failedReport.contactPhone ?? '';
     return {
       origin: 'failed_report',

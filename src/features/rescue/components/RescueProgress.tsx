@@ -5,6 +5,7 @@ import { ActivityIndicator, ScrollView } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { StatusSteps } from '../../../shared/components/StatusSteps';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { dismissRescue, type StoredRescue } from '../../../store/rescueStore';
@@ -35,6 +36,16 @@ export function RescueProgress({
   const { color } = PHASE_APPEARANCES[phase];
   const { position, direction } = request.details;
 
+  // It comes first when the driver is advised to call, and so has to read it out.
+  const positionSection = (
+    <>
+      <SectionLabel>
+        {phase === 'overdue' ? t('rescue.position.readOut') : t('rescue.position.label')}
+      </SectionLabel>
+      <PositionCard position={position} direction={direction} onCorrect={onCorrectPosition} />
+    </>
+  );
+
   const footer = (
     <>
       {phase === 'closed' && (
@@ -60,12 +71,9 @@ export function RescueProgress({
           )}
         </Card>
         {phase !== 'sending' && phase !== 'closed' && correctionNotice}
-        {phase !== 'closed' && (
-          <>
-            <PositionCard position={position} direction={direction} onCorrect={onCorrectPosition} />
-            <SafetyAdvice />
-          </>
-        )}
+        {phase === 'overdue' && positionSection}
+        {phase !== 'closed' && <SafetyAdvice />}
+        {phase !== 'closed' && phase !== 'overdue' && positionSection}
       </ScrollView>
     </Screen>
   );
