@@ -46,10 +46,15 @@ function collectPackageLicence(name: string): LicenceEntry {
   };
 }
 
+/** "BarlowSemiCondensed-Bold.ttf" gives "Barlow Semi Condensed". */
+function getFontFamily(fileName: string): string {
+  return fileName.replace(/-.*$/, '').replace(/([a-z])([A-Z])/g, '$1 $2');
+}
+
 /** One entry for each family in `FONTS_DIRECTORY`. They share its `OFL.txt`. */
 function collectFontLicences(): LicenceEntry[] {
   const fontFiles = readdirSync(FONTS_DIRECTORY).filter(entry => entry.endsWith('.ttf'));
-  const families = new Set(fontFiles.map(fileName => fileName.replace(/-.*$/, '')));
+  const families = new Set(fontFiles.map(getFontFamily));
   const text = readLicenceText(join(FONTS_DIRECTORY, 'OFL.txt'));
   return [...families].sort().map(name => ({ name, licence: 'OFL-1.1', text }));
 }

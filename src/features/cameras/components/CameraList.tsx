@@ -58,6 +58,7 @@ export function CameraList({ feed, status }: CameraListProps): ReactElement {
           <Notice icon="leaf" color={colors.info} message={t('cameras.dataSaver')} />
         ) : null
       }
+      ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={
         <EmptyState
           icon={CAMERA_ICON}

@@ -15,7 +15,7 @@ import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { AppLogo } from '../components/AppLogo';
 
 const PRIVACY_TOPICS = [
-  { key: 'location', icon: 'shield-check-outline' },
+  { key: 'location', icon: 'crosshairs-gps' },
   { key: 'deviceId', icon: 'cellphone-key' },
   { key: 'reports', icon: 'message-alert-outline' },
   { key: 'rescue', icon: 'lifebuoy' },

@@ -60,5 +60,5 @@ export function StepActions({ onboarding }: { onboarding: Onboarding }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -3,13 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Notice } from '../../../shared/components/Notice';
+import type { AlertLimitation } from '../../../shared/types/alertLimitation';
 import { useAlertLimitations } from '../../../store/hooks/usePermissions';
+
+/** "Alerts only work while Corsia is open" is untrue while they do not work at all. */
+function selectLimitations(limitations: AlertLimitation[]): AlertLimitation[] {
+  const lacksLocation =
+    limitations.includes('location_denied') || limitations.includes('location_approximate');
+  return lacksLocation
+    ? limitations.filter(limitation => limitation !== 'background_location_denied')
+    : limitations;
+}
 
 /** Explains each thing that prevents alerts, with the action that removes it. */
 export function LimitationNotices(): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useRuntime();
-  const limitations = useAlertLimitations();
+  const limitations = selectLimitations(useAlertLimitations());
 
   return (
     <>

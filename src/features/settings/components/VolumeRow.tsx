@@ -11,23 +11,19 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import { useSettings } from '../../../store/hooks/useAppStore';
 
-const VOLUME_STEP = 0.05;
+const FULL_VOLUME_PCT = 100;
+const VOLUME_STEP_PCT = 5;
 
 export function VolumeRow(): ReactElement {
   const { t } = useTranslation();
   const { driving, store } = useRuntime();
-  const volume = useSettings(settings => settings.volume);
+  const volumePct = useSettings(settings => Math.round(settings.volume * FULL_VOLUME_PCT));
 
   async function playTestTone(): Promise<void> {
     const hasPlayed = await driving.playTestTone();
     if (!hasPlayed) {
       showToast(t('settings.testToneFailed'), 'volume-off');
     }
-  }
-
-  // The native slider computes its steps in floating point, and can overshoot the maximum.
-  function saveVolume(value: number): void {
-    store.settings.setState({ volume: Number(value.toFixed(2)) });
   }
 
   return (
@@ -44,12 +40,14 @@ export function VolumeRow(): ReactElement {
         </Touchable>
       </View>
       <View style={styles.line}>
-        <Icon name={volume === 0 ? 'volume-off' : 'volume-low'} color={colors.textMuted} />
+        <Icon name={volumePct === 0 ? 'volume-off' : 'volume-low'} color={colors.textMuted} />
         <Slider
           accessibilityLabel={t('settings.volume')}
-          value={volume}
-          step={VOLUME_STEP}
-          onValueChange={saveVolume}
+          aria-valuenow={volumePct}
+          value={volumePct}
+          maximumValue={FULL_VOLUME_PCT}
+          step={VOLUME_STEP_PCT}
+          onValueChange={value => store.settings.setState({ volume: value / FULL_VOLUME_PCT })}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.border}

@@ -7,9 +7,8 @@ import type { Forecast } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
-import { Divider } from '../../../shared/components/RowGroup';
 import { Text } from '../../../shared/components/Text';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { colors, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
 import { TemperatureRange } from './TemperatureRange';
@@ -67,13 +66,12 @@ export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
         </Text>
         <View style={styles.summary}>
           <View style={styles.texts}>
-            <TemperatureRange forecast={forecast} size={68} allowFontScaling={false} />
+            <TemperatureRange forecast={forecast} size={62} allowFontScaling={false} />
             <Text variant="title">{t(`weather.condition.${forecast.icon}`)}</Text>
           </View>
-          <Icon name={icon} color={color} size={104} />
+          <Icon name={icon} color={color} size={92} />
         </View>
       </View>
-      <Divider />
       <View style={styles.measures}>
         <Measure icon="water" value={`${forecast.rainPct}%`} label={t('weather.rain')} />
         <Measure
@@ -90,7 +88,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: 20, overflow: 'hidden' },
   summary: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
   texts: { flex: 1 },
-  measures: { flexDirection: 'row' },
+  measures: {
+    flexDirection: 'row',
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: withOpacity(colors.info, 0.2),
+  },
   measure: { flex: 1, alignItems: 'center', gap: 2 },
   measureLabel: { textAlign: 'center' },
 });

@@ -11,7 +11,7 @@ const MIN_HEIGHT_DP = 120;
 
 function BottomFade(): ReactElement {
   return (
-    <Svg width="100%" height="22%" style={styles.fade}>
+    <Svg width="100%" height="16%" style={styles.fade}>
       <Defs>
         <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
