@@ -48,9 +48,9 @@ function createNativeModules() {
     NotifeeApiModule: {
       ...eventEmitter,
       ANDROID_API_LEVEL: 36,
-      createChannels: jest.fn(),
-      cancelNotification: jest.fn(),
-      cancelAllNotificationsWithIds: jest.fn(),
+      createChannels: () => Promise.resolve(),
+      cancelNotification: () => Promise.resolve(),
+      cancelAllNotificationsWithIds: () => Promise.resolve(),
       displayNotification: jest.fn((_notification: Notification) => Promise.resolve()),
     },
     RNSound: {
@@ -67,6 +67,7 @@ function createNativeModules() {
   };
 }
 
+const logWarning = jest.spyOn(console, 'warn');
 let reactNative: ReactNative;
 let nativeModules: ReturnType<typeof createNativeModules>;
 let clock: TestClock;
@@ -74,6 +75,7 @@ let clock: TestClock;
 /** Loads index.js afresh, on a road with a checkpoint at km 10. No component is mounted. */
 async function launchApp(platform: 'android' | 'ios'): Promise<void> {
   jest.resetModules();
+  logWarning.mockClear();
   jest.useFakeTimers();
   reactNative = jest.requireActual<ReactNative>('react-native');
   const { AppRegistry, AppState, NativeModules, Platform } = reactNative;
@@ -140,6 +142,14 @@ describe.each([
       expect.stringContaining('checkpoint'),
     ]);
     expect(nativeModules.RNSound.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('logs no failure from launch to alert', async () => {
+    await moveToBackground();
+
+    await approachCheckpoint();
+
+    expect(logWarning).not.toHaveBeenCalled();
   });
 
   it('gives the notification its own sound during a call', async () => {
