@@ -30,7 +30,8 @@ test('events empty', async ({ app }) => {
 
 test('events with long texts and a stopped feed', async ({ app }) => {
   const { data } = app.server;
-  data.road.destinations = { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' };
+  const destinations = { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' };
+  data.road = { ...data.road, destinations };
   data.travelTimes.forEach(time => (time.updatedAt = getIsoTime(-HOUR_MS)));
   const description = 'Closed overnight for work on the viaduct; follow the diversion. '.repeat(6);
   data.events.push(createEvent({ type: 'closure', startKm: 1, endKm: 12.5, description }));

@@ -64,7 +64,8 @@ test('home with a stopped feed', async ({ app }) => {
 
 test('home with long names, a closure and many events', async ({ app }) => {
   const { data } = app.server;
-  data.road.destinations = { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' };
+  const destinations = { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' };
+  data.road = { ...data.road, destinations };
   data.travelTimes[8]!.speedState = 'closed';
   data.events = Array.from({ length: 150 }, (_, index) =>
     createEvent({

@@ -78,7 +78,7 @@ export function LeafletMarker({
       src={IMAGE_URLS[`${IMAGE_DIRECTORY}/${image}@3x.png`]}
       alt={label}
       draggable={false}
-      style={{ display: 'block', width: sizeDp, rotate: `${rotationDeg}deg` }}
+      style={{ width: sizeDp, rotate: `${rotationDeg}deg` }}
     />,
     content,
   );

@@ -6,15 +6,18 @@ import baseMapText from './demo-base-map.geojson?raw';
 
 type ShapeType = 'sea' | 'forest' | 'urban' | 'river' | 'road';
 type TownRank = 1 | 2 | 3;
-type Town = Feature<Point, { type: 'town'; name: string; rank: TownRank }>;
+type Town = Feature<
+  Point,
+  { type: 'town'; name: string; rank: TownRank; labelOffset?: L.PointTuple }
+>;
 type Shape = Feature<Geometry, { type: ShapeType }>;
 
 /** Two of Leaflet's own panes, both below the app's polylines. */
 const SHAPE_PANE = 'tilePane';
 const LABEL_PANE = 'overlayPane';
 const TOWN_MIN_ZOOMS: Record<TownRank, number> = { 1: 0, 2: 8.3, 3: 10 };
-/** Moves a name off the road that runs through its town. */
-const TOWN_LABEL_ANCHOR: L.PointTuple = [0, -16];
+/** In pixels from the town. A town's own `labelOffset` keeps its name clear of the road. */
+const DEFAULT_LABEL_OFFSET: L.PointTuple = [0, 16];
 
 const SHAPE_STYLES: Record<ShapeType, L.PathOptions> = {
   sea: { stroke: false, fillColor: mapColors.water, fillOpacity: 1 },
@@ -30,7 +33,8 @@ function isTown(feature: Town | Shape): feature is Town {
   return feature.properties.type === 'town';
 }
 
-function addTownLabel(map: L.Map, { geometry, properties: { name, rank } }: Town): void {
+function addTownLabel(map: L.Map, { geometry, properties }: Town): void {
+  const { name, rank, labelOffset = DEFAULT_LABEL_OFFSET } = properties;
   const text = document.createElement('span');
   text.textContent = name;
   text.ariaHidden = 'true';
@@ -40,7 +44,7 @@ function addTownLabel(map: L.Map, { geometry, properties: { name, rank } }: Town
     html: text,
     className: `preview-map-town preview-map-town-rank-${rank}`,
     iconSize: [0, 0],
-    iconAnchor: TOWN_LABEL_ANCHOR,
+    iconAnchor: L.point(labelOffset).multiplyBy(-1),
   });
   const position = L.GeoJSON.coordsToLatLng(geometry.coordinates as L.PointTuple);
   L.marker(position, { icon, pane: LABEL_PANE, interactive: false, keyboard: false }).addTo(map);

@@ -15,3 +15,7 @@
 .preview-map-town-rank-1 span {
   font: 13px Barlow-SemiBold;
 }
+
+.preview-map-marker img {
+  display: block;
+}

@@ -26,6 +26,8 @@ function selectFilter(app: RenderedApp, name: string): Promise<void> {
   return app.press(screen.getByRole('radio', { name }));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('acceptance check 7: in airplane mode, Events shows the cached list with its age and no error', async () => {
   const app = await renderApp({ data: { events: createEvents() } });
   await app.setOnline(false);

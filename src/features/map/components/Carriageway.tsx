@@ -11,13 +11,12 @@ import { POLYLINE_LAYERS } from './mapLayers';
 /** A dark outline that separates the road from the base map's own roads. */
 const CASING_WIDTH_DP = CARRIAGEWAY_WIDTH_DP + 4;
 
-/** Redraws only when its colour or shape changes, not with every poll. */
-const MemoizedPolyline = memo(function MemoizedPolyline({
-  map,
-  ...props
-}: MapPolylineProps & { map: MapComponents }): ReactElement {
+function RoadPolyline({ map, ...props }: MapPolylineProps & { map: MapComponents }): ReactElement {
   return <map.Polyline {...props} />;
-});
+}
+
+/** Redraws only when its colour or shape changes, not with every poll. */
+const MemoizedPolyline = memo(RoadPolyline);
 
 interface CarriagewayProps {
   map: MapComponents;

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
-import { spacing } from '../../../shared/constants/theme';
+import { mapColors, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
 import {
   useEventsQuery,
@@ -13,6 +13,8 @@ import {
 import { OpenRescueBanner } from '../../rescue/components/OpenRescueBanner';
 import { EventBanner } from './EventBanner';
 import { LimitationBanner } from './LimitationBanner';
+
+const SCRIM_COLOR = withOpacity(mapColors.land, 0.85);
 
 interface HomeHeaderProps {
   /** An open sheet needs the room that the secondary banners take. */
@@ -29,6 +31,7 @@ export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactEle
 
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <EventBanner isLive={isLive} />
       {!isSheetOpen && <OpenRescueBanner />}
       {!isSheetOpen && <LimitationBanner />}
@@ -39,4 +42,13 @@ export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactEle
 
 const styles = StyleSheet.create({
   header: { pointerEvents: 'box-none', gap: 6, paddingHorizontal: spacing.lg },
+  /** Keeps the map's labels from mixing with the clock and the status icons. */
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    backgroundColor: SCRIM_COLOR,
+    boxShadow: `0 0 20px 14px ${SCRIM_COLOR}`,
+  },
 });

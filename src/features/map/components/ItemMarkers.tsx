@@ -31,7 +31,7 @@ interface ItemMarkerProps extends MapSelection, RoadPoint, Coordinates {
   onPress: (selection: MapSelection) => void;
 }
 
-const ItemMarker = memo(function ItemMarker(props: ItemMarkerProps): ReactElement {
+function ItemMarker(props: ItemMarkerProps): ReactElement {
   const { map, road, kind, id, direction, km, image, name, isSelected, onPress } = props;
   const locationLabel = useLocationLabel(road, { direction, km });
   const coordinates = { lat: props.lat, lng: props.lng };
@@ -55,7 +55,9 @@ const ItemMarker = memo(function ItemMarker(props: ItemMarkerProps): ReactElemen
       />
     </>
   );
-});
+}
+
+const MemoizedItemMarker = memo(ItemMarker);
 
 function formatItemName({ kind, data }: MapItem, t: TFunction): string {
   switch (kind) {
@@ -103,7 +105,7 @@ export function ItemMarkers({
   return markers
     .filter(marker => isNearViewport(marker.point, centerPoint, viewport))
     .map(({ item, isSelected, coordinates, roadCoordinates }) => (
-      <ItemMarker
+      <MemoizedItemMarker
         key={`${item.kind}:${item.id}`}
         map={map}
         kind={item.kind}

@@ -6,11 +6,10 @@ import type { RoadPoint } from '../../../domain/roadOrder';
 import type { RoadSegment } from '../../../shared/api/types';
 import type { MapCamera, MapHandle } from '../../../shared/services';
 import type { Coordinates } from '../../../shared/types/geo';
-import { getLayoutZoom, getRoadCamera, type Viewport } from '../utils/camera';
+import { getLayoutZoom, getRoadCamera, SELECTION_MIN_ZOOM, type Viewport } from '../utils/camera';
 import { getSelectedMarkerCoordinates } from '../utils/markerLayout';
 
 const CAMERA_MOVE_DURATION_MS = 250;
-const SELECTION_MIN_ZOOM = 11;
 const POINT_MIN_ZOOM = 12;
 
 /** What the camera shows while nothing is selected. `free` leaves it where the driver put it. */

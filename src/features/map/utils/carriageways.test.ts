@@ -9,7 +9,7 @@ function getScreenY(direction: Direction, zoom: number): number {
   return projectCoordinates(coordinates[0]!, zoom).y;
 }
 
-function createPolylinePoint(km: number, offsetM = 0): number[] {
+function createPolylinePoint(km: number, offsetM = 0): [number, number] {
   const { lat, lng } = getTestRoadCoordinates('W', km, offsetM);
   return [lat, lng];
 }

@@ -22,7 +22,7 @@ export interface CarriagewayPath {
 }
 
 export function getSegmentCoordinates({ polyline }: RoadSegment): Coordinates[] {
-  return polyline.map(([lat, lng]) => ({ lat: lat!, lng: lng! }));
+  return polyline.map(([lat, lng]) => ({ lat, lng }));
 }
 
 /** Keeps both ends, so that neighbouring segments still meet. */

@@ -4,12 +4,21 @@ import type { RoadPoint } from '../../../domain/roadOrder';
 import type {
   Camera,
   Checkpoint,
+  CheckpointKind,
   ServiceArea,
   StaticData,
   TrafficEvent,
 } from '../../../shared/api/types';
 import { type ItemImageName, MARKER_LIMITS_KMH } from '../../../shared/constants/markerImages';
 import type { MapSelection } from '../../../shared/types/navigation';
+
+/** Lowest first. A driver may know the permanent checkpoints, but not a mobile one. */
+const CHECKPOINT_RANKS: Record<CheckpointKind, number> = {
+  mobile: 0,
+  fixed: 1,
+  average_start: 1,
+  average_end: 2,
+};
 
 interface BaseItem<Kind extends MapSelection['kind'], Data> extends RoadPoint {
   kind: Kind;
@@ -46,9 +55,8 @@ function createEventItem(event: TrafficEvent): MapItem {
   return { kind: 'event', id, direction, km: startKm, image: `event_${type}`, data: event };
 }
 
-/** A driver may know the permanent checkpoints, but not a mobile one. */
-function compareMobileFirst(first: Checkpoint, second: Checkpoint): number {
-  return Number(second.kind === 'mobile') - Number(first.kind === 'mobile');
+function compareCheckpoints(first: Checkpoint, second: Checkpoint): number {
+  return CHECKPOINT_RANKS[first.kind] - CHECKPOINT_RANKS[second.kind];
 }
 
 /** Highest priority first: events by severity, active checkpoints, service areas, cameras. */
@@ -59,7 +67,7 @@ export function getMapItems(
 ): MapItem[] {
   const activeCheckpoints = checkpoints
     .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
-    .sort(compareMobileFirst);
+    .sort(compareCheckpoints);
   return [
     ...[...events].sort(compareBySeverity).map(createEventItem),
     ...activeCheckpoints.map(data => createPointItem('checkpoint', data, getCheckpointImage(data))),

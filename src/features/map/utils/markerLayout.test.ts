@@ -12,6 +12,7 @@ import { getRoadIndex } from '../../../domain/roadGeometry';
 import type { StaticData, TrafficEvent } from '../../../shared/api/types';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import { getDistanceDp } from '../../../shared/utils/mercator';
+import { SELECTION_MIN_ZOOM } from './camera';
 import { getMapItems } from './mapItems';
 import { layOutMarkers, type PlacedMarker } from './markerLayout';
 
@@ -108,6 +109,17 @@ it('prefers the selected item to an event', () => {
   });
 
   expect(getKinds(markers)).toEqual(['camera']);
+});
+
+it('keeps an event beside the selected item at the zoom of a selection', () => {
+  const markers = layOut({
+    events: [createEvent({ startKm: 10 })],
+    cameras: [createCamera({ id: 'selected', km: 10 })],
+    selectedId: 'selected',
+    zoom: SELECTION_MIN_ZOOM,
+  });
+
+  expect(getKinds(markers)).toEqual(['camera', 'event']);
 });
 
 it('shows more markers at a higher zoom', () => {

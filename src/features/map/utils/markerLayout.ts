@@ -3,6 +3,7 @@ import type { RoadPoint } from '../../../domain/roadOrder';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
 import { getDistanceDp, type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
+import { SELECTION_MIN_ZOOM } from './camera';
 import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
 import type { MapItem } from './mapItems';
 import { getOffsetPoint, getRoadside } from './roadside';
@@ -21,6 +22,8 @@ const SELECTED_SPACING_DP = 48;
 
 /** Items at the same km never separate, so from this zoom they stack away from the road. */
 const MIN_STACKING_ZOOM = 13;
+/** Events stack sooner, so that a selected neighbour never hides one. */
+const MIN_EVENT_STACKING_ZOOM = SELECTION_MIN_ZOOM;
 const STACK_OFFSETS_DP = [0, 60, 120, 180];
 
 export interface PlacedMarker {
@@ -53,6 +56,11 @@ function getDiameterDp(item: MapItem, isSelected: boolean): number {
   return item.kind === 'event' ? MARKER_DIAMETERS_DP.event : MARKER_DIAMETERS_DP.regular;
 }
 
+function getStackOffsetsDp(item: MapItem, zoom: number): number[] {
+  const minZoom = item.kind === 'event' ? MIN_EVENT_STACKING_ZOOM : MIN_STACKING_ZOOM;
+  return zoom >= minZoom ? STACK_OFFSETS_DP : [0];
+}
+
 function hasRoom(point: MapPoint, spacingDp: number, markers: PlacedMarker[]): boolean {
   return markers.every(
     marker => getDistanceDp(marker.point, point) >= Math.max(marker.spacingDp, spacingDp),
@@ -70,7 +78,6 @@ export function layOutMarkers({
   zoom,
 }: MarkerLayoutInput): PlacedMarker[] {
   const otherItems = items.filter(item => item !== selectedItem);
-  const stackOffsetsDp = zoom >= MIN_STACKING_ZOOM ? STACK_OFFSETS_DP : [0];
 
   const markers: PlacedMarker[] = [];
   for (const item of selectedItem ? [selectedItem, ...otherItems] : items) {
@@ -78,7 +85,7 @@ export function layOutMarkers({
     const spacingDp = isSelected ? SELECTED_SPACING_DP : SPACINGS_DP[item.kind];
     const roadside = getRoadside(roadIndex, item, zoom);
     const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
-    const point = stackOffsetsDp
+    const point = getStackOffsetsDp(item, zoom)
       .map(stackOffsetDp => getOffsetPoint(roadside, offsetDp + stackOffsetDp))
       .find(candidate => hasRoom(candidate, spacingDp, markers));
 
