@@ -107,6 +107,7 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { property: 'throwIfAborted', message: MISSING_ON_PHONE },
+        { property: 'formatToParts', message: MISSING_ON_PHONE },
         ...Object.entries(MISSING_PROPERTIES).flatMap(([object, properties]) =>
           properties.map(property => ({ object, property, message: MISSING_ON_PHONE })),
         ),

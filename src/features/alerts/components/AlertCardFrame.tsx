@@ -6,7 +6,6 @@ import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText'
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, getGlow, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
 
 export const ALERT_SYMBOL_SIZE_DP = 96;
 const LONG_TITLE_LENGTH = 18;
@@ -37,7 +36,6 @@ export function AlertCardFrame({
 }: AlertCardFrameProps): ReactElement {
   const { t } = useTranslation();
   const { getDistanceQuantity } = useFormatter();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
   const remainingShare = Math.min(1, distanceM / Math.max(1, initialDistanceM));
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
@@ -54,14 +52,12 @@ export function AlertCardFrame({
           >
             {title}
           </GlanceText>
-          {!isSignalLost && (
-            <GlanceNumber
-              {...getDistanceQuantity(distanceM)}
-              size={60}
-              color={color}
-              unitColor={color}
-            />
-          )}
+          <GlanceNumber
+            {...getDistanceQuantity(distanceM)}
+            size={60}
+            color={color}
+            unitColor={color}
+          />
         </View>
       </View>
       <View style={styles.track}>
