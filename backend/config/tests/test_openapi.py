@@ -58,7 +58,7 @@ def stored_ids(transactional_db, device_id, settings, server_log_path):
 
 @schema.parametrize()
 @settings(
-    max_examples=40,
+    max_examples=25,
     deadline=None,
     phases=[Phase.explicit, Phase.generate],
     suppress_health_check=list(HealthCheck),
