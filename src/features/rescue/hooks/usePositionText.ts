@@ -27,8 +27,8 @@ export function usePositionText(
   const { data: staticData } = useStaticDataQuery();
 
   const coordinates = t('rescue.position.coordinates', {
-    lat: lat.toFixed(COORDINATE_FRACTION_DIGITS),
-    lng: lng.toFixed(COORDINATE_FRACTION_DIGITS),
+    latitude: lat.toFixed(COORDINATE_FRACTION_DIGITS),
+    longitude: lng.toFixed(COORDINATE_FRACTION_DIGITS),
     accuracy: accuracyM < METRES_PER_KM ? `${Math.ceil(accuracyM)} m` : formatDistance(accuracyM),
   });
   if (km === null || !staticData) {

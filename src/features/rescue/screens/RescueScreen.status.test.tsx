@@ -77,6 +77,14 @@ it('shows an open request on Home after a restart', async () => {
   expect(screen.getByText('Request sent')).toBeOnTheScreen();
 });
 
+it("gives the coordinates in the driver's language", async () => {
+  const app = await renderApp({ route: 'Rescue', settings: { language: 'it' } });
+
+  await sendRescue(app, { position: { source: 'gps', lat: 45, lng: 9.5, accuracyM: 8, km: null } });
+
+  expect(screen.getByText('45.00000, 9.50000 · entro 8 m')).toBeOnTheScreen();
+});
+
 describe('after a failure', () => {
   it('gives the position to read out', async () => {
     await renderFailedRequest();
