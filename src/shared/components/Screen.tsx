@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
