@@ -6,7 +6,8 @@ MAX_OPERATOR_BODY_BYTES = 10 * 1024 * 1024
 DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_OPERATOR_BODY_BYTES
 
 # Per device. Only new records count, so a retry is never refused.
-MAX_REPORTS_PER_HOUR = env.int("MAX_REPORTS_PER_HOUR", default=60)
+# The report limit is high because a phone sends its whole offline queue at once.
+MAX_REPORTS_PER_HOUR = env.int("MAX_REPORTS_PER_HOUR", default=300)
 MAX_RESCUES_PER_HOUR = env.int("MAX_RESCUES_PER_HOUR", default=20)
 
 REST_FRAMEWORK = {

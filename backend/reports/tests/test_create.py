@@ -161,14 +161,14 @@ def test_storage_failure_leaves_no_row_or_file(device_client, media_root, monkey
 class TestRateLimit:
     @pytest.fixture(autouse=True)
     def reports(self, db, device_id):
-        return ReportFactory.create_batch(59, device_id=device_id)
+        return Report.objects.bulk_create(ReportFactory.build_batch(299, device_id=device_id))
 
-    def test_sixty_first_report_in_an_hour_is_refused(self, device_client, media_root):
+    def test_limit_is_300_reports_an_hour(self, device_client, media_root):
         last_accepted = post_report(device_client)
         first_refused = post_report(device_client, photos=[create_upload()])
 
         assert (last_accepted.status_code, first_refused.status_code) == (201, 429)
-        assert Report.objects.count() == 60
+        assert Report.objects.count() == 300
         assert not media_root.exists()
 
     def test_repeat_is_not_limited(self, device_client, reports):
