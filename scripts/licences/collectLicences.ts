@@ -4,7 +4,7 @@ import { join } from 'node:path';
 const FONTS_DIRECTORY = 'src/assets/fonts';
 const LICENCE_FILE_PATTERN = /^licen[cs]e(\.md|\.txt)?$/i;
 
-export interface LicenceEntry {
+interface LicenceEntry {
   name: string;
   /** An SPDX identifier. */
   licence: string;

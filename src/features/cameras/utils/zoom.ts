@@ -6,13 +6,13 @@ export interface Point {
   y: number;
 }
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
 /** A scale about the centre, followed by a translation of `x` and `y` dp. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

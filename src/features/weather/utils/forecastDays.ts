@@ -4,7 +4,7 @@ import type { Forecast } from '../../../shared/api/types';
 
 const NEXT_DAY_COUNT = 2;
 
-export interface ForecastDays {
+interface ForecastDays {
   today: Forecast | undefined;
   /** In date order. */
   nextDays: Forecast[];
