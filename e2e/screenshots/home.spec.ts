@@ -121,3 +121,13 @@ test('home after closing the sheet of a pressed marker', async ({ app, page }) =
 
   await app.capture('home');
 });
+
+test('home zoomed in by a gesture', async ({ app, page }) => {
+  await app.open();
+  await page.getByRole('button', { name: `${app.t('common.eventType.accident')} ·` }).hover();
+
+  await page.mouse.wheel(0, -300);
+
+  await expect(page.getByRole('button', { name: app.t('map.showRoad') })).toBeVisible();
+  await app.capture('home-zoomed');
+});

@@ -108,15 +108,14 @@ export function LeafletMapView({
   }
 
   return (
-    <>
-      <div
-        ref={containerRef}
-        className="preview-map"
-        onPointerDownCapture={markGesture}
-        onWheelCapture={markGesture}
-        onKeyDownCapture={markGesture}
-      />
+    <div
+      ref={containerRef}
+      className="preview-map"
+      onPointerDownCapture={markGesture}
+      onWheelCapture={markGesture}
+      onKeyDownCapture={markGesture}
+    >
       {map && <LeafletMapContext value={map}>{children}</LeafletMapContext>}
-    </>
+    </div>
   );
 }

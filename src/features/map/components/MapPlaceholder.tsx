@@ -26,7 +26,7 @@ interface MapMessageProps {
 function MapMessage(props: MapMessageProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {!props.isCompact && <IconCircle name={props.icon} color={props.color} size={72} />}
+      <IconCircle name={props.icon} color={props.color} size={props.isCompact ? 48 : 72} />
       <Text role="heading" variant="rowTitle" style={styles.text}>
         {props.title}
       </Text>

@@ -15,7 +15,7 @@ export const CARRIAGEWAY_OFFSET_DP = 2.75;
 /** Offsetting points that are closer together than the offset would draw loops at bends. */
 const MIN_POINT_SPACING_DP = 4;
 
-export interface CarriagewayPath {
+interface CarriagewayPath {
   /** The whole carriageway. */
   coordinates: Coordinates[];
   coordinatesBySegmentId: Map<string, Coordinates[]>;

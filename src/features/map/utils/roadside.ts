@@ -11,7 +11,7 @@ import {
 const TANGENT_HALF_LENGTH_DP = 24;
 
 /** A point of a carriageway, with the unit vector to the driver's right. */
-export interface Roadside {
+interface Roadside {
   point: MapPoint;
   normal: MapPoint;
 }
