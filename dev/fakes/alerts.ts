@@ -13,7 +13,7 @@ import type {
 import type { Language } from '../../src/shared/types/language';
 import { type Failable, runUnlessFailing } from './failure';
 
-export interface FakeSound extends SoundService, Failable {
+interface FakeSound extends SoundService, Failable {
   playedTones: { tone: Tone; volume: number; isCallActive: boolean }[];
   /** The time until `playTone` resolves. */
   toneDurationMs: number;
@@ -32,7 +32,7 @@ export function createFakeSound(): FakeSound {
   return sound;
 }
 
-export interface FakeSpeech extends SpeechService, Failable {
+interface FakeSpeech extends SpeechService, Failable {
   utterances: { text: string; language: Language; volume: number }[];
 }
 
@@ -48,7 +48,7 @@ export function createFakeSpeech(): FakeSpeech {
   return speech;
 }
 
-export interface FakeVibration extends VibrationService {
+interface FakeVibration extends VibrationService {
   vibrationCount: number;
 }
 
@@ -62,7 +62,7 @@ export function createFakeVibration(): FakeVibration {
   return vibration;
 }
 
-export interface FakeNotifications extends NotificationService, Failable {
+interface FakeNotifications extends NotificationService, Failable {
   /** The notifications that are on screen now. */
   state: StoreApi<LocalNotification[]>;
   getVisible: () => LocalNotification[];
@@ -101,7 +101,7 @@ export function createFakeNotifications(): FakeNotifications {
   return notifications;
 }
 
-export interface FakeCallState extends CallStateService, Failable {
+interface FakeCallState extends CallStateService, Failable {
   state: StoreApi<boolean>;
   setCallActive: (isCallActive: boolean) => void;
 }

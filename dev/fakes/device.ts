@@ -11,7 +11,7 @@ import type {
 } from '../../src/shared/services';
 import { type Failable, runUnlessFailing } from './failure';
 
-export interface FakeStorage extends StorageService {
+interface FakeStorage extends StorageService {
   items: Map<string, string>;
   reads: Failable;
   writes: Failable;
@@ -31,7 +31,7 @@ export function createFakeStorage(): FakeStorage {
   };
 }
 
-export interface FakeAppState extends AppStateService {
+interface FakeAppState extends AppStateService {
   state: StoreApi<boolean>;
   setForeground: (isForeground: boolean) => void;
 }
@@ -65,7 +65,7 @@ export function createFakeNetwork(): FakeNetwork {
   };
 }
 
-export interface FakeLocale extends LocaleService {
+interface FakeLocale extends LocaleService {
   languageCodes: string[];
 }
 
@@ -77,7 +77,7 @@ export function createFakeLocale(): FakeLocale {
   return locale;
 }
 
-export interface FakeKeepAwake extends KeepAwakeService {
+interface FakeKeepAwake extends KeepAwakeService {
   isActive: boolean;
 }
 
@@ -94,7 +94,7 @@ export function createFakeKeepAwake(): FakeKeepAwake {
   return keepAwake;
 }
 
-export interface FakeLinking extends LinkingService, Failable {
+interface FakeLinking extends LinkingService, Failable {
   dialedNumbers: string[];
   destinations: Parameters<LinkingService['openNavigation']>[0][];
 }
@@ -116,7 +116,7 @@ export function createFakeLinking(): FakeLinking {
   return linking;
 }
 
-export interface FakeLogger extends Logger {
+interface FakeLogger extends Logger {
   warnings: { message: string; cause: unknown }[];
 }
 

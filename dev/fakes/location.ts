@@ -66,7 +66,7 @@ export function createFakeLocation(): FakeLocation {
   };
 }
 
-export interface FakePermissions extends PermissionService {
+interface FakePermissions extends PermissionService {
   state: StoreApi<Permissions>;
   /** What the user answers when asked. A blocked permission stays blocked. */
   answers: Permissions;
@@ -101,7 +101,7 @@ export function createFakePermissions(): FakePermissions {
   return permissions;
 }
 
-export interface FakeForegroundService extends ForegroundService, Failable {
+interface FakeForegroundService extends ForegroundService, Failable {
   isRunning: boolean;
   notification: { title: string; body: string } | null;
 }

@@ -1,7 +1,7 @@
 import type { PhotoService, PhotoSource } from '../../src/shared/services';
 import { type Failable, runUnlessFailing } from './failure';
 
-export interface FakePhotos extends PhotoService, Failable {
+interface FakePhotos extends PhotoService, Failable {
   /** What the user does in the picker: choose this many photos, cancel, or refuse access. */
   pickerResult: number | 'cancelled' | 'permission_denied';
   pickerCalls: { source: PhotoSource; maxCount: number }[];

@@ -12,7 +12,7 @@ import type {
 import type { FakeNetwork } from './device';
 
 /** As on a real socket, an event that is emitted while disconnected is lost. */
-export interface FakeSocket {
+interface FakeSocket {
   isConnected: () => boolean;
   /** False drops the socket and keeps it down, while HTTP requests still work. */
   setReachable: (isReachable: boolean) => void;
@@ -21,7 +21,7 @@ export interface FakeSocket {
   emitAlert: (event: TrafficEvent) => void;
 }
 
-export interface FakeSocketServices {
+interface FakeSocketServices {
   socket: FakeSocket;
   pushGateway: PushGateway;
   statusChannel: StatusChannel;

@@ -3,6 +3,7 @@ import {
   createCamera,
   createCheckpoint,
   createReport,
+  createRescue,
   createRescueRequest,
   getIsoTime,
 } from '../testing/factories';
@@ -81,6 +82,15 @@ describe('writes', () => {
     const response = await sendRequest(server, '/reports/report-1/withdraw', { method: 'POST' });
 
     expect(response.status).toBe(409);
+  });
+
+  it('applies a repeated rescue request to the open one', async () => {
+    const server = startServer({ rescues: [createRescue({ km: 10, status: 'acknowledged' })] });
+    const body = JSON.stringify(createRescueRequest({ km: 12 }));
+
+    await sendRequest(server, '/rescue', { method: 'POST', body });
+
+    expect(server.data.rescues).toMatchObject([{ km: 12, status: 'acknowledged' }]);
   });
 
   it('emits the same status update that /status then returns', async () => {

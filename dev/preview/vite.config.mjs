@@ -3,7 +3,7 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 
 const ROOT = import.meta.dirname;
-const PROJECT_ROOT = path.join(ROOT, '../..');
+const PAGES = ['index.html', 'phone.html', 'screenshots.html'];
 const SERVER_PATHS =
   '^/(feed|static|events|traveltimes|forecasts|cameras|reports|rescue|status|socket\\.io)([/?]|$)';
 
@@ -11,11 +11,11 @@ const SERVER_PATHS =
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // Some React Native libraries publish JSX in `.js` files.
 const MODULE_TYPES = { '.js': 'jsx' };
-const WORKLET_PACKAGES =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
+// In a browser, Reanimated's own code needs no transformation. Only its callers do.
+const WORKLET_PACKAGE = '/node_modules/@gorhom/bottom-sheet/';
 
 function mayContainWorklets(filename, source) {
-  const isOtherPackage = filename.includes('/node_modules/') && !WORKLET_PACKAGES.test(filename);
+  const isOtherPackage = filename.includes('/node_modules/') && !filename.includes(WORKLET_PACKAGE);
   const isScript = /\.[jt]sx?$/.test(filename);
   return isScript && !isOtherPackage && /worklet|react-native-reanimated/.test(source);
 }
@@ -39,39 +39,34 @@ const workletsPlugin = {
   },
 };
 
-export default defineConfig(({ command, mode }) => ({
+export default defineConfig({
   root: ROOT,
-  // One for each mode, so that screenshots can run beside `npm run dev`.
-  cacheDir: path.join(PROJECT_ROOT, 'node_modules/.vite', mode),
   // Hides the warnings about the libraries' "use client" directives.
   logLevel: 'error',
-  define: { global: 'globalThis', __DEV__: String(command === 'serve') },
+  define: { global: 'globalThis', __DEV__: 'true' },
   plugins: [workletsPlugin],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    entries: mode === 'screenshots' ? 'screenshots.html' : ['index.html', 'phone.html'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: MODULE_TYPES,
       plugins: [workletsPlugin],
     },
   },
+  // Only the browser tests use a build. It keeps names, which development checks rely on.
   build: {
-    rolldownOptions: {
-      input: [path.join(ROOT, 'index.html'), path.join(ROOT, 'phone.html')],
-      moduleTypes: MODULE_TYPES,
-    },
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: { input: PAGES.map(page => path.join(ROOT, page)), moduleTypes: MODULE_TYPES },
   },
   server: {
     strictPort: true,
-    // A reload in the middle of a screenshot spec would lose its state.
-    hmr: mode !== 'screenshots',
     proxy: {
       [SERVER_PATHS]: { target: `http://127.0.0.1:${process.env.SERVER_PORT}`, ws: true },
       '/feed-simulator/': `http://127.0.0.1:${process.env.FEED_SIMULATOR_PORT}`,
     },
   },
-}));
+});

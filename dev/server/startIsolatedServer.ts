@@ -1,13 +1,12 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { DEMO_ROAD_FILE } from '../demo-data/demoRoad';
 import { BACKEND_DIRECTORY, type Environment, loadEnvironment } from './environment';
-import { probePort, waitUntilResponding } from './network';
+import { probePort } from './network';
 import { dropDatabase, prepareDatabase, PYTHON, UVICORN_ARGUMENTS } from './python';
+import { startProcess } from './startProcess';
 
 interface IsolatedServerOptions {
   /** `npm run dev` uses 0 and pytest 15. Servers on one index receive each other's broadcasts. */
@@ -45,33 +44,25 @@ export async function startIsolatedServer({
     SERVER_PORT: String(port),
     DEBUG: 'false',
   };
-  prepareDatabase(env, roadFile);
+  const baseUrl = `http://127.0.0.1:${port}`;
 
-  const uvicorn = spawn(
-    PYTHON,
-    [...UVICORN_ARGUMENTS, `--port=${port}`, `--workers=${workerCount}`],
-    {
+  function deleteData(): void {
+    rmSync(mediaDirectory, { recursive: true });
+    dropDatabase(env);
+  }
+
+  try {
+    prepareDatabase(env, roadFile);
+    const stopUvicorn = await startProcess({
+      command: PYTHON,
+      commandArguments: [...UVICORN_ARGUMENTS, `--port=${port}`, `--workers=${workerCount}`],
       cwd: BACKEND_DIRECTORY,
       env,
-      stdio: 'inherit',
-    },
-  );
-  const exitController = new AbortController();
-  const exited = once(uvicorn, 'exit').then(() => exitController.abort('uvicorn exited'));
-
-  async function stop(): Promise<void> {
-    uvicorn.kill();
-    await exited;
-    dropDatabase(env);
-    rmSync(mediaDirectory, { recursive: true });
-  }
-
-  const baseUrl = `http://127.0.0.1:${port}`;
-  try {
-    await waitUntilResponding(`${baseUrl}/health`, exitController.signal);
+      readyUrl: `${baseUrl}/health`,
+    });
+    return { baseUrl, env, stop: () => stopUvicorn().then(deleteData) };
   } catch (error) {
-    await stop();
+    deleteData();
     throw error;
   }
-  return { baseUrl, env, stop };
 }

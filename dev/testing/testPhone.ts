@@ -49,7 +49,7 @@ export interface TestPhone extends TestClock {
 }
 
 /** What differs between a bare runtime and a rendered app. */
-export interface TestHost {
+interface TestHost {
   map: MapComponents | null;
   runStep: StepRunner;
   mount?: (runtime: Runtime) => void;

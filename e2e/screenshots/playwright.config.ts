@@ -9,8 +9,6 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 430, height: 932 },
 ];
-const PORT = process.env.SCREENSHOTS_PORT ?? '5174';
-const BASE_URL = `http://localhost:${PORT}`;
 
 // The specs build their data in Node, which must agree with the browser on the date.
 process.env.TZ = 'Europe/Rome';
@@ -19,12 +17,15 @@ process.env.SCREENSHOTS_RUN_ID ??= String(process.pid);
 
 export default defineConfig<ScreenshotOptions>({
   outputDir: `../../build/test-results/screenshots-${process.env.SCREENSHOTS_RUN_ID}`,
+  globalSetup: require.resolve('./globalSetup'),
+  fullyParallel: true,
+  // `--workers` raises it.
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: BASE_URL,
+    baseURL: process.env.SCREENSHOTS_BASE_URL,
     actionTimeout: 15_000,
     deviceScaleFactor: 2,
     timezoneId: process.env.TZ,
@@ -36,10 +37,4 @@ export default defineConfig<ScreenshotOptions>({
       use: { viewport, language },
     })),
   ),
-  webServer: {
-    command: `vite --config dev/preview/vite.config.mjs --mode screenshots --port ${PORT}`,
-    cwd: '../..',
-    url: `${BASE_URL}/screenshots.html`,
-    reuseExistingServer: true,
-  },
 });

@@ -9,5 +9,6 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
-  return { executablePath };
+  // Without a GPU, Chromium would emulate one, which is much slower than drawing on the CPU.
+  return { executablePath, args: ['--disable-gpu'] };
 }

@@ -1,0 +1,86 @@
+import { hasEnded } from '../../src/domain/events';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
+import { createEvent, createSegment, createServiceArea } from '../testing/factories';
+import { createTestRoadSegments } from '../testing/testRoad';
+import { getFuelPrices } from './dailyData';
+import { getMobileCheckpoint, getRecurringEvents } from './events';
+import { getSensorReadings } from './sensors';
+
+const NOW_MS = new Date('2026-05-12T08:00:00').getTime();
+const segments = createTestRoadSegments();
+
+describe('getRecurringEvents', () => {
+  it.each([0, 7 * HOUR_MS, 400 * DAY_MS])('has active events after %d ms', elapsedMs => {
+    const nowMs = NOW_MS + elapsedMs;
+
+    const events = getRecurringEvents(segments, nowMs);
+
+    const activeEvents = events.filter(
+      event => Date.parse(event.startedAt) <= nowMs && !hasEnded(event, nowMs),
+    );
+    expect(activeEvents.map(event => event.type)).toEqual(
+      expect.arrayContaining(['accident', 'queue', 'roadwork']),
+    );
+  });
+
+  it('keeps every event on a short road that does not start at km 0', () => {
+    const shortRoad = [
+      createSegment({ direction: 'E', startKm: 20, endKm: 22 }),
+      createSegment({ direction: 'W', startKm: 22, endKm: 20 }),
+    ];
+
+    const kms = getRecurringEvents(shortRoad, NOW_MS).flatMap(event => [
+      event.startKm,
+      event.endKm,
+    ]);
+
+    expect([Math.min(...kms), Math.max(...kms)]).toEqual([20, 22]);
+  });
+});
+
+describe('getSensorReadings', () => {
+  const conditions = { segments, events: [], freeFlowSpeedKmh: 90, nowMs: NOW_MS };
+
+  it('measures slow traffic only before an accident, and only in its direction', () => {
+    const events = [createEvent({ direction: 'E', startKm: 12 })];
+
+    const readings = getSensorReadings({ ...conditions, events });
+
+    const slowSites = readings
+      .filter(reading => reading.speedKmh < 80)
+      .map(({ direction, km }) => `${direction} ${km}`);
+    expect(slowSites).toEqual(['E 13.75', 'E 13.25', 'E 12.75', 'E 12.25']);
+  });
+
+  it('drifts over time', () => {
+    const [earlier] = getSensorReadings(conditions);
+
+    const [later] = getSensorReadings({ ...conditions, nowMs: NOW_MS + 10 * MINUTE_MS });
+
+    expect(later?.speedKmh).not.toBe(earlier?.speedKmh);
+  });
+
+  it('has a sensor in a very short segment', () => {
+    const shortSegment = createSegment({ startKm: 1, endKm: 1.1 });
+
+    const readings = getSensorReadings({ ...conditions, segments: [shortSegment] });
+
+    expect(readings).toMatchObject([{ km: 1.05 }]);
+  });
+});
+
+describe('the data that is part of the feed version', () => {
+  const serviceAreas = [createServiceArea()];
+
+  function getVersionedData(nowMs: number): unknown {
+    return [getFuelPrices(serviceAreas, nowMs), getMobileCheckpoint(segments, nowMs)];
+  }
+
+  it('stays the same all day', () => {
+    expect(getVersionedData(NOW_MS + 15 * HOUR_MS)).toEqual(getVersionedData(NOW_MS));
+  });
+
+  it('changes the next day', () => {
+    expect(getVersionedData(NOW_MS + DAY_MS)).not.toEqual(getVersionedData(NOW_MS));
+  });
+});
