@@ -120,6 +120,7 @@ test('home after closing the sheet of a pressed marker', async ({ app, page }) =
   await page.getByRole('button', { name: app.t('common.close'), exact: true }).click();
 
   await app.capture('home');
+  await expect(page.getByRole('button', { name: app.t('map.locate') })).toBeVisible();
 });
 
 test('home zoomed in by a gesture', async ({ app, page }) => {

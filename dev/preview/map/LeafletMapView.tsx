@@ -65,6 +65,11 @@ export function LeafletMapView({
     [],
   );
 
+  /** Leaflet does not say what caused a move, so the input that can cause one is recorded. */
+  function markGesture(): void {
+    isGestureRef.current = true;
+  }
+
   const handlePress = useEffectEvent(onPress);
   const handleMoveEnd = useEffectEvent((target: L.Map) => {
     onCameraChange(getCamera(target, padding), isGestureRef.current);
@@ -92,6 +97,7 @@ export function LeafletMapView({
   useEffect(() => {
     const created = createMap(containerRef.current!);
     created.on('click', () => handlePress());
+    created.on('dragstart dblclick', markGesture);
     created.on('moveend', () => handleMoveEnd(created));
     setMap(created);
     return () => void created.remove();
@@ -103,15 +109,11 @@ export function LeafletMapView({
     }
   }, [map, move]);
 
-  function markGesture(): void {
-    isGestureRef.current = true;
-  }
-
   return (
     <div
       ref={containerRef}
       className="preview-map"
-      onPointerDownCapture={markGesture}
+      onTouchMoveCapture={markGesture}
       onWheelCapture={markGesture}
       onKeyDownCapture={markGesture}
     >
