@@ -2,6 +2,7 @@ import type { RoadIndex } from '../../../domain/roadGeometry';
 import type { RoadPoint } from '../../../domain/roadOrder';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
+import { findPartitionPoint } from '../../../shared/utils/findPartitionPoint';
 import { getDistanceDp, type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
 import { SELECTION_MIN_ZOOM } from './camera';
 import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
@@ -19,6 +20,7 @@ const SPACINGS_DP: Record<MapItem['kind'], number> = {
   camera: 48,
 };
 const SELECTED_SPACING_DP = 48;
+const MAX_SPACING_DP = Math.max(SELECTED_SPACING_DP, ...Object.values(SPACINGS_DP));
 
 /** Items at the same km never separate, so from this zoom they stack away from the road. */
 const MIN_STACKING_ZOOM = 13;
@@ -61,8 +63,17 @@ function getStackOffsetsDp(item: MapItem, zoom: number): number[] {
   return zoom >= minZoom ? STACK_OFFSETS_DP : [0];
 }
 
-function hasRoom(point: MapPoint, spacingDp: number, markers: PlacedMarker[]): boolean {
-  return markers.every(
+function findIndexAtX(markersByX: PlacedMarker[], x: number): number {
+  return findPartitionPoint(markersByX, marker => marker.point.x < x);
+}
+
+/** `markersByX` is sorted, so only the few markers in a narrow column need a comparison. */
+function hasRoom(point: MapPoint, spacingDp: number, markersByX: PlacedMarker[]): boolean {
+  const nearbyMarkers = markersByX.slice(
+    findIndexAtX(markersByX, point.x - MAX_SPACING_DP),
+    findIndexAtX(markersByX, point.x + MAX_SPACING_DP),
+  );
+  return nearbyMarkers.every(
     marker => getDistanceDp(marker.point, point) >= Math.max(marker.spacingDp, spacingDp),
   );
 }
@@ -80,6 +91,7 @@ export function layOutMarkers({
   const otherItems = items.filter(item => item !== selectedItem);
 
   const markers: PlacedMarker[] = [];
+  const markersByX: PlacedMarker[] = [];
   for (const item of selectedItem ? [selectedItem, ...otherItems] : items) {
     const isSelected = item === selectedItem;
     const spacingDp = isSelected ? SELECTED_SPACING_DP : SPACINGS_DP[item.kind];
@@ -87,12 +99,14 @@ export function layOutMarkers({
     const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
     const point = getStackOffsetsDp(item, zoom)
       .map(stackOffsetDp => getOffsetPoint(roadside, offsetDp + stackOffsetDp))
-      .find(candidate => hasRoom(candidate, spacingDp, markers));
+      .find(candidate => hasRoom(candidate, spacingDp, markersByX));
 
     if (point) {
       const coordinates = unprojectPoint(point, zoom);
       const roadCoordinates = unprojectPoint(getOffsetPoint(roadside, ROAD_EDGE_DP), zoom);
-      markers.push({ item, isSelected, point, coordinates, roadCoordinates, spacingDp });
+      const marker = { item, isSelected, point, coordinates, roadCoordinates, spacingDp };
+      markers.push(marker);
+      markersByX.splice(findIndexAtX(markersByX, point.x), 0, marker);
     }
   }
   return markers;
