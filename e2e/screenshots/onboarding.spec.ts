@@ -7,7 +7,7 @@ const FIRST_LAUNCH = {
 };
 
 test('onboarding cards', async ({ app, page }) => {
-  const skipButton = page.getByRole('button', { name: app.t('onboarding.skip') });
+  const skipButton = page.getByRole('button', { name: app.t('common.notNow') });
   await app.open(FIRST_LAUNCH);
   await app.capture('onboarding-1-location');
   await skipButton.click();

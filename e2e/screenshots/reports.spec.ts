@@ -45,7 +45,7 @@ test('report form problems', async ({ app, page }) => {
   });
   await pressButton(page, app.t('reports.photos.camera'));
   await pressButton(page, app.t('reports.form.send'));
-  await page.getByText(app.t('reports.photos.openSettings')).scrollIntoViewIfNeeded();
+  await page.getByText(app.t('common.openPhoneSettings')).scrollIntoViewIfNeeded();
   await app.capture('report-not-saved');
 });
 

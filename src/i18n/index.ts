@@ -1,8 +1,8 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '../shared/types/language';
-import en from './en';
-import it from './it';
+import en from './en.json';
+import it from './it.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
-import english from './en';
-import italian from './it';
+import english from './en.json';
+import italian from './it.json';
 
 interface Translations {
   [key: string]: string | Translations;

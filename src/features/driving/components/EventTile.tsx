@@ -50,7 +50,7 @@ export function EventTile({ position }: { position: RoadPosition }): ReactElemen
   }
   const { icon, color } = EVENT_APPEARANCES[nearest.item.type];
   const distance =
-    nearest.distanceM === 0 ? { value: t('driving.now') } : getDistanceQuantity(nearest.distanceM);
+    nearest.distanceM === 0 ? { value: t('common.now') } : getDistanceQuantity(nearest.distanceM);
   return (
     <View accessible style={[styles.tile, { borderColor: color, backgroundColor: getTint(color) }]}>
       <Icon name={icon} size={36} color={color} />

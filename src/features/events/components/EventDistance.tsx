@@ -19,7 +19,7 @@ export function EventDistance({ event }: { event: TrafficEvent }): ReactElement 
     if (!ahead) {
       return null;
     }
-    return ahead.distanceM === 0 ? t('events.now') : formatDistance(ahead.distanceM);
+    return ahead.distanceM === 0 ? t('common.now') : formatDistance(ahead.distanceM);
   }
 
   const label = useTracking(selectLabel);

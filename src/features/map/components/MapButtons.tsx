@@ -24,7 +24,7 @@ export function MapButtons({ isSheetOpen, locateButton }: MapButtonsProps): Reac
           {locateButton}
           <RoundButton
             icon="message-alert-outline"
-            label={t('map.report')}
+            label={t('reports.form.title')}
             onPress={() => navigation.navigate('Report')}
           />
         </>

@@ -14,10 +14,10 @@ export function RescueCard({ onPress }: { onPress: () => void }): ReactElement {
       <Icon name="lifebuoy" size={40} color={colors.white} />
       <View style={styles.texts}>
         <Text variant="button" color={colors.white} style={styles.title}>
-          {t('more.rescue.title')}
+          {t('rescue.title')}
         </Text>
         <Text variant="caption" color={colors.white}>
-          {t('more.rescue.subtitle')}
+          {t('more.rescueSubtitle')}
         </Text>
       </View>
       <Icon name="chevron-right" color={colors.white} />

@@ -34,7 +34,7 @@ export function MoreScreen(): ReactElement {
         <RowGroup>
           <ListRow
             icon="timer-outline"
-            title={t('more.travelTimes')}
+            title={t('travelTimes.title')}
             subtitle={travelTimesSubtitle}
             onPress={() => navigation.navigate('TravelTimes')}
           />
@@ -56,13 +56,13 @@ export function MoreScreen(): ReactElement {
         <RowGroup>
           <ListRow
             icon="message-alert-outline"
-            title={t('more.report.title')}
-            subtitle={t('more.report.subtitle')}
+            title={t('reports.form.title')}
+            subtitle={t('more.reportSubtitle')}
             onPress={() => navigation.navigate('Report')}
           />
           <ListRow
             icon="format-list-checks"
-            title={t('more.myReports')}
+            title={t('reports.list.title')}
             accessory={
               openReportCount > 0 && (
                 <Pill

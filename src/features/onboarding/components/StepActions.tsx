@@ -34,7 +34,7 @@ export function StepActions({ onboarding }: { onboarding: Onboarding }): ReactEl
         />
         <Button
           variant="plain"
-          label={t('onboarding.skip')}
+          label={t('common.notNow')}
           disabled={isRequesting}
           onPress={goForward}
         />
@@ -50,11 +50,11 @@ export function StepActions({ onboarding }: { onboarding: Onboarding }): ReactEl
       />
       <Button
         label={t(
-          isApproximate ? 'limitations.location_approximate.action' : 'onboarding.openSettings',
+          isApproximate ? 'limitations.location_approximate.action' : 'common.openPhoneSettings',
         )}
         onPress={() => void onboarding.resolveStatus()}
       />
-      <Button variant="plain" label={t('onboarding.skip')} onPress={goForward} />
+      <Button variant="plain" label={t('common.notNow')} onPress={goForward} />
     </View>
   );
 }

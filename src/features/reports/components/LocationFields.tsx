@@ -78,7 +78,7 @@ export function LocationFields({ shouldPrefill }: LocationFieldsProps): ReactEle
         <OptionalDirectionControl
           directions={getDirections(staticData.segments)}
           destinations={staticData.road.destinations}
-          unknownLabel={t('reports.form.unknownDirection')}
+          unknownLabel={t('common.unknownDirection')}
           value={field.value}
           onChange={field.onChange}
         />

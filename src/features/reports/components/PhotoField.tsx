@@ -75,7 +75,7 @@ export function PhotoField({ picker }: { picker: PhotoPicker }): ReactElement {
       {state.status === 'permission_denied' && (
         <Notice
           message={t(`reports.photos.denied.${state.source}`)}
-          action={{ label: t('reports.photos.openSettings'), onPress: openSettings }}
+          action={{ label: t('common.openPhoneSettings'), onPress: openSettings }}
         />
       )}
     </>

@@ -27,7 +27,7 @@ export function createReportFormSchema(
       .trim()
       .refine(
         input => input === '' || parseKm(input, kmRange) !== null,
-        t('reports.errors.km', { min: kmRange.minKm, max: kmRange.maxKm }),
+        t('common.errors.km', { min: kmRange.minKm, max: kmRange.maxKm }),
       )
       .transform(input => parseKm(input, kmRange)),
     text: z
@@ -44,7 +44,7 @@ export function createReportFormSchema(
     contactPhone: z
       .string()
       .overwrite(normalizePhoneNumber)
-      .refine(phone => phone === '' || isPhoneNumber(phone), t('reports.errors.phone'))
+      .refine(phone => phone === '' || isPhoneNumber(phone), t('common.errors.phone'))
       .transform(phone => (phone === '' ? null : phone)),
   });
 }

@@ -69,7 +69,7 @@ function RoadFields({
       <OptionalDirectionControl
         directions={directions}
         destinations={road.destinations}
-        unknownLabel={t('rescue.unknownDirection')}
+        unknownLabel={t('common.unknownDirection')}
         value={direction}
         onChange={onDirectionChange}
       />

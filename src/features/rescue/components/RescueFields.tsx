@@ -64,7 +64,7 @@ export function RescueFields({
         <OptionalDirectionControl
           directions={getDirections(staticData.segments)}
           destinations={staticData.road.destinations}
-          unknownLabel={t('rescue.unknownDirection')}
+          unknownLabel={t('common.unknownDirection')}
           value={direction.value}
           onChange={direction.onChange}
         />

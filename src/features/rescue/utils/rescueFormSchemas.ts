@@ -24,7 +24,7 @@ export function createRescueFormSchema(
       .string()
       .overwrite(normalizePhoneNumber)
       .min(1, t('rescue.errors.phoneRequired'))
-      .refine(isPhoneNumber, t('rescue.errors.phoneInvalid')),
+      .refine(isPhoneNumber, t('common.errors.phone')),
   });
 }
 
@@ -36,6 +36,6 @@ export function createMarkerFormSchema(
     km: z
       .string()
       .transform(input => parseKm(input, kmRange))
-      .pipe(z.number(t('rescue.picker.kmError', { min: kmRange.minKm, max: kmRange.maxKm }))),
+      .pipe(z.number(t('common.errors.km', { min: kmRange.minKm, max: kmRange.maxKm }))),
   });
 }

@@ -41,7 +41,7 @@ export function CommutePrompt({ isJunctionRemoved, onDismiss }: CommutePromptPro
       {onDismiss && (
         <InlineIconButton
           icon="close"
-          label={t('commute.dismissPrompt')}
+          label={t('common.notNow')}
           color={colors.textMuted}
           onPress={onDismiss}
         />

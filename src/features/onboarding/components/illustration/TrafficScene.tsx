@@ -24,7 +24,7 @@ export function TrafficScene(): ReactElement {
     <>
       <SceneCard
         leading={<IconCircle name={queue.icon} color={queue.color} size={64} />}
-        title={t('onboarding.scene.queueAhead')}
+        title={t('onboarding.queueAhead')}
         value={formatDistance(EXAMPLE_DISTANCE_M)}
         trailing={<Icon name="access-point" size={30} color={colors.success} />}
         style={styles.card}
