@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../constants/theme';
+import { colors, spacing } from '../constants/theme';
 import type { QueryStatus } from '../types/queryStatus';
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { LastUpdatedBadge } from './LastUpdatedBadge';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+
+/** Above this, a long word is split beside the header's accessory on a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface ScreenProps {
   title: string;
@@ -34,14 +36,19 @@ export function Screen({
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.header}>
-        <Touchable
-          aria-label={t('common.back')}
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          color={colors.text}
           onPress={() => navigation.goBack()}
-          style={styles.back}
+        />
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
         >
-          <Icon name="arrow-left" size={26} />
-        </Touchable>
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {headerAccessory}
@@ -75,12 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
-  },
-  back: {
-    width: MIN_TOUCH_TARGET_DP,
-    height: MIN_TOUCH_TARGET_DP,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   title: { flex: 1 },
   badge: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

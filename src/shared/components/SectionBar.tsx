@@ -5,23 +5,23 @@ import { radii } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
 import type { Section, SectionState } from '../types/traffic';
 
-interface Stretch {
+interface StateRange {
   state: SectionState;
   lengthKm: number;
 }
 
-function mergeEqualStates(sections: Section[]): Stretch[] {
-  const stretches: Stretch[] = [];
+function mergeEqualStates(sections: Section[]): StateRange[] {
+  const ranges: StateRange[] = [];
   for (const { segment, state } of sections) {
     const lengthKm = Math.abs(segment.endKm - segment.startKm);
-    const previous = stretches[stretches.length - 1];
+    const previous = ranges[ranges.length - 1];
     if (previous?.state === state) {
       previous.lengthKm += lengthKm;
     } else {
-      stretches.push({ state, lengthKm });
+      ranges.push({ state, lengthKm });
     }
   }
-  return stretches;
+  return ranges;
 }
 
 /** A strip coloured by speed state, to scale. `sections` are in driving order. */
@@ -32,7 +32,7 @@ export function SectionBar({ sections }: { sections: Section[] }): ReactElement 
         <View
           key={index}
           style={[
-            styles.stretch,
+            styles.range,
             { flexGrow: lengthKm, backgroundColor: SECTION_STATE_COLORS[state] },
           ]}
         />
@@ -43,5 +43,5 @@ export function SectionBar({ sections }: { sections: Section[] }): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { height: 8, flexDirection: 'row', gap: 2 },
-  stretch: { flexBasis: 4, flexShrink: 1, borderRadius: radii.round },
+  range: { flexBasis: 4, flexShrink: 1, borderRadius: radii.round },
 });

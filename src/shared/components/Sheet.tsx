@@ -13,15 +13,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MOTION_DURATION_MS, radii, spacing, withOpacity } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
 
-const ANIMATION = { duration: MOTION_DURATION_MS };
-
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
+
+/** The appearance and behaviour of every `BottomSheet`, modal or not. */
+export const BASE_SHEET_PROPS = {
+  enablePanDownToClose: true,
+  // By default a screen reader treats the whole sheet as one slider.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  animationConfigs: { duration: MOTION_DURATION_MS },
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+};
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
@@ -55,14 +65,8 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
     // Not BottomSheetModal, which stays on screen when it is unmounted before it has opened.
     <Portal>
       <BottomSheet
-        enablePanDownToClose
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
+        {...BASE_SHEET_PROPS}
         backdropComponent={SheetBackdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
         topInset={insets.top}
         onClose={onClose}
       >

@@ -9,17 +9,25 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactEleme
   return <View style={[styles.block, style]} />;
 }
 
-/** Cards with a round icon and two lines of text. */
+/** A round icon and two lines of text. */
+export function SkeletonRow(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Skeleton style={styles.icon} />
+      <View style={styles.lines}>
+        <Skeleton style={styles.title} />
+        <Skeleton style={styles.caption} />
+      </View>
+    </View>
+  );
+}
+
 export function SkeletonCards({ count }: { count: number }): ReactElement {
   return (
     <>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index} style={styles.card}>
-          <Skeleton style={styles.icon} />
-          <View style={styles.lines}>
-            <Skeleton style={styles.title} />
-            <Skeleton style={styles.caption} />
-          </View>
+        <Card key={index}>
+          <SkeletonRow />
         </Card>
       ))}
     </>
@@ -28,7 +36,7 @@ export function SkeletonCards({ count }: { count: number }): ReactElement {
 
 const styles = StyleSheet.create({
   block: { borderRadius: radii.field, backgroundColor: colors.surfaceRaised },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: { width: 44, height: 44, borderRadius: radii.round },
   lines: { flex: 1, gap: spacing.sm },
   title: { width: '50%', height: 16 },

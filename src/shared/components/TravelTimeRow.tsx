@@ -7,6 +7,7 @@ import { colors, radii, spacing } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
 import { useFormatter } from '../hooks/useFormatter';
 import type { Section } from '../types/traffic';
+import { formatRoute } from '../utils/formatRoute';
 import { Icon, type IconName } from './Icon';
 import { NumberText } from './NumberText';
 import { Text } from './Text';
@@ -60,7 +61,7 @@ export function TravelTimeRow({ section }: { section: Section }): ReactElement {
     <View accessible style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: SECTION_STATE_COLORS[state] }]} />
       <View style={styles.texts}>
-        <Text variant="rowTitle">{`${segment.fromJunction} › ${segment.toJunction}`}</Text>
+        <Text variant="rowTitle">{formatRoute(segment.fromJunction, segment.toJunction)}</Text>
         <Text variant="caption" color={colors.textMuted}>
           {details.join(' · ')}
         </Text>

@@ -7,7 +7,12 @@ import type { TravelTotal } from '../types/traffic';
 import { NumberText } from './NumberText';
 import { Pill } from './Pill';
 
-/** The total's minutes, grey when a stale or closed section makes them uncertain. */
+/** A stale or closed section makes the total's minutes unreliable. */
+export function hasCaveat(total: TravelTotal): boolean {
+  return total.hasStaleSection || total.hasClosedSection;
+}
+
+/** The total's minutes, grey when it has a caveat. */
 export function TotalMinutes({ total, size }: { total: TravelTotal; size: number }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
@@ -15,13 +20,13 @@ export function TotalMinutes({ total, size }: { total: TravelTotal; size: number
   if (total.minutes === null) {
     return <NumberText value={t('common.notAvailable')} size={size} color={colors.textMuted} />;
   }
-  const isUncertain = total.hasStaleSection || total.hasClosedSection;
+
   return (
     <NumberText
       value={formatMinutes(total.minutes)}
       unit={t('common.minutesUnit')}
       size={size}
-      color={isUncertain ? colors.textMuted : colors.text}
+      color={hasCaveat(total) ? colors.textMuted : colors.text}
     />
   );
 }
@@ -48,4 +53,9 @@ export function TotalCaveatPill({ total }: { total: TravelTotal }): ReactElement
     return <Pill label={label} color={colors.textSecondary} />;
   }
   return null;
+}
+
+/** For a row with space for one pill: the caveat, or else the delay. */
+export function TotalStatusPill({ total }: { total: TravelTotal }): ReactElement {
+  return hasCaveat(total) ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />;
 }

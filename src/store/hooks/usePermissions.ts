@@ -7,6 +7,12 @@ import type { PermissionsState } from '../permissionsStore';
 import { useAppStore, useSettings } from './useAppStore';
 import { useStaticDataQuery } from './useRoadData';
 
+const LOCATION_LIMITATIONS: AlertLimitation[] = [
+  'location_denied',
+  'location_approximate',
+  'location_switched_off',
+];
+
 export function usePermissions<Value>(selector: (state: PermissionsState) => Value): Value {
   return useStore(useAppStore().permissions, selector);
 }
@@ -20,4 +26,9 @@ export function useAlertLimitations(): AlertLimitation[] {
     () => getAlertLimitations({ ...permissionsState, hasRoadData, backgroundAlerts }),
     [permissionsState, hasRoadData, backgroundAlerts],
   );
+}
+
+/** What keeps the app from knowing the driver's position, even in the foreground. */
+export function useLocationLimitation(): AlertLimitation | undefined {
+  return useAlertLimitations().find(limitation => LOCATION_LIMITATIONS.includes(limitation));
 }

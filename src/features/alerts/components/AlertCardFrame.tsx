@@ -36,7 +36,7 @@ export function AlertCardFrame({
 }: AlertCardFrameProps): ReactElement {
   const { t } = useTranslation();
   const { getDistanceQuantity } = useFormatter();
-  const remainingShare = Math.min(1, distanceM / Math.max(1, initialDistanceM));
+  const remainingRatio = Math.min(1, distanceM / Math.max(1, initialDistanceM));
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
@@ -64,7 +64,7 @@ export function AlertCardFrame({
         <View
           style={[
             styles.progress,
-            { backgroundColor: color, width: `${(1 - remainingShare) * 100}%` },
+            { backgroundColor: color, width: `${(1 - remainingRatio) * 100}%` },
           ]}
         />
       </View>

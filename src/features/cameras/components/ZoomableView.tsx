@@ -5,11 +5,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from '../../../shared/components/Icon';
-import { Touchable } from '../../../shared/components/Touchable';
+import { IconButton } from '../../../shared/components/IconButton';
 import {
   colors,
-  MIN_TOUCH_TARGET_DP,
   MOTION_DURATION_MS,
   radii,
   spacing,
@@ -61,13 +59,13 @@ export function ZoomableView({ children }: { children: ReactNode }): ReactElemen
           <Animated.View style={zoomStyle}>{children}</Animated.View>
         </View>
       </GestureDetector>
-      <Touchable
-        aria-label={t(isZoomed ? 'cameras.zoomOut' : 'cameras.zoomIn')}
+      <IconButton
+        icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+        label={t(isZoomed ? 'cameras.zoomOut' : 'cameras.zoomIn')}
+        color={colors.text}
         onPress={() => toggleZoomAt({ x: size.width / 2, y: size.height / 2 })}
         style={styles.button}
-      >
-        <Icon name={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'} />
-      </Touchable>
+      />
     </View>
   );
 }
@@ -78,10 +76,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.sm,
-    width: MIN_TOUCH_TARGET_DP,
-    height: MIN_TOUCH_TARGET_DP,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: withOpacity(colors.background, 0.7),
   },

@@ -37,13 +37,13 @@ export function useCameraFeed({ autoRefresh }: { autoRefresh: boolean }): {
   const isForeground = useSession(session => session.isForeground);
   const isVisible = isFocused && isForeground;
 
-  const staticQuery = useStaticDataQuery();
+  const staticDataQuery = useStaticDataQuery();
   const camerasQuery = useQuery({
     ...queries.cameras,
     enabled: autoRefresh && isVisible,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  const status = useQueryStatus([staticQuery, camerasQuery]);
+  const status = useQueryStatus([staticDataQuery, camerasQuery]);
   const latestCameras = useVisibleValue(camerasQuery.data, isVisible);
   const refreshedAtMs = useVisibleValue(camerasQuery.dataUpdatedAt, isVisible);
 
@@ -52,7 +52,7 @@ export function useCameraFeed({ autoRefresh }: { autoRefresh: boolean }): {
     void queryClient.prefetchQuery(queries.cameras);
   }, [queries, queryClient]);
 
-  const staticData = staticQuery.data;
+  const staticData = staticDataQuery.data;
   if (staticData && latestCameras) {
     return { feed: { cameras: latestCameras, staticData, refreshedAtMs }, status };
   }
@@ -60,7 +60,7 @@ export function useCameraFeed({ autoRefresh }: { autoRefresh: boolean }): {
   if (staticData && camerasQuery.errorUpdateCount > 0) {
     return {
       feed: { cameras: staticData.cameras, staticData, refreshedAtMs },
-      status: { ...status, phase: 'ready', updatedAtMs: staticQuery.dataUpdatedAt },
+      status: { ...status, phase: 'ready', updatedAtMs: staticDataQuery.dataUpdatedAt },
     };
   }
   return { feed: null, status };

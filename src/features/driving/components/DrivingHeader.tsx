@@ -35,7 +35,7 @@ export function DrivingHeader({
 
   const speedKmh = signal === 'lost' ? null : Math.round(position.speedKmh);
   const limitKmh = checkpointLimitKmh ?? zone?.limitKmh ?? Infinity;
-  const showsZone = zone !== null && signal !== 'lost';
+  const isZoneVisible = zone !== null && signal !== 'lost';
 
   return (
     <View style={styles.header}>
@@ -45,7 +45,7 @@ export function DrivingHeader({
         size={isCompact ? 84 : 104}
       />
       <View style={styles.middle}>
-        {showsZone ? (
+        {isZoneVisible ? (
           <AverageSpeed zone={zone} />
         ) : (
           <>
@@ -57,7 +57,7 @@ export function DrivingHeader({
             </GlanceText>
           </>
         )}
-        {signal === 'measured' && !showsZone && (
+        {signal === 'measured' && !isZoneVisible && (
           <GlanceNumber
             value={t('common.km', { km: formatKm(position.km) })}
             size={22}

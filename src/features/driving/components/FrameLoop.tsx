@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { isFrameStale } from '../../../domain/cameras';
 import type { CameraFrame } from '../../../shared/api/types';
 import { GlanceText } from '../../../shared/components/GlanceText';
-import { Pill } from '../../../shared/components/Pill';
 import { colors, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useServices } from '../../../shared/services/ServicesContext';
+import { StalePill } from '../../cameras/components/StalePill';
 import { useFrameIndex } from '../hooks/useFrameIndex';
 import { CameraMessage } from './CameraMessage';
 
@@ -52,16 +51,7 @@ export function FrameLoop({ cameraName, frames, isPlaying }: FrameLoopProps): Re
           style={[StyleSheet.absoluteFill, frame !== visibleFrame && styles.hidden]}
         />
       ))}
-      {isFrameStale(latestFrame.capturedAt, nowMs) && (
-        <View style={styles.stale}>
-          <Pill
-            isSolid
-            icon="clock-alert-outline"
-            label={t('common.stale')}
-            color={colors.warning}
-          />
-        </View>
-      )}
+      <StalePill capturedAt={latestFrame.capturedAt} nowMs={nowMs} />
       <View style={styles.caption}>
         <GlanceText size={18} style={styles.name}>
           {cameraName}
@@ -83,7 +73,7 @@ export function FrameLoop({ cameraName, frames, isPlaying }: FrameLoopProps): Re
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  stale: { position: 'absolute', top: spacing.md, left: spacing.md },
+
   caption: {
     position: 'absolute',
     left: 0,

@@ -15,7 +15,7 @@ import {
 import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useTracking } from '../../../store/hooks/useAppStore';
 import { useActiveEvents, useSections } from '../../../store/hooks/useRoadData';
-import { getUpcomingItems, getUpcomingStretches, type UpcomingSymbol } from '../utils/upcoming';
+import { getUpcomingItems, getUpcomingSections, type UpcomingSymbol } from '../utils/upcoming';
 
 const BAR_HEIGHT_DP = 44;
 const SYMBOL_SIZE_DP = 32;
@@ -49,16 +49,16 @@ interface UpcomingBarProps {
 export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactElement {
   const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
   const items = getUpcomingItems(staticData, useActiveEvents(), position, useNowMs());
-  const stretches = getUpcomingStretches(useSections(), position);
+  const sections = getUpcomingSections(useSections(), position);
 
   return (
     <View aria-hidden style={[styles.bar, isSignalLost && styles.hidden]}>
       <View style={styles.track}>
-        {stretches.map(({ id, state, startOffset, endOffset }) => (
+        {sections.map(({ id, state, startOffset, endOffset }) => (
           <View
             key={id}
             style={[
-              styles.stretch,
+              styles.section,
               {
                 left: `${startOffset * 100}%`,
                 right: `${(1 - endOffset) * 100}%`,
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     marginLeft: DRIVER_SIZE_DP,
     marginRight: SYMBOL_SIZE_DP / 2,
   },
-  stretch: { position: 'absolute', height: 8, marginHorizontal: 1, borderRadius: radii.round },
+  section: { position: 'absolute', height: 8, marginHorizontal: 1, borderRadius: radii.round },
   item: { position: 'absolute', marginLeft: -SYMBOL_SIZE_DP / 2 },
   symbol: {
     width: SYMBOL_SIZE_DP,

@@ -10,10 +10,10 @@ import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../../shared/constants/traffi
 import { useTracking } from '../../../store/hooks/useAppStore';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { AlertCard, useHasAlert } from '../../alerts/components/AlertCard';
-import { CameraTile } from '../components/CameraTile';
 import { DistanceTile } from '../components/DistanceTile';
 import { DrivingHeader } from '../components/DrivingHeader';
 import { EventTile } from '../components/EventTile';
+import { NextCameraTile } from '../components/NextCameraTile';
 import { SectionTiles } from '../components/SectionTiles';
 import { UpcomingBar } from '../components/UpcomingBar';
 import { useDrivingSession } from '../hooks/useDrivingSession';
@@ -55,7 +55,7 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
         </View>
       </View>
       <View style={[styles.column, styles.fill]}>
-        <CameraTile camera={nextCamera?.item} />
+        <NextCameraTile camera={nextCamera?.item} />
         <View style={[styles.row, styles.wrap]}>
           <DistanceTile
             icon={CAMERA_ICON}
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   fill: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
-  // As wide as on the narrowest phone in portrait.
-  landscapeMain: { flex: 1, minWidth: 336 },
+  // At least as wide as on the narrowest phone in portrait. Not `flex`, whose share of the free
+  // space Yoga adds to `minWidth`.
+  landscapeMain: { width: '50%', minWidth: 336 },
 });

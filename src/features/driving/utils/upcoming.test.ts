@@ -7,7 +7,7 @@ import {
   getIsoTime,
 } from '../../../../dev/testing/factories';
 import { getSections } from '../../../domain/travelTimes';
-import { getUpcomingItems, getUpcomingStretches } from './upcoming';
+import { getUpcomingItems, getUpcomingSections } from './upcoming';
 
 const position = createRoadPosition({ km: 2.5 });
 
@@ -40,9 +40,9 @@ it('omits a mobile checkpoint outside its time window', () => {
 it('clips the sections to the bar', () => {
   const sections = getSections(createStaticData().segments, [], Date.now());
 
-  const stretches = getUpcomingStretches(sections, position);
+  const upcomingSections = getUpcomingSections(sections, position);
 
-  expect(stretches.map(({ startOffset, endOffset }) => [startOffset, endOffset])).toEqual([
+  expect(upcomingSections.map(({ startOffset, endOffset }) => [startOffset, endOffset])).toEqual([
     [0, 0.25],
     [0.25, 0.75],
     [0.75, 1],

@@ -20,7 +20,7 @@ export interface UpcomingItem {
   offset: number;
 }
 
-export interface UpcomingStretch {
+export interface UpcomingSection {
   id: string;
   state: SectionState;
   startOffset: number;
@@ -66,10 +66,10 @@ export function getUpcomingItems(
   return items;
 }
 
-export function getUpcomingStretches(
+export function getUpcomingSections(
   sections: Section[],
   position: RoadPosition,
-): UpcomingStretch[] {
+): UpcomingSection[] {
   return sections
     .filter(({ segment }) => segment.direction === position.direction)
     .map(({ segment, state }) => ({
@@ -78,5 +78,5 @@ export function getUpcomingStretches(
       startOffset: Math.max(0, getDistanceAheadM(position, segment.startKm) / BAR_LENGTH_M),
       endOffset: Math.min(1, getDistanceAheadM(position, segment.endKm) / BAR_LENGTH_M),
     }))
-    .filter(stretch => stretch.endOffset > stretch.startOffset);
+    .filter(section => section.endOffset > section.startOffset);
 }

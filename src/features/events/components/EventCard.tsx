@@ -23,7 +23,7 @@ interface EventCardProps {
   onPress: (eventId: string) => void;
 }
 
-function EventCard({
+export const EventCard = memo(function EventCard({
   event,
   destination,
   startText,
@@ -67,9 +67,7 @@ function EventCard({
       </View>
     </Card>
   );
-}
-
-export const MemoizedEventCard = memo(EventCard);
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: 14 },

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDirections } from '../../../domain/roadOrder';
 import type { EventType, StaticData } from '../../../shared/api/types';
 import { Chip } from '../../../shared/components/Chip';
-import { DirectionFilter } from '../../../shared/components/DirectionFilter';
+import { DirectionFilter } from '../../../shared/components/DirectionControls';
 import { spacing } from '../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
 import type { EventFilter } from '../utils/eventList';
@@ -25,8 +25,8 @@ export function EventFilters({ staticData, filter, onChange }: EventFiltersProps
     <View style={styles.filters}>
       <View style={styles.directions}>
         <DirectionFilter
-          road={staticData.road}
           directions={getDirections(staticData.segments)}
+          destinations={staticData.road.destinations}
           value={filter.direction}
           onChange={direction => onChange({ ...filter, direction })}
         />

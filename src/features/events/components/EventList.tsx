@@ -14,7 +14,7 @@ import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { useEventGroups } from '../hooks/useEventGroups';
 import type { EventGroup } from '../utils/eventList';
-import { MemoizedEventCard } from './EventCard';
+import { EventCard } from './EventCard';
 
 interface EventListProps {
   events: TrafficEvent[];
@@ -49,7 +49,7 @@ export function EventList({
       keyExtractor={event => event.id}
       renderItem={({ item, section }) => (
         <View style={styles.cell}>
-          <MemoizedEventCard
+          <EventCard
             event={item}
             destination={road.destinations[item.direction]}
             startText={formatTimeOrDate(item.startedAt, nowMs)}

@@ -1,5 +1,5 @@
 import type { EventType, TrafficEvent } from '../../../shared/api/types';
-import type { DirectionChoice } from '../../../shared/components/DirectionFilter';
+import type { DirectionChoice } from '../../../shared/components/DirectionControls';
 
 export interface EventFilter {
   direction: DirectionChoice;

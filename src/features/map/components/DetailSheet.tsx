@@ -4,35 +4,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { StaticData } from '../../../shared/api/types';
-import { SheetBackground, SheetHandle } from '../../../shared/components/Sheet';
-import { MOTION_DURATION_MS, spacing } from '../../../shared/constants/theme';
+import { BASE_SHEET_PROPS } from '../../../shared/components/Sheet';
+import { spacing } from '../../../shared/constants/theme';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import type { MapItem } from '../utils/mapItems';
-import { CameraDetails } from './details/CameraDetails';
-import { CheckpointDetails } from './details/CheckpointDetails';
-import { EventDetails } from './details/EventDetails';
-import { ServiceAreaDetails } from './details/ServiceAreaDetails';
+import { CameraSheetContent } from './details/CameraSheetContent';
+import { CheckpointSheetContent } from './details/CheckpointSheetContent';
+import type { SheetContentProps } from './details/DetailHeader';
+import { EventSheetContent } from './details/EventSheetContent';
+import { ServiceAreaSheetContent } from './details/ServiceAreaSheetContent';
 
-const ANIMATION = { duration: MOTION_DURATION_MS };
 const HANDLE_HEIGHT_DP = 28;
 
-interface ItemDetailsProps {
+interface ItemContentProps extends SheetContentProps {
   item: MapItem;
-  staticData: StaticData;
-  onClose: () => void;
 }
 
-function ItemDetails({ item: { kind, data }, ...props }: ItemDetailsProps): ReactElement {
+function ItemContent({ item: { kind, data }, ...props }: ItemContentProps): ReactElement {
   switch (kind) {
     case 'event':
-      return <EventDetails event={data} {...props} />;
+      return <EventSheetContent event={data} {...props} />;
     case 'checkpoint':
-      return <CheckpointDetails checkpoint={data} {...props} />;
+      return <CheckpointSheetContent checkpoint={data} {...props} />;
     case 'camera':
-      return <CameraDetails camera={data} {...props} />;
+      return <CameraSheetContent camera={data} {...props} />;
     case 'serviceArea':
-      return <ServiceAreaDetails serviceArea={data} {...props} />;
+      return <ServiceAreaSheetContent serviceArea={data} {...props} />;
   }
 }
 
@@ -41,7 +38,7 @@ function BackButtonHandler({ onPress }: { onPress: () => void }): null {
   return null;
 }
 
-interface DetailSheetProps extends ItemDetailsProps {
+interface DetailSheetProps extends ItemContentProps {
   maxHeightDp: number;
   onHeightChange: (heightDp: number) => void;
 }
@@ -58,17 +55,7 @@ export function DetailSheet({
   const isFocused = useIsFocused();
 
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      maxDynamicContentSize={maxHeightDp}
-      enablePanDownToClose
-      onClose={onClose}
-    >
+    <BottomSheet {...BASE_SHEET_PROPS} maxDynamicContentSize={maxHeightDp} onClose={onClose}>
       {/* A screen opened from the sheet needs the back button for itself. */}
       {isFocused && <BackButtonHandler onPress={onClose} />}
       <BottomSheetScrollView>
@@ -76,7 +63,7 @@ export function DetailSheet({
           onLayout={event => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT_DP)}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <ItemDetails item={item} staticData={staticData} onClose={onClose} />
+          <ItemContent item={item} staticData={staticData} onClose={onClose} />
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

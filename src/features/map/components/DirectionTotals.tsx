@@ -10,9 +10,9 @@ import { Skeleton } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import {
-  TotalCaveatPill,
-  TotalDelayPill,
+  hasCaveat,
   TotalMinutes,
+  TotalStatusPill,
 } from '../../../shared/components/TravelTotalParts';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
@@ -28,14 +28,14 @@ interface TotalProps {
 function TotalRow({ destination, sections, onPress }: TotalProps): ReactElement {
   const { t } = useTranslation();
   const total = getTravelTotal(sections);
-  const hasCaveat = total.hasClosedSection || total.hasStaleSection;
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.line}>
         <Text variant="button" numberOfLines={1} style={styles.fill}>
           {t('common.towards', { destination })}
         </Text>
-        {hasCaveat ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />}
+        <TotalStatusPill total={total} />
         <TotalMinutes total={total} size={24} />
       </View>
       <SectionBar sections={sections} />
@@ -47,26 +47,22 @@ function TotalRow({ destination, sections, onPress }: TotalProps): ReactElement 
 function TotalColumn({ destination, sections, onPress }: TotalProps): ReactElement {
   const { t } = useTranslation();
   const total = getTravelTotal(sections);
-  const hasCaveat = total.hasClosedSection || total.hasStaleSection;
+
   return (
     <Touchable onPress={onPress} style={styles.column}>
       <View style={styles.line}>
-        <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
+        <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
           {t('common.to', { destination })}
         </Text>
         <TotalMinutes total={total} size={20} />
       </View>
       <View style={[styles.line, styles.pillLine]}>
-        {hasCaveat ? (
-          <TotalCaveatPill total={total} />
-        ) : (
-          <>
-            <View style={styles.fill}>
-              <SectionBar sections={sections} />
-            </View>
-            <TotalDelayPill total={total} />
-          </>
+        {!hasCaveat(total) && (
+          <View style={styles.fill}>
+            <SectionBar sections={sections} />
+          </View>
         )}
+        <TotalStatusPill total={total} />
       </View>
     </Touchable>
   );

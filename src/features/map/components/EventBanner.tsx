@@ -7,10 +7,10 @@ import { getMostSeriousType } from '../../../domain/events';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { LivePill } from '../../../shared/components/LivePill';
-import { Skeleton } from '../../../shared/components/Skeleton';
+import { SkeletonRow } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
 import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
 import {
   useActiveEvents,
@@ -47,10 +47,8 @@ function BannerFrame(props: BannerFrameProps): ReactElement {
 function BannerSkeleton(): ReactElement {
   return (
     <View aria-hidden style={[bannerStyles.banner, styles.banner]}>
-      <Skeleton style={styles.iconSkeleton} />
-      <View style={styles.lineSkeletons}>
-        <Skeleton style={styles.titleSkeleton} />
-        <Skeleton style={styles.subtitleSkeleton} />
+      <View style={bannerStyles.texts}>
+        <SkeletonRow />
       </View>
     </View>
   );
@@ -110,8 +108,4 @@ export function EventBanner({ isLive }: { isLive: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { paddingVertical: 7, paddingLeft: spacing.sm, paddingRight: spacing.md },
-  iconSkeleton: { width: 44, height: 44, borderRadius: radii.round },
-  lineSkeletons: { flex: 1, gap: spacing.sm },
-  titleSkeleton: { width: '50%', height: 14 },
-  subtitleSkeleton: { width: '35%', height: 10 },
 });

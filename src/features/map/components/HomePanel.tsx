@@ -17,8 +17,8 @@ import {
 } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import { useTracking } from '../../../store/hooks/useAppStore';
+import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 import { HomeCommuteRow } from '../../travelTimes/components/HomeCommuteRow';
-import { useLocationLimitation } from '../hooks/useLocationLimitation';
 import { DirectionTotals } from './DirectionTotals';
 
 const SHORTCUTS: { route: 'Events' | 'Cameras' | 'More'; icon: IconName }[] = [

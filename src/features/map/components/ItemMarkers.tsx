@@ -12,7 +12,7 @@ import type { MapComponents } from '../../../shared/services';
 import type { Coordinates } from '../../../shared/types/geo';
 import type { MapSelection } from '../../../shared/types/navigation';
 import { projectCoordinates } from '../../../shared/utils/mercator';
-import { isNearViewport, type Viewport } from '../utils/camera';
+import { isNearViewport, type Viewport } from '../utils/mapCamera';
 import type { MapItem } from '../utils/mapItems';
 import { layOutMarkers } from '../utils/markerLayout';
 import { MARKER_LAYERS, POLYLINE_LAYERS } from './mapLayers';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { showToast } from '../../../shared/components/Toast';
-import { useLocationLimitation } from '../hooks/useLocationLimitation';
+import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 import type { MapFocus } from '../hooks/useMapCamera';
 
 interface LocateButtonProps {

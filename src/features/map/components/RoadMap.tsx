@@ -7,7 +7,7 @@ import type { MapCamera, MapComponents } from '../../../shared/services';
 import type { MapSelection } from '../../../shared/types/navigation';
 import { useSession } from '../../../store/hooks/useAppStore';
 import { type MapFocus, useMapCamera } from '../hooks/useMapCamera';
-import { getLayoutZoom, type Viewport } from '../utils/camera';
+import { getLayoutZoom, type Viewport } from '../utils/mapCamera';
 import type { MapItem } from '../utils/mapItems';
 import { Carriageway } from './Carriageway';
 import { DriverMarker } from './DriverMarker';

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { ROUND_BUTTON_SIZE_DP } from '../../../shared/components/RoundButton';
 import { spacing } from '../../../shared/constants/theme';
-import type { Viewport } from '../utils/camera';
+import type { Viewport } from '../utils/mapCamera';
 
 /** Below this height, at the normal font scale, the full panel would leave too little map. */
 const MIN_REGULAR_HEIGHT_DP = 760;

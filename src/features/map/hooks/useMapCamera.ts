@@ -6,7 +6,12 @@ import type { RoadPoint } from '../../../domain/roadOrder';
 import type { RoadSegment } from '../../../shared/api/types';
 import type { MapCamera, MapHandle } from '../../../shared/services';
 import type { Coordinates } from '../../../shared/types/geo';
-import { getLayoutZoom, getRoadCamera, SELECTION_MIN_ZOOM, type Viewport } from '../utils/camera';
+import {
+  getLayoutZoom,
+  getRoadCamera,
+  SELECTION_MIN_ZOOM,
+  type Viewport,
+} from '../utils/mapCamera';
 import { getSelectedMarkerCoordinates } from '../utils/markerLayout';
 
 const CAMERA_MOVE_DURATION_MS = 250;

@@ -1,12 +1,15 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { StaticData } from '../../../shared/api/types';
 import { showToast } from '../../../shared/components/Toast';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { MapSelection, RootStackParamList } from '../../../shared/types/navigation';
-import { useActiveEvents, useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { useAppStore } from '../../../store/hooks/useAppStore';
+import { useActiveEvents } from '../../../store/hooks/useRoadData';
 import { findMapItem, getMapItems, type MapItem } from '../utils/mapItems';
 
 interface MapSelectionState {
@@ -16,20 +19,28 @@ interface MapSelectionState {
   clearSelection: () => void;
 }
 
+/**
+ * Undefined without road data. The query shares the structure of what `select` returns, so a
+ * clock tick that changes nothing keeps the same array, and the markers are not laid out again.
+ */
+function useMapItems(): MapItem[] | undefined {
+  const { queries } = useAppStore();
+  const events = useActiveEvents();
+  const nowMs = useNowMs();
+  const select = useCallback(
+    (staticData: StaticData) => getMapItems(staticData, events, nowMs),
+    [events, nowMs],
+  );
+  return useQuery({ ...queries.staticData, select }).data;
+}
+
 /** The map's items and the selected one, which is kept in Home's `selection` route parameter. */
 export function useMapSelection(): MapSelectionState {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList, 'Home'>>();
   const selection = useRoute<RouteProp<RootStackParamList, 'Home'>>().params?.selection;
-  const { data: staticData } = useStaticDataQuery();
-  const events = useActiveEvents();
-  const nowMs = useNowMs();
-
-  const items = useMemo(
-    () => (staticData ? getMapItems(staticData, events, nowMs) : []),
-    [staticData, events, nowMs],
-  );
-  const selectedItem = selection && findMapItem(items, selection);
+  const items = useMapItems();
+  const selectedItem = items && selection && findMapItem(items, selection);
 
   const selectItem = useCallback(
     (next: MapSelection) => navigation.setParams({ selection: next }),
@@ -40,7 +51,7 @@ export function useMapSelection(): MapSelectionState {
     [navigation],
   );
 
-  const isItemMissing = Boolean(staticData && selection && !selectedItem);
+  const isItemMissing = Boolean(items && selection && !selectedItem);
   useEffect(() => {
     if (isItemMissing) {
       clearSelection();
@@ -50,5 +61,5 @@ export function useMapSelection(): MapSelectionState {
     }
   }, [isItemMissing, clearSelection, navigation, t]);
 
-  return { items, selectedItem, selectItem, clearSelection };
+  return { items: items ?? [], selectedItem, selectItem, clearSelection };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findSegmentAt, type RoadPoint } from '../../../domain/roadOrder';
 import type { RoadSegment, StaticData } from '../../../shared/api/types';
+import { formatRoute } from '../../../shared/utils/formatRoute';
 
 /** "Towards Westport · Alpha › Bravo", from the section at `point` to the end of `lastSegment`. */
 export function useSectionLabel(
@@ -15,5 +16,5 @@ export function useSectionLabel(
   if (!segment) {
     return direction;
   }
-  return `${direction} · ${segment.fromJunction} › ${(lastSegment ?? segment).toJunction}`;
+  return `${direction} · ${formatRoute(segment.fromJunction, (lastSegment ?? segment).toJunction)}`;
 }

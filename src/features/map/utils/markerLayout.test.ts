@@ -12,7 +12,7 @@ import { getRoadIndex } from '../../../domain/roadGeometry';
 import type { StaticData, TrafficEvent } from '../../../shared/api/types';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import { getDistanceDp } from '../../../shared/utils/mercator';
-import { SELECTION_MIN_ZOOM } from './camera';
+import { SELECTION_MIN_ZOOM } from './mapCamera';
 import { getMapItems } from './mapItems';
 import { layOutMarkers, type PlacedMarker } from './markerLayout';
 

@@ -4,8 +4,8 @@ import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
 import { findPartitionPoint } from '../../../shared/utils/findPartitionPoint';
 import { getDistanceDp, type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
-import { SELECTION_MIN_ZOOM } from './camera';
 import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
+import { SELECTION_MIN_ZOOM } from './mapCamera';
 import type { MapItem } from './mapItems';
 import { getOffsetPoint, getRoadside } from './roadside';
 
@@ -68,7 +68,7 @@ function findIndexAtX(markersByX: PlacedMarker[], x: number): number {
 }
 
 /** `markersByX` is sorted, so only the few markers in a narrow column need a comparison. */
-function hasRoom(point: MapPoint, spacingDp: number, markersByX: PlacedMarker[]): boolean {
+function hasClearance(point: MapPoint, spacingDp: number, markersByX: PlacedMarker[]): boolean {
   const nearbyMarkers = markersByX.slice(
     findIndexAtX(markersByX, point.x - MAX_SPACING_DP),
     findIndexAtX(markersByX, point.x + MAX_SPACING_DP),
@@ -99,7 +99,7 @@ export function layOutMarkers({
     const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
     const point = getStackOffsetsDp(item, zoom)
       .map(stackOffsetDp => getOffsetPoint(roadside, offsetDp + stackOffsetDp))
-      .find(candidate => hasRoom(candidate, spacingDp, markersByX));
+      .find(candidate => hasClearance(candidate, spacingDp, markersByX));
 
     if (point) {
       const coordinates = unprojectPoint(point, zoom);

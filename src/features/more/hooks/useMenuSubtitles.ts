@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { getLowestPrices, PRICE_FRACTION_DIGITS } from '../../../domain/fuelPrices';
+import { hasCaveat } from '../../../shared/components/TravelTotalParts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { formatRoute } from '../../../shared/utils/formatRoute';
 import { useCommute } from '../../../store/hooks/useCommute';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 
@@ -15,9 +17,9 @@ export function useTravelTimesSubtitle(): string {
   if (commute.status !== 'ready') {
     return t('more.travelTimesSubtitle');
   }
-  const route = `${commute.entry} › ${commute.exit}`;
-  const { minutes, hasStaleSection, hasClosedSection } = commute.total;
-  if (minutes === null || hasStaleSection || hasClosedSection) {
+  const route = formatRoute(commute.entry, commute.exit);
+  const { minutes } = commute.total;
+  if (minutes === null || hasCaveat(commute.total)) {
     return route;
   }
   return `${route}, ${formatMinutes(minutes)} ${t('common.minutesUnit')}`;

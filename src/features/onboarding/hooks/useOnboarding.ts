@@ -32,14 +32,14 @@ export function useOnboarding(): Onboarding {
   const runtime = useRuntime();
   const permissions = usePermissions(state => state.permissions);
   const [step, setStep] = useState<PermissionName>(STEPS[0]);
-  const [answer, setAnswer] = useState<Onboarding['status']>('denied');
+  const [result, setResult] = useState<Onboarding['status']>('denied');
   const [isRequesting, setIsRequesting] = useState(false);
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   const nextStep = STEPS[STEPS.indexOf(step) + 1];
 
   function openStep(newStep: PermissionName): void {
     setStep(newStep);
-    setAnswer('denied');
+    setResult('denied');
   }
 
   function goForward(): void {
@@ -51,11 +51,11 @@ export function useOnboarding(): Onboarding {
   }
 
   /** Both platforms grant background location only on top of foreground location. */
-  async function getAnswer(): Promise<Onboarding['status']> {
+  async function requestStepPermission(): Promise<Onboarding['status']> {
     if (step === 'backgroundLocation' && permissions.location !== 'granted') {
-      const locationAnswer = await runtime.permissions.requestPermission('location');
-      if (locationAnswer !== 'granted') {
-        return locationAnswer;
+      const locationResult = await runtime.permissions.requestPermission('location');
+      if (locationResult !== 'granted') {
+        return locationResult;
       }
     }
     return runtime.permissions.requestPermission(step);
@@ -63,10 +63,10 @@ export function useOnboarding(): Onboarding {
 
   async function requestPermission(): Promise<void> {
     setIsRequesting(true);
-    const newAnswer = await getAnswer();
+    const newResult = await requestStepPermission();
     setIsRequesting(false);
-    if (newAnswer === 'blocked' || newAnswer === 'approximate') {
-      setAnswer(newAnswer);
+    if (newResult === 'blocked' || newResult === 'approximate') {
+      setResult(newResult);
     } else {
       goForward();
     }
@@ -74,7 +74,7 @@ export function useOnboarding(): Onboarding {
 
   return {
     step,
-    status: permissions[step] === 'granted' ? 'granted' : answer,
+    status: permissions[step] === 'granted' ? 'granted' : result,
     isRequesting,
     requestPermission,
     resolveStatus: () => runtime.permissions.resolveLimitation(LIMITATIONS[step]),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDirections } from '../../../domain/roadOrder';
-import { OptionalDirectionControl } from '../../../shared/components/OptionalDirectionControl';
+import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { Pill } from '../../../shared/components/Pill';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { TextField } from '../../../shared/components/TextField';
@@ -21,7 +21,7 @@ interface LocationFieldsProps {
   shouldPrefill: boolean;
 }
 
-function GpsButton({ shouldPrefill }: LocationFieldsProps): ReactElement | null {
+function GpsKmAccessory({ shouldPrefill }: LocationFieldsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
   const { setValue } = useFormContext<ReportDraft>();
@@ -78,7 +78,7 @@ export function LocationFields({ shouldPrefill }: LocationFieldsProps): ReactEle
         <OptionalDirectionControl
           directions={getDirections(staticData.segments)}
           destinations={staticData.road.destinations}
-          unknownLabel={t('common.unknownDirection')}
+
           value={field.value}
           onChange={field.onChange}
         />
@@ -89,7 +89,7 @@ export function LocationFields({ shouldPrefill }: LocationFieldsProps): ReactEle
         prefix="km"
         placeholder={t('reports.form.kmPlaceholder')}
         inputMode="decimal"
-        accessory={<GpsButton shouldPrefill={shouldPrefill} />}
+        accessory={<GpsKmAccessory shouldPrefill={shouldPrefill} />}
       />
     </View>
   );

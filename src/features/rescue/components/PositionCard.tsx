@@ -11,10 +11,8 @@ import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useAlertLimitations } from '../../../store/hooks/usePermissions';
+import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 import { usePositionText } from '../hooks/usePositionText';
-
-const LOCATION_LIMITATIONS = ['location_denied', 'location_approximate', 'location_switched_off'];
 
 interface CardLayoutProps {
   icon: IconName;
@@ -78,7 +76,7 @@ function KnownPositionCard({
 function MissingPositionCard({ onEnter }: { onEnter: () => void }): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useRuntime();
-  const limitation = useAlertLimitations().find(name => LOCATION_LIMITATIONS.includes(name));
+  const limitation = useLocationLimitation();
   const enterAction = { label: t('rescue.position.enter'), onPress: onEnter };
 
   if (!limitation) {

@@ -11,10 +11,10 @@ import {
 } from '../../../domain/statedPosition';
 import type { Direction, StaticData } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
+import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { FormScreen } from '../../../shared/components/FormScreen';
 import { ListRow } from '../../../shared/components/ListRow';
-import { OptionalDirectionControl } from '../../../shared/components/OptionalDirectionControl';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { colors } from '../../../shared/constants/theme';
@@ -30,7 +30,7 @@ const METHODS = ['marker', 'section'] as const;
 
 type SelectPosition = (position: StatedPosition) => void;
 
-function GpsButton({ onSelect }: { onSelect: SelectPosition }): ReactElement | null {
+function GpsPositionButton({ onSelect }: { onSelect: SelectPosition }): ReactElement | null {
   const { t } = useTranslation();
   const position = useGpsPosition();
   if (!position) {
@@ -69,7 +69,7 @@ function RoadFields({
       <OptionalDirectionControl
         directions={directions}
         destinations={road.destinations}
-        unknownLabel={t('common.unknownDirection')}
+
         value={direction}
         onChange={onDirectionChange}
       />
@@ -137,7 +137,7 @@ export function PositionPicker({
           message={t('rescue.picker.noRoadHint', { number: EMERGENCY_NUMBER })}
         />
       )}
-      <GpsButton onSelect={selectPosition} />
+      <GpsPositionButton onSelect={selectPosition} />
     </FormScreen>
   );
 }

@@ -5,8 +5,8 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { getDirections } from '../../../domain/roadOrder';
 import type { StatedPosition } from '../../../domain/statedPosition';
+import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { FormScreen } from '../../../shared/components/FormScreen';
-import { OptionalDirectionControl } from '../../../shared/components/OptionalDirectionControl';
 import { TextField } from '../../../shared/components/TextField';
 import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
@@ -64,7 +64,7 @@ export function RescueFields({
         <OptionalDirectionControl
           directions={getDirections(staticData.segments)}
           destinations={staticData.road.destinations}
-          unknownLabel={t('common.unknownDirection')}
+
           value={direction.value}
           onChange={direction.onChange}
         />

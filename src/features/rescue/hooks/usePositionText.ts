@@ -17,7 +17,7 @@ interface PositionText {
   lines: string[];
 }
 
-/** Words a position so that it can be read out over the phone. */
+/** Formats a position so that it can be read out over the phone. */
 export function usePositionText(
   { lat, lng, km, accuracyM }: StatedPosition,
   direction: Direction | null,

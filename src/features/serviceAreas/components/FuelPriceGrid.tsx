@@ -89,7 +89,7 @@ export function FuelPriceGrid({
         })}
       </View>
       <PriceDateNote prices={recentPrices} nowMs={nowMs} />
-      <PriceDateNote prices={outdatedPrices} nowMs={nowMs} showFuels={recentPrices.length > 0} />
+      <PriceDateNote prices={outdatedPrices} nowMs={nowMs} hasFuelNames={recentPrices.length > 0} />
     </View>
   );
 }

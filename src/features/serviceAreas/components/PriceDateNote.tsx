@@ -14,14 +14,14 @@ interface PriceDateNoteProps {
   prices: FuelPrice[];
   nowMs: number;
   /** Names the fuels, when the note applies to only some of those on screen. */
-  showFuels?: boolean;
+  hasFuelNames?: boolean;
 }
 
 /** The update date of the oldest of `prices`, or nothing when there are none. */
 export function PriceDateNote({
   prices,
   nowMs,
-  showFuels = false,
+  hasFuelNames = false,
 }: PriceDateNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
@@ -32,7 +32,7 @@ export function PriceDateNote({
   const updatedAtMs = Math.min(...prices.map(price => Date.parse(price.updatedAt)));
   const isOutdated = prices.some(price => isPriceOutdated(price, nowMs));
   const parts: string[] = [];
-  if (showFuels) {
+  if (hasFuelNames) {
     parts.push(prices.map(price => t(`common.fuel.${price.fuel}`)).join(', '));
   }
   parts.push(

@@ -13,6 +13,7 @@ import { colors } from '../../../shared/constants/theme';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { formatRoute } from '../../../shared/utils/formatRoute';
 import { FuelPriceRow } from './FuelPriceRow';
 import { ServiceAreaCard } from './ServiceAreaCard';
 import { ServiceAreaHeading } from './ServiceAreaHeading';
@@ -44,7 +45,7 @@ export function ServiceAreaDetails({
         <ServiceAreaHeading
           road={road}
           serviceArea={serviceArea}
-          title={segment ? `${segment.fromJunction} › ${segment.toJunction}` : road.name}
+          title={segment ? formatRoute(segment.fromJunction, segment.toJunction) : road.name}
         />
       </Card>
       <SectionLabel>{t('serviceAreas.fuelPrices')}</SectionLabel>

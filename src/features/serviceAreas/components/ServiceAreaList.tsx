@@ -6,7 +6,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getLowestPrices } from '../../../domain/fuelPrices';
 import { getDirections, getPointsInDrivingOrder } from '../../../domain/roadOrder';
 import type { ServiceArea, StaticData } from '../../../shared/api/types';
-import { type DirectionChoice, DirectionFilter } from '../../../shared/components/DirectionFilter';
+import {
+  type DirectionChoice,
+  DirectionFilter,
+} from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Pill } from '../../../shared/components/Pill';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
@@ -68,8 +71,8 @@ export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): R
       {roadHasServiceAreas && (
         <View style={styles.filter}>
           <DirectionFilter
-            road={road}
             directions={getDirections(segments)}
+            destinations={road.destinations}
             value={direction}
             onChange={setDirection}
           />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FUELS } from '../../../domain/fuelPrices';
 import { Card } from '../../../shared/components/Card';
-import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
+import { Skeleton, SkeletonRow } from '../../../shared/components/Skeleton';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 
 const LIST_CARD_COUNT = 4;
@@ -14,7 +14,7 @@ export function ServiceAreaListSkeleton(): ReactElement {
       <Skeleton style={styles.filter} />
       {Array.from({ length: LIST_CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
-          <SkeletonCards count={1} />
+          <SkeletonRow />
           <View style={styles.cells}>
             {FUELS.map(fuel => (
               <Skeleton key={fuel} style={styles.cell} />
@@ -28,7 +28,7 @@ export function ServiceAreaListSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   filter: { height: MIN_TOUCH_TARGET_DP },
-  card: { padding: 0 },
-  cells: { flexDirection: 'row', gap: 6, padding: spacing.lg, paddingTop: 0 },
+  card: { gap: spacing.md },
+  cells: { flexDirection: 'row', gap: 6 },
   cell: { flex: 1, height: 56 },
 });

@@ -18,9 +18,9 @@ type ServiceAreaScreenProps = NativeStackScreenProps<RootStackParamList, 'Servic
 
 export function ServiceAreaScreen({ navigation, route }: ServiceAreaScreenProps): ReactElement {
   const { t } = useTranslation();
-  const staticQuery = useStaticDataQuery();
-  const status = useQueryStatus([staticQuery]);
-  const staticData = staticQuery.data;
+  const staticDataQuery = useStaticDataQuery();
+  const status = useQueryStatus([staticDataQuery]);
+  const staticData = staticDataQuery.data;
 
   if (!staticData) {
     return (

@@ -10,13 +10,13 @@ import { ServiceAreaListSkeleton } from '../components/ServiceAreaListSkeleton';
 
 export function ServiceAreasScreen(): ReactElement {
   const { t } = useTranslation();
-  const staticQuery = useStaticDataQuery();
-  const status = useQueryStatus([staticQuery]);
+  const staticDataQuery = useStaticDataQuery();
+  const status = useQueryStatus([staticDataQuery]);
 
   return (
     <Screen title={t('serviceAreas.title')} status={status}>
-      {staticQuery.data ? (
-        <ServiceAreaList staticData={staticQuery.data} status={status} />
+      {staticDataQuery.data ? (
+        <ServiceAreaList staticData={staticDataQuery.data} status={status} />
       ) : (
         <QueryPlaceholder status={status} skeleton={<ServiceAreaListSkeleton />} />
       )}

@@ -8,9 +8,9 @@ import { useAlertLimitations } from '../../../store/hooks/usePermissions';
 
 /** "Alerts only work while Corsia is open" is untrue while they do not work at all. */
 function selectLimitations(limitations: AlertLimitation[]): AlertLimitation[] {
-  const lacksLocation =
+  const isLocationUnavailable =
     limitations.includes('location_denied') || limitations.includes('location_approximate');
-  return lacksLocation
+  return isLocationUnavailable
     ? limitations.filter(limitation => limitation !== 'background_location_denied')
     : limitations;
 }

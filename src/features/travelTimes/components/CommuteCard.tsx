@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../../shared/components/IconButton';
 import { SectionBar } from '../../../shared/components/SectionBar';
 import { Text } from '../../../shared/components/Text';
 import {
@@ -13,10 +14,10 @@ import {
 import { colors, spacing } from '../../../shared/constants/theme';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { formatRoute } from '../../../shared/utils/formatRoute';
 import type { CommuteSummary } from '../../../store/hooks/useCommute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
 import { commuteStyles } from './commuteStyles';
-import { InlineIconButton } from './InlineIconButton';
 import { ReverseCommuteButton } from './ReverseCommuteButton';
 
 export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElement {
@@ -32,7 +33,7 @@ export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElem
           {t('commute.title')}
         </Text>
         <ReverseCommuteButton commute={commute} />
-        <InlineIconButton
+        <IconButton
           icon="pencil-outline"
           label={t('commute.edit')}
           onPress={() => navigation.navigate('CommutePicker')}
@@ -41,10 +42,9 @@ export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElem
       <View style={styles.body}>
         <View style={styles.summary}>
           <View style={commuteStyles.texts}>
-            <Text
-              variant="button"
-              style={styles.route}
-            >{`${commute.entry} › ${commute.exit}`}</Text>
+            <Text variant="button" style={styles.route}>
+              {formatRoute(commute.entry, commute.exit)}
+            </Text>
             <Text variant="caption" color={colors.textSecondary}>
               {`${formatDistance(commute.lengthKm * METRES_PER_KM)} · ${details}`}
             </Text>

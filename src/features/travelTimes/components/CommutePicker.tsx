@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { findCommuteRoute, getJunctions } from '../../../domain/commute';
 import type { RoadSegment } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -13,7 +14,6 @@ import { spacing } from '../../../shared/constants/theme';
 import type { CommuteState } from '../../../store/commuteStore';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { useCommute } from '../../../store/hooks/useCommute';
-import { InlineIconButton } from './InlineIconButton';
 import { JunctionRow } from './JunctionRow';
 
 const ENDS = ['entry', 'exit'] as const;
@@ -55,7 +55,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
       title={t('commute.title')}
       headerAccessory={
         commute.status === 'ready' && (
-          <InlineIconButton
+          <IconButton
             icon="trash-can-outline"
             label={t('commute.remove')}
             onPress={() => saveAndClose(null)}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '../../../shared/components/IconButton';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/constants/theme';
 import { commuteStyles } from './commuteStyles';
-import { InlineIconButton } from './InlineIconButton';
 
 interface CommutePromptProps {
   isJunctionRemoved: boolean;
@@ -39,7 +39,7 @@ export function CommutePrompt({ isJunctionRemoved, onDismiss }: CommutePromptPro
         </View>
       </Touchable>
       {onDismiss && (
-        <InlineIconButton
+        <IconButton
           icon="close"
           label={t('common.notNow')}
           color={colors.textMuted}

@@ -5,12 +5,9 @@ import { useStore } from 'zustand';
 
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import {
-  TotalCaveatPill,
-  TotalDelayPill,
-  TotalMinutes,
-} from '../../../shared/components/TravelTotalParts';
+import { TotalMinutes, TotalStatusPill } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { formatRoute } from '../../../shared/utils/formatRoute';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { type CommuteSummary, useCommute } from '../../../store/hooks/useCommute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
@@ -22,14 +19,14 @@ function CommuteRow({ commute }: { commute: CommuteSummary }): ReactElement {
   const navigation = useNavigation();
   const details = useCommuteDetails(commute);
   const { total } = commute;
-  const hasCaveat = total.hasClosedSection || total.hasStaleSection;
+
   return (
     <View style={[commuteStyles.frame, commuteStyles.row]}>
       <Touchable onPress={() => navigation.navigate('TravelTimes')} style={commuteStyles.rowButton}>
         <View style={commuteStyles.texts}>
           <View style={styles.line}>
             <Text variant="rowTitle" numberOfLines={1} style={commuteStyles.texts}>
-              {`${commute.entry} › ${commute.exit}`}
+              {formatRoute(commute.entry, commute.exit)}
             </Text>
             <TotalMinutes total={total} size={24} />
           </View>
@@ -37,7 +34,7 @@ function CommuteRow({ commute }: { commute: CommuteSummary }): ReactElement {
             <Text variant="caption" color={colors.textSecondary} style={commuteStyles.texts}>
               {details}
             </Text>
-            {hasCaveat ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />}
+            <TotalStatusPill total={total} />
           </View>
         </View>
       </Touchable>

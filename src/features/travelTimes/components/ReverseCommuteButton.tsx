@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../../../shared/components/IconButton';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import type { CommuteSummary } from '../../../store/hooks/useCommute';
-import { InlineIconButton } from './InlineIconButton';
 
 export function ReverseCommuteButton({ commute }: { commute: CommuteSummary }): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   return (
-    <InlineIconButton
+    <IconButton
       icon="swap-horizontal"
       label={t('commute.reverse')}
       onPress={() =>

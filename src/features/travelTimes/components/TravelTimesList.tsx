@@ -5,12 +5,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
 import { getSections, getTravelTotal } from '../../../domain/travelTimes';
 import type { Direction, StaticData, TravelTime } from '../../../shared/api/types';
+import { DirectionControl } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Notice } from '../../../shared/components/Notice';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Divider } from '../../../shared/components/RowGroup';
 import { screenContentStyle } from '../../../shared/components/Screen';
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
 import {
@@ -78,12 +78,9 @@ export function TravelTimesList({
       ) : (
         <CommutePrompt isJunctionRemoved={commute.status === 'junction_removed'} />
       )}
-      <SegmentedControl
-        label={t('common.direction')}
-        options={directions.map(value => ({
-          value,
-          label: t('common.to', { destination: staticData.road.destinations[value] }),
-        }))}
+      <DirectionControl
+        directions={directions}
+        destinations={staticData.road.destinations}
         value={direction}
         onChange={setChosenDirection}
       />

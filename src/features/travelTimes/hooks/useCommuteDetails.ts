@@ -7,7 +7,7 @@ import type { CommuteSummary } from '../../../store/hooks/useCommute';
 export function useCommuteDetails({ events, checkpointCount }: CommuteSummary): string {
   const { t } = useTranslation();
 
-  function describeEvents(): string {
+  function formatEventCount(): string {
     const mostSerious = getMostSeriousType(events);
     if (!mostSerious) {
       return t('commute.noEvents');
@@ -18,5 +18,5 @@ export function useCommuteDetails({ events, checkpointCount }: CommuteSummary): 
       : t('commute.eventCount', { count });
   }
 
-  return `${describeEvents()} · ${t('commute.checkpointCount', { count: checkpointCount })}`;
+  return `${formatEventCount()} · ${t('commute.checkpointCount', { count: checkpointCount })}`;
 }

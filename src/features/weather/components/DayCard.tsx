@@ -4,22 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Forecast } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
-import { Icon, type IconName } from '../../../shared/components/Icon';
+import { Icon } from '../../../shared/components/Icon';
+import type { Stat } from '../../../shared/components/StatRow';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useForecastStats } from '../hooks/useForecastStats';
 import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
 import { TemperatureRange } from './TemperatureRange';
 
-interface InlineMeasureProps {
-  icon: IconName;
-  value: string;
-  label: string;
-}
-
-function InlineMeasure({ icon, value, label }: InlineMeasureProps): ReactElement {
+function InlineStat({ icon, value, label }: Stat): ReactElement {
   return (
-    <View role="img" aria-label={`${label} ${value}`} style={styles.measure}>
+    <View role="img" aria-label={`${label} ${value}`} style={styles.stat}>
       <Icon name={icon} size={15} color={colors.textSecondary} />
       <Text variant="caption" color={colors.textSecondary}>
         {value}
@@ -32,6 +28,7 @@ export function DayCard({ forecast }: { forecast: Forecast }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { icon, color } = FORECAST_APPEARANCES[forecast.icon];
+  const stats = useForecastStats(forecast);
 
   return (
     <Card accessible style={styles.card}>
@@ -42,13 +39,10 @@ export function DayCard({ forecast }: { forecast: Forecast }): ReactElement {
         <Text variant="rowTitle" style={styles.weekday}>
           {formatDate(forecast.date, 'dddd')}
         </Text>
-        <View style={styles.measures}>
-          <InlineMeasure icon="water" value={`${forecast.rainPct}%`} label={t('weather.rain')} />
-          <InlineMeasure
-            icon="weather-windy"
-            value={`${forecast.windKmh} km/h`}
-            label={t('weather.wind')}
-          />
+        <View style={styles.stats}>
+          {stats.map(stat => (
+            <InlineStat key={stat.label} {...stat} />
+          ))}
         </View>
       </View>
       <TemperatureRange forecast={forecast} size={32} />
@@ -60,6 +54,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   weekday: { textTransform: 'capitalize' },
-  measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  measure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stat: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -5,15 +5,16 @@ import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-nat
 
 import type { Forecast } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
-import { Icon, type IconName } from '../../../shared/components/Icon';
-import { NumberText } from '../../../shared/components/NumberText';
+import { Icon } from '../../../shared/components/Icon';
+import { StatRow } from '../../../shared/components/StatRow';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useForecastStats } from '../hooks/useForecastStats';
 import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
 import { TemperatureRange } from './TemperatureRange';
 
-function Sky({ glowColor }: { glowColor: string }): ReactElement {
+function SkyGradient({ glowColor }: { glowColor: string }): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
@@ -34,32 +35,15 @@ function Sky({ glowColor }: { glowColor: string }): ReactElement {
   );
 }
 
-interface MeasureProps {
-  icon: IconName;
-  value: string;
-  label: string;
-}
-
-function Measure({ icon, value, label }: MeasureProps): ReactElement {
-  return (
-    <View accessible style={styles.measure}>
-      <Icon name={icon} color={colors.accent} />
-      <NumberText value={value} size={24} />
-      <Text variant="caption" color={colors.textSecondary} style={styles.measureLabel}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { icon, color } = FORECAST_APPEARANCES[forecast.icon];
+  const stats = useForecastStats(forecast);
 
   return (
     <Card style={styles.card}>
-      <Sky glowColor={color} />
+      <SkyGradient glowColor={color} />
       <View accessible>
         <Text variant="label" color={colors.textSecondary}>
           {t('weather.today', { date: formatDate(forecast.date, 'ddd D MMM') })}
@@ -72,14 +56,7 @@ export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
           <Icon name={icon} color={color} size={92} />
         </View>
       </View>
-      <View style={styles.measures}>
-        <Measure icon="water" value={`${forecast.rainPct}%`} label={t('weather.rain')} />
-        <Measure
-          icon="weather-windy"
-          value={`${forecast.windKmh} km/h`}
-          label={t('weather.wind')}
-        />
-      </View>
+      <StatRow stats={stats} style={styles.stats} />
     </Card>
   );
 }
@@ -88,12 +65,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: 20, overflow: 'hidden' },
   summary: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
   texts: { flex: 1 },
-  measures: {
-    flexDirection: 'row',
+  stats: {
+    padding: 0,
     paddingTop: spacing.lg,
+    borderRadius: 0,
     borderTopWidth: 1,
     borderColor: withOpacity(colors.info, 0.2),
+    backgroundColor: colors.transparent,
   },
-  measure: { flex: 1, alignItems: 'center', gap: 2 },
-  measureLabel: { textAlign: 'center' },
 });

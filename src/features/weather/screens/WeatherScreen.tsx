@@ -30,11 +30,11 @@ function WeatherSkeleton(): ReactElement {
 
 export function WeatherScreen(): ReactElement {
   const { t } = useTranslation();
-  const staticQuery = useStaticDataQuery();
+  const staticDataQuery = useStaticDataQuery();
   const forecastsQuery = useQuery(useAppStore().queries.forecasts);
-  const status = useQueryStatus([staticQuery, forecastsQuery], MAX_LIVE_AGE_MS);
+  const status = useQueryStatus([staticDataQuery, forecastsQuery], MAX_LIVE_AGE_MS);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const provinces = staticQuery.data?.road.provinces;
+  const provinces = staticDataQuery.data?.road.provinces;
 
   return (
     <Screen title={t('weather.title')} status={status}>

@@ -14,14 +14,14 @@ import { StalePill } from '../../../cameras/components/StalePill';
 
 interface CameraThumbnailProps {
   camera: Camera;
-  showAge?: boolean;
+  isAgeVisible?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the frame that /cameras names: the one in the static data may be long gone. */
 export function CameraThumbnail({
   camera,
-  showAge = false,
+  isAgeVisible = false,
   style,
 }: CameraThumbnailProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function CameraThumbnail({
       style={style}
     >
       <StalePill capturedAt={capturedAt} nowMs={nowMs} />
-      {showAge && capturedAt !== null && (
+      {isAgeVisible && capturedAt !== null && (
         <Text variant="captionStrong" style={styles.age}>
           {formatAge(capturedAt, nowMs)}
         </Text>

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { StaticData } from '../../../../shared/api/types';
-import { Icon } from '../../../../shared/components/Icon';
+import { IconButton } from '../../../../shared/components/IconButton';
 import { Text } from '../../../../shared/components/Text';
-import { Touchable } from '../../../../shared/components/Touchable';
-import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../../shared/constants/theme';
+import { colors, spacing } from '../../../../shared/constants/theme';
 
 export const DETAIL_ICON_SIZE_DP = 52;
 
 /** What the content of every detail sheet receives. */
-export interface DetailsProps {
+export interface SheetContentProps {
   staticData: StaticData;
   onClose: () => void;
 }
@@ -41,9 +40,13 @@ export function DetailHeader({ icon, title, subtitle, onClose }: DetailHeaderPro
           {subtitle}
         </Text>
       </View>
-      <Touchable aria-label={t('common.close')} onPress={onClose} style={styles.close}>
-        <Icon name="close" size={22} color={colors.textMuted} />
-      </Touchable>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        color={colors.textMuted}
+        onPress={onClose}
+        style={styles.close}
+      />
     </View>
   );
 }
@@ -52,13 +55,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   title: { marginRight: spacing.xxl },
-  close: {
-    position: 'absolute',
-    top: 0,
-    right: -spacing.md,
-    width: MIN_TOUCH_TARGET_DP,
-    height: MIN_TOUCH_TARGET_DP,
-    alignItems: 'center',
-    paddingTop: spacing.xs,
-  },
+  close: { position: 'absolute', top: -spacing.sm, right: -spacing.md },
 });

@@ -7,9 +7,9 @@ import { colors, mapColors } from '../../../../shared/constants/theme';
 export const CANVAS = { width: 390, height: 320 };
 
 /** The map extends this far beyond each edge of the canvas, to fill any screen at any scale. */
-const BLEED = 320;
-const WIDTH = CANVAS.width + 2 * BLEED;
-const HEIGHT = CANVAS.height + 2 * BLEED;
+const CANVAS_MARGIN = 320;
+const WIDTH = CANVAS.width + 2 * CANVAS_MARGIN;
+const HEIGHT = CANVAS.height + 2 * CANVAS_MARGIN;
 
 const PARKS = [
   'M74-110C110-90 150-20 186 34S250 140 236 158 160 110 112 70 44 10 56-40 56-118 74-110Z',
@@ -45,7 +45,7 @@ export function MapDrawing(): ReactElement {
     <Svg
       width={WIDTH}
       height={HEIGHT}
-      viewBox={`${-BLEED} ${-BLEED} ${WIDTH} ${HEIGHT}`}
+      viewBox={`${-CANVAS_MARGIN} ${-CANVAS_MARGIN} ${WIDTH} ${HEIGHT}`}
       style={styles.map}
     >
       <Path d={PARKS.join('')} fill={mapColors.park} />
@@ -67,5 +67,5 @@ export function MapDrawing(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', top: -BLEED, left: -BLEED },
+  map: { position: 'absolute', top: -CANVAS_MARGIN, left: -CANVAS_MARGIN },
 });

@@ -8,13 +8,13 @@ import { IconCircle } from '../../../../shared/components/IconCircle';
 import { CAMERA_ICON } from '../../../../shared/constants/trafficAppearance';
 import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { CameraThumbnail } from './CameraThumbnail';
-import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
+import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 
-export function CameraDetails({
+export function CameraSheetContent({
   camera,
   staticData,
   onClose,
-}: DetailsProps & { camera: Camera }): ReactElement {
+}: SheetContentProps & { camera: Camera }): ReactElement {
   const { t } = useTranslation();
   const locationLabel = useLocationLabel(staticData.road, camera);
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function CameraDetails({
         subtitle={locationLabel}
         onClose={onClose}
       />
-      <CameraThumbnail camera={camera} showAge />
+      <CameraThumbnail camera={camera} isAgeVisible />
       <Button
         icon="fullscreen"
         label={t('map.camera.open')}

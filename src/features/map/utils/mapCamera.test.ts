@@ -1,7 +1,7 @@
 import { createTestRoadSegments, getTestRoadCoordinates } from '../../../../dev/testing/testRoad';
 import { MIN_MAP_ZOOM } from '../../../shared/services/map';
 import { type MapPoint, projectCoordinates } from '../../../shared/utils/mercator';
-import { getLayoutZoom, getRoadCamera, type Viewport } from './camera';
+import { getLayoutZoom, getRoadCamera, type Viewport } from './mapCamera';
 
 function createViewport(overrides: Partial<Viewport> = {}): Viewport {
   const padding = { top: 100, bottom: 300 };

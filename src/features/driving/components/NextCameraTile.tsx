@@ -43,7 +43,7 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
 }
 
 /** `camera` is undefined when no camera is ahead. */
-export const CameraTile = memo(function CameraTile({
+export const NextCameraTile = memo(function NextCameraTile({
   camera,
 }: {
   camera: Camera | undefined;

@@ -11,13 +11,13 @@ import { SERVICE_AREA_ICON } from '../../../../shared/constants/trafficAppearanc
 import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { FuelPriceGrid } from '../../../serviceAreas/components/FuelPriceGrid';
 import { NavigateButton } from '../../../serviceAreas/components/NavigateButton';
-import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
+import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 
-export function ServiceAreaDetails({
+export function ServiceAreaSheetContent({
   serviceArea,
   staticData,
   onClose,
-}: DetailsProps & { serviceArea: ServiceArea }): ReactElement {
+}: SheetContentProps & { serviceArea: ServiceArea }): ReactElement {
   const { t } = useTranslation();
   const locationLabel = useLocationLabel(staticData.road, serviceArea);
   const navigation = useNavigation();

@@ -5,6 +5,7 @@ import { getKmSign } from '../../../../domain/roadOrder';
 import { getTravelTotal } from '../../../../domain/travelTimes';
 import type { TrafficEvent } from '../../../../shared/api/types';
 import { IconCircle } from '../../../../shared/components/IconCircle';
+import { type Stat, StatRow } from '../../../../shared/components/StatRow';
 import { Text } from '../../../../shared/components/Text';
 import { colors } from '../../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../../shared/constants/trafficAppearance';
@@ -14,8 +15,7 @@ import type { Section } from '../../../../shared/types/traffic';
 import { useSections } from '../../../../store/hooks/useRoadData';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { findNearestCamera, getEventSections } from '../../utils/itemContext';
-import { DetailFigures, type Figure } from './DetailFigures';
-import { DETAIL_ICON_SIZE_DP, DetailHeader, type DetailsProps } from './DetailHeader';
+import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 import { NearestCameraRow } from './NearestCameraRow';
 
 function useDelayText(sections: Section[]): string {
@@ -31,11 +31,11 @@ function useDelayText(sections: Section[]): string {
   return minutes > 0 ? t('common.delay', { minutes }) : t('map.event.noDelay');
 }
 
-export function EventDetails({
+export function EventSheetContent({
   event,
   staticData,
   onClose,
-}: DetailsProps & { event: TrafficEvent }): ReactElement {
+}: SheetContentProps & { event: TrafficEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatKmRange, formatTimeOrDate } = useFormatter();
   const nowMs = useNowMs();
@@ -47,18 +47,18 @@ export function EventDetails({
 
   const { icon, color } = EVENT_APPEARANCES[event.type];
   const camera = findNearestCamera(staticData.cameras, start);
-  const figures: Figure[] = [
+  const stats: Stat[] = [
     {
       icon: 'map-marker-distance',
       value: formatKmRange(event.startKm, event.endKm),
-      label: t('map.figure.km'),
+      label: t('map.stat.km'),
     },
     {
       icon: 'clock-outline',
       value: formatTimeOrDate(event.startedAt, nowMs),
-      label: t('map.figure.since'),
+      label: t('map.stat.since'),
     },
-    { icon: 'timer-sand', value: delayText, label: t('map.figure.delay') },
+    { icon: 'timer-sand', value: delayText, label: t('map.stat.delay') },
   ];
 
   return (
@@ -75,7 +75,7 @@ export function EventDetails({
           {t('map.event.endsAt', { time: formatDateTime(event.endsAt, nowMs) })}
         </Text>
       )}
-      <DetailFigures figures={figures} />
+      <StatRow stats={stats} />
       {camera && <NearestCameraRow camera={camera} />}
     </>
   );

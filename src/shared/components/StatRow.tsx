@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors, radii, spacing } from '../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { NumberText } from './NumberText';
+import { Text } from './Text';
+
+/** Three columns leave little width for larger text on a small phone. */
+const MAX_STAT_FONT_SCALE = 1.15;
+
+export interface Stat {
+  icon: IconName;
+  value: string;
+  label: string;
+}
+
+interface StatRowProps {
+  stats: Stat[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Two or three values side by side, each between its icon and its label. */
+export function StatRow({ stats, style }: StatRowProps): ReactElement {
+  return (
+    <View style={[styles.row, style]}>
+      {stats.map(({ icon, value, label }) => (
+        <View key={label} accessible style={styles.stat}>
+          <Icon name={icon} size={22} color={colors.accent} />
+          <NumberText value={value} size={22} maxFontSizeMultiplier={MAX_STAT_FONT_SCALE} />
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={MAX_STAT_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  stat: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  label: { textAlign: 'center' },
+});
