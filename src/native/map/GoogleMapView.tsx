@@ -25,6 +25,11 @@ import { toLatLng } from './toLatLng';
  */
 const CAMERA_MOVE_DELAY_MS = 50;
 
+interface CameraMove {
+  camera: MapCamera;
+  durationMs: number;
+}
+
 function toGoogleCamera({ center, zoom }: MapCamera): Camera {
   return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
 }
@@ -39,9 +44,10 @@ export function GoogleMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [widthDp, setWidthDp] = useState(useWindowDimensions().width);
-  const [isReady, setIsReady] = useState(false);
-  // The initial camera is applied again once the map is ready and has its padding.
-  const [move, setMove] = useState({ camera: initialCamera, durationMs: 0 });
+  // Android recreates the map, at its old camera, each time that another screen has covered it.
+  const [readyCount, setReadyCount] = useState(0);
+  // The latest move is applied each time that the map is ready, until a gesture supersedes it.
+  const [move, setMove] = useState<CameraMove | null>({ camera: initialCamera, durationMs: 0 });
 
   useImperativeHandle(
     ref,
@@ -50,7 +56,7 @@ export function GoogleMapView({
   );
 
   useEffect(() => {
-    if (!isReady) {
+    if (readyCount === 0 || !move) {
       return undefined;
     }
     const timer = setTimeout(() => {
@@ -62,9 +68,12 @@ export function GoogleMapView({
       }
     }, CAMERA_MOVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isReady, move]);
+  }, [readyCount, move]);
 
   function handleRegionChange(region: Region, { isGesture = false }: Details): void {
+    if (isGesture) {
+      setMove(null);
+    }
     const center = { lat: region.latitude, lng: region.longitude };
     onCameraChange({ center, zoom: getZoomForSpan(region.longitudeDelta, widthDp) }, isGesture);
   }
@@ -85,7 +94,7 @@ export function GoogleMapView({
       userInterfaceStyle="dark"
       loadingBackgroundColor={mapColors.land}
       initialCamera={toGoogleCamera(initialCamera)}
-      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+      mapPadding={readyCount > 0 ? { ...padding, left: 0, right: 0 } : undefined}
       paddingAdjustmentBehavior="never"
       minZoomLevel={MIN_MAP_ZOOM}
       maxZoomLevel={MAX_MAP_ZOOM}
@@ -96,7 +105,7 @@ export function GoogleMapView({
       showsBuildings={false}
       showsIndoors={false}
       onLayout={event => setWidthDp(event.nativeEvent.layout.width)}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount(count => count + 1)}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
     >

@@ -105,6 +105,31 @@ describe('MapView', () => {
     expect(mockNativeMap.setCamera.mock.calls).toEqual([[EXPECTED_CAMERA]]);
   });
 
+  it('repeats the latest move when Android recreates the map', () => {
+    const map = renderMap();
+    emitMapEvent('mapReady');
+    act(() => map.moveCamera(TARGET_CAMERA, 250));
+    jest.runAllTimers();
+
+    emitMapEvent('mapReady');
+    jest.runAllTimers();
+
+    expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps the camera of a gesture when Android recreates the map', () => {
+    const map = renderMap();
+    emitMapEvent('mapReady');
+    act(() => map.moveCamera(TARGET_CAMERA, 250));
+    jest.runAllTimers();
+    emitMapEvent('regionChangeComplete', { ...LAT_LNG, longitudeDelta: 1 }, { isGesture: true });
+
+    emitMapEvent('mapReady');
+    jest.runAllTimers();
+
+    expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(1);
+  });
+
   it('reports the zoom of a region', () => {
     const onCameraChange = jest.fn();
     renderMap({ onCameraChange });
