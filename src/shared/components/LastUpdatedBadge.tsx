@@ -15,7 +15,7 @@ export function LastUpdatedBadge({ updatedAtMs }: { updatedAtMs: number }): Reac
   return (
     <View style={styles.badge}>
       <Icon name="cloud-off-outline" size={15} color={colors.textSecondary} />
-      <Text variant="captionStrong" color={colors.textSecondary}>
+      <Text variant="captionStrong" color={colors.textSecondary} style={styles.label}>
         {t('common.lastUpdated', { time: formatDateTime(updatedAtMs, nowMs) })}
       </Text>
     </View>
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  label: { flexShrink: 1 },
 });

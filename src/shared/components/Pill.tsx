@@ -18,7 +18,7 @@ export function Pill({ label, color, icon, isSolid = false }: PillProps): ReactE
   return (
     <View style={[styles.pill, { backgroundColor: isSolid ? color : getTint(color) }]}>
       {icon && <Icon name={icon} size={15} color={textColor} />}
-      <Text variant="captionStrong" color={textColor} numberOfLines={1}>
+      <Text variant="captionStrong" color={textColor} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -27,6 +27,7 @@ export function Pill({ label, color, icon, isSolid = false }: PillProps): ReactE
 
 const styles = StyleSheet.create({
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -34,4 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
+  label: { flexShrink: 1 },
 });

@@ -5,6 +5,9 @@ import { colors, fonts, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Above this, a word no longer fits one of three segments on a small phone, and is split. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
@@ -35,6 +38,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 color={isSelected ? colors.accent : colors.textSecondary}
                 style={styles.label}
               >

@@ -15,9 +15,9 @@ import {
   TotalStatusPill,
 } from '../../../shared/components/TravelTotalParts';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { Section } from '../../../shared/types/traffic';
 import { useStaticDataQuery, useTravelTimesQuery } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 
 interface TotalProps {
   destination: string;
@@ -81,7 +81,7 @@ function TotalSkeleton({ isCompact }: { isCompact: boolean }): ReactElement {
 export function DirectionTotals({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const { data: staticData, isError: hasRoadFailed } = useStaticDataQuery();
   const { data: travelTimes = [], isPending } = useTravelTimesQuery();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const navigation = useNavigation();
 
   if (!staticData && hasRoadFailed) {

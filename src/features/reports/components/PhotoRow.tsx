@@ -15,5 +15,6 @@ export function PhotoRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', margin: -spacing.xs },
-  cell: { flex: 1, maxWidth: `${100 / MAX_PHOTO_COUNT}%`, padding: spacing.xs },
+  // Not `flex` with `maxWidth`: at some widths, Yoga collapses cells that all reach that limit.
+  cell: { width: `${100 / MAX_PHOTO_COUNT}%`, flexShrink: 1, padding: spacing.xs },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   circle: { width: 176, height: 176, borderRadius: radii.round },
   bar: { minHeight: 64, flexDirection: 'row', borderRadius: radii.card },
-  label: { fontSize: 20, lineHeight: 24, textAlign: 'center' },
+  label: { flexShrink: 1, fontSize: 20, lineHeight: 24, textAlign: 'center' },
 });
