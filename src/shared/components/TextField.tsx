@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '../constants/theme';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -33,6 +33,13 @@ export function TextField<Values extends FieldValues>({
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const error = fieldState.error?.message;
+
+  // Neither VoiceOver nor TalkBack reads out a new text because of its `alert` role.
+  useEffect(() => {
+    if (error !== undefined) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
 
   function handleFocus(): void {
     setIsFocused(true);

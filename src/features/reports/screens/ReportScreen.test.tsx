@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 
@@ -39,6 +39,18 @@ it('acceptance check 9: a text of 5 characters is blocked with a length message'
 
   expect(screen.getByText('Write at least 10 characters.')).toBeOnTheScreen();
   expect(app.server.getRequests('/reports')).toEqual([]);
+});
+
+it("announces a field's error to a screen reader", async () => {
+  const app = await renderApp({ route: 'Report' });
+  await enterText(app, TEXT_LABEL, 'Tyres');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await app.press('Send report');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Write at least 10 characters.',
+  );
 });
 
 it('sends the value of every field', async () => {
@@ -156,7 +168,7 @@ describe('photos', () => {
     app.fakes.photos.pickerResult = 'permission_denied';
     await app.press('Camera');
 
-    await app.press('Open settings');
+    await app.press('Open phone settings');
 
     expect(app.fakes.permissions.openedSettingsPages).toEqual(['app']);
   });
