@@ -2,8 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CheckpointAlert, HazardAlert } from '../domain/alerts/types';
 
-export type { CheckpointAlert, HazardAlert };
-
 /** The alerts that the overlay shows: the nearest of each kind that has not been dismissed. */
 export interface AlertsState {
   checkpointAlert: CheckpointAlert | null;

@@ -5,8 +5,6 @@ import type { RoadPosition } from '../domain/roadOrder';
 import type { Signal } from '../domain/tracking/progress';
 import type { Fix } from '../shared/types/geo';
 
-export type { AverageSpeedZone };
-
 export interface TrackingState {
   /** The latest fix from the receiver, on or off the road. Never an estimate. */
   lastFix: Fix | null;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { HazardAlert } from '../../../domain/alerts/types';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { colors } from '../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { HazardAlert } from '../../../store/alertsStore';
 import { ALERT_SYMBOL_SIZE_DP, AlertCardFrame } from './AlertCardFrame';
 
 export function HazardAlertCard({ alert }: { alert: HazardAlert }): ReactElement {

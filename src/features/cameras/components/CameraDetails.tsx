@@ -17,10 +17,10 @@ import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { useSections } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import type { CameraFeed } from '../hooks/useCameraFeed';
 import { getNeighbours } from '../utils/cameraOrder';
 import { CameraTile } from './CameraTile';
@@ -29,7 +29,7 @@ import { TileRow } from './TileRow';
 function CaptureTime({ capturedAt }: Pick<Camera, 'capturedAt'>): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatTime } = useFormatter();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const label = capturedAt
     ? t('cameras.takenAt', { time: formatTime(capturedAt), age: formatAge(capturedAt, nowMs) })
     : t('cameras.noImage');

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Camera } from '../../../shared/api/types';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useResolveUrl } from '../../../shared/hooks/useResolveUrl';
 import { useSettings } from '../../../store/hooks/useAppStore';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from './StalePill';
 import { ZoomableView } from './ZoomableView';
 
@@ -20,7 +20,7 @@ export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElemen
   const { t } = useTranslation();
   const dataSaver = useSettings(settings => settings.dataSaver);
   const resolveUrl = useResolveUrl();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
 
   const image = (
     <RemoteImage

@@ -8,8 +8,8 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useResolveUrl } from '../../../shared/hooks/useResolveUrl';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from './StalePill';
 
 interface CameraTileProps {
@@ -29,7 +29,7 @@ export function CameraTile({
   const { t } = useTranslation();
   const { formatAge, formatKm } = useFormatter();
   const resolveUrl = useResolveUrl();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const age = camera.capturedAt ? formatAge(camera.capturedAt, nowMs) : t('cameras.noImageShort');
 
   return (

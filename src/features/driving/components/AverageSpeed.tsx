@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { AverageSpeedZone } from '../../../domain/alerts/averageSpeed';
 import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { AverageSpeedZone } from '../../../store/trackingStore';
 
 export function AverageSpeed({ zone }: { zone: AverageSpeedZone }): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import type { CameraFrame } from '../../../shared/api/types';
 import { GlanceText } from '../../../shared/components/GlanceText';
 import { colors, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useServices } from '../../../shared/services/ServicesContext';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from '../../cameras/components/StalePill';
 import { useFrameIndex } from '../hooks/useFrameIndex';
 import { CameraMessage } from './CameraMessage';
@@ -24,7 +24,7 @@ export function FrameLoop({ cameraName, frames, isPlaying }: FrameLoopProps): Re
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { apiBaseUrl } = useServices();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const isMotionReduced = useReducedMotion();
   const [failedUrls, setFailedUrls] = useState<string[]>([]);
 

@@ -12,9 +12,9 @@ import {
   SECTION_STATE_COLORS,
   SERVICE_AREA_ICON,
 } from '../../../shared/constants/trafficAppearance';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { useTracking } from '../../../store/hooks/useAppStore';
 import { useActiveEvents, useSections } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { getUpcomingItems, getUpcomingSections, type UpcomingSymbol } from '../utils/upcoming';
 
 const BAR_HEIGHT_DP = 44;
@@ -48,7 +48,7 @@ interface UpcomingBarProps {
 /** The next 10 km to scale. It repeats the tiles, so screen readers skip it. */
 export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactElement {
   const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
-  const items = getUpcomingItems(staticData, useActiveEvents(), position, useNowMs());
+  const items = getUpcomingItems(staticData, useActiveEvents(), position, useServerNowMs());
   const sections = getUpcomingSections(useSections(), position);
 
   return (

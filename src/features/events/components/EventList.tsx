@@ -9,9 +9,9 @@ import { renderRefreshControl } from '../../../shared/components/renderRefreshCo
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { useEventGroups } from '../hooks/useEventGroups';
 import type { EventGroup } from '../utils/eventList';
 import { EventCard } from './EventCard';
@@ -34,7 +34,7 @@ export function EventList({
   const { t } = useTranslation();
   const { formatTimeOrDate } = useFormatter();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const groups = useEventGroups(events);
 
   const showOnMap = useCallback(

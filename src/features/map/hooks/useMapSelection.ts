@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaticData } from '../../../shared/api/types';
 import { showToast } from '../../../shared/components/Toast';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { MapSelection, RootStackParamList } from '../../../shared/types/navigation';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { useActiveEvents } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { findMapItem, getMapItems, type MapItem } from '../utils/mapItems';
 
 interface MapSelectionState {
@@ -26,7 +26,7 @@ interface MapSelectionState {
 function useMapItems(): MapItem[] | undefined {
   const { queries } = useAppStore();
   const events = useActiveEvents();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const select = useCallback(
     (staticData: StaticData) => getMapItems(staticData, events, nowMs),
     [events, nowMs],

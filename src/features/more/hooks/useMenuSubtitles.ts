@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { getLowestPrices, PRICE_FRACTION_DIGITS } from '../../../domain/fuelPrices';
 import { hasCaveat } from '../../../shared/components/TravelTotalParts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 import { useCommute } from '../../../store/hooks/useCommute';
 import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 
 /** The commute, with its time only when that needs no caveat. */
 export function useTravelTimesSubtitle(): string {
@@ -30,7 +30,7 @@ export function useServiceAreasSubtitle(): string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const serviceAreas = useStaticDataQuery().data?.serviceAreas ?? [];
-  const { petrol } = getLowestPrices(serviceAreas, useNowMs());
+  const { petrol } = getLowestPrices(serviceAreas, useServerNowMs());
 
   return petrol === undefined
     ? t('serviceAreas.fuelPrices')

@@ -16,7 +16,7 @@ import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
 import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { PriceDateNote } from './PriceDateNote';
 
 export const LOWEST_PRICE_ICON = 'arrow-down-bold';
@@ -72,7 +72,7 @@ export function FuelPriceGrid({
   lowestPrices = {},
 }: FuelPriceGridProps): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const recentPrices = serviceArea.prices.filter(price => !isPriceOutdated(price, nowMs));
   const outdatedPrices = serviceArea.prices.filter(price => isPriceOutdated(price, nowMs));
 

@@ -12,8 +12,8 @@ import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/constants/theme';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import { formatRoute } from '../../../shared/utils/formatRoute';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { FuelPriceRow } from './FuelPriceRow';
 import { ServiceAreaCard } from './ServiceAreaCard';
 import { ServiceAreaHeading } from './ServiceAreaHeading';
@@ -32,7 +32,7 @@ export function ServiceAreaDetails({
 }: ServiceAreaDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
 
   const segment = findSegmentAt(segments, serviceArea);
   const orderedAreas = getPointsInDrivingOrder(serviceAreas, segments, serviceArea.direction);

@@ -17,9 +17,9 @@ import { screenContentStyle } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { useTracking } from '../../../store/hooks/useAppStore';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { LOWEST_PRICE_ICON } from './FuelPriceGrid';
 import { ServiceAreaCard } from './ServiceAreaCard';
 
@@ -57,7 +57,7 @@ interface ServiceAreaListProps {
 export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const drivingDirection = useTracking(tracking => tracking.position?.direction);
   const [direction, setDirection] = useState<DirectionChoice>(drivingDirection ?? 'both');
 

@@ -19,12 +19,12 @@ import {
   TotalMinutes,
 } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { TravelTotal } from '../../../shared/types/traffic';
 import { useTracking } from '../../../store/hooks/useAppStore';
 import { useCommute } from '../../../store/hooks/useCommute';
 import { useHasFeedStopped } from '../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { CommuteCard } from './CommuteCard';
 import { CommutePrompt } from './CommutePrompt';
 
@@ -54,7 +54,7 @@ export function TravelTimesList({
   status,
 }: TravelTimesListProps): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const commute = useCommute();
   const hasFeedStopped = useHasFeedStopped();
   const drivingDirection = useTracking(tracking => tracking.position?.direction);

@@ -8,7 +8,7 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
+import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { getForecastDays } from '../utils/forecastDays';
 import { DayCard } from './DayCard';
 import { TodayCard } from './TodayCard';
@@ -21,7 +21,7 @@ interface ProvinceForecastProps {
 export function ProvinceForecast({ forecasts, province }: ProvinceForecastProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const { today, nextDays } = getForecastDays(forecasts, province, nowMs);
   const firstDay = today ?? nextDays[0];
 

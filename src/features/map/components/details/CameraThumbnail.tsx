@@ -7,9 +7,9 @@ import { RemoteImage } from '../../../../shared/components/RemoteImage';
 import { Text } from '../../../../shared/components/Text';
 import { colors, radii, spacing } from '../../../../shared/constants/theme';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import { useResolveUrl } from '../../../../shared/hooks/useResolveUrl';
 import { useCamerasQuery } from '../../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
 import { StalePill } from '../../../cameras/components/StalePill';
 
 interface CameraThumbnailProps {
@@ -27,7 +27,7 @@ export function CameraThumbnail({
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const resolveUrl = useResolveUrl();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const latestCamera = useCamerasQuery().data?.find(({ id }) => id === camera.id);
   const capturedAt = latestCamera?.capturedAt ?? null;
 

@@ -9,8 +9,8 @@ import { type Stat, StatRow } from '../../../../shared/components/StatRow';
 import { Text } from '../../../../shared/components/Text';
 import { METRES_PER_KM } from '../../../../shared/constants/units';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import { useSettings } from '../../../../store/hooks/useAppStore';
+import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { getZoneLengthKm } from '../../utils/itemContext';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
@@ -18,7 +18,7 @@ import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './Det
 function useCheckpointStats(checkpoint: Checkpoint, staticData: StaticData): Stat[] {
   const { t } = useTranslation();
   const { formatDistance, formatKm, formatNumber, formatTimeOrDate } = useFormatter();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const { km, limitKmh, activeTo, direction } = checkpoint;
 
   const stats: Stat[] = [

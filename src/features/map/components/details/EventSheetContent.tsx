@@ -10,9 +10,9 @@ import { Text } from '../../../../shared/components/Text';
 import { colors } from '../../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../../shared/hooks/useNowMs';
 import type { Section } from '../../../../shared/types/traffic';
 import { useSections } from '../../../../store/hooks/useRoadData';
+import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { findNearestCamera, getEventSections } from '../../utils/itemContext';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
@@ -38,7 +38,7 @@ export function EventSheetContent({
 }: SheetContentProps & { event: TrafficEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatKmRange, formatTimeOrDate } = useFormatter();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   const kmSign = getKmSign(staticData.segments, event.direction);
   const sections = getEventSections(useSections(), event, kmSign);
   const delayText = useDelayText(sections);
