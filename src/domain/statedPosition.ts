@@ -28,7 +28,7 @@ export function getFixPosition(segments: RoadSegment[], fix: Fix): StatedPositio
   return { source: 'gps', lat, lng, accuracyM, km: roadPoint ? roundKm(roadPoint.km) : null };
 }
 
-/** Without a `direction`, either carriageway will do: they are only metres apart. */
+/** Without a `direction`, it uses either carriageway, because they are only metres apart. */
 export function getMarkerPosition(
   segments: RoadSegment[],
   km: number,

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { PermissionName, Permissions } from '../shared/services';
 import type { AlertLimitation } from '../shared/types/alertLimitation';
 import { loadPermissions } from '../store/permissionsStore';
+import { refreshQuery } from '../store/queries';
 import type { RuntimeContext } from './context';
 
 /** A request that ends sooner than this was answered by the phone, without showing a dialog. */
@@ -67,8 +68,7 @@ export function startPermissions({ services, store }: RuntimeContext): Permissio
     location_denied: () => obtainPermission('location'),
     location_approximate: () => obtainPermission('location'),
     location_switched_off: () => services.permissions.openSettings('location'),
-    no_road_data: () =>
-      store.queryClient.prefetchQuery({ ...store.queries.staticData, staleTime: 0 }),
+    no_road_data: () => refreshQuery(store.queryClient, store.queries.staticData),
     background_location_denied: obtainBackgroundLocation,
     notifications_denied: () => obtainPermission('notifications'),
     background_service_failed: () =>

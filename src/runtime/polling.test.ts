@@ -1,8 +1,8 @@
 import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../dev/testing/testPhone';
-import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 
-async function getRequestedPaths(phone: TestPhone, action: () => Promise<void>) {
+async function getRequestedPaths(phone: TestPhone, action: () => Promise<void>): Promise<string[]> {
   const previousCount = phone.server.requests.length;
   await action();
   return phone.server.requests.slice(previousCount).map(request => request.path);
@@ -62,6 +62,45 @@ describe('in the foreground', () => {
   });
 });
 
+describe("after the phone's clock is set back", () => {
+  it('keeps polling', async () => {
+    const phone = await startTestRuntime();
+    jest.setSystemTime(Date.now() - HOUR_MS);
+
+    expect(await getRequestedPaths(phone, () => phone.advanceTime(MINUTE_MS))).toContain('/events');
+  });
+});
+
+describe('after a failed poll', () => {
+  function startWithFailingPath(path: string): Promise<TestPhone> {
+    return startTestRuntime({
+      beforeLaunch: ({ server }) => server.setFault({ type: 'unreachable' }, path),
+    });
+  }
+
+  function getRequestTimesS(phone: TestPhone, path: string): number[] {
+    const timesMs = phone.server.getRequests(path).map(request => request.receivedAtMs);
+    return timesMs.map(timeMs => (timeMs - timesMs[0]!) / SECOND_MS);
+  }
+
+  it.each(['/static', '/events'])('retries %s after 10, 20, 40 and then 60 s', async path => {
+    const phone = await startWithFailingPath(path);
+
+    await phone.advanceTime(190 * SECOND_MS);
+
+    expect(getRequestTimesS(phone, path)).toEqual([0, 10, 30, 70, 130, 190]);
+  });
+
+  it('returns to the normal interval after a success', async () => {
+    const phone = await startWithFailingPath('/events');
+    phone.server.clearFaults();
+
+    await phone.advanceTime(70 * SECOND_MS);
+
+    expect(getRequestTimesS(phone, '/events')).toEqual([0, 10, 70]);
+  });
+});
+
 describe('in the background', () => {
   it('polls nothing off the road', async () => {
     const phone = await startTestRuntime();
@@ -76,6 +115,15 @@ describe('in the background', () => {
     await phone.setOnline(false);
 
     expect(await getRequestedPaths(phone, () => phone.setOnline(true))).toEqual([]);
+  });
+
+  it('fetches missing road data on reconnection', async () => {
+    const phone = await startTestRuntime({
+      beforeLaunch: ({ fakes }) => fakes.network.setConnected(false),
+    });
+    await phone.setForeground(false);
+
+    expect(await getRequestedPaths(phone, () => phone.setOnline(true))).toEqual(['/static']);
   });
 
   it('polls the feed version on entering the road', async () => {

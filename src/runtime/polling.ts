@@ -1,10 +1,13 @@
 import { SECOND_MS } from '../shared/constants/units';
 import type { Unsubscribe } from '../shared/services';
 import type { AppStore } from '../store/appStore';
+import { refreshQuery } from '../store/queries';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 
 const FOREGROUND_INTERVAL_MS = 60 * SECOND_MS;
 const DRIVING_INTERVAL_MS = 180 * SECOND_MS;
+/** Doubles with each successive failure, up to the polling interval. */
+const INITIAL_RETRY_DELAY_MS = 10 * SECOND_MS;
 
 /** Null in the background off the road, where nothing is polled. */
 function getPollingIntervalMs(store: AppStore): number | null {
@@ -15,11 +18,22 @@ function getPollingIntervalMs(store: AppStore): number | null {
   return store.tracking.getState().position ? DRIVING_INTERVAL_MS : null;
 }
 
-function refreshRoadData({ queryClient, queries, session }: AppStore): void {
-  void queryClient.prefetchQuery({ ...queries.staticData, staleTime: 0 });
-  void queryClient.prefetchQuery({ ...queries.events, staleTime: 0 });
+/** Resolves to false when a query that alerts depend on has failed. */
+async function refreshRoadData({ queryClient, queries, session }: AppStore): Promise<boolean> {
+  const { staticData, events, travelTimes } = queries;
   if (session.getState().isForeground) {
-    void queryClient.prefetchQuery({ ...queries.travelTimes, staleTime: 0 });
+    void refreshQuery(queryClient, travelTimes);
+  }
+  await Promise.all([refreshQuery(queryClient, staticData), refreshQuery(queryClient, events)]);
+  return [staticData, events].every(
+    ({ queryKey }) => queryClient.getQueryState(queryKey)?.status !== 'error',
+  );
+}
+
+/** Without road data no fix can enter the road, which is what starts polling in the background. */
+function fetchMissingStaticData({ queryClient, queries }: AppStore): void {
+  if (!queryClient.getQueryData(queries.staticData.queryKey)) {
+    void refreshQuery(queryClient, queries.staticData);
   }
 }
 
@@ -35,27 +49,41 @@ function refreshScreenData({ queryClient, queries, session }: AppStore): void {
 
 export function startPolling({ store }: RuntimeContext): Unsubscribe {
   let lastPollMs = 0;
+  let failureCount = 0;
+  let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  /** No retry while offline, because reconnection polls at once. */
+  function getRetryDelayMs(): number {
+    const shouldRetry = failureCount > 0 && store.session.getState().isConnected;
+    return shouldRetry ? INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1) : Infinity;
+  }
 
   function scheduleNextPoll(): void {
     clearTimeout(timer);
     const intervalMs = getPollingIntervalMs(store);
-    if (intervalMs !== null) {
+    if (intervalMs !== null && !isStopped) {
+      const delayMs = Math.min(intervalMs, getRetryDelayMs());
       const elapsedMs = Math.max(0, Date.now() - lastPollMs);
-      timer = setTimeout(pollNow, Math.max(0, intervalMs - elapsedMs));
+      timer = setTimeout(() => void pollRoadData(), Math.max(0, delayMs - elapsedMs));
     }
   }
 
-  function pollNow(): void {
-    if (getPollingIntervalMs(store) !== null) {
-      lastPollMs = Date.now();
-      refreshRoadData(store);
+  async function pollRoadData(): Promise<void> {
+    clearTimeout(timer);
+    if (getPollingIntervalMs(store) === null) {
+      return;
     }
+    lastPollMs = Date.now();
+    const hasSucceeded = await refreshRoadData(store);
+    failureCount = hasSucceeded ? 0 : failureCount + 1;
     scheduleNextPoll();
   }
 
   function refreshAll(): void {
-    pollNow();
+    failureCount = 0;
+    void pollRoadData();
+    fetchMissingStaticData(store);
     refreshScreenData(store);
   }
 
@@ -73,9 +101,12 @@ export function startPolling({ store }: RuntimeContext): Unsubscribe {
     store.tracking.subscribe((tracking, previous) => {
       const hasEnteredRoad = tracking.position !== null && previous.position === null;
       if (hasEnteredRoad && !store.session.getState().isForeground) {
-        pollNow();
+        void pollRoadData();
       }
     }),
-    () => clearTimeout(timer),
+    () => {
+      isStopped = true;
+      clearTimeout(timer);
+    },
   );
 }

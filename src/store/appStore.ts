@@ -15,6 +15,11 @@ import { createQueries, createQueryClient, type Queries } from './queries';
 import { persistQuery } from './queryPersistence';
 import { createReportsStore, type ReportsState } from './reportsStore';
 import { createRescueStore, type RescueState } from './rescueStore';
+import {
+  createClockSyncingFetch,
+  createServerClockStore,
+  type ServerClockStore,
+} from './serverClockStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, getLanguage, type Settings } from './settingsStore';
 import { createTrackingStore, type TrackingState } from './trackingStore';
@@ -32,6 +37,7 @@ export interface AppStore {
   permissions: StoreApi<PermissionsState>;
   reports: PersistedStore<ReportsState>;
   rescue: PersistedStore<RescueState>;
+  serverClock: ServerClockStore;
   session: StoreApi<SessionState>;
   settings: PersistedStore<Settings>;
   tracking: StoreApi<TrackingState>;
@@ -39,17 +45,20 @@ export interface AppStore {
 
 /** Loads everything from the phone's storage. It makes no request. */
 export async function createAppStore(services: Services): Promise<AppStore> {
-  const [deviceId, alertLog, commute, permissions, reports, rescue, settings] = await Promise.all([
-    loadDeviceId(services),
-    createAlertLogStore(services),
-    createCommuteStore(services),
-    createPermissionsStore(services),
-    createReportsStore(services),
-    createRescueStore(services),
-    createSettingsStore(services),
-  ]);
+  const [deviceId, alertLog, commute, permissions, reports, rescue, serverClock, settings] =
+    await Promise.all([
+      loadDeviceId(services),
+      createAlertLogStore(services),
+      createCommuteStore(services),
+      createPermissionsStore(services),
+      createReportsStore(services),
+      createRescueStore(services),
+      createServerClockStore(services),
+      createSettingsStore(services),
+    ]);
 
-  const api = createApiClient({ baseUrl: services.apiBaseUrl, deviceId, fetch: services.fetch });
+  const fetch = createClockSyncingFetch(services.fetch, serverClock);
+  const api = createApiClient({ baseUrl: services.apiBaseUrl, deviceId, fetch });
   const queryClient = createQueryClient();
   const queries = createQueries(api);
   await Promise.all(
@@ -68,6 +77,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     permissions,
     reports,
     rescue,
+    serverClock,
     session: createSessionStore(services.appState.isForeground()),
     settings,
     tracking: createTrackingStore(),

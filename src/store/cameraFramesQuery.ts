@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 const FRAMES_LIFETIME_MS = 10 * MINUTE_MS;
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
-/** The driving display's loop. Frames are most of its data use, so they are renewed seldom. */
+/** The driving display's loop. Frames are most of its data use, so they are refetched rarely. */
 export function createCameraFramesQuery(
   api: RoadApi,
   cameraId: string,

@@ -4,6 +4,7 @@ import { MAX_EVENT_AGE_MS } from '../domain/alerts/hazardAlerts';
 import type { DatedEvent } from '../domain/alerts/hazardIndex';
 import type { TrafficEvent } from '../shared/api/types';
 import { SECOND_MS } from '../shared/constants/units';
+import { isWithinAge } from '../shared/utils/isWithinAge';
 
 export const EVENTS_QUERY_KEY = ['events'];
 const PUSHED_EVENTS_QUERY_KEY = ['pushedEvents'];
@@ -23,7 +24,8 @@ function upsertEvent(events: TrafficEvent[], event: TrafficEvent): TrafficEvent[
 export function addPushedEvent(queryClient: QueryClient, event: TrafficEvent): void {
   const nowMs = Date.now();
   const otherEvents = (getPushedEvents(queryClient) ?? []).filter(
-    pushed => pushed.event.id !== event.id && nowMs - pushed.receivedAtMs <= MAX_EVENT_AGE_MS,
+    pushed =>
+      pushed.event.id !== event.id && isWithinAge(pushed.receivedAtMs, nowMs, MAX_EVENT_AGE_MS),
   );
   queryClient.setQueryData(PUSHED_EVENTS_QUERY_KEY, [
     ...otherEvents,
@@ -44,7 +46,7 @@ export function mergePushedEvents(
   requestedAtMs: number,
 ): TrafficEvent[] {
   return (getPushedEvents(queryClient) ?? [])
-    .filter(({ receivedAtMs }) => requestedAtMs - receivedAtMs <= MAX_REPLY_AGE_MS)
+    .filter(({ receivedAtMs }) => isWithinAge(receivedAtMs, requestedAtMs, MAX_REPLY_AGE_MS))
     .map(({ event }) => event)
     .filter(event => !fetchedEvents.some(({ id, type }) => id === event.id && type === event.type))
     .reduce(upsertEvent, fetchedEvents);

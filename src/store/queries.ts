@@ -1,4 +1,4 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { type FetchQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { RoadApi } from '../shared/api/roadApi';
 import type { StaticData, TrafficEvent } from '../shared/api/types';
@@ -22,6 +22,18 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+}
+
+/**
+ * Fetches `query` whatever its age, and never rejects. `staleTime: 0` is not enough: once the
+ * phone's clock is set back, cached data counts as fresh until the clock reaches its fetch time.
+ */
+export function refreshQuery<Data>(
+  queryClient: QueryClient,
+  query: FetchQueryOptions<Data, Error, Data, string[]>,
+): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: query.queryKey, refetchType: 'none' });
+  return queryClient.prefetchQuery(query);
 }
 
 async function fetchStaticData(api: RoadApi, cached: StaticData | undefined): Promise<StaticData> {

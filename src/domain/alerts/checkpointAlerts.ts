@@ -59,11 +59,25 @@ function isEligible(
   );
 }
 
+/** True when the feed has moved `checkpoint` beyond the alert distance, which ends its pass. */
+function hasMovedOutOfRange(
+  pass: CheckpointPass,
+  checkpoint: Checkpoint,
+  { progress, settings }: CheckpointInput,
+): boolean {
+  return (
+    checkpoint.km !== pass.checkpoint.km &&
+    getDistanceAheadM(progress.position, checkpoint.km) > settings.alertDistanceM
+  );
+}
+
 /** Each pass follows the feed's current copy of its checkpoint, which may have moved or gone. */
 function getOngoingPasses(passes: CheckpointPass[], input: CheckpointInput): CheckpointPass[] {
   return passes.flatMap(pass => {
     const checkpoint = input.checkpoints.byId.get(pass.checkpoint.id);
-    return checkpoint && isEligible(checkpoint, input) ? [{ ...pass, checkpoint }] : [];
+    const isOngoing =
+      checkpoint && isEligible(checkpoint, input) && !hasMovedOutOfRange(pass, checkpoint, input);
+    return isOngoing ? [{ ...pass, checkpoint }] : [];
   });
 }
 

@@ -34,6 +34,7 @@ interface AlertInput {
   roadData: RoadData;
   settings: AlertSettings;
   alertLog: AlertLogEntry[];
+  /** The server's time, as are all times in `roadData` and `alertLog`. */
   nowMs: number;
 }
 

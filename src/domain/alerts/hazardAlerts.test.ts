@@ -73,6 +73,7 @@ describe('an accident or queue', () => {
   it.each([
     { timeMs: 30 * MINUTE_MS, expected: [11] },
     { timeMs: 30 * MINUTE_MS + 1, expected: [] },
+    { timeMs: -60 * MINUTE_MS, expected: [] },
   ])('alerts only from data up to 30 min old: $timeMs ms', ({ timeMs, expected }) => {
     expect(evaluateSteps([ACCIDENT], [{ km: 11, timeMs }]).firedAtKms).toEqual(expected);
   });

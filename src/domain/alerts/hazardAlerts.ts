@@ -1,5 +1,6 @@
 import type { Direction } from '../../shared/api/types';
 import { MINUTE_MS } from '../../shared/constants/units';
+import { isWithinAge } from '../../shared/utils/isWithinAge';
 import { hasEnded } from '../events';
 import { getDistanceAheadM } from '../roadOrder';
 import { hasPassed, type Progress } from '../tracking/progress';
@@ -66,7 +67,7 @@ function isEligible(
     target === nextTarget &&
     !hasPassed(progress, event.startKm) &&
     !hasEnded(event, nowMs) &&
-    nowMs - receivedAtMs <= MAX_EVENT_AGE_MS
+    isWithinAge(receivedAtMs, nowMs, MAX_EVENT_AGE_MS)
   );
 }
 

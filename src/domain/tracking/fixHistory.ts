@@ -6,6 +6,8 @@ const MAX_ACCURACY_M = 50;
 const MIN_DRIVING_SPEED_KMH = 20;
 const SPEED_WINDOW_MS = 5 * SECOND_MS;
 const MAX_OUT_OF_ORDER_FIX_COUNT = 3;
+/** The least ratio of the speed window's displacement to the length of its path. */
+const MIN_STRAIGHTNESS_RATIO = 0.7;
 
 /** A fix that is accurate enough to move the position. */
 export interface Sample extends Coordinates {
@@ -40,7 +42,22 @@ export function isDrivingSpeed(speedKmh: number): boolean {
   return speedKmh > MIN_DRIVING_SPEED_KMH;
 }
 
-function isValid({ lat, lng, timestampMs, accuracyM }: Fix): boolean {
+/** False for noise around a stationary receiver, from which a driving speed can be derived. */
+export function isTrackStraight(samples: Sample[]): boolean {
+  const [first] = samples;
+  if (!first) {
+    return false;
+  }
+  let pathLengthM = 0;
+  let last = first;
+  for (const sample of samples) {
+    pathLengthM += getDistanceBetweenM(last, sample);
+    last = sample;
+  }
+  return getDistanceBetweenM(first, last) >= MIN_STRAIGHTNESS_RATIO * pathLengthM;
+}
+
+function hasFiniteValues({ lat, lng, timestampMs, accuracyM }: Fix): boolean {
   return Number.isFinite(lat + lng + timestampMs + accuracyM);
 }
 
@@ -69,7 +86,7 @@ function appendSample(samples: Sample[], fix: Fix, timeMs: number): Sample[] {
 /** `lastFix` of the result is unchanged when the fix is ignored. */
 export function recordFix(history: FixHistory, fix: Fix, nowMs: number): FixHistory {
   const { lastFix, outOfOrderCount, samples } = history;
-  if (!isValid(fix) || isDuplicate(fix, lastFix)) {
+  if (!hasFiniteValues(fix) || isDuplicate(fix, lastFix)) {
     return history;
   }
 

@@ -22,14 +22,14 @@ export function findEntryMatch(index: RoadIndex, sample: Sample): RoadMatch | un
     : undefined;
 }
 
-/** False for a car that crosses the road, on a bridge or a loop ramp, and for one that stands. */
+/** False for a car that crosses the road, on a bridge or a loop ramp, and for a stationary one. */
 export function isAlongRoad(from: Sample, to: Sample, kmChangeM: number): boolean {
   return (
     kmChangeM !== 0 && Math.abs(kmChangeM) >= MIN_ALONG_ROAD_RATIO * getDistanceBetweenM(from, to)
   );
 }
 
-/** Both km values come from one carriageway, because the two can disagree at the same place. */
+/** Both km values come from one carriageway, because the two can disagree at the same coordinates. */
 function getKmChangeM(index: RoadIndex, from: Sample, to: RoadMatch): number {
   const origin = findNearestRoadPoint(index, from, COMPARISON_DISTANCE_M, to.direction);
   return origin ? (to.km - origin.km) * METRES_PER_KM : 0;

@@ -60,6 +60,16 @@ describe('entering the road', () => {
     expect(trackFixes(createFixes([10, 10])).trip).toBeNull();
   });
 
+  it('does not happen for noise at a standstill on a receiver that reports no speed', () => {
+    const kms = [10, 10.02, 9.99, 10.03, 10, 9.96, 9.94, 9.98, 9.95];
+
+    expect(trackFixes(createFixes(kms, { speedKmh: null })).trip).toBeNull();
+  });
+
+  it('happens on the third fix of a receiver that reports no speed', () => {
+    expect(trackFixes(createFixes([10, 10.02, 10.04], { speedKmh: null })).trip).not.toBeNull();
+  });
+
   it('does not take a direction from a step against the last seconds of travel', () => {
     const slowFixes = createFixes([10, 10.005, 10.01, 10.015], { speedKmh: 18 });
 

@@ -5,6 +5,7 @@ import {
   EMPTY_FIX_HISTORY,
   type FixHistory,
   isAccurate,
+  isTrackStraight,
   recordFix,
   type Sample,
 } from './fixHistory';
@@ -36,7 +37,8 @@ export function expireTrip(tracker: Tracker, nowMs: number): Tracker {
 function trackOffRoad(tracker: Tracker, index: RoadIndex, current: Sample, nowMs: number): Tracker {
   const { history, entryCandidate: previous } = tracker;
   const match = findEntryMatch(index, current);
-  if (!match) {
+  const isSpeedFromNoise = history.lastFix?.speedKmh === null && !isTrackStraight(history.samples);
+  if (!match || isSpeedFromNoise) {
     return { history, entryCandidate: null, trip: null };
   }
   const oldest = history.samples[0] ?? current;

@@ -1,3 +1,4 @@
+import { getTones } from '../../../dev/testing/alertQueries';
 import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
@@ -30,10 +31,6 @@ function getChannels({ fakes }: TestPhone): string[] {
   return fakes.notifications.history.map(({ channel }) => channel);
 }
 
-function getTones({ fakes }: TestPhone): string[] {
-  return fakes.sound.playedTones.map(({ tone }) => tone);
-}
-
 function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
@@ -46,7 +43,7 @@ describe.each([
 ])(
   'with foreground $isForeground and call $isCallActive',
   ({ channels, mutedChannels, ...state }) => {
-    it('plays the tone at the set volume, vibrates and notifies as needed', async () => {
+    it('plays the tone at the set volume', async () => {
       const phone = await startPhone({ ...state, settings: { volume: 0.5 } });
 
       await approachCheckpoint(phone);
@@ -54,14 +51,35 @@ describe.each([
       expect(phone.fakes.sound.playedTones).toEqual([
         { tone: 'checkpoint', volume: 0.5, isCallActive: state.isCallActive },
       ]);
-      expect(getChannels(phone)).toEqual(channels);
+    });
+
+    it.each([true, false])('notifies on the right channel with soundOn %s', async soundOn => {
+      const phone = await startPhone({ ...state, settings: { soundOn } });
+
+      await approachCheckpoint(phone);
+
+      expect(getChannels(phone)).toEqual(soundOn ? channels : mutedChannels);
+    });
+
+    it.each([true, false])('vibrates with soundOn %s', async soundOn => {
+      const phone = await startPhone({ ...state, settings: { soundOn } });
+
+      await approachCheckpoint(phone);
+
       expect(phone.fakes.vibration.vibrationCount).toBe(1);
+    });
+
+    it('shows the overlay only in the foreground', async () => {
+      const phone = await startPhone(state);
+
+      await approachCheckpoint(phone);
+
       expect(phone.runtime.store.alerts.getState().checkpointAlert !== null).toBe(
         state.isForeground,
       );
     });
 
-    it('is silent with sound off, and still vibrates', async () => {
+    it('is silent with sound off', async () => {
       const phone = await startPhone({
         ...state,
         settings: { soundOn: false, spokenAlerts: true },
@@ -71,8 +89,6 @@ describe.each([
 
       expect(getTones(phone)).toEqual([]);
       expect(phone.fakes.speech.utterances).toEqual([]);
-      expect(getChannels(phone)).toEqual(mutedChannels);
-      expect(phone.fakes.vibration.vibrationCount).toBe(1);
     });
   },
 );
@@ -92,11 +108,11 @@ describe('the notification', () => {
     ['after the pass', phone => phone.emitFix({ km: 10.01 })],
     ['on leaving the road', phone => phone.leaveRoad()],
     ['on dismissal', phone => phone.perform(phone.runtime.driving.dismissCheckpointAlert)],
-  ])('is removed %s', async (_name, act) => {
+  ])('is removed %s', async (_name, endAlert) => {
     const phone = await startPhone({ isCallActive: true });
     await approachCheckpoint(phone);
 
-    await act(phone);
+    await endAlert(phone);
 
     expect(phone.fakes.notifications.getVisible()).toEqual([]);
   });
@@ -174,7 +190,7 @@ describe('a failing service', () => {
           throw new Error('No vibrator');
         }),
     ],
-  ])('costs neither tone when %s', async (_name, breakService) => {
+  ])('does not prevent either tone when %s', async (_name, breakService) => {
     const phone = await startPhone({ isForeground: false, settings: { spokenAlerts: true } });
     breakService(phone.fakes);
 

@@ -69,7 +69,7 @@ export function createAlertDelivery(
     );
   }
 
-  function notify(
+  function showNotification(
     id: string,
     { title, body }: AlertTexts,
     channel: NotificationChannel | null,
@@ -90,9 +90,9 @@ export function createAlertDelivery(
     const id = getAlertId(alert);
 
     void attemptCall(logger, 'vibrate', () => services.vibration.vibrate());
-    notify(id, texts, plan.channel);
+    showNotification(id, texts, plan.channel);
     if (plan.shouldPlayTone && !(await playTone(alert.type, isCallActive))) {
-      notify(id, texts, plan.fallbackChannel);
+      showNotification(id, texts, plan.fallbackChannel);
     }
     if (plan.shouldSpeak) {
       const options = { language, volume: settings.volume };

@@ -1,9 +1,11 @@
+import { getTones } from '../../../dev/testing/alertQueries';
 import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import type { Checkpoint } from '../../shared/api/types';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 import type { AlertsState } from '../../store/alertsStore';
+import { refreshQuery } from '../../store/queries';
 import type { TrackingState } from '../../store/trackingStore';
 
 function getTracking(phone: TestPhone): TrackingState {
@@ -12,10 +14,6 @@ function getTracking(phone: TestPhone): TrackingState {
 
 function getAlerts(phone: TestPhone): AlertsState {
   return phone.runtime.store.alerts.getState();
-}
-
-function getTones(phone: TestPhone): string[] {
-  return phone.fakes.sound.playedTones.map(({ tone }) => tone);
 }
 
 /** Enters the road at 90 km/h, and is at `km` afterwards. */
@@ -67,13 +65,21 @@ describe('in a tunnel', () => {
 });
 
 describe('dismissal', () => {
-  it('hides the overlay, and keeps the second tone', async () => {
+  it('hides the overlay', async () => {
+    const phone = await startAt(9.6);
+
+    await phone.perform(phone.runtime.driving.dismissCheckpointAlert);
+    await phone.emitFix({ km: 9.62 });
+
+    expect(getAlerts(phone).checkpointAlert).toBeNull();
+  });
+
+  it('keeps the second tone', async () => {
     const phone = await startAt(9.6);
 
     await phone.perform(phone.runtime.driving.dismissCheckpointAlert);
     await phone.emitFix({ km: 9.9, speedKmh: 100 });
 
-    expect(getAlerts(phone).checkpointAlert).toBeNull();
     expect(getTones(phone)).toEqual(['checkpoint', 'overspeed']);
   });
 
@@ -134,6 +140,43 @@ describe('a change between two fixes', () => {
     await phone.drive({ fromKm: 8.225, toKm: 9.8, speedKmh: 90 });
 
     expect(getTones(phone)).toEqual(['checkpoint']);
+  });
+});
+
+describe('a feed version change during a pass', () => {
+  function publishCheckpoints(phone: TestPhone, checkpoints: Checkpoint[]): Promise<void> {
+    const { queryClient, queries } = phone.runtime.store;
+    phone.server.data.checkpoints = checkpoints;
+    return phone.perform(() => refreshQuery(queryClient, queries.staticData));
+  }
+
+  it('keeps the overlay of an unchanged checkpoint', async () => {
+    const phone = await startAt(9.6);
+
+    await publishCheckpoints(phone, [createCheckpoint({ km: 10 }), createCheckpoint({ km: 20 })]);
+
+    expect(getAlerts(phone).checkpointAlert?.checkpoint.km).toBe(10);
+  });
+
+  it('clears the overlay of a removed checkpoint', async () => {
+    const phone = await startAt(9.6);
+
+    await publishCheckpoints(phone, []);
+
+    expect(getAlerts(phone).checkpointAlert).toBeNull();
+  });
+
+  it('alerts again for a checkpoint that was moved far ahead', async () => {
+    const phone = await startAt(9.6, [createCheckpoint({ id: 'moved', km: 10 })]);
+    await publishCheckpoints(phone, [createCheckpoint({ id: 'moved', km: 25 })]);
+    await phone.emitFix({ km: 9.6, speedKmh: 0 });
+    await phone.advanceTime(9 * MINUTE_MS);
+    await phone.emitFix({ km: 20, speedKmh: 0 });
+    await phone.advanceTime(MINUTE_MS);
+
+    await phone.emitFix({ km: 24.6 });
+
+    expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
 });
 

@@ -52,17 +52,23 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     });
   }
 
-  function evaluate(): void {
+  function runRules(): void {
     const nowMs = Date.now();
     tracker = expireTrip(tracker, nowMs);
     const { trip } = tracker;
     clearTimeout(timer);
-    timer = trip ? setTimeout(evaluate, getProgressDelayMs(trip, nowMs)) : undefined;
+    timer = trip ? setTimeout(runRules, getProgressDelayMs(trip, nowMs)) : undefined;
 
     const progress = trip && getProgress(trip, roadData.roadIndex, nowMs);
     const settings = store.settings.getState();
     const alertLog = store.alertLog.getState().entries;
-    const evaluation = evaluateAlerts(memory, { roadData, progress, settings, alertLog, nowMs });
+    const evaluation = evaluateAlerts(memory, {
+      roadData,
+      progress,
+      settings,
+      alertLog,
+      nowMs: nowMs + store.serverClock.getState().offsetMs,
+    });
     memory = evaluation.memory;
 
     if (evaluation.alertLog !== alertLog) {
@@ -76,36 +82,36 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
   return {
     handleFix: fix => {
       tracker = trackFix(tracker, roadData.roadIndex, fix, Date.now());
-      evaluate();
+      runRules();
     },
     resetTracking: () => {
       tracker = INITIAL_TRACKER;
-      evaluate();
+      runRules();
     },
     dismissCheckpointAlert: () => {
       const { checkpointAlert } = store.alerts.getState();
       if (checkpointAlert) {
         memory = dismissCheckpoint(memory, checkpointAlert.checkpoint.id);
         delivery.closeAlert(getCheckpointAlertId(checkpointAlert.checkpoint.id));
-        evaluate();
+        runRules();
       }
     },
     dismissHazardAlert: () => {
       const { hazardAlert } = store.alerts.getState();
       if (hazardAlert) {
         memory = dismissHazard(memory, hazardAlert.event.id);
-        evaluate();
+        runRules();
       }
     },
     stop: combineUnsubscribes(
       subscribeToRoadData(store, () => {
         roadData = getRoadData(store);
-        evaluate();
+        runRules();
       }),
-      store.settings.subscribe(evaluate),
+      store.settings.subscribe(runRules),
       store.session.subscribe((session, previous) => {
         if (session.isForeground !== previous.isForeground) {
-          evaluate();
+          runRules();
         }
       }),
       () => clearTimeout(timer),

@@ -111,7 +111,7 @@ it('keeps the average when the clock is set back', async () => {
   expect(getZone(phone)?.averageKmh).toBeCloseTo(90, 0);
 });
 
-it('starts afresh where one zone ends and the next begins', async () => {
+it('restarts the average where one zone ends and the next begins', async () => {
   const phone = await startDrive(9.95, 10.25, [...createZone(10.25, 12), ...createZone(10, 10.25)]);
 
   await phone.drive({ fromKm: 10.265, toKm: 10.4, speedKmh: 54 });

@@ -5,11 +5,16 @@ import type { Unsubscribe } from '../../shared/services';
 import type { AppStore } from '../../store/appStore';
 import { getDatedEvents, getPushedEvents } from '../../store/pushedEvents';
 
-/** Without a cache every index is empty, so the driver is off the road. */
-export function getRoadData({ queryClient, queries }: AppStore): RoadData {
+/** Its times are on the server's clock. Without a cache it is empty, so no fix is on the road. */
+export function getRoadData({ queryClient, queries, serverClock }: AppStore): RoadData {
   const { segments = [], checkpoints = [] } =
     queryClient.getQueryData(queries.staticData.queryKey) ?? {};
-  return indexRoadData({ segments, checkpoints, events: getDatedEvents(queryClient) });
+  const { offsetMs } = serverClock.getState();
+  const events = getDatedEvents(queryClient).map(({ event, receivedAtMs }) => ({
+    event,
+    receivedAtMs: receivedAtMs + offsetMs,
+  }));
+  return indexRoadData({ segments, checkpoints, events });
 }
 
 function getSources({ queryClient, queries }: AppStore): unknown[] {

@@ -122,7 +122,7 @@ describe('the location switch', () => {
     expect(getPermissionsState(phone).isLocationSwitchedOff).toBe(false);
   });
 
-  it('is not blamed while location is approximate', async () => {
+  it('is not reported as off while location is approximate', async () => {
     const phone = await startSwitchedOff({ permissions: { location: 'approximate' } });
 
     expect(getPermissionsState(phone).isLocationSwitchedOff).toBe(false);

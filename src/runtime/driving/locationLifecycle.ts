@@ -39,7 +39,7 @@ export function startLocationLifecycle(
     clearTimeout(idleTimer);
     const isOffRoad = store.tracking.getState().position === null;
     if (watch.isActive() && isOffRoad && !store.session.getState().isForeground) {
-      idleTimer = setTimeout(pause, IDLE_TIMEOUT_MS);
+      idleTimer = setTimeout(pauseAlerts, IDLE_TIMEOUT_MS);
     }
   }
 
@@ -64,7 +64,7 @@ export function startLocationLifecycle(
     restartIdleTimer();
   }
 
-  function pause(): void {
+  function pauseAlerts(): void {
     isPaused = true;
     const texts = store.i18n.t('notifications.paused', { returnObjects: true });
     notifier.showNotification({ id: PAUSED_NOTIFICATION_ID, channel: 'status', ...texts });

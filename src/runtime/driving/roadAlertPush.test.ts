@@ -1,10 +1,12 @@
 import type { QueryState } from '@tanstack/react-query';
 
+import { getTones } from '../../../dev/testing/alertQueries';
 import { createEvent } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import type { TrafficEvent } from '../../shared/api/types';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
+import { refreshQuery } from '../../store/queries';
 
 function enterRoad(phone: TestPhone): Promise<void> {
   return phone.drive({ fromKm: 10.48, toKm: 10.5 });
@@ -20,10 +22,6 @@ function getEventsState({ runtime: { store } }: TestPhone): QueryState<TrafficEv
   return store.queryClient.getQueryState(store.queries.events.queryKey);
 }
 
-function getTones(phone: TestPhone): string[] {
-  return phone.fakes.sound.playedTones.map(({ tone }) => tone);
-}
-
 /** Emits on the socket only, as if the server's event list were still cached. */
 function pushEvent(phone: TestPhone, event = createEvent()): Promise<void> {
   return phone.perform(() => phone.fakes.socket.emitAlert(event));
@@ -31,7 +29,7 @@ function pushEvent(phone: TestPhone, event = createEvent()): Promise<void> {
 
 function pollEvents(phone: TestPhone): Promise<void> {
   const { queryClient, queries } = phone.runtime.store;
-  return phone.perform(() => queryClient.prefetchQuery({ ...queries.events, staleTime: 0 }));
+  return phone.perform(() => refreshQuery(queryClient, queries.events));
 }
 
 it('is connected only while on the road', async () => {
@@ -102,7 +100,7 @@ describe('a pushed event', () => {
     });
   });
 
-  it('gives way to the newer copy in a poll', async () => {
+  it('is replaced by the newer copy in a poll', async () => {
     const event = createEvent();
     const phone = await startOnRoad();
     await pushEvent(phone, event);
@@ -135,7 +133,7 @@ describe('a pushed event', () => {
     expect(getEventsState(phone)).toMatchObject({ dataUpdatedAt: fetchedAtMs, status: 'error' });
   });
 
-  it('alerts without reviving events fetched over 30 min ago', async () => {
+  it('alerts, unlike the events fetched over 30 min ago', async () => {
     const phone = await startTestRuntime({
       data: { events: [createEvent({ type: 'queue', startKm: 11 })] },
     });

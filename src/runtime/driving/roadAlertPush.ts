@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../shared/services';
 import { addPushedEvent } from '../../store/pushedEvents';
+import { refreshQuery } from '../../store/queries';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 
 /** Brings new hazards into the events cache without a poll, while the driver is on the road. */
@@ -23,7 +24,7 @@ export function startRoadAlertPush({ services, store }: RuntimeContext): Unsubsc
   /** The server does not replay what it broadcast while the socket was closed. */
   function handleConnectionChange(isConnected: boolean): void {
     if (isConnected && isOnRoad()) {
-      void store.queryClient.prefetchQuery({ ...store.queries.events, staleTime: 0 });
+      void refreshQuery(store.queryClient, store.queries.events);
     }
   }
 

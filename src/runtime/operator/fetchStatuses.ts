@@ -1,14 +1,14 @@
 import { HOUR_MS } from '../../shared/constants/units';
-import { applyReportStatus, isReportOpen } from '../../store/reportsStore';
+import { applyReportStatus } from '../../store/reportsStore';
 import { applyRescueStatus, dismissRescue } from '../../store/rescueStore';
 import type { RuntimeContext } from '../context';
 
-/** After this time, a failed or closed request is no longer what the driver is looking for. */
+/** After this time, a failed or closed request is hidden. */
 const MAX_ENDED_RESCUE_AGE_MS = HOUR_MS;
 
-/** Fetches and applies `/status`, unless the phone holds nothing that it could change. */
+/** Fetches and applies `/status`, unless the phone holds no report and no rescue request. */
 export async function fetchStatuses({ services, store }: RuntimeContext): Promise<void> {
-  if (!store.reports.getState().reports.some(isReportOpen) && !store.rescue.getState().request) {
+  if (store.reports.getState().reports.length === 0 && !store.rescue.getState().request) {
     return;
   }
   try {

@@ -102,7 +102,7 @@ describe('retry', () => {
     expect(getReports(phone)).toMatchObject([{ status: 'pending' }]);
   });
 
-  it('does not hold back a later report', async () => {
+  it('does not block a later report', async () => {
     const phone = await startTestRuntime();
     phone.server.setFault({ type: 'unreachable' }, '/reports');
     await submitReport(phone);

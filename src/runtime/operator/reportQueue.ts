@@ -10,7 +10,7 @@ export interface ReportQueue {
   /** Skips the remaining delay of every report that waits for a retry. */
   retryNow: () => void;
   /** Aborts the current upload, and starts none until the returned function is called. */
-  suspend: () => () => void;
+  suspendUploads: () => () => void;
   stop: () => void;
 }
 
@@ -79,7 +79,7 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
     processQueue();
   }
 
-  function suspend(): () => void {
+  function suspendUploads(): () => void {
     suspensionCount += 1;
     processQueue();
     return () => {
@@ -95,10 +95,10 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
         retryNow();
       }
     }),
-    suspend,
+    suspendUploads,
     clearRetryTimers,
   );
 
   processQueue();
-  return { retryNow, suspend, stop };
+  return { retryNow, suspendUploads, stop };
 }

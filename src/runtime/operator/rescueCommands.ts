@@ -46,7 +46,7 @@ export function failSendingRescue({ store }: RuntimeContext): void {
 
 /**
  * Makes one attempt to send a new request, or to repeat or correct the open one under its id.
- * It waits for neither storage nor the connection state, so that neither can hold it back.
+ * It waits for neither storage nor the connection state, so that neither can delay it.
  */
 export async function sendRescue(
   context: RuntimeContext,
@@ -57,7 +57,7 @@ export async function sendRescue(
   const attempt = createAttempt(getOpenRescue(store.rescue.getState()), details);
   const isLatestAttempt = (): boolean => store.rescue.getState().request?.details === details;
 
-  const resumeUploads = reportQueue.suspend();
+  const resumeUploads = reportQueue.suspendUploads();
   store.rescue.setState({ request: attempt, phone: details.phone });
   try {
     applyRescueStatus(store.rescue, await store.api.requestRescue(createRequestBody(attempt)));

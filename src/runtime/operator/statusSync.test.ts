@@ -9,10 +9,14 @@ import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 
-async function countPollsInThreeMinutes(phone: TestPhone): Promise<number> {
-  const initialCount = phone.server.getRequests('/status').length;
-  await phone.advanceTime(3 * MINUTE_MS + SECOND_MS);
-  return phone.server.getRequests('/status').length - initialCount;
+/** The seconds from now at which `/status` is requested during the next three minutes. */
+async function recordPollTimesS(phone: TestPhone): Promise<number[]> {
+  const startMs = Date.now();
+  await phone.advanceTime(3 * MINUTE_MS);
+  return phone.server
+    .getRequests('/status')
+    .map(request => (request.receivedAtMs - startMs) / SECOND_MS)
+    .filter(timeS => timeS > 0);
 }
 
 describe('socket', () => {
@@ -73,7 +77,7 @@ describe('/status', () => {
     const phone = await startTestRuntime();
     await submitReport(phone);
 
-    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+    expect(await recordPollTimesS(phone)).toEqual([]);
   });
 
   it('is polled every 60 s while the socket is down', async () => {
@@ -81,7 +85,7 @@ describe('/status', () => {
     await submitReport(phone);
     phone.fakes.socket.setReachable(false);
 
-    expect(await countPollsInThreeMinutes(phone)).toBe(3);
+    expect(await recordPollTimesS(phone)).toEqual([60, 120, 180]);
   });
 
   it('is not polled for a report in the background', async () => {
@@ -89,14 +93,14 @@ describe('/status', () => {
     await submitReport(phone);
     await phone.setForeground(false);
 
-    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+    expect(await recordPollTimesS(phone)).toEqual([]);
   });
 
   it('is polled every 60 s during a rescue, even while connected', async () => {
     const phone = await startTestRuntime();
     await sendRescue(phone);
 
-    expect(await countPollsInThreeMinutes(phone)).toBe(3);
+    expect(await recordPollTimesS(phone)).toEqual([60, 120, 180]);
   });
 
   it('is not polled once the rescue is closed', async () => {
@@ -104,7 +108,7 @@ describe('/status', () => {
     const id = await sendRescue(phone);
     await phone.perform(() => phone.server.setRescueStatus(id, 'closed'));
 
-    expect(await countPollsInThreeMinutes(phone)).toBe(0);
+    expect(await recordPollTimesS(phone)).toEqual([]);
   });
 
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
@@ -112,7 +116,7 @@ describe('/status', () => {
     ['foregrounding', phone => phone.setForeground(false).then(() => phone.setForeground(true))],
     ['reconnection', phone => phone.setOnline(false).then(() => phone.setOnline(true))],
     ['launch', phone => phone.restart()],
-  ])('brings a missed change on %s', async (_name, trigger) => {
+  ])('fetches a missed change on %s', async (_name, trigger) => {
     const phone = await startTestRuntime();
     const id = await submitReport(phone);
     phone.fakes.socket.setReachable(false);
@@ -123,7 +127,31 @@ describe('/status', () => {
     expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
   });
 
-  it('does not bring back a deleted report', async () => {
+  it('is fetched on a connection that entering the road opens in the background', async () => {
+    const phone = await startTestRuntime();
+    const id = await submitReport(phone);
+    await phone.setForeground(false);
+    phone.server.setReportStatus(id, 'received');
+
+    await phone.drive({ fromKm: 10, toKm: 10.02 });
+
+    expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
+  });
+
+  it('corrects a failed report whose first upload had arrived', async () => {
+    const phone = await startTestRuntime();
+    phone.server.setFault({ type: 'lost_reply' });
+    await submitReport(phone);
+    phone.server.setFault({ type: 'refuse', status: 429 });
+    await phone.advanceTime(30 * SECOND_MS);
+    phone.server.clearFaults();
+
+    await phone.restart();
+
+    expect(getReports(phone)).toMatchObject([{ status: 'pending' }]);
+  });
+
+  it('does not restore a deleted report', async () => {
     const phone = await startTestRuntime();
     const keptId = await submitReport(phone);
     const deletedId = await submitReport(phone);

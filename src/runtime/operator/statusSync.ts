@@ -17,13 +17,13 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
     return getOpenRescue(store.rescue.getState()) !== null;
   }
 
-  /** A report's status is shown only on screen, so it is not worth data in the background. */
+  /** A report's status is shown only on screen, so it is not watched in the background. */
   function shouldWatch(): boolean {
     const hasOpenReport = store.reports.getState().reports.some(isReportOpen);
     return hasOpenRescue() || (hasOpenReport && store.session.getState().isForeground);
   }
 
-  function fetchIfRelevant(): void {
+  function fetchStatusesIfNeeded(): void {
     if (store.session.getState().isForeground || hasOpenRescue()) {
       void fetchStatuses(context);
     }
@@ -54,7 +54,7 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
   function handleConnectionChange(isConnected: boolean): void {
     isSocketConnected = isConnected;
     if (isConnected) {
-      fetchIfRelevant();
+      void fetchStatuses(context);
     }
   }
 
@@ -68,7 +68,8 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
     store.rescue.subscribe(({ request }, previous) => {
       updateWatch();
       if (request?.status === 'failed' && previous.request?.status === 'sending') {
-        fetchIfRelevant();
+        // Only the reply may have been lost.
+        void fetchStatuses(context);
       }
     }),
     store.session.subscribe((session, previous) => {
@@ -76,13 +77,13 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
       const hasForegrounded = session.isForeground && !previous.isForeground;
       const hasReconnected = session.isConnected && !previous.isConnected;
       if (hasForegrounded || hasReconnected) {
-        fetchIfRelevant();
+        fetchStatusesIfNeeded();
       }
     }),
     () => stopWatch?.(),
   );
 
   updateWatch();
-  fetchIfRelevant();
+  fetchStatusesIfNeeded();
   return stop;
 }

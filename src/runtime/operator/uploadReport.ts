@@ -12,7 +12,7 @@ function isClientError(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;
 }
 
-/** Omits a photo whose file is gone, so that it cannot hold back the rest of the report. */
+/** Omits a photo whose file is gone, so that it cannot block the rest of the report. */
 async function createPhotoParts(services: Services, report: StoredReport): Promise<UploadPart[]> {
   const results = await Promise.all(
     report.photoIds.map(id => services.photos.createUploadPart(id)),

@@ -30,7 +30,7 @@ export function createSocketServices(baseUrl: string): SocketServices {
   let rejectionCount = 0;
   let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Socket.IO reconnects by itself, except after the server has refused or dismissed the client. */
+  /** Socket.IO reconnects by itself, except after the server has refused or disconnected the client. */
   function reconnectIfRejected(): void {
     if (socket.active || referenceCount === 0) {
       return;

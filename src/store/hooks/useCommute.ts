@@ -4,10 +4,10 @@ import { isCheckpointActive } from '../../domain/checkpoints';
 import { findCommuteRoute, isCheckpointOnRoute, isEventOnRoute } from '../../domain/commute';
 import { getSections, getTravelTotal } from '../../domain/travelTimes';
 import type { Direction, TrafficEvent } from '../../shared/api/types';
-import { useNowMs } from '../../shared/hooks/useNowMs';
 import type { Section, TravelTotal } from '../../shared/types/traffic';
 import { useAppStore } from './useAppStore';
 import { useActiveEvents, useStaticDataQuery, useTravelTimesQuery } from './useRoadData';
+import { useServerNowMs } from './useServerNowMs';
 
 export interface CommuteSummary {
   status: 'ready';
@@ -28,7 +28,7 @@ export function useCommute(): Commute {
   const { data: staticData } = useStaticDataQuery();
   const { data: travelTimes } = useTravelTimesQuery();
   const events = useActiveEvents();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
 
   if (!staticData) {
     return { status: 'loading' };

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { getFixPosition, type StatedPosition } from '../../domain/statedPosition';
 import { SECOND_MS } from '../../shared/constants/units';
 import { useNowMs } from '../../shared/hooks/useNowMs';
+import { isWithinAge } from '../../shared/utils/isWithinAge';
 import { useTracking } from './useAppStore';
 import { useStaticDataQuery } from './useRoadData';
 
@@ -15,7 +16,7 @@ export function useGpsPosition(): StatedPosition | null {
   const receivedAtMs = useTracking(tracking => tracking.lastFixReceivedAtMs);
   const segments = useStaticDataQuery().data?.segments;
   const nowMs = useNowMs(SECOND_MS);
-  const recentFix = nowMs - receivedAtMs <= MAX_FIX_AGE_MS ? fix : null;
+  const recentFix = isWithinAge(receivedAtMs, nowMs, MAX_FIX_AGE_MS) ? fix : null;
   return useMemo(
     () => recentFix && getFixPosition(segments ?? [], recentFix),
     [segments, recentFix],

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { MINUTE_MS } from '../../shared/constants/units';
 import { useNowMs } from '../../shared/hooks/useNowMs';
 import type { QueryStatus } from '../../shared/types/queryStatus';
+import { isWithinAge } from '../../shared/utils/isWithinAge';
 import { useSession } from './useAppStore';
 
 /** Longer than the slowest polling interval plus a request's timeout. */
@@ -35,9 +36,10 @@ export function useQueryStatus(
   const phase = getPhase(queries);
   const updatedAtMs = Math.min(...queries.map(query => query.dataUpdatedAt));
   const hasError = queries.some(query => query.isError);
+  const isRecent = isWithinAge(updatedAtMs, nowMs, maxLiveAgeMs);
   return {
     phase,
-    isLive: phase === 'ready' && isConnected && !hasError && nowMs - updatedAtMs <= maxLiveAgeMs,
+    isLive: phase === 'ready' && isConnected && !hasError && isRecent,
     updatedAtMs,
     isRefreshing,
     refresh: () => void refreshQueries(),

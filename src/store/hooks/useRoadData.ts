@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { hasEnded } from '../../domain/events';
 import { getSections, hasFeedStopped } from '../../domain/travelTimes';
 import type { Camera, StaticData, TrafficEvent, TravelTime } from '../../shared/api/types';
-import { useNowMs } from '../../shared/hooks/useNowMs';
 import type { Section } from '../../shared/types/traffic';
 import { useAppStore } from './useAppStore';
+import { useServerClockOffsetMs, useServerNowMs } from './useServerNowMs';
 
 export function useStaticDataQuery(): UseQueryResult<StaticData> {
   return useQuery(useAppStore().queries.staticData);
@@ -28,7 +28,7 @@ export function useCamerasQuery(): UseQueryResult<Camera[]> {
 /** The cached events, without those that have ended since the fetch. */
 export function useActiveEvents(): TrafficEvent[] {
   const { data: events } = useEventsQuery();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   return useMemo(() => (events ?? []).filter(event => !hasEnded(event, nowMs)), [events, nowMs]);
 }
 
@@ -36,7 +36,7 @@ export function useActiveEvents(): TrafficEvent[] {
 export function useSections(): Section[] {
   const segments = useStaticDataQuery().data?.segments;
   const { data: travelTimes } = useTravelTimesQuery();
-  const nowMs = useNowMs();
+  const nowMs = useServerNowMs();
   return useMemo(
     () => getSections(segments ?? [], travelTimes ?? [], nowMs),
     [segments, travelTimes, nowMs],
@@ -45,5 +45,6 @@ export function useSections(): Section[] {
 
 export function useHasFeedStopped(): boolean {
   const { data: travelTimes, dataUpdatedAt } = useTravelTimesQuery();
-  return travelTimes !== undefined && hasFeedStopped(travelTimes, dataUpdatedAt);
+  const fetchedAtMs = dataUpdatedAt + useServerClockOffsetMs();
+  return travelTimes !== undefined && hasFeedStopped(travelTimes, fetchedAtMs);
 }

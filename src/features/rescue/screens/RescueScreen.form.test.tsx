@@ -216,7 +216,7 @@ describe('manual position', () => {
     expect(screen.getByText('Enter a km between 0 and 30.')).toBeOnTheScreen();
   });
 
-  it('outranks later fixes', async () => {
+  it('takes precedence over later fixes', async () => {
     const app = await renderFormAtKm(12);
     await enterMarker(app, '17,5');
 
@@ -225,7 +225,7 @@ describe('manual position', () => {
     expect(screen.getByText(/· km 17\.5$/)).toBeOnTheScreen();
   });
 
-  it('gives way to the GPS on request', async () => {
+  it('is replaced by the GPS position on request', async () => {
     const app = await renderFormAtKm(12);
     await enterMarker(app, '17,5');
     await app.press('Correct position');

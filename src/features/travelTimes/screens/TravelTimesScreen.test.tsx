@@ -58,7 +58,7 @@ it('shows a closed section, and says so beside the total', async () => {
 it('says that the feed has stopped when every time is stale', async () => {
   const app = await renderApp({ route: 'TravelTimes' });
 
-  await app.advanceTime(17 * MINUTE_MS);
+  await app.restart({ afterMs: 17 * MINUTE_MS });
 
   expect(screen.getByText("The operator's data has stopped updating")).toBeOnTheScreen();
 });
