@@ -3,6 +3,8 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 
 const ROOT = import.meta.dirname;
+// Outside node_modules: Metro watches that, and exits when Vite renames a temporary directory.
+const CACHE_DIRECTORY = path.join(ROOT, '../../.dev-data/vite');
 const PAGES = ['index.html', 'phone.html', 'screenshots.html'];
 const SERVER_PATHS =
   '^/(feed|static|events|traveltimes|forecasts|cameras|reports|rescue|status|socket\\.io)([/?]|$)';
@@ -15,7 +17,8 @@ const MODULE_TYPES = { '.js': 'jsx' };
 const WORKLET_PACKAGE = '/node_modules/@gorhom/bottom-sheet/';
 
 function mayContainWorklets(filename, source) {
-  const isOtherPackage = filename.includes('/node_modules/') && !filename.includes(WORKLET_PACKAGE);
+  const isLibrary = filename.includes('/node_modules/') || filename.startsWith(CACHE_DIRECTORY);
+  const isOtherPackage = isLibrary && !filename.includes(WORKLET_PACKAGE);
   const isScript = /\.[jt]sx?$/.test(filename);
   return isScript && !isOtherPackage && /worklet|react-native-reanimated/.test(source);
 }
@@ -41,6 +44,7 @@ const workletsPlugin = {
 
 export default defineConfig({
   root: ROOT,
+  cacheDir: CACHE_DIRECTORY,
   // Hides the warnings about the libraries' "use client" directives.
   logLevel: 'error',
   define: { global: 'globalThis', __DEV__: 'true' },

@@ -12,7 +12,6 @@ interface IsolatedServerOptions {
   /** `npm run dev` uses 0 and pytest 15. Servers on one index receive each other's broadcasts. */
   redisIndex: number;
   roadFile?: string;
-  workerCount?: number;
 }
 
 export interface IsolatedServer {
@@ -27,12 +26,11 @@ function replacePath(url: string, pathname: string): string {
   return Object.assign(new URL(url), { pathname }).href;
 }
 
-/** The real server under uvicorn, with its own database, media directory and port. */
-export async function startIsolatedServer({
+/** A new database with the road and the test accounts, a media directory and a free port. */
+export async function prepareIsolatedData({
   redisIndex,
   roadFile = DEMO_ROAD_FILE,
-  workerCount = 1,
-}: IsolatedServerOptions): Promise<IsolatedServer> {
+}: IsolatedServerOptions): Promise<{ env: Environment; deleteData: () => void }> {
   const defaults = loadEnvironment();
   const port = await probePort(0);
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'corsia-media-'));
@@ -44,7 +42,6 @@ export async function startIsolatedServer({
     SERVER_PORT: String(port),
     DEBUG: 'false',
   };
-  const baseUrl = `http://127.0.0.1:${port}`;
 
   function deleteData(): void {
     rmSync(mediaDirectory, { recursive: true });
@@ -53,9 +50,21 @@ export async function startIsolatedServer({
 
   try {
     prepareDatabase(env, roadFile);
+  } catch (error) {
+    deleteData();
+    throw error;
+  }
+  return { env, deleteData };
+}
+
+/** The real server under uvicorn, on isolated data. */
+export async function startIsolatedServer(options: IsolatedServerOptions): Promise<IsolatedServer> {
+  const { env, deleteData } = await prepareIsolatedData(options);
+  const baseUrl = `http://127.0.0.1:${env.SERVER_PORT}`;
+  try {
     const stopUvicorn = await startProcess({
       command: PYTHON,
-      commandArguments: [...UVICORN_ARGUMENTS, `--port=${port}`, `--workers=${workerCount}`],
+      commandArguments: [...UVICORN_ARGUMENTS, `--port=${env.SERVER_PORT}`],
       cwd: BACKEND_DIRECTORY,
       env,
       readyUrl: `${baseUrl}/health`,

@@ -12,15 +12,17 @@ interface ProcessOptions {
   readyUrl: string;
 }
 
+type StopProcess = (signal?: NodeJS.Signals) => Promise<void>;
+
 /** Resolves, once the process is ready, to the function that stops it. */
-export async function startProcess(options: ProcessOptions): Promise<() => Promise<void>> {
+export async function startProcess(options: ProcessOptions): Promise<StopProcess> {
   const { command, commandArguments, cwd, env, readyUrl } = options;
   const child = spawn(command, commandArguments, { cwd, env, stdio: 'inherit' });
   const exitController = new AbortController();
   const exited = once(child, 'exit').then(() => exitController.abort(`${command} exited`));
 
-  async function stopProcess(): Promise<void> {
-    child.kill();
+  async function stopProcess(signal?: NodeJS.Signals): Promise<void> {
+    child.kill(signal);
     await exited;
   }
 
