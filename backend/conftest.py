@@ -7,6 +7,8 @@ from django.core.cache import cache
 from django.test import Client
 from rest_framework.test import APIClient
 
+from core.tests.helpers import get_time
+
 
 @pytest.fixture(autouse=True)
 def media_root(settings, tmp_path):
@@ -17,6 +19,11 @@ def media_root(settings, tmp_path):
 @pytest.fixture(autouse=True)
 def _clear_cache():
     cache.clear()
+
+
+@pytest.fixture
+def frozen_time(time_machine):
+    time_machine.move_to(get_time(), tick=False)
 
 
 @pytest.fixture

@@ -1,11 +1,9 @@
-import struct
-from io import BytesIO
 from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
-from core.images import decode_upright_pixels
-from road.digests import compute_digest
+from core.digests import compute_digest
+from core.images import decode_image, encode_jpeg
 
 SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
 SOURCE_MAX_PIXELS = 16_000_000
@@ -19,10 +17,6 @@ LOW_JPEG_QUALITIES = (50, 40, 30, 20, 10, 5)
 LOW_DOWNSCALE_FACTOR = 0.75
 
 
-class InvalidImageError(Exception):
-    pass
-
-
 class EncodedPicture(NamedTuple):
     pixel_digest: str
     low_jpeg: bytes
@@ -30,41 +24,20 @@ class EncodedPicture(NamedTuple):
 
 
 def encode_picture(content: bytes) -> EncodedPicture:
-    """Encode an image file in both qualities, upright and without metadata."""
-    image = _decode(content)
+    """Encode an image file in both qualities, or raise InvalidImageError."""
+    image = decode_image(content, formats=SOURCE_FORMATS, max_pixels=SOURCE_MAX_PIXELS)
     # The digest covers pixels only: a frozen camera may still update its EXIF timestamp.
     pixel_digest = compute_digest(image.tobytes())
     image.thumbnail(HIGH_MAX_SIZE_PX)
-    high_jpeg = _encode_jpeg(image, quality=HIGH_JPEG_QUALITY)
+    high_jpeg = encode_jpeg(image, quality=HIGH_JPEG_QUALITY)
     image.thumbnail(LOW_MAX_SIZE_PX)
     return EncodedPicture(pixel_digest, _encode_low_jpeg(image), high_jpeg)
-
-
-def _decode(content: bytes) -> Image.Image:
-    try:
-        with Image.open(BytesIO(content), formats=SOURCE_FORMATS) as source:
-            if source.width * source.height > SOURCE_MAX_PIXELS:
-                raise InvalidImageError(
-                    f"The image has {source.width} x {source.height} pixels; "
-                    f"the maximum is {SOURCE_MAX_PIXELS} pixels."
-                )
-            return decode_upright_pixels(source)
-    except Image.DecompressionBombError as error:
-        raise InvalidImageError(f"The image exceeds {SOURCE_MAX_PIXELS} pixels.") from error
-    except (OSError, SyntaxError, ValueError, struct.error) as error:
-        raise InvalidImageError("The file is not a complete JPEG, PNG or WebP image.") from error
 
 
 def _encode_low_jpeg(image: Image.Image) -> bytes:
     """Lower the quality, and as a last resort the size, until the JPEG fits LOW_MAX_BYTES."""
     for quality in LOW_JPEG_QUALITIES:
-        jpeg = _encode_jpeg(image, quality=quality)
+        jpeg = encode_jpeg(image, quality=quality)
         if len(jpeg) <= LOW_MAX_BYTES:
             return jpeg
     return _encode_low_jpeg(ImageOps.scale(image, LOW_DOWNSCALE_FACTOR))
-
-
-def _encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
-    buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=quality, optimize=True)
-    return buffer.getvalue()

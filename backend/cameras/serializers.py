@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from cameras.models import ImageQuality
-from road.fields import TimestampField
+from core.fields import TimestampField
 from road.serializers import RoadPointSerializer
 
 

@@ -6,7 +6,7 @@ from django.db import transaction
 
 from cameras.images import EncodedPicture
 from cameras.models import Camera, Frame
-from road.public_reads import clear_read_cache_on_commit
+from core.public_reads import clear_read_cache_on_commit
 
 LISTED_FRAME_COUNT = 5
 # More than are listed, so that a URL stays valid for a while after a phone has received it.

@@ -5,10 +5,11 @@ from celery import shared_task
 from django.conf import settings
 from django.utils import timezone
 
-from cameras.images import InvalidImageError, encode_picture
+from cameras.images import encode_picture
 from cameras.models import Camera
 from cameras.services import store_frame
-from road.downloads import DownloadError, download
+from core.downloads import DownloadError, download_bytes
+from core.images import InvalidImageError
 
 logger = logging.getLogger(__name__)
 
@@ -18,7 +19,7 @@ def pull_snapshots() -> None:
     """Store the current picture of each camera that has a snapshot URL.
 
     Each download has its own thread. With one task per camera, dead cameras would fill the
-    worker pool and delay both the other cameras and rescue notifications.
+    worker pool and delay the other cameras and the feed.
     """
     cameras = list(Camera.objects.exclude(snapshot_url=""))
     if not cameras:
@@ -38,7 +39,7 @@ def pull_snapshots() -> None:
 
 
 def _download_snapshot(camera: Camera) -> bytes:
-    return download(
+    return download_bytes(
         camera.snapshot_url,
         timeout_seconds=settings.CAMERA_SNAPSHOT_TIMEOUT_SECONDS,
         max_bytes=settings.CAMERA_SNAPSHOT_MAX_BYTES,

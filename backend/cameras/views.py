@@ -11,7 +11,7 @@ from cameras.models import Camera, Frame, ImageQuality, build_latest_frame_prefe
 from cameras.serializers import CameraFrameSerializer, CameraSerializer, ImageQuerySerializer
 from cameras.services import LISTED_FRAME_COUNT
 from core.negotiation import IgnoreAcceptNegotiation
-from road.public_reads import CACHE_CONTROL, get_cached_response
+from core.public_reads import CACHE_CONTROL, get_cached_response
 
 IMMUTABLE_CACHE_CONTROL = "public, max-age=86400, immutable"
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.contrib import admin, messages
 from django.contrib.auth.models import User
 from django.core.exceptions import PermissionDenied
-from django.db.models import Case, OuterRef, QuerySet, Subquery, Value, When
+from django.db.models import OuterRef, QuerySet, Subquery, Value
 from django.db.models.functions import Concat
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
@@ -16,13 +16,15 @@ from django.utils.html import format_html, format_html_join
 from django.utils.http import url_has_allowed_host_and_scheme
 from django.views.decorators.http import require_POST
 
-from desk.formatting import format_age, format_badge, format_with_caption
+from core.admin import ReadOnlyAdmin
+from core.formatting import format_age, format_badge, format_with_caption
 from desk.models import Submission
 from desk.services import StatusChangeError, change_status_from_desk
-from road.models import RoadSegment, get_direction_choices
+from road.admin_base import build_direction_label
+from road.models import RoadSegment
 
 
-class SubmissionAdmin(admin.ModelAdmin):
+class SubmissionAdmin(ReadOnlyAdmin):
     """Shows submissions read-only, open ones first, with a button for each valid status change."""
 
     # The badge variant of each status.
@@ -35,34 +37,18 @@ class SubmissionAdmin(admin.ModelAdmin):
     show_facets = admin.ShowFacets.NEVER
     sortable_by = []
 
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        """Disable the edit form. The model's change permission covers the status only."""
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
-
     def has_status_permission(self, request: HttpRequest) -> bool:
-        return super().has_change_permission(request)
+        """The model's change permission covers the status only."""
+        return request.user.has_perm(f"{self.opts.app_label}.change_{self.opts.model_name}")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        direction_cases = [
-            When(direction=value, then=Value(label)) for value, label in get_direction_choices()
-        ]
         # Only segments of the carriageway with ascending km match, whatever the direction.
         sections = RoadSegment.objects.filter(
             start_km__lte=OuterRef("km"), end_km__gte=OuterRef("km")
         ).values(name=Concat(Value("Between "), "from_junction", Value(" and "), "to_junction"))
-        return (
-            super()
-            .get_queryset(request)
-            .annotate(
-                direction_label=Case(*direction_cases, default=Value("Direction unknown")),
-                section_name=Subquery(sections[:1]),
-            )
+        submissions = super().get_queryset(request)
+        return submissions.annotate(
+            direction_label=build_direction_label(), section_name=Subquery(sections[:1])
         )
 
     def get_list_display(self, request: HttpRequest) -> list[Any]:
@@ -111,10 +97,7 @@ class SubmissionAdmin(admin.ModelAdmin):
     def show_buttons(self, submission: Submission) -> str:
         url_name = f"admin:{self.opts.model_name}_status"
         buttons = [
-            (
-                reverse(url_name, args=[submission.pk, submission.status, status]),
-                label,
-            )
+            (reverse(url_name, args=[submission.pk, submission.status, status]), label)
             for status, label in submission.get_desk_transitions().items()
         ]
         markup = format_html_join("", '<button formaction="{}">{}</button>', buttons)

@@ -5,7 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.fields import FiniteFloatField
+from core.fields import NumberField
 
 MAX_KM = 2000
 
@@ -24,6 +24,11 @@ class PhoneNumberField(serializers.CharField):
         return phone_number
 
 
-class KmField(FiniteFloatField):
+class KmField(NumberField):
+    """Also accepts a decimal comma, as drivers type it."""
+
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=0, max_value=MAX_KM, **kwargs)
+
+    def to_internal_value(self, data: Any) -> float:
+        return super().to_internal_value(data.replace(",", ".") if isinstance(data, str) else data)

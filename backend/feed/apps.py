@@ -6,6 +6,6 @@ class FeedConfig(AppConfig):
     name = "feed"
 
     def ready(self) -> None:
-        from feed.permissions import grant_group_permissions
+        from feed.groups import grant_group_permissions
 
         post_migrate.connect(grant_group_permissions, sender=self)

@@ -1,24 +1,11 @@
-"""Reading of the JSON that operators' tools write, for both feed documents and road files."""
+"""Record handling that feed documents and road files share."""
 
-import json
 from collections.abc import Iterator
 from typing import Any
 
-from rest_framework.exceptions import ParseError, ValidationError
+from rest_framework.exceptions import ValidationError
 from rest_framework.serializers import as_serializer_error
 from rest_framework.settings import api_settings
-
-
-def parse_json(content: bytes) -> Any:
-    """Parse UTF-8, UTF-16 or UTF-32 JSON, with or without a byte order mark."""
-    try:
-        return json.loads(content)
-    except UnicodeDecodeError as error:
-        raise ParseError(
-            f"Byte {error.start} is not valid UTF-8. Save the JSON as UTF-8."
-        ) from error
-    except (ValueError, RecursionError) as error:
-        raise ParseError(f"Invalid JSON: {error}.") from error
 
 
 def omit_empty_values(data: Any) -> Any:

@@ -6,15 +6,10 @@ from typing import Any
 from django.core.exceptions import ValidationError as DjangoValidationError
 from rest_framework import serializers
 
+from core.fields import CaseInsensitiveChoiceField, NumberField, TimestampField
 from feed.context import FeedContext
 from feed.parsing import omit_empty_values
-from road.fields import (
-    CaseInsensitiveChoiceField,
-    IdField,
-    NumberField,
-    SpeedLimitField,
-    TimestampField,
-)
+from road.fields import IdField, SpeedLimitField
 from road.geometry import MAX_LATITUDE, MAX_LONGITUDE
 from road.models import (
     FUEL_PRICE_DECIMALS,

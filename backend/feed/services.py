@@ -10,16 +10,16 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
+from core.public_reads import clear_read_cache_on_commit
 from feed.context import FeedContext
 from feed.exceptions import RoadNotImportedError
 from feed.models import FeedSection
+from feed.operator_serializers import FeedHeaderSerializer
 from feed.parsing import iterate_field_errors
 from feed.sections import SECTIONS
-from feed.serializers import FeedHeaderSerializer
 from feed.writers import Batch
 from road.fields import IdField
 from road.models import lock_road
-from road.public_reads import clear_read_cache_on_commit
 from road.validation import FieldValues
 
 STORED_ERROR_COUNT = 20

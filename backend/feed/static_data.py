@@ -4,9 +4,9 @@ from django.utils import timezone
 
 from cameras.models import Camera, build_latest_frame_prefetch
 from cameras.serializers import CameraFrameSerializer
+from core.digests import compute_json_digest
 from feed.exceptions import RoadNotImportedError
 from feed.serializers import StaticDataSerializer
-from road.digests import compute_json_digest
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea
 
 

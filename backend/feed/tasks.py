@@ -4,9 +4,9 @@ from celery import shared_task
 from django.conf import settings
 from rest_framework.exceptions import ParseError
 
-from feed.parsing import parse_json
+from core.downloads import DownloadError, download_bytes
+from core.parsers import parse_json
 from feed.services import apply_feed
-from road.downloads import DownloadError, download
 
 RETRY_COUNT = 2
 RETRY_DELAY_SECONDS = 5
@@ -27,7 +27,7 @@ def pull_feed() -> None:
     headers = {"Accept": "application/json"}
     if settings.OPERATOR_FEED_AUTHORIZATION:
         headers["Authorization"] = settings.OPERATOR_FEED_AUTHORIZATION
-    content = download(
+    content = download_bytes(
         settings.OPERATOR_FEED_URL,
         timeout_seconds=settings.OPERATOR_FEED_TIMEOUT_SECONDS,
         max_bytes=settings.OPERATOR_FEED_MAX_BYTES,

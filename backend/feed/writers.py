@@ -5,10 +5,10 @@ from datetime import datetime
 
 from django.utils import timezone
 
+from core.digests import compute_json_digest
+from core.persistence import upsert_newest_rows, upsert_rows
 from feed.context import FeedContext
-from road.digests import compute_json_digest
 from road.models import Checkpoint, FuelPrice, Source
-from road.persistence import upsert, upsert_newest
 from road.validation import FieldValues
 from traffic.alerts import broadcast_new_alerts
 from traffic.models import EventStatus, SensorReading, TrafficEvent, TravelTime
@@ -40,7 +40,8 @@ def write_events(batch: Batch) -> None:
         TrafficEvent(**record, source=Source.FEED, feed_digest=compute_record_digest(record))
         for record in batch.records
     ]
-    upsert(TrafficEvent, [row for row in events if row.feed_digest != digest_by_id.get(row.id)])
+    changed_events = [event for event in events if event.feed_digest != digest_by_id.get(event.id)]
+    upsert_rows(TrafficEvent, changed_events)
     absent_ids = digest_by_id.keys() - batch.listed_ids
     TrafficEvent.objects.filter(id__in=absent_ids).update(
         status=EventStatus.CLEARED, feed_digest=""
@@ -59,11 +60,11 @@ def write_sensor_readings(batch: Batch) -> None:
 
 def write_checkpoints(batch: Batch) -> None:
     Checkpoint.objects.filter(source=Source.FEED).exclude(id__in=batch.listed_ids).delete()
-    upsert(Checkpoint, [Checkpoint(**record, source=Source.FEED) for record in batch.records])
+    upsert_rows(Checkpoint, [Checkpoint(**record, source=Source.FEED) for record in batch.records])
 
 
 def write_fuel_prices(batch: Batch) -> None:
-    upsert_newest(
+    upsert_newest_rows(
         FuelPrice,
         [FuelPrice(**record) for record in batch.records],
         unique_fields=["service_area_id", "fuel"],
@@ -78,7 +79,7 @@ def write_forecasts(batch: Batch) -> None:
         Forecast(**record, updated_at=batch.generated_at, feed_digest=compute_record_digest(record))
         for record in batch.records
     ]
-    upsert_newest(
+    upsert_newest_rows(
         Forecast,
         [forecast for forecast in forecasts if forecast.feed_digest not in stored_digests],
         unique_fields=["province", "date"],

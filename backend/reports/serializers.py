@@ -6,7 +6,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from core.fields import UtcDateTimeField
+from core.fields import PreciseTimestampField
 from desk.fields import KmField, PhoneNumberField
 from desk.serializers import StatusUpdateSerializer
 from reports.models import Report, ReportCategory, ReportStatus
@@ -37,7 +37,7 @@ class ReportRequestSerializer(serializers.Serializer[Report]):
     contactPhone = PhoneNumberField(
         source="contact_phone", required=False, allow_null=True, allow_blank=True
     )
-    createdAt = UtcDateTimeField(source="created_at", required=False)
+    createdAt = PreciseTimestampField(source="created_at", required=False)
     photos = serializers.ListField(
         child=serializers.FileField(), max_length=MAX_PHOTO_COUNT, required=False
     )
@@ -72,4 +72,4 @@ class ReportSerializer(ReportStatusUpdateSerializer):
     text = serializers.CharField()
     photoUrls = serializers.ListField(source="get_photo_urls", child=serializers.CharField())
     contactPhone = serializers.CharField(source="contact_phone", allow_null=True)
-    createdAt = UtcDateTimeField(source="created_at")
+    createdAt = PreciseTimestampField(source="created_at")

@@ -1,10 +1,11 @@
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from core.fields import FiniteFloatField, UtcDateTimeField
+from core.fields import NumberField, PreciseTimestampField
 from desk.fields import KmField, PhoneNumberField
 from desk.serializers import StatusUpdateSerializer
 from rescue.models import Rescue, RescueKind, RescueStatus
+from road.geometry import MAX_LATITUDE, MAX_LONGITUDE
 from road.models import Direction
 
 
@@ -13,9 +14,9 @@ from road.models import Direction
 class RescueRequestSerializer(serializers.Serializer[Rescue]):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(RescueKind.choices)
-    lat = FiniteFloatField(min_value=-90, max_value=90)
-    lng = FiniteFloatField(min_value=-180, max_value=180)
-    accuracyM = FiniteFloatField(source="accuracy_m", min_value=0, required=False, allow_null=True)
+    lat = NumberField(min_value=-MAX_LATITUDE, max_value=MAX_LATITUDE)
+    lng = NumberField(min_value=-MAX_LONGITUDE, max_value=MAX_LONGITUDE)
+    accuracyM = NumberField(source="accuracy_m", min_value=0, required=False, allow_null=True)
     direction = serializers.ChoiceField(Direction.choices, required=False, allow_null=True)
     km = KmField(required=False, allow_null=True)
     phone = PhoneNumberField()
@@ -35,4 +36,4 @@ class RescueSerializer(RescueStatusUpdateSerializer):
     direction = serializers.ChoiceField(Direction.choices, allow_null=True)
     km = serializers.FloatField(allow_null=True)
     phone = serializers.CharField(allow_null=True)
-    createdAt = UtcDateTimeField(source="received_at")
+    createdAt = PreciseTimestampField(source="received_at")

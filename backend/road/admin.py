@@ -6,13 +6,8 @@ from django.contrib import admin
 from django.http import HttpRequest
 from django.utils import timezone
 
-from road.admin_base import (
-    DirectionAdmin,
-    DirectionFilter,
-    RoadDataAdmin,
-    format_age,
-    format_window_status,
-)
+from core.formatting import format_age_badge, format_time_window_badge
+from road.admin_base import DirectionAdmin, DirectionFilter, RoadDataAdmin
 from road.forms import MobileCheckpointForm
 from road.models import Checkpoint, CheckpointKind, FuelPrice, Source, generate_desk_id
 
@@ -27,9 +22,9 @@ class CheckpointAdmin(DirectionAdmin):
     form = MobileCheckpointForm
     list_display = [
         "__str__",
-        "get_direction_label",
+        "show_direction",
         "limit_kmh",
-        "get_status",
+        "show_status",
         "active_from",
         "active_to",
         "source",
@@ -57,8 +52,8 @@ class CheckpointAdmin(DirectionAdmin):
         super().save_model(request, obj, form, change)
 
     @admin.display(description="status")
-    def get_status(self, checkpoint: Checkpoint) -> str:
-        return format_window_status(checkpoint.active_from, checkpoint.active_to)
+    def show_status(self, checkpoint: Checkpoint) -> str:
+        return format_time_window_badge(checkpoint.active_from, checkpoint.active_to)
 
 
 def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
@@ -68,7 +63,7 @@ def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
 @admin.register(FuelPrice)
 class FuelPriceAdmin(RoadDataAdmin):
     fields = ["service_area", "fuel", "eur_per_litre"]
-    list_display = ["service_area", "fuel", "eur_per_litre", "get_age"]
+    list_display = ["service_area", "fuel", "eur_per_litre", "show_age"]
     list_editable = ["eur_per_litre"]
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
@@ -81,5 +76,5 @@ class FuelPriceAdmin(RoadDataAdmin):
         super().save_model(request, obj, form, change)
 
     @admin.display(description="updated", ordering="updated_at")
-    def get_age(self, price: FuelPrice) -> str:
-        return format_age(price.updated_at, stale_after=FUEL_PRICE_STALE_AFTER)
+    def show_age(self, price: FuelPrice) -> str:
+        return format_age_badge(price.updated_at, stale_after=FUEL_PRICE_STALE_AFTER)

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from road.fields import PolylineField, TimestampField
+from core.fields import TimestampField
+from road.fields import PolylineField
 from road.models import CheckpointKind, Direction, Fuel
 
 

@@ -4,7 +4,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from road.admin_base import DirectionAdmin, DirectionFilter, format_badge, format_window_status
+from core.formatting import format_badge, format_time_window_badge
+from road.admin_base import DirectionAdmin, DirectionFilter
 from road.forms import FloatField, RoadDataForm
 from road.geometry import load_carriageways
 from road.models import Source, generate_desk_id, lock_road
@@ -45,10 +46,10 @@ class TrafficEventAdmin(DirectionAdmin):
     actions = ["clear_events"]
     list_display = [
         "type",
-        "get_direction_label",
-        "get_km_range",
+        "show_direction",
+        "show_km_range",
         "description",
-        "get_status",
+        "show_status",
         "started_at",
         "source",
     ]
@@ -84,13 +85,13 @@ class TrafficEventAdmin(DirectionAdmin):
         self.message_user(request, f"Events cleared: {len(events)}.")
 
     @admin.display(description="km", ordering="start_km")
-    def get_km_range(self, event: TrafficEvent) -> str:
+    def show_km_range(self, event: TrafficEvent) -> str:
         if event.start_km == event.end_km:
             return f"{event.start_km:g}"
         return f"{event.start_km:g} → {event.end_km:g}"
 
     @admin.display(description="status", ordering="status")
-    def get_status(self, event: TrafficEvent) -> str:
+    def show_status(self, event: TrafficEvent) -> str:
         if event.status == EventStatus.CLEARED:
             return format_badge("Cleared", "muted")
-        return format_window_status(event.started_at, event.ends_at)
+        return format_time_window_badge(event.started_at, event.ends_at)

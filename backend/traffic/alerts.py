@@ -2,9 +2,9 @@ from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
+from core.public_reads import clear_read_cache_on_commit
 from devices.realtime import emit_on_commit
 from road.models import lock_road
-from road.public_reads import clear_read_cache_on_commit
 from traffic.models import EventType, RoadAlert, TrafficEvent
 from traffic.serializers import TrafficEventSerializer
 

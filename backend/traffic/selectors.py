@@ -17,15 +17,22 @@ def list_current_travel_times(now: datetime) -> list[TravelTime]:
     segments = RoadSegment.objects.defer("polyline").prefetch_related(
         Prefetch("travel_times", TravelTime.objects.defer("history"))
     )
+    time_by_segment = {
+        segment: _select_preferred(segment.travel_times.all()) for segment in segments
+    }
+    update_times = [row.updated_at for row in time_by_segment.values() if row]
+
     travel_times = []
-    for segment in segments:
-        travel_time = _select_preferred(segment.travel_times.all())
+    for segment, travel_time in time_by_segment.items():
         closure = next((event for event in closures if _is_closed_by(segment, event)), None)
         if closure:
             travel_time = travel_time or TravelTime(
-                segment=segment, minutes=segment.free_flow_minutes, updated_at=closure.started_at
+                segment=segment, minutes=segment.free_flow_minutes
             )
             travel_time.speed_state = SpeedState.CLOSED
+            # A closed segment has no traffic to measure. With the time of its own last reading,
+            # the app would show it as stale instead of closed.
+            travel_time.updated_at = max([closure.started_at, *update_times])
         if travel_time:
             travel_times.append(travel_time)
     return travel_times

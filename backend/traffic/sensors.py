@@ -8,9 +8,9 @@ from operator import attrgetter
 
 from django.utils import timezone
 
+from core.persistence import upsert_newest_rows
 from road.geometry import MINUTES_PER_HOUR, Carriageways
 from road.models import RoadSegment
-from road.persistence import upsert_newest
 from traffic.models import SensorReading, TravelTime
 from traffic.travel_times import get_speed_state, store_travel_times
 
@@ -24,7 +24,7 @@ READING_RETENTION = timedelta(days=1)
 def store_sensor_readings(readings: Iterable[SensorReading], carriageways: Carriageways) -> None:
     """Keep each sensor's newest reading, and update the derived travel times."""
     SensorReading.objects.filter(measured_at__lt=timezone.now() - READING_RETENTION).delete()
-    upsert_newest(
+    upsert_newest_rows(
         SensorReading, readings, unique_fields=["direction", "km"], time_field="measured_at"
     )
 

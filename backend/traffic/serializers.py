@@ -2,7 +2,7 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from road.fields import TimestampField
+from core.fields import TimestampField
 from road.models import Direction
 from traffic.models import EventStatus, EventType, SpeedState, Trend
 

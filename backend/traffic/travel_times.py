@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from road.persistence import upsert
+from core.persistence import upsert_rows
 from traffic.models import SpeedState, TravelTime, Trend
 
 # Lower bounds of each state, as the ratio of the current speed to the free-flow speed.
@@ -36,7 +36,7 @@ def store_travel_times(travel_times: Iterable[TravelTime], *, is_derived: bool) 
         travel_time.history = _extend_history(previous.history if previous else [], travel_time)
         travel_time.trend = _get_trend(travel_time)
         latest[travel_time.segment_id] = updated[travel_time.segment_id] = travel_time
-    upsert(TravelTime, updated.values(), unique_fields=["segment", "is_derived"])
+    upsert_rows(TravelTime, updated.values(), unique_fields=["segment", "is_derived"])
 
 
 def _extend_history(history: list[list[float]], travel_time: TravelTime) -> list[list[float]]:

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from road.public_reads import get_cached_response
+from core.public_reads import get_cached_response
 from traffic.models import TrafficEvent
 from traffic.selectors import list_current_travel_times
 from traffic.serializers import TrafficEventSerializer, TravelTimeSerializer

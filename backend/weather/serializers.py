@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from road.fields import TimestampField
+from core.fields import TimestampField
 from weather.models import ForecastIcon
 
 

@@ -6,7 +6,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from road.public_reads import get_cached_response
+from core.public_reads import get_cached_response
 from weather.models import Forecast
 from weather.serializers import ForecastSerializer
 

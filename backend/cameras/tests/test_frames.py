@@ -1,10 +1,8 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from cameras.tests.factories import CameraFactory, create_frame
-from road.tests.helpers import format_time, read_json
+from core.tests.helpers import format_time, read_json
+from core.tests.images import open_image
 
 pytestmark = pytest.mark.django_db
 
@@ -19,7 +17,7 @@ def create_frames(camera, count):
 
 
 def get_width(response):
-    return Image.open(BytesIO(response.content)).width
+    return open_image(response.content).width
 
 
 def test_camera_without_a_frame_has_null_frame_fields(camera):
@@ -100,14 +98,15 @@ def test_serves_the_latest_image_in_the_requested_quality(client, camera, query,
     assert get_width(response) == expected_width
 
 
-def test_frame_url_stays_on_its_frame_and_is_immutable(client, camera):
+def test_frame_url_stays_on_its_frame(client, camera):
     frame = create_frame(camera, age_minutes=1, size=(100, 50))
     create_frame(camera, shade=1)
 
-    response = client.get(frame.image_url)
+    assert get_width(client.get(frame.image_url)) == 100
 
-    assert get_width(response) == 100
-    assert "immutable" in response["Cache-Control"]
+
+def test_frame_is_cached_as_immutable(client, camera):
+    assert "immutable" in client.get(create_frame(camera).image_url)["Cache-Control"]
 
 
 def test_latest_image_is_revalidated(client, camera):

@@ -5,7 +5,8 @@ import pytest
 
 from cameras.models import Frame
 from cameras.tasks import pull_snapshots
-from cameras.tests.factories import CameraFactory, create_jpeg
+from cameras.tests.factories import CameraFactory
+from core.tests.images import create_image_file
 
 WAIT_TIMEOUT_SECONDS = 10
 
@@ -19,7 +20,7 @@ def create_camera(name, km=1):
 def test_pulls_only_the_cameras_with_a_snapshot_url(respx_mock):
     create_camera("pulled")
     CameraFactory(id="pushed")
-    respx_mock.get(host="pulled.test").respond(content=create_jpeg())
+    respx_mock.get(host="pulled.test").respond(content=create_image_file())
 
     pull_snapshots()
 
@@ -28,7 +29,7 @@ def test_pulls_only_the_cameras_with_a_snapshot_url(respx_mock):
 
 def test_frozen_camera_gets_no_new_frame(respx_mock):
     create_camera("frozen")
-    respx_mock.get().respond(content=create_jpeg())
+    respx_mock.get().respond(content=create_image_file())
 
     pull_snapshots()
     pull_snapshots()
@@ -45,12 +46,31 @@ def test_failed_camera_is_logged_and_does_not_stop_the_others(respx_mock, caplog
     create_camera("broken", km=1)
     create_camera("working", km=2)
     respx_mock.get(host="broken.test").mock(side_effect=[response])
-    respx_mock.get(host="working.test").respond(content=create_jpeg())
+    respx_mock.get(host="working.test").respond(content=create_image_file())
 
     pull_snapshots()
 
     assert Frame.objects.get().camera_id == "working"
     assert "camera broken failed" in caplog.text
+
+
+def test_snapshot_times_out_after_5_seconds(respx_mock):
+    create_camera("slow")
+    route = respx_mock.get().mock(side_effect=httpx.ReadTimeout)
+
+    pull_snapshots()
+
+    assert route.calls.last.request.extensions["timeout"]["read"] == 5
+
+
+def test_snapshot_over_the_size_limit_is_refused(respx_mock, settings, caplog):
+    settings.CAMERA_SNAPSHOT_MAX_BYTES = 50
+    create_camera("large")
+    respx_mock.get().respond(content=create_image_file())
+
+    pull_snapshots()
+
+    assert "exceeds 50 bytes" in caplog.text
 
 
 def test_frame_is_stored_while_another_camera_still_hangs(respx_mock, monkeypatch):
@@ -59,13 +79,13 @@ def test_frame_is_stored_while_another_camera_still_hangs(respx_mock, monkeypatc
     frame_stored = threading.Event()
     was_stored_during_hang = []
 
-    def hang(request):
+    def wait_for_stored_frame(request):
         was_stored_during_hang.append(frame_stored.wait(WAIT_TIMEOUT_SECONDS))
         raise httpx.ReadTimeout("timeout")
 
     monkeypatch.setattr("cameras.tasks.store_frame", lambda **kwargs: frame_stored.set())
-    respx_mock.get(host="hung.test").mock(side_effect=hang)
-    respx_mock.get(host="working.test").respond(content=create_jpeg())
+    respx_mock.get(host="hung.test").mock(side_effect=wait_for_stored_frame)
+    respx_mock.get(host="working.test").respond(content=create_image_file())
 
     pull_snapshots()
 

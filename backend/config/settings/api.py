@@ -1,5 +1,4 @@
 from config.settings.environment import env
-from config.settings.feed import FEED_ENUM_NAME_OVERRIDES
 
 MAX_BODY_BYTES = 2 * 1024 * 1024
 MAX_OPERATOR_BODY_BYTES = 10 * 1024 * 1024
@@ -30,11 +29,18 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
-        **FEED_ENUM_NAME_OVERRIDES,
+        "CheckpointKind": "road.models.CheckpointKind",
+        "Direction": "road.models.Direction",
+        "EventStatus": "traffic.models.EventStatus",
+        "EventType": "traffic.models.EventType",
+        "ForecastIcon": "weather.models.ForecastIcon",
+        "Fuel": "road.models.Fuel",
         "ReportCategory": "reports.models.ReportCategory",
         "ReportStatus": "reports.models.ReportStatus",
         "RescueKind": "rescue.models.RescueKind",
         "RescueStatus": "rescue.models.RescueStatus",
+        "SpeedState": "traffic.models.SpeedState",
+        "Trend": "traffic.models.Trend",
     },
     "ENUM_SUFFIX": "",
     "POSTPROCESSING_HOOKS": [

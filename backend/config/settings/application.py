@@ -26,7 +26,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "road.public_reads.serve_cached_reads",
+    "core.public_reads.serve_cached_reads",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -35,8 +35,9 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "axes.middleware.AxesMiddleware",
+    # Last and sync-only, so Django runs the whole chain in one thread. Under ASGI, each hook of
+    # an async chain is a separate thread switch.
     "core.middleware.require_content_length",
-    "core.middleware.force_sync_chain",
 ]
 
 ROOT_URLCONF = "config.urls"

@@ -1,8 +1,9 @@
-from config.settings.feed import FEED_BEAT_SCHEDULE
+from config.settings.feed import CAMERA_SNAPSHOT_INTERVAL_SECONDS, OPERATOR_FEED_INTERVAL_SECONDS
 from config.settings.redis import REDIS_URL
 
 MAIL_RETRY_INTERVAL_SECONDS = 30
 RETENTION_INTERVAL_SECONDS = 60 * 60
+ROAD_ALERT_INTERVAL_SECONDS = 5
 
 CELERY_BROKER_URL = REDIS_URL
 # Retry without limit, so that a worker outlives any Redis outage.
@@ -14,15 +15,16 @@ CELERY_TASK_ROUTES = {"desk.tasks.send_queued_mail": {"queue": "mail"}}
 # Keeps the redacting formatter of LOGGING.
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
+_INTERVAL_SECONDS_BY_TASK = {
+    "cameras.tasks.pull_snapshots": CAMERA_SNAPSHOT_INTERVAL_SECONDS,
+    "desk.tasks.erase_expired_data": RETENTION_INTERVAL_SECONDS,
+    "desk.tasks.send_queued_mail": MAIL_RETRY_INTERVAL_SECONDS,
+    "feed.tasks.pull_feed": OPERATOR_FEED_INTERVAL_SECONDS,
+    "traffic.tasks.broadcast_scheduled_alerts": ROAD_ALERT_INTERVAL_SECONDS,
+}
+
+# Each run expires when the next is due, so that a worker outage leaves no backlog.
 CELERY_BEAT_SCHEDULE = {
-    **FEED_BEAT_SCHEDULE,
-    "send-queued-mail": {
-        "task": "desk.tasks.send_queued_mail",
-        "schedule": MAIL_RETRY_INTERVAL_SECONDS,
-        "options": {"expires": MAIL_RETRY_INTERVAL_SECONDS},
-    },
-    "erase-expired-data": {
-        "task": "desk.tasks.erase_expired_data",
-        "schedule": RETENTION_INTERVAL_SECONDS,
-    },
+    task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}
+    for task, interval_seconds in _INTERVAL_SECONDS_BY_TASK.items()
 }

@@ -1,12 +1,15 @@
+import socket
 from contextlib import ExitStack
 from uuid import uuid4
 
+import httpx
 import pytest
 
 from config.tests.processes import NGINX_PATH, find_free_port, run_nginx
 from config.tests.sockets import connect_device, get_statuses
 from core.tests.helpers import wait_until
-from reports.tests.factories import ReportFactory, create_report_body, encode_image
+from core.tests.images import create_image_file
+from reports.tests.factories import ReportFactory, create_report_body
 from rescue.tests.factories import create_rescue_body
 
 pytestmark = pytest.mark.skipif(NGINX_PATH is None, reason="nginx is not installed")
@@ -55,7 +58,7 @@ def test_status_is_not_shared_between_devices(nginx_url, http_client, device_id)
 
 
 def test_photo_is_not_shared_between_devices(nginx_url, http_client):
-    files = {"photos": ("photo.jpg", encode_image())}
+    files = {"photos": ("photo.jpg", create_image_file())}
     report = http_client.post(f"{nginx_url}/reports", data=create_report_body(), files=files).json()
     photo_url = nginx_url + report["photoUrls"][0]
 
@@ -85,9 +88,19 @@ def test_sign_in_attempts_are_limited_by_address(nginx_url, http_client):
     assert responses[-1].status_code == 429
 
 
-def test_stopped_server_gives_a_json_503(http_client):
+def test_stopped_server_gives_a_json_503():
     with run_nginx(f"http://127.0.0.1:{find_free_port()}") as nginx_url:
-        response = http_client.post(f"{nginx_url}/rescue", json=create_rescue_body())
+        response = httpx.post(f"{nginx_url}/rescue", json=create_rescue_body(), trust_env=False)
 
     assert response.status_code == 503
     assert response.json()["detail"] == "The server is unavailable. Retry later."
+
+
+def test_server_that_never_answers_gives_a_503_after_10_seconds():
+    with (
+        socket.create_server(("127.0.0.1", 0)) as listener,
+        run_nginx(f"http://127.0.0.1:{listener.getsockname()[1]}") as nginx_url,
+    ):
+        response = httpx.get(f"{nginx_url}/status", timeout=20, trust_env=False)
+
+    assert response.status_code == 503

@@ -1,10 +1,7 @@
 """Sends generated requests, valid and invalid, to every operation of the committed OpenAPI file."""
 
-from io import StringIO
-
 import pytest
 import schemathesis
-from django.core.management import call_command
 from hypothesis import HealthCheck, Phase, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
@@ -15,6 +12,7 @@ from schemathesis.specs.openapi.checks import (
 
 from cameras.tests.factories import CameraFactory, create_frame
 from config.tests.processes import BACKEND_DIRECTORY
+from feed.tests.helpers import create_feed_token
 from reports.tests.factories import ReportPhotoFactory
 from road.tests.factories import CheckpointFactory, FuelPriceFactory, create_road
 from traffic.tests.factories import TrafficEventFactory
@@ -36,9 +34,8 @@ schema = schemathesis.openapi.from_path(BACKEND_DIRECTORY / "openapi.yaml", conf
 
 @pytest.fixture
 def headers(transactional_db, device_id):
-    output = StringIO()
-    call_command("create_feed_token", "schema-test", stdout=output)
-    return {"Authorization": f"Token {output.getvalue().strip()}", "X-Device-Id": str(device_id)}
+    token = create_feed_token("schema-test")
+    return {"Authorization": f"Token {token}", "X-Device-Id": str(device_id)}
 
 
 @pytest.fixture

@@ -1,11 +1,12 @@
 import struct
-from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags
 
-from core.images import decode_upright_pixels
+from core.images import decode_image
+from core.tests.images import create_image_file
 
+IMAGE_FORMATS = ["JPEG", "PNG", "WEBP"]
 ASCII_TYPE = 2
 SHORT_TYPE = 3
 RATIONAL_TYPE = 5
@@ -13,27 +14,39 @@ OFFSET_BEYOND_EXIF = 10_000
 ROTATED_ORIENTATION = 6
 
 
-def open_jpeg(*entries):
-    """Open a 64 x 48 JPEG with the EXIF entries `(tag, type, value)`, whether valid or not."""
+def create_raw_exif(*entries):
+    """Return EXIF with the entries `(tag, type, value)`, whether valid or not."""
     exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries))
     for tag, tiff_type, value in entries:
         exif += struct.pack("<HHII", tag, tiff_type, 1, value)
-    output = BytesIO()
-    Image.new("RGB", (64, 48)).save(output, "JPEG", exif=exif + bytes(4))
-    return Image.open(output)
+    return exif + bytes(4)
 
 
-def test_orientation_is_applied_despite_another_malformed_tag():
-    image = open_jpeg(
+def get_decoded_size(exif, image_format):
+    content = create_image_file(size=(64, 48), image_format=image_format, exif=exif)
+    return decode_image(content, formats=[image_format], max_pixels=64 * 48).size
+
+
+@pytest.mark.parametrize("image_format", IMAGE_FORMATS)
+def test_orientation_is_applied_despite_another_malformed_tag(image_format):
+    exif = create_raw_exif(
         (ExifTags.Base.Orientation, SHORT_TYPE, ROTATED_ORIENTATION),
         (ExifTags.Base.XResolution, ASCII_TYPE, ord("x")),
     )
 
-    assert decode_upright_pixels(image).size == (48, 64)
+    assert get_decoded_size(exif, image_format) == (48, 64)
 
 
 @pytest.mark.filterwarnings("ignore:Tag data larger", "ignore:Metadata Warning")
-def test_truncated_orientation_is_ignored():
-    image = open_jpeg((ExifTags.Base.Orientation, RATIONAL_TYPE, OFFSET_BEYOND_EXIF))
-
-    assert decode_upright_pixels(image).size == (64, 48)
+@pytest.mark.parametrize("image_format", IMAGE_FORMATS)
+@pytest.mark.parametrize(
+    "exif",
+    [
+        create_raw_exif((ExifTags.Base.Orientation, RATIONAL_TYPE, OFFSET_BEYOND_EXIF)),
+        b"Exif\0\0II*\0\x08",
+        b"Exif\0\0not TIFF",
+    ],
+    ids=["truncated orientation", "truncated header", "wrong header"],
+)
+def test_malformed_exif_is_ignored(exif, image_format):
+    assert get_decoded_size(exif, image_format) == (64, 48)

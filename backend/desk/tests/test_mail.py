@@ -59,14 +59,18 @@ def test_no_mail_is_queued_without_recipients(device_client, settings):
     assert not QueuedMail.objects.exists()
 
 
+def test_request_is_answered_when_mail_fails(post_rescue):
+    with patch("desk.tasks.send_mail", side_effect=ConnectionRefusedError):
+        assert post_rescue().status_code == 201
+
+
 def test_mail_that_failed_is_sent_once_by_later_runs(post_rescue, mailoutbox):
     with patch("desk.tasks.send_mail", side_effect=ConnectionRefusedError):
-        response = post_rescue()
+        post_rescue()
 
     send_queued_mail()
     send_queued_mail()
 
-    assert response.status_code == 201
     assert len(mailoutbox) == 1
 
 

@@ -35,11 +35,12 @@ def test_five_failures_lock_out_the_right_password(client):
     assertContains(sign_in(client), "Too many sign-in attempts", status_code=429)
 
 
-def test_lockout_ends_after_15_minutes(client, time_machine):
+@pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(14.5, 429), (15.5, 302)])
+def test_lockout_ends_after_15_minutes(client, time_machine, elapsed_minutes, expected_status):
     fail_sign_in(client, attempt_count=5)
-    time_machine.move_to(timezone.now() + timedelta(minutes=15, seconds=1))
+    time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
 
-    assert sign_in(client).status_code == 302
+    assert sign_in(client).status_code == expected_status
 
 
 def test_lockout_spares_colleagues_at_the_same_address(client):

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 from pytest_django.asserts import assertContains, assertNotContains
 
-from core.tests.helpers import count_queries
+from core.tests.helpers import count_get_queries
 from desk.services import change_status_from_desk
 from reports.tests.factories import ReportFactory
 from rescue.models import Rescue
@@ -73,11 +73,11 @@ def test_history_names_who_made_the_change(desk_client):
 def test_history_query_count_does_not_grow_with_changes(desk_client, desk_user):
     rescue = RescueFactory()
     desk_client.post(get_acknowledge_path(rescue), follow=True)
-    baseline_count = count_queries(desk_client, get_detail_path(rescue))
+    baseline_count = count_get_queries(desk_client, get_detail_path(rescue))
 
     change_status_from_desk(rescue, expected_status="acknowledged", status="closed", user=desk_user)
 
-    assert count_queries(desk_client, get_detail_path(rescue)) == baseline_count
+    assert count_get_queries(desk_client, get_detail_path(rescue)) == baseline_count
 
 
 def test_outdated_acknowledge_button_does_not_reopen_a_closed_request(desk_client):

@@ -6,7 +6,8 @@ from typing import Any
 
 from rest_framework.exceptions import ParseError, ValidationError
 
-from feed.parsing import iterate_field_errors, omit_empty_values, parse_json
+from core.parsers import parse_json
+from feed.parsing import iterate_field_errors, omit_empty_values
 from feed.road_file.geojson import parse_positions
 from feed.road_file.serializers import (
     SERIALIZER_BY_FEATURE_TYPE,

@@ -4,11 +4,11 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from cameras.models import Camera
+from core.persistence import replace_rows
 from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
 from feed.road_file.segments import build_segments
 from road.geometry import Carriageways, build_carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source, lock_road
-from road.persistence import replace_rows
 from road.validation import FieldValues, project_to_km
 from weather.models import Forecast
 

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from django.utils.text import slugify
 
+from feed.road_file.directions import check_directions
 from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
 from road.geometry import (
     KM_DECIMALS,
@@ -44,13 +45,10 @@ def build_segments(road_file: RoadFile) -> list[RoadSegment]:
     require_unique(junctions, "name")
     require_unique(junctions, "km")
 
-    first, second = (_split_carriageway(feature, junctions) for feature in carriageways)
-    if first[0].from_junction == second[0].from_junction:
-        raise RoadFileError(
-            f"{carriageways[0].label} and {carriageways[1].label} both start at "
-            f"{first[0].from_junction!r}. Draw each line in its driving direction."
-        )
-    segments = first + second
+    segments = [
+        segment for feature in carriageways for segment in _split_carriageway(feature, junctions)
+    ]
+    check_directions(carriageways, segments)
     if len({segment.id for segment in segments}) < len(segments):
         raise RoadFileError("Junction names must differ in their Latin letters or digits.")
     return segments

@@ -4,12 +4,8 @@ from django.core.validators import validate_slug
 from rest_framework import serializers
 
 from cameras.models import SNAPSHOT_URL_MAX_LENGTH
-from road.fields import (
-    CaseInsensitiveChoiceField,
-    IdField,
-    NumberField,
-    SpeedLimitField,
-)
+from core.fields import CaseInsensitiveChoiceField, NumberField
+from road.fields import IdField, SpeedLimitField
 from road.models import (
     NAME_MAX_LENGTH,
     SPEED_LIMIT_MAX_KMH,

@@ -2,7 +2,7 @@
 
 from django.utils import timezone
 
-from road.tests.helpers import format_time, get_time
+from core.tests.helpers import format_time, get_time
 
 
 def format_relative_time(**offset):

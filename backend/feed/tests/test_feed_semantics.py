@@ -1,5 +1,6 @@
 import pytest
 
+from core.tests.helpers import get_time, read_json
 from feed.tests.paths import PUBLIC_PATHS
 from feed.tests.records import (
     build_checkpoint,
@@ -12,7 +13,6 @@ from feed.tests.records import (
 )
 from road.models import Road, Source
 from road.tests.factories import CheckpointFactory, ServiceAreaFactory, get_position
-from road.tests.helpers import get_time, read_json
 from traffic.models import TrafficEvent
 from traffic.tests.factories import TrafficEventFactory
 from weather.models import Forecast

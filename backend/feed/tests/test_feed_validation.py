@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from core.tests.helpers import read_json
 from feed.tests.records import (
     BUILDER_BY_SECTION,
     build_event,
@@ -9,7 +10,6 @@ from feed.tests.records import (
     format_relative_time,
 )
 from road.tests.factories import ServiceAreaFactory, get_position
-from road.tests.helpers import read_json
 
 INVALID_RECORDS = [
     ("events", {"id": None}, "id", "required"),
@@ -26,7 +26,10 @@ INVALID_RECORDS = [
     ("travelTimes", {"segmentId": "w-x-y"}, "segmentId", "No segment has the id 'w-x-y'"),
     ("travelTimes", {"minutes": 0}, "minutes", "greater than"),
     ("sensorReadings", {"speedKmh": -1}, "speedKmh", "greater than"),
+    ("sensorReadings", {"speedKmh": 301}, "speedKmh", "less than"),
     ("sensorReadings", {"km": 40}, "km", "outside the road"),
+    ("checkpoints", {"limitKmh": 9}, "limitKmh", "greater than"),
+    ("checkpoints", {"limitKmh": 201}, "limitKmh", "less than"),
     ("checkpoints", {"km": None}, "km", "Either km"),
     ("checkpoints", get_position(4, offset_m=210)._asdict(), "lat", "m from the road"),
     ("checkpoints", get_position(4).swap_axes()._asdict(), "lat", "swapped"),
@@ -36,6 +39,17 @@ INVALID_RECORDS = [
     ("forecasts", {"province": "Elsewhere"}, "province", "Northshire, Southshire"),
     ("forecasts", {"minC": 13}, "maxC", "lower than the minimum"),
     ("forecasts", {"rainPct": 101}, "rainPct", "less than"),
+]
+
+RECORDS_AT_A_LIMIT = [
+    ("events", {"description": "x" * 500}),
+    ("sensorReadings", {"speedKmh": 0}),
+    ("sensorReadings", {"speedKmh": 300}),
+    ("checkpoints", {"limitKmh": 10}),
+    ("checkpoints", {"limitKmh": 200}),
+    ("checkpoints", get_position(4, offset_m=195)._asdict()),
+    ("checkpoints", get_position(4.49)._asdict()),
+    ("forecasts", {"rainPct": 100}),
 ]
 
 
@@ -60,7 +74,15 @@ def test_invalid_record_is_reported_and_blocks_no_other(publish, section, values
     assert result["acceptedCount"] == 1
 
 
-@pytest.mark.parametrize(("seconds_ahead", "expected_count"), [(110, 1), (130, 0)])
+@pytest.mark.parametrize(("section", "values"), RECORDS_AT_A_LIMIT)
+def test_record_at_a_limit_is_accepted(publish, section, values):
+    record = BUILDER_BY_SECTION[section](**values)
+
+    assert publish(**{section: [record]}) == {"acceptedCount": 1, "errors": []}
+
+
+@pytest.mark.usefixtures("frozen_time")
+@pytest.mark.parametrize(("seconds_ahead", "expected_count"), [(120, 1), (121, 0)])
 @pytest.mark.parametrize(
     ("section", "field"),
     [("travelTimes", "updatedAt"), ("sensorReadings", "measuredAt"), ("fuelPrices", "updatedAt")],

@@ -20,6 +20,23 @@ def test_refuses_carriageway_drawn_backwards(run_import, features):
         run_import(features)
 
 
+def test_refuses_carriageways_that_start_at_their_destinations(run_import, features):
+    get_vertices(features["east"]).reverse()
+    get_vertices(features["west"]).reverse()
+
+    with pytest.raises(CommandError, match=r"'W'\) starts at its destination, 'Charlie'"):
+        run_import(features)
+
+
+def test_refuses_carriageways_against_their_compass_directions(run_import, features):
+    for name in ["east", "west"]:
+        get_vertices(features[name]).reverse()
+        features[name]["properties"]["destination"] = f"A city in the {name}"
+
+    with pytest.raises(CommandError, match=r"'W'\) runs against its compass direction"):
+        run_import(features)
+
+
 def test_refuses_single_junction(run_import, features):
     del features["Bravo"], features["Charlie"]
 

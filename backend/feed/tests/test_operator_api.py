@@ -1,25 +1,19 @@
-from io import StringIO
-
 import pytest
 from django.contrib.auth.models import User
 from django.core.files.uploadedfile import SimpleUploadedFile
-from django.core.management import CommandError, call_command
+from django.core.management import CommandError
 from rest_framework.authtoken.models import Token
 
-from cameras.tests.factories import CameraFactory, create_jpeg
+from cameras.tests.factories import CameraFactory
+from core.tests.helpers import read_json
+from core.tests.images import create_image_file
+from feed.tests.helpers import create_feed_token
 from feed.tests.records import format_relative_time
-from road.tests.helpers import read_json
 
 FRAMES_PATH = "/operator/cameras/camera-1/frames"
 OPERATOR_PATHS = ["/operator/feed", FRAMES_PATH]
 
 pytestmark = pytest.mark.django_db
-
-
-def create_feed_token(*arguments):
-    output = StringIO()
-    call_command("create_feed_token", *arguments, stdout=output)
-    return output.getvalue().strip()
 
 
 def post_with_token(api_client, token, path="/operator/feed"):
@@ -81,15 +75,15 @@ class TestFrameUpload:
     def test_stores_a_frame_with_its_capture_time(self, upload):
         captured_at = format_relative_time(minutes=-3)
 
-        response = upload(create_jpeg(), capturedAt=captured_at)
+        response = upload(create_image_file(), capturedAt=captured_at)
 
         assert (response.status_code, response.json()["capturedAt"]) == (201, captured_at)
         assert read_json("/cameras/camera-1/frames") == [response.json()]
 
     def test_unchanged_picture_gets_the_existing_frame(self, upload):
-        first = upload(create_jpeg())
+        first = upload(create_image_file())
 
-        second = upload(create_jpeg())
+        second = upload(create_image_file())
 
         assert (second.status_code, second.json()) == (200, first.json())
 
@@ -99,9 +93,11 @@ class TestFrameUpload:
         assert (response.status_code, list(response.json()["fields"])) == (400, ["image"])
 
     def test_refuses_a_capture_time_in_the_future(self, upload):
-        response = upload(create_jpeg(), capturedAt=format_relative_time(minutes=3))
+        response = upload(create_image_file(), capturedAt=format_relative_time(minutes=3))
 
         assert (response.status_code, list(response.json()["fields"])) == (400, ["capturedAt"])
 
     def test_refuses_an_unknown_camera(self, upload):
-        assert upload(create_jpeg(), path="/operator/cameras/unknown/frames").status_code == 404
+        assert (
+            upload(create_image_file(), path="/operator/cameras/unknown/frames").status_code == 404
+        )

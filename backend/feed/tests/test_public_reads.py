@@ -3,18 +3,15 @@ import gzip
 import pytest
 
 from cameras.tests.factories import CameraFactory, create_frame
+from core.tests.helpers import get_time, read_json
+from feed.tests.helpers import read_version
 from feed.tests.paths import PUBLIC_PATHS
 from feed.tests.records import build_checkpoint, build_event, build_fuel_price
 from road.models import Road
 from road.tests.factories import CheckpointFactory, ServiceAreaFactory
-from road.tests.helpers import get_time, read_json
 from traffic.tests.factories import TrafficEventFactory
 
 pytestmark = pytest.mark.usefixtures("road")
-
-
-def read_version():
-    return read_json("/feed/version")["version"]
 
 
 class TestStaticData:
@@ -26,8 +23,17 @@ class TestStaticData:
             "destinations": {"E": "Alpha", "W": "Charlie"},
         }
 
-    def test_omits_an_expired_checkpoint_and_keeps_a_scheduled_one(self):
-        CheckpointFactory(id="expired", active_to=get_time(minutes=-1))
+    def test_omits_the_snapshot_url_of_a_camera(self):
+        CameraFactory(snapshot_url="http://camera7/still.jpg")
+
+        assert "still.jpg" not in str(read_json("/static"))
+
+    def test_omits_an_expired_checkpoint(self):
+        CheckpointFactory(active_to=get_time(minutes=-1))
+
+        assert read_json("/static")["checkpoints"] == []
+
+    def test_lists_a_scheduled_checkpoint(self):
         CheckpointFactory(
             id="scheduled", active_from=get_time(hours=1), active_to=get_time(hours=2)
         )

@@ -1,17 +1,16 @@
 """No read, feed document or import makes more queries when there are more rows."""
 
 import pytest
-from django.db import connection, transaction
-from django.test.utils import CaptureQueriesContext
+from django.db import transaction
 
 from cameras.models import Camera
 from cameras.tests.factories import create_frame
+from core.tests.helpers import count_queries, get_time, read_json
 from feed.services import apply_feed
 from feed.tests import records
 from feed.tests.paths import DESK_LIST_PATHS, PUBLIC_PATHS
 from feed.tests.road_files import build_features, build_point, import_features
 from road.models import RoadSegment
-from road.tests.helpers import get_time, read_json
 
 pytestmark = pytest.mark.django_db
 
@@ -43,12 +42,6 @@ def build_document(size):
             for index in indexes
         ],
     }
-
-
-def count_queries(function, *arguments):
-    with CaptureQueriesContext(connection) as queries:
-        function(*arguments)
-    return len(queries)
 
 
 def count_queries_by_operation(directory, size, desk_client):

@@ -4,7 +4,7 @@ from io import StringIO
 import pytest
 from django.core.management import call_command
 
-from road.tests.helpers import get_real_data_path, read_json
+from core.tests.helpers import get_real_data_path, read_json
 
 pytestmark = pytest.mark.django_db
 

@@ -1,22 +1,17 @@
-from io import BytesIO
 from uuid import uuid4
 
 import factory
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
-from PIL import Image
 
+from core.tests.images import create_image_file
 from reports.models import Report, ReportPhoto
 
 
-def encode_image(*, size=(64, 48), image_format="JPEG", **options):
-    output = BytesIO()
-    Image.new("RGB", size, "grey").save(output, image_format, **options)
-    return output.getvalue()
-
-
 def create_upload(content=None):
-    return SimpleUploadedFile("photo.jpg", content or encode_image(), content_type="image/jpeg")
+    return SimpleUploadedFile(
+        "photo.jpg", content or create_image_file(), content_type="image/jpeg"
+    )
 
 
 def create_report_body(**overrides):

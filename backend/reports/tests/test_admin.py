@@ -1,7 +1,7 @@
 import pytest
 from pytest_django.asserts import assertContains, assertNotContains
 
-from core.tests.helpers import count_queries
+from core.tests.helpers import count_get_queries
 from reports.models import Report, ReportStatus
 from reports.tests.factories import ReportFactory, ReportPhotoFactory
 
@@ -57,8 +57,8 @@ def test_open_reports_come_first_newest_first(desk_client):
 
 def test_list_query_count_does_not_grow_with_rows(desk_client):
     ReportPhotoFactory()
-    baseline_count = count_queries(desk_client, LIST_PATH)
+    baseline_count = count_get_queries(desk_client, LIST_PATH)
 
     ReportPhotoFactory.create_batch(10)
 
-    assert count_queries(desk_client, LIST_PATH) == baseline_count
+    assert count_get_queries(desk_client, LIST_PATH) == baseline_count

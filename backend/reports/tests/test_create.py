@@ -163,11 +163,16 @@ class TestRateLimit:
     def reports(self, db, device_id):
         return Report.objects.bulk_create(ReportFactory.build_batch(299, device_id=device_id))
 
-    def test_limit_is_300_reports_an_hour(self, device_client, media_root):
-        last_accepted = post_report(device_client)
-        first_refused = post_report(device_client, photos=[create_upload()])
+    def test_limit_is_300_reports_an_hour(self, device_client):
+        status_codes = [post_report(device_client).status_code for _ in range(2)]
 
-        assert (last_accepted.status_code, first_refused.status_code) == (201, 429)
+        assert status_codes == [201, 429]
+
+    def test_refused_report_leaves_no_row_or_file(self, device_client, media_root):
+        post_report(device_client)
+
+        post_report(device_client, photos=[create_upload()])
+
         assert Report.objects.count() == 300
         assert not media_root.exists()
 
@@ -176,11 +181,14 @@ class TestRateLimit:
 
         assert post_report(device_client, id=reports[0].id).status_code == 200
 
-    def test_limit_resets_after_an_hour(self, device_client, time_machine):
+    @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(59, 429), (61, 201)])
+    def test_limit_resets_after_an_hour(
+        self, device_client, time_machine, elapsed_minutes, expected_status
+    ):
         post_report(device_client)
-        time_machine.move_to(timezone.now() + timedelta(minutes=61))
+        time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
 
-        assert post_report(device_client).status_code == 201
+        assert post_report(device_client).status_code == expected_status
 
     def test_other_devices_do_not_count(self, device_client):
         ReportFactory()

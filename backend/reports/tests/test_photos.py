@@ -1,15 +1,9 @@
-from io import BytesIO
-
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags
 
+from core.tests.images import create_exif, create_image_file, open_image
 from reports.models import Report
-from reports.tests.factories import (
-    ReportPhotoFactory,
-    create_report_body,
-    create_upload,
-    encode_image,
-)
+from reports.tests.factories import ReportPhotoFactory, create_report_body, create_upload
 
 pytestmark = pytest.mark.django_db
 
@@ -23,31 +17,24 @@ def upload_and_fetch(client, content):
     return client.get(post_photos(client, content).json()["photoUrls"][0]).content
 
 
-def create_exif(tag, value):
-    exif = Image.Exif()
-    exif[tag] = value
-    return exif
-
-
 def test_three_photos_keep_their_order(device_client):
     sizes = [(10, 10), (20, 20), (30, 30)]
 
-    urls = post_photos(device_client, *(encode_image(size=size) for size in sizes)).json()[
-        "photoUrls"
-    ]
+    response = post_photos(device_client, *(create_image_file(size=size) for size in sizes))
 
-    assert [Image.open(BytesIO(device_client.get(url).content)).size for url in urls] == sizes
+    urls = response.json()["photoUrls"]
+    assert [open_image(device_client.get(url).content).size for url in urls] == sizes
 
 
 def test_fourth_photo_is_refused(device_client):
-    response = post_photos(device_client, *[encode_image()] * 4)
+    response = post_photos(device_client, *[create_image_file()] * 4)
 
     assert response.status_code == 400
     assert "no more than 3" in response.json()["fields"]["photos"][0]
 
 
 def test_stored_photo_has_no_metadata(device_client):
-    content = encode_image(
+    content = create_image_file(
         exif=create_exif(ExifTags.Base.Make, "private"), comment="private", xmp=b"private"
     )
 
@@ -55,14 +42,14 @@ def test_stored_photo_has_no_metadata(device_client):
 
 
 def test_orientation_is_applied(device_client):
-    content = encode_image(size=(64, 48), exif=create_exif(ExifTags.Base.Orientation, 6))
+    content = create_image_file(size=(64, 48), exif=create_exif(ExifTags.Base.Orientation, 6))
 
-    assert Image.open(BytesIO(upload_and_fetch(device_client, content))).size == (48, 64)
+    assert open_image(upload_and_fetch(device_client, content)).size == (48, 64)
 
 
 @pytest.mark.parametrize(
     "content",
-    [encode_image().ljust(500 * 1024, b"\0"), encode_image(size=(2000, 2000))],
+    [create_image_file().ljust(500 * 1024, b"\0"), create_image_file(size=(2000, 2000))],
     ids=["500 KB", "4 megapixels"],
 )
 def test_photo_at_the_limit_is_accepted(device_client, content):
@@ -72,16 +59,16 @@ def test_photo_at_the_limit_is_accepted(device_client, content):
 @pytest.mark.parametrize(
     ("content", "message"),
     [
-        (encode_image().ljust(500 * 1024 + 1, b"\0"), "larger than 500 KB"),
-        (encode_image(size=(2001, 2000)), "more than 4000000 pixels"),
-        (encode_image(image_format="PNG"), "not a complete JPEG"),
-        (encode_image(size=(640, 480))[:-500], "not a complete JPEG"),
+        (create_image_file().ljust(500 * 1024 + 1, b"\0"), "larger than 500 KB"),
+        (create_image_file(size=(2001, 2000)), "more than 4000000 pixels"),
+        (create_image_file(image_format="PNG"), "not a complete JPEG"),
+        (create_image_file(size=(640, 480))[:-500], "not a complete JPEG"),
         (b"plain text", "not a complete JPEG"),
     ],
     ids=["bytes", "pixels", "png", "truncated", "text"],
 )
 def test_invalid_photo_leaves_no_row_or_file(device_client, media_root, content, message):
-    response = post_photos(device_client, encode_image(), content)
+    response = post_photos(device_client, create_image_file(), content)
 
     assert response.status_code == 400
     assert message in response.json()["fields"]["photos"][0]

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 from pytest_django.asserts import assertContains, assertNotContains, assertRedirects
 
-from core.tests.helpers import count_queries
+from core.tests.helpers import count_get_queries
 from rescue.models import Rescue, RescueStatus
 from rescue.tests.factories import RescueFactory
 from road.tests.factories import create_road
@@ -95,8 +95,8 @@ def test_other_desk_pages_poll_the_alarm(desk_client):
 def test_list_query_count_does_not_grow_with_rows(desk_client):
     create_road()
     RescueFactory()
-    baseline_count = count_queries(desk_client, LIST_PATH)
+    baseline_count = count_get_queries(desk_client, LIST_PATH)
 
     RescueFactory.create_batch(10)
 
-    assert count_queries(desk_client, LIST_PATH) == baseline_count
+    assert count_get_queries(desk_client, LIST_PATH) == baseline_count

@@ -27,6 +27,11 @@ def test_request_is_stored_as_sent(device_client, time_machine):
     }
 
 
+@pytest.mark.parametrize(("lat", "lng"), [(90, 180), (-90, -180)])
+def test_coordinates_at_their_limits_are_accepted(device_client, lat, lng):
+    assert post_rescue(device_client, lat=lat, lng=lng).status_code == 201
+
+
 def test_request_off_the_road_needs_no_km_or_direction(device_client):
     assert post_rescue(device_client, km=None, direction=None, accuracyM=None).status_code == 201
 

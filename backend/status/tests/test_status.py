@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from core.tests.helpers import count_queries
+from core.tests.helpers import count_get_queries
 from reports.tests.factories import ReportFactory
 from rescue.tests.factories import RescueFactory
 
@@ -34,9 +34,9 @@ def test_status_is_never_cached(device_client):
 
 
 def test_query_count_does_not_grow_with_rows(device_client, device_id):
-    baseline_count = count_queries(device_client, "/status")
+    baseline_count = count_get_queries(device_client, "/status")
 
     ReportFactory.create_batch(10, device_id=device_id)
     RescueFactory.create_batch(10, device_id=device_id)
 
-    assert count_queries(device_client, "/status") == baseline_count
+    assert count_get_queries(device_client, "/status") == baseline_count

@@ -1,7 +1,7 @@
 import factory
 
+from core.tests.helpers import get_time
 from road.models import Source
-from road.tests.helpers import get_time
 from traffic.models import TrafficEvent
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from road.tests.helpers import get_time, read_json
+from core.tests.helpers import get_time, read_json
 from traffic.models import TrafficEvent
 from traffic.tasks import broadcast_scheduled_alerts
 from traffic.tests.factories import TrafficEventFactory

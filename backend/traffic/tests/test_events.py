@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from road.tests.helpers import get_time, read_json
+from core.tests.helpers import get_time, read_json
 from traffic.tests.factories import TrafficEventFactory
 
 

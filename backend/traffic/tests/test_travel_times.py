@@ -1,7 +1,7 @@
 import pytest
 
+from core.tests.helpers import format_time, get_time, read_json
 from road.geometry import load_carriageways
-from road.tests.helpers import format_time, get_time, read_json
 from traffic.models import SensorReading, TravelTime
 from traffic.sensors import store_sensor_readings
 from traffic.tests.factories import TrafficEventFactory
@@ -11,11 +11,6 @@ from traffic.travel_times import store_travel_times
 SEGMENT_ID = "w-alpha-bravo"
 
 pytestmark = pytest.mark.usefixtures("frozen_time")
-
-
-@pytest.fixture
-def frozen_time(time_machine):
-    time_machine.move_to(get_time(), tick=False)
 
 
 def store_reading(*, km=3, speed_kmh=90, age_minutes=0, direction="W"):
@@ -174,6 +169,19 @@ class TestClosures:
         TrafficEventFactory(type="closure")
 
         assert read_travel_time()["speedState"] == "closed"
+
+    def test_closed_segment_without_readings_is_as_recent_as_the_others(self):
+        store_reading(km=3, age_minutes=60)
+        TrafficEventFactory(type="closure", started_at=get_time(minutes=-60))
+        store_reading(km=7, age_minutes=1)
+
+        assert read_travel_time()["updatedAt"] == format_time(get_time(minutes=-1))
+
+    def test_closed_segment_goes_stale_when_the_feed_stops(self):
+        TrafficEventFactory(type="closure", started_at=get_time(minutes=-60))
+        store_reading(km=7, age_minutes=20)
+
+        assert read_travel_time()["updatedAt"] == format_time(get_time(minutes=-20))
 
     @pytest.mark.parametrize(
         "values", [{"type": "closure", "status": "cleared"}, {"type": "queue"}]

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from road.tests.helpers import read_json
+from core.tests.helpers import read_json
 from weather.tests.factories import ForecastFactory
 
 pytestmark = pytest.mark.django_db

@@ -6,7 +6,7 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import transaction
 from rest_framework.authtoken.models import Token
 
-from feed.permissions import FEED_GROUP_NAME
+from feed.groups import FEED_GROUP_NAME
 
 
 class Command(BaseCommand):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from desk.formatting import format_age
+from core.formatting import format_age
 
 
 @pytest.mark.parametrize(

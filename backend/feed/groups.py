@@ -1,9 +1,6 @@
 from typing import Any
 
 from django.contrib.auth.models import Group, Permission
-from rest_framework.permissions import BasePermission
-from rest_framework.request import Request
-from rest_framework.views import APIView
 
 FEED_GROUP_NAME = "Operator feed"
 DESK_GROUP_NAME = "Operator desk"
@@ -11,6 +8,8 @@ DESK_GROUP_NAME = "Operator desk"
 CODENAMES_BY_GROUP = {
     FEED_GROUP_NAME: ["publish_feed"],
     DESK_GROUP_NAME: [
+        *("view_rescue", "change_rescue"),
+        *("view_report", "change_report"),
         *("view_trafficevent", "add_trafficevent", "change_trafficevent"),
         *("view_checkpoint", "add_checkpoint", "change_checkpoint", "delete_checkpoint"),
         *("view_fuelprice", "add_fuelprice", "change_fuelprice", "delete_fuelprice"),
@@ -19,11 +18,6 @@ CODENAMES_BY_GROUP = {
         "view_feedsection",
     ],
 }
-
-
-class CanPublishFeed(BasePermission):
-    def has_permission(self, request: Request, view: APIView) -> bool:
-        return request.user.has_perm("feed.publish_feed")
 
 
 def grant_group_permissions(using: str, **kwargs: Any) -> None:

@@ -8,7 +8,7 @@ class DownloadError(Exception):
     """The message never contains the URL, which may hold credentials."""
 
 
-def download(
+def download_bytes(
     url: str, *, timeout_seconds: float, max_bytes: int, headers: Mapping[str, str] | None = None
 ) -> bytes:
     """Return the body of a successful GET, within a total time and a decompressed size."""

@@ -5,13 +5,13 @@ from unittest.mock import Mock
 import httpx
 import pytest
 
-from road.downloads import DownloadError, download
+from core.downloads import DownloadError, download_bytes
 
 URL = "http://user:secret@operator.test/feed"
 
 
 def download_url():
-    return download(URL, timeout_seconds=5, max_bytes=1000)
+    return download_bytes(URL, timeout_seconds=5, max_bytes=1000)
 
 
 def test_follows_a_redirect(respx_mock):
@@ -46,7 +46,7 @@ def test_timeout_applies_to_each_socket_operation(respx_mock):
 
 
 def test_timeout_applies_to_a_body_that_arrives_slowly(respx_mock, monkeypatch):
-    monkeypatch.setattr("road.downloads.time", Mock(monotonic=itertools.count().__next__))
+    monkeypatch.setattr("core.downloads.time", Mock(monotonic=itertools.count().__next__))
     respx_mock.get().mock(return_value=httpx.Response(200, content=itertools.repeat(b" ")))
 
     with pytest.raises(DownloadError, match="exceeded 5 s"):

@@ -7,7 +7,7 @@ from django.db import models
 ModelT = TypeVar("ModelT", bound=models.Model)
 
 
-def upsert(
+def upsert_rows(
     model: type[ModelT], instances: Iterable[ModelT], *, unique_fields: Sequence[str] = ("id",)
 ) -> None:
     """Insert `instances` in one query, overwriting each row with the same `unique_fields`."""
@@ -19,14 +19,14 @@ def upsert(
     )
 
 
-def upsert_newest(
+def upsert_newest_rows(
     model: type[ModelT],
     instances: Iterable[ModelT],
     *,
     unique_fields: Sequence[str],
     time_field: str,
 ) -> None:
-    """Like `upsert`, but an instance never replaces a row or instance with a later `time_field`."""
+    """Like `upsert_rows`, but keep the row or instance with the latest `time_field`."""
     get_key, get_time = attrgetter(*unique_fields), attrgetter(time_field)
     stored_time_by_key = {get_key(row): get_time(row) for row in model._default_manager.all()}
     newest_by_key = {get_key(instance): instance for instance in sorted(instances, key=get_time)}
@@ -35,10 +35,10 @@ def upsert_newest(
         for key, instance in newest_by_key.items()
         if key not in stored_time_by_key or get_time(instance) >= stored_time_by_key[key]
     ]
-    upsert(model, newer_instances, unique_fields=unique_fields)
+    upsert_rows(model, newer_instances, unique_fields=unique_fields)
 
 
 def replace_rows(queryset: models.QuerySet[ModelT], instances: Sequence[ModelT]) -> None:
     """Make `queryset` hold exactly `instances`. Rows that remain keep their related rows."""
     queryset.exclude(pk__in=[instance.pk for instance in instances]).delete()
-    upsert(queryset.model, instances)
+    upsert_rows(queryset.model, instances)

@@ -13,7 +13,8 @@ from django.utils.cache import get_conditional_response
 from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 
-from road.digests import compute_digest
+from core.digests import compute_digest
+from core.middleware import GetResponse
 
 # The cache is per process. This lifetime bounds how long another process's write goes unseen.
 READ_CACHE_SECONDS = 2
@@ -21,8 +22,6 @@ READ_CACHE_SECONDS = 2
 CACHE_CONTROL = "max-age=0, s-maxage=1"
 # Without a limit, requests would queue behind one another's timeouts during a database outage.
 BUILD_LOCK_TIMEOUT_SECONDS = 2
-
-GetResponse = Callable[[HttpRequest], HttpResponseBase]
 
 _build_lock = threading.Lock()
 

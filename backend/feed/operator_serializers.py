@@ -1,0 +1,60 @@
+"""The requests and replies of the operator's endpoints."""
+
+from django.core.files.uploadedfile import UploadedFile
+from rest_framework import serializers
+
+from cameras.images import EncodedPicture, encode_picture
+from core.fields import TimestampField
+from core.images import InvalidImageError
+from feed import records
+from road.validation import validate_not_in_future
+
+
+class FeedHeaderSerializer(serializers.Serializer):
+    generatedAt = TimestampField(
+        required=False,
+        allow_null=True,
+        validators=[validate_not_in_future],
+        help_text="Defaults to the time of arrival.",
+    )
+
+
+class FeedDocumentSerializer(FeedHeaderSerializer):
+    """An omitted section changes nothing. An invalid record does not block the others."""
+
+    events = records.FeedEventSerializer(many=True, required=False)
+    travelTimes = records.FeedTravelTimeSerializer(many=True, required=False)
+    sensorReadings = records.FeedSensorReadingSerializer(many=True, required=False)
+    checkpoints = records.FeedCheckpointSerializer(many=True, required=False)
+    fuelPrices = records.FeedFuelPriceSerializer(many=True, required=False)
+    forecasts = records.FeedForecastSerializer(many=True, required=False)
+
+
+class FeedErrorSerializer(serializers.Serializer):
+    section = serializers.CharField(allow_null=True)
+    index = serializers.IntegerField(allow_null=True, help_text="Zero-based, within the section.")
+    field = serializers.CharField(allow_null=True)
+    message = serializers.CharField()
+
+
+class FeedResultSerializer(serializers.Serializer):
+    acceptedCount = serializers.IntegerField(source="accepted_count")
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        # Declared here because a class attribute would shadow Serializer.errors.
+        return {**super().get_fields(), "errors": FeedErrorSerializer(many=True)}
+
+
+class FrameUploadSerializer(serializers.Serializer):
+    image = serializers.FileField(help_text="JPEG, PNG or WebP.")
+    capturedAt = TimestampField(
+        required=False,
+        validators=[validate_not_in_future],
+        help_text="Defaults to the time of arrival.",
+    )
+
+    def validate_image(self, image: UploadedFile) -> EncodedPicture:
+        try:
+            return encode_picture(image.read())
+        except InvalidImageError as error:
+            raise serializers.ValidationError(str(error)) from error

@@ -1,0 +1,60 @@
+import pytest
+
+from core.tests.helpers import format_time, get_time, read_json
+from feed.tests import paths
+from feed.tests.helpers import build_time_fields, get_form_errors, read_version
+from road.models import Checkpoint, Source
+from road.tests.factories import CheckpointFactory, get_position
+
+pytestmark = pytest.mark.usefixtures("road")
+
+
+def add_checkpoint(desk_client, active_to):
+    data = {"direction": "W", "km": "8", "limit_kmh": "70"}
+    data |= build_time_fields("active_from", get_time())
+    if active_to:
+        data |= build_time_fields("active_to", active_to)
+    return desk_client.post(f"{paths.CHECKPOINTS_PATH}add/", data)
+
+
+def delete_checkpoints(desk_client, checkpoints):
+    ids = [checkpoint.id for checkpoint in checkpoints]
+    data = {"action": "delete_selected", "_selected_action": ids, "post": "yes"}
+    desk_client.post(paths.CHECKPOINTS_PATH, data)
+
+
+def test_mobile_checkpoint_is_placed_by_km_and_time_window(desk_client):
+    active_to = get_time(days=2).replace(hour=12)
+
+    add_checkpoint(desk_client, active_to)
+
+    [checkpoint] = read_json("/static")["checkpoints"]
+    assert (checkpoint["kind"], checkpoint["activeTo"]) == ("mobile", format_time(active_to))
+    assert (checkpoint["lat"], checkpoint["lng"]) == pytest.approx(get_position(8), abs=0.00005)
+
+
+@pytest.mark.parametrize("active_to", [None, get_time(days=-1)], ids=["missing", "before start"])
+def test_invalid_end_time_is_refused(desk_client, active_to):
+    assert list(get_form_errors(add_checkpoint(desk_client, active_to))) == ["active_to"]
+
+
+def test_bulk_deletion_changes_the_version(desk_client):
+    checkpoints = CheckpointFactory.create_batch(2, source=Source.DESK)
+    previous_version = read_version()
+
+    delete_checkpoints(desk_client, checkpoints)
+
+    assert read_version() != previous_version
+
+
+@pytest.mark.parametrize("source", [Source.ROAD_FILE, Source.FEED])
+def test_checkpoint_of_another_source_cannot_be_deleted(desk_client, source):
+    delete_checkpoints(desk_client, [CheckpointFactory(source=source)])
+
+    assert Checkpoint.objects.exists()
+
+
+def test_checkpoint_of_another_source_is_read_only(desk_client):
+    path = f"{paths.CHECKPOINTS_PATH}{CheckpointFactory().id}/change/"
+
+    assert (desk_client.get(path).status_code, desk_client.post(path).status_code) == (200, 403)
