@@ -8,6 +8,7 @@ from django.core.asgi import get_asgi_application
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from config.startup import load_lazy_modules, shorten_garbage_collections
 from devices.sockets import create_socket_server
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -26,3 +27,6 @@ async def limit_request_body(scope: Scope, receive: Receive, send: Send) -> None
 
 
 application = socketio.ASGIApp(create_socket_server(), limit_request_body)
+
+load_lazy_modules()
+shorten_garbage_collections()
