@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { fonts } from '../constants/theme';
-import { NumberText } from './NumberText';
+import { NUMBER_LINE_HEIGHT_RATIO, NumberText } from './NumberText';
 import { Text, type TextProps } from './Text';
 
 const LINE_HEIGHT_RATIO = 1.2;
@@ -31,6 +31,18 @@ export function GlanceText({
   );
 }
 
-export function GlanceNumber(props: ComponentProps<typeof NumberText>): ReactElement {
-  return <NumberText allowFontScaling={false} {...props} />;
+/** Exactly one line high, whatever the unit adds to the line box, so that fixed layouts hold. */
+export function GlanceNumber({
+  size,
+  style,
+  ...props
+}: ComponentProps<typeof NumberText>): ReactElement {
+  return (
+    <NumberText
+      allowFontScaling={false}
+      size={size}
+      style={[{ height: size * NUMBER_LINE_HEIGHT_RATIO }, style]}
+      {...props}
+    />
+  );
 }

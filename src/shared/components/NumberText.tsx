@@ -4,7 +4,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, fonts } from '../constants/theme';
 import { Text, type TextProps } from './Text';
 
-const LINE_HEIGHT_RATIO = 1.15;
+export const NUMBER_LINE_HEIGHT_RATIO = 1.15;
 const UNIT_SIZE_RATIO = 0.5;
 const MIN_UNIT_SIZE = 14;
 
@@ -28,7 +28,11 @@ export function NumberText({
   return (
     <Text
       numberOfLines={1}
-      style={[styles.number, { fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO }, style]}
+      style={[
+        styles.number,
+        { fontSize: size, lineHeight: size * NUMBER_LINE_HEIGHT_RATIO },
+        style,
+      ]}
       {...props}
     >
       {value}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentType, Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Image,
@@ -49,6 +49,8 @@ interface RemoteImageProps {
   /** Needs a large image that is not itself inside a button. */
   hasRetryButton?: boolean;
   resizeMode?: ImageResizeMode;
+  /** Wraps the image, but not its placeholder or its failure state. */
+  ImageWrapper?: ComponentType<{ children: ReactNode }>;
   /** Gives the size. The default aspect ratio is 16:9. */
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image. */
@@ -66,6 +68,7 @@ export function RemoteImage({
   retryKey,
   hasRetryButton = false,
   resizeMode = 'cover',
+  ImageWrapper = Fragment,
   style,
   children,
 }: RemoteImageProps): ReactElement {
@@ -91,6 +94,21 @@ export function RemoteImage({
   const activeUri = [uri, previewUri].find(isUsable);
   const hasFailed = uri !== null && activeUri === undefined;
   const layerUris = activeUri ? [...new Set([backdropUri, activeUri])].filter(isUsable) : [];
+  const layers = layerUris.map(layerUri => (
+    <Image
+      key={layerUri}
+      accessible
+      accessibilityLabel={label}
+      aria-hidden={layerUri !== activeUri}
+      source={{ uri: layerUri }}
+      resizeMode={resizeMode}
+      // Android's fade-in would show the placeholder once the backdrop is removed.
+      fadeDuration={0}
+      onLoad={layerUri === activeUri ? () => setBackdropUri(layerUri) : undefined}
+      onError={() => recordFailure(layerUri)}
+      style={StyleSheet.absoluteFill}
+    />
+  ));
 
   return (
     <View style={[styles.frame, style]}>
@@ -99,21 +117,7 @@ export function RemoteImage({
       ) : (
         <Icon name="image-outline" size={28} color={colors.border} />
       )}
-      {layerUris.map(layerUri => (
-        <Image
-          key={layerUri}
-          accessible
-          accessibilityLabel={label}
-          aria-hidden={layerUri !== activeUri}
-          source={{ uri: layerUri }}
-          resizeMode={resizeMode}
-          // Android's fade-in would show the placeholder once the backdrop is removed.
-          fadeDuration={0}
-          onLoad={layerUri === activeUri ? () => setBackdropUri(layerUri) : undefined}
-          onError={() => recordFailure(layerUri)}
-          style={StyleSheet.absoluteFill}
-        />
-      ))}
+      {layers.length > 0 && <ImageWrapper>{layers}</ImageWrapper>}
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Camera } from '../../../shared/api/types';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
@@ -22,7 +22,7 @@ export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElemen
   const resolveUrl = useResolveUrl();
   const nowMs = useServerNowMs();
 
-  const image = (
+  return (
     <RemoteImage
       uri={resolveUrl(dataSaver ? camera.thumbUrl : camera.imageUrl)}
       previewUri={resolveUrl(camera.thumbUrl)}
@@ -30,17 +30,11 @@ export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElemen
       retryKey={retryKey}
       hasRetryButton
       resizeMode="contain"
+      ImageWrapper={ZoomableView}
       style={styles.image}
-    />
-  );
-  if (camera.capturedAt === null) {
-    return image;
-  }
-  return (
-    <View>
-      <ZoomableView>{image}</ZoomableView>
+    >
       <StalePill capturedAt={camera.capturedAt} nowMs={nowMs} />
-    </View>
+    </RemoteImage>
   );
 }
 

@@ -15,7 +15,7 @@ import {
 } from '../../../shared/constants/theme';
 import { NO_ZOOM, panZoom, type Point, scaleZoom, toggleZoom } from '../utils/zoom';
 
-/** Zooms its content by pinch, double tap or a button, and pans it while zoomed in. */
+/** Fills its parent. Zooms its content by pinch, double tap or a button, and pans it while zoomed in. */
 export function ZoomableView({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -53,10 +53,10 @@ export function ZoomableView({ children }: { children: ReactNode }): ReactElemen
   });
 
   return (
-    <View>
+    <View style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
         <View onLayout={event => setSize(event.nativeEvent.layout)} style={styles.viewport}>
-          <Animated.View style={zoomStyle}>{children}</Animated.View>
+          <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
       <IconButton
@@ -71,7 +71,8 @@ export function ZoomableView({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
   button: {
     position: 'absolute',
     right: spacing.sm,

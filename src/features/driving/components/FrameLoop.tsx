@@ -1,17 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { CameraFrame } from '../../../shared/api/types';
-import { GlanceText } from '../../../shared/components/GlanceText';
-import { colors, radii, spacing, withOpacity } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from '../../cameras/components/StalePill';
 import { useFrameIndex } from '../hooks/useFrameIndex';
 import { CameraMessage } from './CameraMessage';
+import { FrameCaption } from './FrameCaption';
 
 interface FrameLoopProps {
   cameraName: string;
@@ -22,7 +20,7 @@ interface FrameLoopProps {
 
 export function FrameLoop({ cameraName, frames, isPlaying }: FrameLoopProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+
   const { apiBaseUrl } = useServices();
   const nowMs = useServerNowMs();
   const isMotionReduced = useReducedMotion();
@@ -52,42 +50,11 @@ export function FrameLoop({ cameraName, frames, isPlaying }: FrameLoopProps): Re
         />
       ))}
       <StalePill capturedAt={latestFrame.capturedAt} nowMs={nowMs} />
-      <View style={styles.caption}>
-        <GlanceText size={18} style={styles.name}>
-          {cameraName}
-        </GlanceText>
-        <GlanceText
-          size={18}
-          style={styles.time}
-        >{`· ${formatTime(visibleFrame.capturedAt)}`}</GlanceText>
-        {usableFrames.map(frame => (
-          <View
-            key={frame.thumbUrl}
-            style={[styles.dot, frame === visibleFrame && styles.activeDot]}
-          />
-        ))}
-      </View>
+      <FrameCaption cameraName={cameraName} frames={usableFrames} visibleFrame={visibleFrame} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-
-  caption: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 6,
-    backgroundColor: withOpacity(colors.background, 0.65),
-  },
-  name: { flexShrink: 1 },
-  time: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
-  dot: { width: 6, height: 6, borderRadius: radii.round, backgroundColor: colors.textSecondary },
-  activeDot: { width: 18, backgroundColor: colors.white },
 });

@@ -5,7 +5,7 @@ import { LivePill } from '../../../shared/components/LivePill';
 import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
-import { SkeletonCards } from '../../../shared/components/Skeleton';
+import { SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
 import {
   useActiveEvents,
@@ -18,7 +18,14 @@ import { EventList } from '../components/EventList';
 import { NoEvents, NoMatchingEvents } from '../components/NoEvents';
 import { filterEvents, NO_EVENT_FILTER } from '../utils/eventList';
 
-const SKELETON_CARD_COUNT = 5;
+function EventsSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonControl />
+      <SkeletonCards count={7} />
+    </>
+  );
+}
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,10 +40,7 @@ export function EventsScreen(): ReactElement {
   if (!staticData || status.phase !== 'ready') {
     return (
       <Screen title={t('events.title')}>
-        <QueryPlaceholder
-          status={status}
-          skeleton={<SkeletonCards count={SKELETON_CARD_COUNT} />}
-        />
+        <QueryPlaceholder status={status} skeleton={<EventsSkeleton />} />
       </Screen>
     );
   }

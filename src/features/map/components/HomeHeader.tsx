@@ -10,9 +10,9 @@ import {
   useStaticDataQuery,
   useTravelTimesQuery,
 } from '../../../store/hooks/useRoadData';
-import { OpenRescueBanner } from '../../rescue/components/OpenRescueBanner';
 import { EventBanner } from './EventBanner';
 import { LimitationBanner } from './LimitationBanner';
+import { OpenRescueBanner } from './OpenRescueBanner';
 
 const SCRIM_COLOR = withOpacity(mapColors.land, 0.85);
 

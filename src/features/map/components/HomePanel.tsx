@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../shared/components/Button';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -16,10 +15,11 @@ import {
   withOpacity,
 } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useLocationLimitation } from '../../../store/hooks/usePermissions';
+import { useRescue } from '../../../store/hooks/useRescue';
+import { getOpenRescue } from '../../../store/rescueStore';
 import { HomeCommuteRow } from '../../travelTimes/components/HomeCommuteRow';
 import { DirectionTotals } from './DirectionTotals';
+import { DrivingDisplayButton } from './DrivingDisplayButton';
 
 const SHORTCUTS: { route: 'Events' | 'Cameras' | 'More'; icon: IconName }[] = [
   { route: 'Events', icon: 'alert-outline' },
@@ -27,27 +27,12 @@ const SHORTCUTS: { route: 'Events' | 'Cameras' | 'More'; icon: IconName }[] = [
   { route: 'More', icon: 'dots-grid' },
 ];
 
-function DrivingDisplayButton({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnRoad = useTracking(tracking => tracking.position !== null);
-  const reason = useLocationLimitation() ? 'needsLocation' : 'offRoad';
-  return (
-    <Button
-      icon="steering"
-      label={t('map.driving.label')}
-      caption={isOnRoad ? undefined : t(`map.driving.${reason}`)}
-      disabled={!isOnRoad}
-      onPress={() => navigation.navigate('Driving')}
-      style={isCompact && styles.compactButton}
-    />
-  );
-}
-
 export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // A short screen cannot fit the rescue banner, the commute and the road together.
+  const isCommuteHidden = useRescue(getOpenRescue) !== null && isCompact;
   return (
     <View
       style={[
@@ -57,7 +42,7 @@ export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
       ]}
     >
       <DirectionTotals isCompact={isCompact} />
-      <HomeCommuteRow />
+      {!isCommuteHidden && <HomeCommuteRow />}
       <DrivingDisplayButton isCompact={isCompact} />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map(({ route, icon }) => (
@@ -90,7 +75,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 -4px 18px ${withOpacity(colors.accent, 0.12)}`,
   },
   compactPanel: { gap: 6, paddingTop: spacing.sm },
-  compactButton: { minHeight: 50 },
+
   shortcuts: { flexDirection: 'row', gap: spacing.sm },
   shortcut: {
     flex: 1,

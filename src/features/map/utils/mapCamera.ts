@@ -14,7 +14,7 @@ export const SELECTION_MIN_ZOOM = 11;
 const FIT_HORIZONTAL_MARGIN_DP = 26;
 const FIT_VERTICAL_MARGIN_DP = 44;
 /** On a crowded screen the margins shrink before the road does. */
-const MAX_VERTICAL_MARGIN_RATIO = 0.2;
+const MAX_VERTICAL_MARGIN_RATIO = 0.3;
 const MIN_FIT_SIZE_DP = 48;
 
 const LAYOUT_ZOOM_STEP = 0.125;

@@ -87,7 +87,7 @@ export function ReportCard({ report }: { report: StoredReport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.md, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

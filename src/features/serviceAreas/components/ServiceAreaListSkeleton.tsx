@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { FUELS } from '../../../domain/fuelPrices';
 import { Card } from '../../../shared/components/Card';
-import { Skeleton, SkeletonRow } from '../../../shared/components/Skeleton';
-import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { Skeleton, SkeletonControl, SkeletonRow } from '../../../shared/components/Skeleton';
+import { spacing } from '../../../shared/constants/theme';
 
 const LIST_CARD_COUNT = 4;
 
 export function ServiceAreaListSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton style={styles.filter} />
+      <SkeletonControl />
       {Array.from({ length: LIST_CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <SkeletonRow />
@@ -27,7 +27,6 @@ export function ServiceAreaListSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filter: { height: MIN_TOUCH_TARGET_DP },
   card: { gap: spacing.md },
   cells: { flexDirection: 'row', gap: 6 },
   cell: { flex: 1, height: 56 },

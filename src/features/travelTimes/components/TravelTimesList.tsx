@@ -13,11 +13,7 @@ import { Divider } from '../../../shared/components/RowGroup';
 import { screenContentStyle } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
-import {
-  TotalCaveatPill,
-  TotalDelayPill,
-  TotalMinutes,
-} from '../../../shared/components/TravelTotalParts';
+import { TotalMinutes, TotalStatusPill } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { TravelTotal } from '../../../shared/types/traffic';
@@ -35,8 +31,7 @@ function RoadTotal({ total }: { total: TravelTotal }): ReactElement {
       <Text variant="label" color={colors.textMuted} style={styles.totalLabel}>
         {t('travelTimes.wholeRoad')}
       </Text>
-      <TotalCaveatPill total={total} />
-      <TotalDelayPill total={total} />
+      <TotalStatusPill total={total} />
       <TotalMinutes total={total} size={26} />
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LivePill } from '../../../shared/components/LivePill';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
-import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
+import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
 import {
   useHasFeedStopped,
@@ -13,6 +13,16 @@ import {
   useTravelTimesQuery,
 } from '../../../store/hooks/useRoadData';
 import { TravelTimesList } from '../components/TravelTimesList';
+
+function TravelTimesSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton style={styles.commuteSkeleton} />
+      <SkeletonControl />
+      <SkeletonCards count={7} />
+    </>
+  );
+}
 
 export function TravelTimesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,15 +44,7 @@ export function TravelTimesScreen(): ReactElement {
           status={status}
         />
       ) : (
-        <QueryPlaceholder
-          status={status}
-          skeleton={
-            <>
-              <Skeleton style={styles.commuteSkeleton} />
-              <SkeletonCards count={7} />
-            </>
-          }
-        />
+        <QueryPlaceholder status={status} skeleton={<TravelTimesSkeleton />} />
       )}
     </Screen>
   );

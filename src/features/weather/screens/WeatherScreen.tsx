@@ -7,8 +7,7 @@ import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { Skeleton, SkeletonCards } from '../../../shared/components/Skeleton';
-import { MIN_TOUCH_TARGET_DP } from '../../../shared/constants/theme';
+import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { HOUR_MS } from '../../../shared/constants/units';
 import { useAppStore } from '../../../store/hooks/useAppStore';
 import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
@@ -21,7 +20,7 @@ const MAX_LIVE_AGE_MS = HOUR_MS;
 function WeatherSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton style={styles.tabsSkeleton} />
+      <SkeletonControl />
       <Skeleton style={styles.todaySkeleton} />
       <SkeletonCards count={2} />
     </>
@@ -62,6 +61,5 @@ export function WeatherScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabsSkeleton: { height: MIN_TOUCH_TARGET_DP },
   todaySkeleton: { height: 280 },
 });

@@ -55,5 +55,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   title: { marginRight: spacing.xxl },
-  close: { position: 'absolute', top: -spacing.sm, right: -spacing.md },
+  close: {
+    position: 'absolute',
+    top: 0,
+    right: -spacing.md,
+    justifyContent: 'flex-start',
+    paddingTop: spacing.xs,
+  },
 });

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ServiceArea } from '../../../../shared/api/types';
 import { Button } from '../../../../shared/components/Button';
 import { IconCircle } from '../../../../shared/components/IconCircle';
-import { spacing } from '../../../../shared/constants/theme';
+import { Text } from '../../../../shared/components/Text';
+import { colors, spacing } from '../../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../../shared/constants/trafficAppearance';
 import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { FuelPriceGrid } from '../../../serviceAreas/components/FuelPriceGrid';
@@ -29,6 +30,11 @@ export function ServiceAreaSheetContent({
         subtitle={locationLabel}
         onClose={onClose}
       />
+      {serviceArea.prices.length > 0 && (
+        <Text variant="caption" color={colors.textMuted}>
+          {t('serviceAreas.units')}
+        </Text>
+      )}
       <FuelPriceGrid serviceArea={serviceArea} />
       <View style={styles.actions}>
         <Button

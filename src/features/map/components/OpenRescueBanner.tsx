@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import { useRescue } from '../../../store/hooks/useRescue';
 import { getOpenRescue, type StoredRescue } from '../../../store/rescueStore';
-import { EMERGENCY_NUMBER, PHASE_APPEARANCES } from '../constants';
-import { useRescuePhase } from '../hooks/useRescuePhase';
+import { EMERGENCY_NUMBER, PHASE_APPEARANCES } from '../../rescue/constants';
+import { useRescuePhase } from '../../rescue/hooks/useRescuePhase';
+import { bannerStyles } from './bannerStyles';
 
 function RescueBanner({ request }: { request: StoredRescue }): ReactElement {
   const { t } = useTranslation();
@@ -19,16 +20,16 @@ function RescueBanner({ request }: { request: StoredRescue }): ReactElement {
   const phase = useRescuePhase(request);
   const { icon, color } = PHASE_APPEARANCES[phase];
   return (
-    <Card
+    <Touchable
       onPress={() => navigation.navigate('Rescue')}
-      style={[styles.banner, { borderColor: color }]}
+      style={[bannerStyles.banner, styles.banner, { borderColor: color }]}
     >
       <IconCircle name={icon} color={color} size={34} />
-      <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+      <Text variant="rowTitle" numberOfLines={2} style={bannerStyles.texts}>
         {t(`rescue.banner.${phase}`, { number: EMERGENCY_NUMBER })}
       </Text>
       <Icon name="chevron-right" color={colors.textMuted} />
-    </Card>
+    </Touchable>
   );
 }
 
@@ -40,12 +41,7 @@ export function OpenRescueBanner(): ReactElement | null {
 const styles = StyleSheet.create({
   banner: {
     minHeight: MIN_TOUCH_TARGET_DP,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
-    borderWidth: 1,
   },
-  title: { flex: 1 },
 });

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../shared/components/Button';
+import { useTracking } from '../../../store/hooks/useAppStore';
+import { useLocationLimitation } from '../../../store/hooks/usePermissions';
+
+export function DrivingDisplayButton({ isCompact }: { isCompact: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnRoad = useTracking(tracking => tracking.position !== null);
+  const reason = useLocationLimitation() ? 'needsLocation' : 'offRoad';
+  return (
+    <Button
+      icon="steering"
+      label={t('map.driving.label')}
+      caption={isOnRoad ? undefined : t(`map.driving.${reason}`)}
+      disabled={!isOnRoad}
+      onPress={() => navigation.navigate('Driving')}
+      style={isCompact && styles.compactButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  compactButton: { minHeight: 50 },
+});
