@@ -23,6 +23,8 @@ export interface RenderedApp extends TestPhone {
   user: ReturnType<typeof userEvent.setup>;
   /** Presses the button with this accessible name, or this element, and settles. No time passes. */
   press: (target: string | RegExp | Element) => Promise<void>;
+  /** Replaces the text of the field with this label, and settles. */
+  enterText: (label: string, text: string) => Promise<void>;
   finishAnimations: () => Promise<void>;
 }
 
@@ -59,6 +61,8 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
       fireEvent.press(getPressTarget(target));
       await phone.settle();
     },
+    enterText: (label: string, text: string) =>
+      phone.perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     finishAnimations: () => phone.advanceTime(ANIMATION_DURATION_MS),
   });
 }

@@ -1,9 +1,10 @@
+import CheapRuler from 'cheap-ruler';
+
 import { getLocationAtKm, getRoadIndex } from '../../src/domain/roadGeometry';
 import type { RoadPoint } from '../../src/domain/roadOrder';
 import type { RoadSegment } from '../../src/shared/api/types';
 import { HOUR_MS, SECOND_MS } from '../../src/shared/constants/units';
 import type { Fix } from '../../src/shared/types/geo';
-import CheapRuler from 'cheap-ruler';
 
 const ACCURACY_M = 5;
 /** Absorbs the rounding error when the distance is a whole number of steps. */

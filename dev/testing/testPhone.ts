@@ -56,7 +56,7 @@ interface TestHost {
   unmount?: () => Promise<void>;
 }
 
-const activeShutdowns = new Set<() => Promise<void>>();
+const cleanups = new Set<() => Promise<void>>();
 
 // Registered on import, so that a test's factories already read the fake clock.
 beforeEach(() => {
@@ -64,10 +64,10 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  for (const shutDown of activeShutdowns) {
-    await shutDown();
+  for (const stopRuntime of cleanups) {
+    await stopRuntime();
   }
-  activeShutdowns.clear();
+  cleanups.clear();
   jest.useRealTimers();
 });
 
@@ -103,14 +103,14 @@ export async function startTestPhone(
   await settingsStore.waitUntilSaved();
   await options.beforeLaunch?.({ fakes, server });
 
-  async function launch(): Promise<Runtime> {
+  async function launchRuntime(): Promise<Runtime> {
     const runtime = await startRuntime(fakes);
     host.mount?.(runtime);
     await clock.settle();
     return runtime;
   }
 
-  async function shutDown(): Promise<void> {
+  async function stopRuntime(): Promise<void> {
     await host.unmount?.();
     await clock.perform(phone.runtime.stop);
     jest.clearAllTimers();
@@ -131,7 +131,7 @@ export async function startTestPhone(
     ...clock,
     fakes,
     server,
-    runtime: await launch(),
+    runtime: await launchRuntime(),
     emitFix,
     drive: driveOptions => emitFixes(getDriveFixes(driveOptions)),
     leaveRoad: () => {
@@ -141,11 +141,11 @@ export async function startTestPhone(
     setOnline: isOnline => clock.perform(() => fakes.network.setConnected(isOnline)),
     setForeground: isForeground => clock.perform(() => fakes.appState.setForeground(isForeground)),
     restart: async ({ afterMs = 0 } = {}) => {
-      await shutDown();
+      await stopRuntime();
       jest.setSystemTime(Date.now() + afterMs);
-      phone.runtime = await launch();
+      phone.runtime = await launchRuntime();
     },
   };
-  activeShutdowns.add(shutDown);
+  cleanups.add(stopRuntime);
   return phone;
 }

@@ -1,3 +1,4 @@
+import { getRequestTimesS } from '../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../dev/testing/testPhone';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../shared/constants/units';
@@ -29,10 +30,7 @@ describe('in the foreground', () => {
 
     await phone.advanceTime(6 * MINUTE_MS);
 
-    const timesMs = phone.server
-      .getRequests('/events')
-      .map(request => Date.now() - request.receivedAtMs);
-    expect(timesMs).toEqual([6 * MINUTE_MS, 3 * MINUTE_MS, 0]);
+    expect(getRequestTimesS(phone, '/events')).toEqual([0, 180, 360]);
   });
 
   it('refreshes at once on returning from the background', async () => {
@@ -76,11 +74,6 @@ describe('after a failed poll', () => {
     return startTestRuntime({
       beforeLaunch: ({ server }) => server.setFault({ type: 'unreachable' }, path),
     });
-  }
-
-  function getRequestTimesS(phone: TestPhone, path: string): number[] {
-    const timesMs = phone.server.getRequests(path).map(request => request.receivedAtMs);
-    return timesMs.map(timeMs => (timeMs - timesMs[0]!) / SECOND_MS);
   }
 
   it.each(['/static', '/events'])('retries %s after 10, 20, 40 and then 60 s', async path => {

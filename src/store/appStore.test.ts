@@ -63,6 +63,12 @@ describe('settings', () => {
     });
   });
 
+  it.each([300, 500, 800] as const)('accept an alert distance of %d m', async alertDistanceM => {
+    const phone = await startTestRuntime({ settings: { alertDistanceM } });
+
+    expect(phone.runtime.store.settings.getState().alertDistanceM).toBe(alertDistanceM);
+  });
+
   it('keep the intact fields when one stored field is invalid', async () => {
     const stored = JSON.stringify({ version: 1, state: { volume: 'loud', alertDistanceM: 800 } });
 

@@ -1,4 +1,4 @@
-import { getTones } from '../../dev/testing/alertQueries';
+import { getTones } from '../../dev/testing/phoneQueries';
 import { createCheckpoint, createEvent, getIsoTime } from '../../dev/testing/factories';
 import { setServerClockOffset } from '../../dev/testing/serverClock';
 import { startTestRuntime } from '../../dev/testing/startTestRuntime';

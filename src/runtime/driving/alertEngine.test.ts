@@ -1,4 +1,4 @@
-import { getTones } from '../../../dev/testing/alertQueries';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';

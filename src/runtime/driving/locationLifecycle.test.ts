@@ -165,10 +165,15 @@ describe('the foreground service', () => {
     expect(phone.fakes.foregroundService.notification?.title).toBe('Avvisi autovelox attivi');
   });
 
-  it('records a failure to start, and leaves the watch running', async () => {
+  it('records a failure to start', async () => {
     const phone = await startWithFailingService();
 
     expect(getPermissionsState(phone).hasBackgroundServiceFailed).toBe(true);
+  });
+
+  it('does not stop the watch when it fails to start', async () => {
+    const phone = await startWithFailingService();
+
     expect(getActivity(phone)).toEqual(WATCH_ONLY);
   });
 
@@ -186,7 +191,7 @@ describe('the foreground service', () => {
 });
 
 describe('the pause', () => {
-  it('begins after 60 min in the background and off the road, with a notification', async () => {
+  it('begins after 60 min in the background and off the road', async () => {
     const phone = await startInBackground();
 
     await phone.advanceTime(60 * MINUTE_MS - SECOND_MS);
@@ -194,6 +199,13 @@ describe('the pause', () => {
 
     await phone.advanceTime(SECOND_MS);
     expect(getActivity(phone)).toEqual(STOPPED);
+  });
+
+  it('posts a notification', async () => {
+    const phone = await startInBackground();
+
+    await phone.advanceTime(60 * MINUTE_MS);
+
     expect(phone.fakes.notifications.getVisible()).toMatchObject([
       { channel: 'status', body: 'Checkpoint alerts paused. Tap to resume.' },
     ]);
@@ -231,13 +243,21 @@ describe('the pause', () => {
     expect(phone.fakes.notifications.history).toEqual([]);
   });
 
-  it('ends on foregrounding, and removes its notification', async () => {
+  it('ends on foregrounding', async () => {
     const phone = await startInBackground();
     await phone.advanceTime(60 * MINUTE_MS);
 
     await phone.setForeground(true);
 
     expect(getActivity(phone)).toEqual(ACTIVE);
+  });
+
+  it('removes its notification on foregrounding', async () => {
+    const phone = await startInBackground();
+    await phone.advanceTime(60 * MINUTE_MS);
+
+    await phone.setForeground(true);
+
     expect(phone.fakes.notifications.getVisible()).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import type { QueryState } from '@tanstack/react-query';
 
-import { getTones } from '../../../dev/testing/alertQueries';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { createEvent } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';

@@ -1,13 +1,9 @@
 import { getReports, sendRescue, submitReport } from '../../../dev/testing/operatorActions';
 import { createReportContent } from '../../../dev/testing/operatorFactories';
+import { getRequestTimesS } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
-
-function getUploadTimesS(phone: TestPhone): number[] {
-  const timesMs = phone.server.getRequests('/reports').map(request => request.receivedAtMs);
-  return timesMs.map(timeMs => (timeMs - timesMs[0]!) / SECOND_MS);
-}
 
 describe('upload', () => {
   it('sends every field and photo', async () => {
@@ -74,7 +70,7 @@ describe('retry', () => {
 
     await phone.advanceTime(23 * MINUTE_MS);
 
-    expect(getUploadTimesS(phone)).toEqual([0, 30, 150, 750, 1350]);
+    expect(getRequestTimesS(phone, '/reports')).toEqual([0, 30, 150, 750, 1350]);
   });
 
   it('follows an upload that has no answer for 150 s', async () => {
@@ -84,7 +80,7 @@ describe('retry', () => {
 
     await phone.advanceTime(4 * MINUTE_MS);
 
-    expect(getUploadTimesS(phone)).toEqual([0, 150 + 30]);
+    expect(getRequestTimesS(phone, '/reports')).toEqual([0, 150 + 30]);
   });
 
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
@@ -139,7 +135,28 @@ describe('retry', () => {
     ]);
   });
 
-  it("stays due after a captive portal's reply", async () => {
+  it('stays due after HTTP 500', async () => {
+    const phone = await startTestRuntime();
+    phone.server.setFault({ type: 'refuse', status: 500 }, '/reports');
+
+    await submitReport(phone);
+
+    expect(getReports(phone)).toMatchObject([{ status: 'sending' }]);
+  });
+
+  it("stays due after a captive portal's JSON", async () => {
+    const phone = await startTestRuntime({
+      beforeLaunch: ({ fakes }) => {
+        fakes.fetch = () => Promise.resolve(Response.json({ captive: true }));
+      },
+    });
+
+    await submitReport(phone);
+
+    expect(getReports(phone)).toMatchObject([{ status: 'sending' }]);
+  });
+
+  it("stays due after a captive portal's HTML", async () => {
     const phone = await startTestRuntime();
     phone.server.setFault({ type: 'malformed', body: 'html' });
 

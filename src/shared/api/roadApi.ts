@@ -39,7 +39,8 @@ export function createRoadApi(client: Client<paths>): RoadApi {
       requireVersion(await client.GET('/feed/version', options)),
     ),
     getStaticData: createConditionalRead(async options =>
-      requireVersion(await client.GET('/static', options)),
+      // openapi-fetch widens the tuples of `polyline` to arrays.
+      requireVersion((await client.GET('/static', options)) as ApiResult<StaticData>),
     ),
     getEvents: createConditionalRead(async options =>
       requireList(await client.GET('/events', options)),

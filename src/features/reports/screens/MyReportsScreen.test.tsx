@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { submitReport } from '../../../../dev/testing/operatorActions';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
@@ -19,6 +19,16 @@ it('says where and when a report was made', async () => {
   await submitReport(app, { km: 16.9, direction: 'W' });
 
   expect(screen.getByText('km 16.9 · Towards Westport · today, 08:00')).toBeOnTheScreen();
+});
+
+it('expands a long text on request', async () => {
+  const app = await renderApp({ route: 'MyReports' });
+  const text = 'x'.repeat(241);
+  await submitReport(app, { text });
+
+  await app.press(/Show more$/);
+
+  expect(screen.getByText(text)).not.toHaveProp('numberOfLines');
 });
 
 it('shows a status that the desk sets', async () => {
@@ -55,8 +65,7 @@ it('replaces a refused report with its edited copy', async () => {
   await submitReport(app, { km: 16.9, photoIds: ['first'] });
   app.server.clearFaults();
   await app.press('Edit and resend');
-  const input = screen.getByLabelText('What did you see?');
-  await app.perform(() => fireEvent.changeText(input, 'The corrected text.'));
+  await app.enterText('What did you see?', 'The corrected text.');
 
   await app.press('Send report');
 

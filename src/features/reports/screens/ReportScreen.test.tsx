@@ -7,10 +7,6 @@ const TEXT_LABEL = 'What did you see?';
 const KM_LABEL = 'Kilometre (optional)';
 const VALID_TEXT = 'Lorry tyre in the right lane.';
 
-function enterText(app: RenderedApp, label: string, text: string): Promise<void> {
-  return app.perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 function addPhotos(app: RenderedApp, count: number): Promise<void> {
   app.fakes.photos.pickerResult = count;
   return app.press('Gallery');
@@ -19,7 +15,7 @@ function addPhotos(app: RenderedApp, count: number): Promise<void> {
 it('acceptance check 8: a report with 2 photos is sending offline, and pending on reconnection', async () => {
   const app = await renderApp({ route: 'Report' });
   await app.setOnline(false);
-  await enterText(app, TEXT_LABEL, VALID_TEXT);
+  await app.enterText(TEXT_LABEL, VALID_TEXT);
   await addPhotos(app, 2);
 
   await app.press('Send report');
@@ -33,7 +29,7 @@ it('acceptance check 8: a report with 2 photos is sending offline, and pending o
 
 it('acceptance check 9: a text of 5 characters is blocked with a length message', async () => {
   const app = await renderApp({ route: 'Report' });
-  await enterText(app, TEXT_LABEL, 'Tyres');
+  await app.enterText(TEXT_LABEL, 'Tyres');
 
   await app.press('Send report');
 
@@ -43,7 +39,7 @@ it('acceptance check 9: a text of 5 characters is blocked with a length message'
 
 it("announces a field's error to a screen reader", async () => {
   const app = await renderApp({ route: 'Report' });
-  await enterText(app, TEXT_LABEL, 'Tyres');
+  await app.enterText(TEXT_LABEL, 'Tyres');
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   await app.press('Send report');
@@ -57,9 +53,9 @@ it('sends the value of every field', async () => {
   const app = await renderApp({ route: 'Report' });
   await app.press(screen.getByRole('radio', { name: 'Signage' }));
   await app.press(screen.getByRole('radio', { name: 'To Eastfield' }));
-  await enterText(app, KM_LABEL, '12,5');
-  await enterText(app, TEXT_LABEL, VALID_TEXT);
-  await enterText(app, 'Contact phone (optional)', '000 111 222');
+  await app.enterText(KM_LABEL, '12,5');
+  await app.enterText(TEXT_LABEL, VALID_TEXT);
+  await app.enterText('Contact phone (optional)', '000 111 222');
 
   await app.press('Send report');
 
@@ -70,7 +66,7 @@ it('sends the value of every field', async () => {
 
 it('says so and keeps the form when the report cannot be saved', async () => {
   const app = await renderApp({ route: 'Report' });
-  await enterText(app, TEXT_LABEL, VALID_TEXT);
+  await app.enterText(TEXT_LABEL, VALID_TEXT);
   app.fakes.storage.writes.shouldFail = true;
 
   await app.press('Send report');
@@ -82,7 +78,7 @@ it('says so and keeps the form when the report cannot be saved', async () => {
 
 it('sends the report once there is space again', async () => {
   const app = await renderApp({ route: 'Report' });
-  await enterText(app, TEXT_LABEL, VALID_TEXT);
+  await app.enterText(TEXT_LABEL, VALID_TEXT);
   app.fakes.storage.writes.shouldFail = true;
   await app.press('Send report');
   app.fakes.storage.writes.shouldFail = false;
@@ -125,7 +121,7 @@ describe('position', () => {
 
   it('is not replaced by a fix that arrives after the driver typed it', async () => {
     const app = await renderApp({ route: 'Report' });
-    await enterText(app, KM_LABEL, '7');
+    await app.enterText(KM_LABEL, '7');
 
     await app.emitFix({ km: 12, speedKmh: 0 });
 
@@ -134,7 +130,7 @@ describe('position', () => {
 
   it('is taken from the GPS on request', async () => {
     const app = await renderApp({ route: 'Report' });
-    await enterText(app, KM_LABEL, '7');
+    await app.enterText(KM_LABEL, '7');
     await app.emitFix({ km: 12, speedKmh: 0 });
 
     await app.press('Use GPS');
@@ -186,7 +182,7 @@ describe('photos', () => {
 describe('draft', () => {
   it('survives a restart', async () => {
     const app = await renderApp({ route: 'Report' });
-    await enterText(app, TEXT_LABEL, 'Half a sent');
+    await app.enterText(TEXT_LABEL, 'Half a sent');
     await addPhotos(app, 1);
 
     await app.restart();
@@ -206,7 +202,7 @@ describe('draft', () => {
 
   it('can be discarded', async () => {
     const app = await renderApp({ route: 'Report' });
-    await enterText(app, TEXT_LABEL, VALID_TEXT);
+    await app.enterText(TEXT_LABEL, VALID_TEXT);
     await app.restart();
 
     await app.press('Discard it and start again');
@@ -216,7 +212,7 @@ describe('draft', () => {
 
   it('is gone once the report is sent', async () => {
     const app = await renderApp({ route: 'Report' });
-    await enterText(app, TEXT_LABEL, VALID_TEXT);
+    await app.enterText(TEXT_LABEL, VALID_TEXT);
     await app.press('Send report');
 
     await app.press('New report');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DENIED_PERMISSIONS } from '../../../../dev/fakes/location';
 import { sendRescue } from '../../../../dev/testing/operatorActions';
@@ -9,10 +9,6 @@ const PHONE_LABEL = 'Number to call you back';
 const KM_LABEL = 'Number on the nearest km sign';
 const CALL_BUTTON = { name: 'Call emergency number' };
 
-function enterText(app: RenderedApp, label: string, text: string): Promise<void> {
-  return app.perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 async function renderFormAtKm(km: number): Promise<RenderedApp> {
   const app = await renderApp({ route: 'Rescue' });
   await app.emitFix({ km, speedKmh: 0, accuracyM: 8 });
@@ -20,7 +16,7 @@ async function renderFormAtKm(km: number): Promise<RenderedApp> {
 }
 
 async function openConfirmation(app: RenderedApp): Promise<void> {
-  await enterText(app, PHONE_LABEL, '+39 000 111-2222');
+  await app.enterText(PHONE_LABEL, '+39 000 111-2222');
   await app.press('Request rescue');
   await app.finishAnimations();
 }
@@ -32,7 +28,7 @@ async function sendRequest(app: RenderedApp): Promise<void> {
 
 async function enterMarker(app: RenderedApp, km: string): Promise<void> {
   await app.press(/^(Enter|Correct) position$/);
-  await enterText(app, KM_LABEL, km);
+  await app.enterText(KM_LABEL, km);
   await app.press('Use this position');
 }
 
@@ -98,7 +94,7 @@ describe('phone number', () => {
     ['12345', 'Enter 6 to 15 digits. It may start with +.'],
   ])('is refused as %j', async (input, message) => {
     const app = await renderFormAtKm(12);
-    await enterText(app, PHONE_LABEL, input);
+    await app.enterText(PHONE_LABEL, input);
 
     await app.press('Request rescue');
 
@@ -245,7 +241,7 @@ describe('manual position', () => {
 
   it('returns to the filled form on Back', async () => {
     const app = await renderApp({ route: 'Rescue' });
-    await enterText(app, PHONE_LABEL, '000111222');
+    await app.enterText(PHONE_LABEL, '000111222');
     await app.press('Enter position');
 
     await app.press('Back');

@@ -16,8 +16,7 @@ async function renderFailedRequest(): Promise<{ app: RenderedApp; id: string }> 
 
 async function correctKm(app: RenderedApp, km: string): Promise<void> {
   await app.press('Correct position');
-  const input = screen.getByLabelText('Number on the nearest km sign');
-  await app.perform(() => fireEvent.changeText(input, km));
+  await app.enterText('Number on the nearest km sign', km);
   await app.press('Use this position');
 }
 
@@ -75,6 +74,17 @@ it('shows an open request on Home after a restart', async () => {
   await app.press('Rescue request sent');
 
   expect(screen.getByText('Request sent')).toBeOnTheScreen();
+});
+
+it('replaces the commute on a short Home while the request is open', async () => {
+  const app = await renderApp();
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 640 } },
+  });
+
+  await sendRescue(app);
+
+  expect(screen.queryByText('Set up My commute')).not.toBeOnTheScreen();
 });
 
 it("gives the coordinates in the driver's language", async () => {
