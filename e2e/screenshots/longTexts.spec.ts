@@ -8,6 +8,10 @@ const LONGEST_REPORT_TEXT = 'Pieces of a torn crash barrier reach into the right
   .repeat(20)
   .slice(0, MAX_TEXT_LENGTH);
 
+function extendName<Item extends { name: string }>(item: Item): Item {
+  return { ...item, name: item.name + NAME_SUFFIX };
+}
+
 test.beforeEach(({ app }) => {
   const { data } = app.server;
   data.road = {
@@ -16,13 +20,13 @@ test.beforeEach(({ app }) => {
     provinces: ['Monza e della Brianza', 'Barletta-Andria-Trani', 'Verbano-Cusio-Ossola'],
     destinations: { W: 'San Benedetto del Tronto', E: 'Reggio nell’Emilia' },
   };
-  for (const segment of data.segments) {
-    segment.fromJunction += NAME_SUFFIX;
-    segment.toJunction += NAME_SUFFIX;
-  }
-  for (const point of [...data.cameras, ...data.serviceAreas]) {
-    point.name += NAME_SUFFIX;
-  }
+  data.segments = data.segments.map(segment => ({
+    ...segment,
+    fromJunction: segment.fromJunction + NAME_SUFFIX,
+    toJunction: segment.toJunction + NAME_SUFFIX,
+  }));
+  data.cameras = data.cameras.map(extendName);
+  data.serviceAreas = data.serviceAreas.map(extendName);
 });
 
 test('long names on Home and the driving display', async ({ app, page }) => {

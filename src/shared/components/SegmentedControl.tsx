@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, fonts, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
-import { Text } from './Text';
+import { MAX_NARROW_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Above this, a word no longer fits one of three segments on a small phone, and is split. */
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -38,7 +35,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
                 color={isSelected ? colors.accent : colors.textSecondary}
                 style={styles.label}
               >

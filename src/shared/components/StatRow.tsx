@@ -4,10 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { NumberText } from './NumberText';
-import { Text } from './Text';
-
-/** Three columns leave little width for larger text on a small phone. */
-const MAX_STAT_FONT_SCALE = 1.15;
+import { MAX_NARROW_FONT_SCALE, Text } from './Text';
 
 export interface Stat {
   icon: IconName;
@@ -25,13 +22,13 @@ export function StatRow({ stats, style }: StatRowProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       {stats.map(({ icon, value, label }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, stats.length === 2 && styles.half]}>
           <Icon name={icon} size={22} color={colors.accent} />
-          <NumberText value={value} size={22} maxFontSizeMultiplier={MAX_STAT_FONT_SCALE} />
+          <NumberText value={value} size={22} maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE} />
           <Text
             variant="caption"
             color={colors.textSecondary}
-            maxFontSizeMultiplier={MAX_STAT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
             style={styles.label}
           >
             {label}
@@ -51,5 +48,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   stat: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  // Three columns share the width by content instead, because a km range needs more than a third.
+  half: { flexBasis: 0 },
   label: { textAlign: 'center' },
 });

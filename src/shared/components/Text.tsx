@@ -4,6 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { colors, typography } from '../constants/theme';
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text in one of several columns, which a small phone cannot widen. */
+export const MAX_NARROW_FONT_SCALE = 1.1;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;

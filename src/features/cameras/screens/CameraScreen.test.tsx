@@ -80,6 +80,14 @@ describe('the camera image', () => {
     expectImage(camera.thumbUrl);
   });
 
+  it('offers no zoom after it has failed', async () => {
+    await renderCamera(createCamera(), { settings: { dataSaver: true } });
+
+    fireEvent(screen.getByLabelText(IMAGE_LABEL), 'error');
+
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).not.toBeOnTheScreen();
+  });
+
   it('says so when the camera has none', async () => {
     await renderCamera(createCamera({ capturedAt: null }));
 
@@ -142,7 +150,7 @@ describe('refreshing the camera view', () => {
     const app = await renderCamera(createCamera());
 
     await app.setForeground(false);
-    await app.advanceTime(3 * MINUTE_MS);
+    await app.skipTime(3 * MINUTE_MS);
 
     expect(app.server.getRequests('/cameras')).toHaveLength(1);
   });
@@ -150,7 +158,7 @@ describe('refreshing the camera view', () => {
   it('resumes at once on foregrounding', async () => {
     const app = await renderCamera(createCamera());
     await app.setForeground(false);
-    await app.advanceTime(2 * MINUTE_MS);
+    await app.skipTime(2 * MINUTE_MS);
 
     await app.setForeground(true);
 
@@ -161,7 +169,7 @@ describe('refreshing the camera view', () => {
     const app = await renderCamera(createCamera());
 
     await app.press('Back');
-    await app.advanceTime(3 * MINUTE_MS);
+    await app.skipTime(3 * MINUTE_MS);
 
     expect(app.server.getRequests('/cameras')).toHaveLength(1);
   });

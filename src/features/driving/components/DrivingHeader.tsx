@@ -15,6 +15,19 @@ import { SpeedRing } from './SpeedRing';
 
 const CLOSE_SIZE_DP = 76;
 
+/** A longer destination does not fit between the speed and Close on one line. */
+const MAX_SHORT_DESTINATION_LENGTH = 9;
+
+function DestinationName({ name, isCompact }: { name: string; isCompact: boolean }): ReactElement {
+  const fullSize = isCompact ? 28 : 32;
+  const isLong = name.length > MAX_SHORT_DESTINATION_LENGTH;
+  return (
+    <GlanceText role="heading" size={isLong ? 19 : fullSize} weight="bold" numberOfLines={2}>
+      {name}
+    </GlanceText>
+  );
+}
+
 interface DrivingHeaderProps {
   position: RoadPosition;
   destination: string;
@@ -52,9 +65,7 @@ export function DrivingHeader({
             <GlanceText size={17} weight="regular" color={colors.textSecondary}>
               {t('driving.towards')}
             </GlanceText>
-            <GlanceText role="heading" size={isCompact ? 28 : 32} weight="bold">
-              {destination}
-            </GlanceText>
+            <DestinationName name={destination} isCompact={isCompact} />
           </>
         )}
         {signal === 'measured' && !isZoneVisible && (

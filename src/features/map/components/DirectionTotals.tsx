@@ -7,7 +7,7 @@ import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOr
 import { getSections, getTravelTotal } from '../../../domain/travelTimes';
 import { SectionBar } from '../../../shared/components/SectionBar';
 import { Skeleton } from '../../../shared/components/Skeleton';
-import { Text } from '../../../shared/components/Text';
+import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import {
   hasCaveat,
@@ -51,7 +51,13 @@ function TotalColumn({ destination, sections, onPress }: TotalProps): ReactEleme
   return (
     <Touchable onPress={onPress} style={styles.column}>
       <View style={styles.line}>
-        <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
+        <Text
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
+          adjustsFontSizeToFit
+          style={styles.fill}
+        >
           {t('common.to', { destination })}
         </Text>
         <TotalMinutes total={total} size={20} />

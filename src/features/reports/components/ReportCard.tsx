@@ -18,6 +18,7 @@ import { PhotoRow } from './PhotoRow';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ReportActions } from './ReportActions';
 import { ReportProgress } from './ReportProgress';
+import { ReportText } from './ReportText';
 
 const STATUS_APPEARANCES: Record<StoredReport['status'], { color: string; icon?: IconName }> = {
   sending: { color: colors.warning, icon: 'cloud-upload-outline' },
@@ -72,7 +73,7 @@ export function ReportCard({ report }: { report: StoredReport }): ReactElement {
           <ReportCaption report={report} />
         </View>
       </View>
-      <Text color={colors.textSecondary}>{text}</Text>
+      <ReportText text={text} />
       {photoIds.length > 0 && (
         <PhotoRow>
           {photoIds.map(photoId => (

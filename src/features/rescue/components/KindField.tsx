@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../shared/components/Icon';
-import { Text } from '../../../shared/components/Text';
+import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
 import { RESCUE_KINDS } from '../../../store/rescueStore';
@@ -31,7 +31,12 @@ export function KindField(): ReactElement {
               size={28}
               color={isSelected ? colors.accent : colors.textSecondary}
             />
-            <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="captionStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
+            >
               {t(`rescue.kind.${kind}`)}
             </Text>
           </Touchable>

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TOUCH_TARGET_DP,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
   actionLabel: { fontSize: 15, lineHeight: 19, textAlign: 'center' },
 });

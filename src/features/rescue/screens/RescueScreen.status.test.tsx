@@ -49,7 +49,7 @@ it('advises calling 112 after 2 min without acknowledgement', async () => {
   const app = await renderApp({ route: 'Rescue' });
   await sendRescue(app);
 
-  await app.advanceTime(2 * MINUTE_MS - SECOND_MS);
+  await app.skipTime(2 * MINUTE_MS - SECOND_MS);
   expect(screen.queryByText(/Call 112 now/)).not.toBeOnTheScreen();
   await app.advanceTime(SECOND_MS);
 

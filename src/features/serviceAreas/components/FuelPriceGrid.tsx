@@ -13,16 +13,13 @@ import {
 import type { Fuel, FuelPrice, ServiceArea } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
-import { Text } from '../../../shared/components/Text';
+import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
 import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { PriceDateNote } from './PriceDateNote';
 
 export const LOWEST_PRICE_ICON = 'arrow-down-bold';
-
-/** Four columns leave no room for larger text on a small phone. */
-const MAX_CELL_FONT_SCALE = 1.1;
 
 interface PriceCellProps {
   fuel: Fuel;
@@ -41,7 +38,7 @@ function PriceCell({ fuel, price, isLowest }: PriceCellProps): ReactElement {
         variant="caption"
         color={colors.textSecondary}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
       >
         {t(`common.fuel.${fuel}`)}
       </Text>
@@ -49,7 +46,7 @@ function PriceCell({ fuel, price, isLowest }: PriceCellProps): ReactElement {
         value={price ? formatNumber(price.eurPerLitre, PRICE_FRACTION_DIGITS) : '–'}
         size={21}
         color={price ? priceColor : colors.textMuted}
-        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
       />
       {isLowest && (
         <View role="img" aria-label={t('serviceAreas.lowestPrice')} style={styles.lowestMark}>

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   endStop: { width: 24, height: 24, borderWidth: 7 },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.sm },
 });
