@@ -59,11 +59,13 @@ function SectionTile({ label, section }: SectionTileProps): ReactElement {
       ) : (
         <Icon name="flag-checkered" size={WORD_SIZE} color={colors.textMuted} />
       )}
-      <GlanceText size={17} numberOfLines={2}>
-        {section
-          ? t('driving.toJunction', { junction: section.segment.toJunction })
-          : t('driving.lastSection')}
-      </GlanceText>
+      <View style={styles.junction}>
+        <GlanceText size={17} numberOfLines={2}>
+          {section
+            ? t('driving.toJunction', { junction: section.segment.toJunction })
+            : t('driving.lastSection')}
+        </GlanceText>
+      </View>
     </View>
   );
 }
@@ -106,4 +108,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 4,
     backgroundColor: colors.surface,
   },
+  // Always two lines high, so that the values of both tiles stay level.
+  junction: { height: 41, justifyContent: 'flex-end' },
 });

@@ -53,6 +53,9 @@ export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactEl
 
   return (
     <View aria-hidden style={[styles.bar, isSignalLost && styles.hidden]}>
+      <View style={styles.driver}>
+        <Icon name="navigation" size={22} color={colors.onAccent} />
+      </View>
       <View style={styles.track}>
         {sections.map(({ id, state, startOffset, endOffset }) => (
           <View
@@ -72,9 +75,6 @@ export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactEl
             <ItemSymbol symbol={symbol} />
           </View>
         ))}
-      </View>
-      <View style={styles.driver}>
-        <Icon name="navigation" size={22} color={colors.onAccent} />
       </View>
     </View>
   );
