@@ -10,6 +10,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from urllib.parse import urlsplit
 
+import pytest
 from django.conf import settings
 from django.db import connection
 
@@ -20,6 +21,8 @@ DEPLOY_DIRECTORY = BACKEND_DIRECTORY.parent / "deploy"
 NGINX_PATH = shutil.which("nginx", path=f"{os.environ['PATH']}:/usr/sbin")
 # The app's rescue timeout.
 CLIENT_TIMEOUT_SECONDS = 8
+
+requires_nginx = pytest.mark.skipif(NGINX_PATH is None, reason="nginx is not installed")
 
 
 def find_free_port():

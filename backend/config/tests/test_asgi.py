@@ -11,7 +11,7 @@ from reports.models import Report
 from reports.tests.factories import ReportFactory, create_report_body
 from rescue.tests.factories import RescueFactory, create_rescue_body
 
-pytestmark = pytest.mark.django_db(transaction=True)
+pytestmark = [pytest.mark.django_db(transaction=True), pytest.mark.xdist_group("deployment")]
 
 MEBIBYTE = 1024 * 1024
 

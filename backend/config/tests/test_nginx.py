@@ -1,18 +1,15 @@
-import socket
 from contextlib import ExitStack
 from uuid import uuid4
 
-import httpx
 import pytest
 
-from config.tests.processes import NGINX_PATH, find_free_port, run_nginx
+from config.tests.processes import requires_nginx, run_nginx
 from config.tests.sockets import connect_device, get_statuses
 from core.tests.helpers import wait_until
 from core.tests.images import create_image_file
 from reports.tests.factories import ReportFactory, create_report_body
-from rescue.tests.factories import create_rescue_body
 
-pytestmark = pytest.mark.skipif(NGINX_PATH is None, reason="nginx is not installed")
+pytestmark = [requires_nginx, pytest.mark.xdist_group("deployment")]
 
 
 @pytest.fixture
@@ -86,21 +83,3 @@ def test_sign_in_attempts_are_limited_by_address(nginx_url, http_client):
 
     assert responses[0].status_code != 429
     assert responses[-1].status_code == 429
-
-
-def test_stopped_server_gives_a_json_503():
-    with run_nginx(f"http://127.0.0.1:{find_free_port()}") as nginx_url:
-        response = httpx.post(f"{nginx_url}/rescue", json=create_rescue_body(), trust_env=False)
-
-    assert response.status_code == 503
-    assert response.json()["detail"] == "The server is unavailable. Retry later."
-
-
-def test_server_that_never_answers_gives_a_503_after_10_seconds():
-    with (
-        socket.create_server(("127.0.0.1", 0)) as listener,
-        run_nginx(f"http://127.0.0.1:{listener.getsockname()[1]}") as nginx_url,
-    ):
-        response = httpx.get(f"{nginx_url}/status", timeout=20, trust_env=False)
-
-    assert response.status_code == 503

@@ -2,7 +2,8 @@
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, Phase, given, settings, strategies
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -18,6 +19,8 @@ from road.tests.factories import CheckpointFactory, FuelPriceFactory, create_roa
 from traffic.tests.factories import TrafficEventFactory
 from weather.tests.factories import ForecastFactory
 
+pytestmark = pytest.mark.xdist_group("openapi")
+
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -25,11 +28,8 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-# The coverage phase enumerates several thousand requests, which is too slow for every run.
-config = schemathesis.Config.from_dict(
-    {"generation": {"deterministic": True}, "phases": {"coverage": {"enabled": False}}}
-)
-schema = schemathesis.openapi.from_path(BACKEND_DIRECTORY / "openapi.yaml", config=config)
+schema = schemathesis.openapi.from_path(BACKEND_DIRECTORY / "openapi.yaml")
+OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
 
 @pytest.fixture
@@ -53,14 +53,19 @@ def stored_ids(transactional_db, device_id, settings, server_log_path):
     return {"cameras": camera.id, "reports": str(photo.report_id)}
 
 
-@schema.parametrize()
+# Not `schema.parametrize()`: it gives every operation one test id, so xdist would run only one.
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 @settings(
     max_examples=25,
+    derandomize=True,
     deadline=None,
-    phases=[Phase.explicit, Phase.generate],
+    phases=[Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
-def test_reply_matches_the_schema(case, server_url, headers, stored_ids):
+@given(data=strategies.data())
+def test_reply_matches_the_schema(operation, server_url, headers, stored_ids, data):
+    case = data.draw(strategies.one_of(operation.as_strategy(mode) for mode in GenerationMode))
+
     case.call_and_validate(base_url=server_url, headers=headers, checks=CHECKS)
 
     # A generated id is almost always unknown, so the request is repeated with a stored one.

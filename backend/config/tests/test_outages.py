@@ -16,6 +16,8 @@ from reports.tests.factories import ReportFactory
 from rescue.models import Rescue
 from rescue.tests.factories import create_rescue_body
 
+pytestmark = pytest.mark.xdist_group("outages")
+
 OUTAGES = [TcpProxy.drop_connections, TcpProxy.suspend_forwarding]
 
 

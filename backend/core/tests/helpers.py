@@ -49,6 +49,8 @@ def count_get_queries(client, path):
     def get_page():
         assert client.get(path).status_code == 200
 
+    # The first request of a process also fills the admin's ContentType cache.
+    get_page()
     return count_queries(get_page)
 
 
