@@ -22,7 +22,11 @@ export function PhaseSummary({ phase }: { phase: RescuePhase }): ReactElement {
   }, [title, message]);
 
   if (isTall || phase === 'closed') {
-    return <EmptyState icon={icon} color={color} title={title} message={message} />;
+    return (
+      <View style={styles.centered}>
+        <EmptyState icon={icon} color={color} title={title} message={message} />
+      </View>
+    );
   }
   return (
     <View style={styles.row}>
@@ -38,6 +42,8 @@ export function PhaseSummary({ phase }: { phase: RescuePhase }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Cancels the empty state's padding, so that the position card starts above the footer.
+  centered: { flexGrow: 1, marginVertical: -spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
   texts: { flex: 1, gap: spacing.xs },
 });
