@@ -43,11 +43,7 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
 }
 
 /** `camera` is undefined when no camera is ahead. */
-export const NextCameraTile = memo(function NextCameraTile({
-  camera,
-}: {
-  camera: Camera | undefined;
-}): ReactElement {
+function NextCameraTile({ camera }: { camera: Camera | undefined }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.tile}>
@@ -58,7 +54,9 @@ export const NextCameraTile = memo(function NextCameraTile({
       )}
     </View>
   );
-});
+}
+
+export const MemoizedNextCameraTile = memo(NextCameraTile);
 
 const styles = StyleSheet.create({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },

@@ -13,7 +13,7 @@ import { AlertCard, useHasAlert } from '../../alerts/components/AlertCard';
 import { DistanceTile } from '../components/DistanceTile';
 import { DrivingHeader } from '../components/DrivingHeader';
 import { EventTile } from '../components/EventTile';
-import { NextCameraTile } from '../components/NextCameraTile';
+import { MemoizedNextCameraTile } from '../components/NextCameraTile';
 import { SectionTiles } from '../components/SectionTiles';
 import { UpcomingBar } from '../components/UpcomingBar';
 import { useDrivingSession } from '../hooks/useDrivingSession';
@@ -55,7 +55,7 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
         </View>
       </View>
       <View style={[styles.column, styles.fill]}>
-        <NextCameraTile camera={nextCamera?.item} />
+        <MemoizedNextCameraTile camera={nextCamera?.item} />
         <View style={[styles.row, styles.wrap]}>
           <DistanceTile
             icon={CAMERA_ICON}

@@ -23,7 +23,7 @@ interface EventCardProps {
   onPress: (eventId: string) => void;
 }
 
-export const EventCard = memo(function EventCard({
+function EventCard({
   event,
   destination,
   startText,
@@ -67,7 +67,9 @@ export const EventCard = memo(function EventCard({
       </View>
     </Card>
   );
-});
+}
+
+export const MemoizedEventCard = memo(EventCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: 14 },

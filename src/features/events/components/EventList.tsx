@@ -14,7 +14,7 @@ import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { useEventGroups } from '../hooks/useEventGroups';
 import type { EventGroup } from '../utils/eventList';
-import { EventCard } from './EventCard';
+import { MemoizedEventCard } from './EventCard';
 
 interface EventListProps {
   events: TrafficEvent[];
@@ -49,7 +49,7 @@ export function EventList({
       keyExtractor={event => event.id}
       renderItem={({ item, section }) => (
         <View style={styles.cell}>
-          <EventCard
+          <MemoizedEventCard
             event={item}
             destination={road.destinations[item.direction]}
             startText={formatTimeOrDate(item.startedAt, nowMs)}
