@@ -9,6 +9,8 @@ export interface TestClock {
   settle: () => Promise<void>;
   /** Fires each timer that is due within `durationMs`, and settles after each. */
   advanceTime: (durationMs: number) => Promise<void>;
+  /** Fires the same timers in one step, so a screen renders once and no reply arrives meanwhile. */
+  skipTime: (durationMs: number) => Promise<void>;
 }
 
 /** Enough for a chain such as a request, a query notification and a second request. */
@@ -34,12 +36,15 @@ export function createTestClock(server: MockServer, runStep: StepRunner): TestCl
     }
   }
 
+  async function perform(action: () => unknown): Promise<void> {
+    await runAndWait(action);
+    await settle();
+  }
+
   return {
     settle,
-    perform: async action => {
-      await runAndWait(action);
-      await settle();
-    },
+    perform,
+    skipTime: durationMs => perform(() => jest.advanceTimersByTime(durationMs)),
     advanceTime: async durationMs => {
       let hasElapsed = false;
       setTimeout(() => {

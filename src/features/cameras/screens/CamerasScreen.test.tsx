@@ -93,7 +93,7 @@ describe('CamerasScreen', () => {
   it('does not refresh on foregrounding with data saver on', async () => {
     const app = await renderApp({ route: 'Cameras', settings: { dataSaver: true } });
     await app.setForeground(false);
-    await app.advanceTime(2 * MINUTE_MS);
+    await app.skipTime(2 * MINUTE_MS);
 
     await app.setForeground(true);
 

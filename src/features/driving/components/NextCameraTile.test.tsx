@@ -22,8 +22,7 @@ function getVisibleFrameIndex() {
 async function waitInQueue(app: RenderedApp, minuteCount: number) {
   for (let minute = 0; minute < minuteCount; minute += 1) {
     await app.emitFix({ km: 6, speedKmh: 0 });
-    // One step, so that the loop does not render sixty times.
-    await app.perform(() => jest.advanceTimersByTime(MINUTE_MS - SECOND_MS));
+    await app.skipTime(MINUTE_MS - SECOND_MS);
   }
 }
 
@@ -45,6 +44,14 @@ it('changes frame once a second, and starts again after the last', async () => {
   }
 
   expect(frameIndexes).toEqual([0, 1, 2, 3, 4, 0]);
+});
+
+it('does not change frame before a second has passed', async () => {
+  const app = await openWithCamera();
+
+  await app.advanceTime(SECOND_MS - 1);
+
+  expect(getVisibleFrameIndex()).toBe(0);
 });
 
 it('pauses during an alert', async () => {

@@ -60,7 +60,7 @@ describe('opening and closing', () => {
   it('suspends the 60 s poll', async () => {
     const app = await openDrivingDisplay(6);
 
-    await app.advanceTime(2 * MINUTE_MS);
+    await app.skipTime(2 * MINUTE_MS);
 
     expect(app.server.getRequests('/traveltimes')).toHaveLength(1);
   });
@@ -152,7 +152,7 @@ describe('without GPS', () => {
       },
     });
 
-    await app.advanceTime(65 * SECOND_MS);
+    await app.skipTime(65 * SECOND_MS);
 
     expect(screen.queryByText(/\d km$/)).not.toBeOnTheScreen();
   });
