@@ -8,7 +8,8 @@ import { colors, getGlow, radii, spacing, withOpacity } from '../../../shared/co
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 
 export const ALERT_SYMBOL_SIZE_DP = 96;
-const LONG_TITLE_LENGTH = 18;
+/** A longer title would wrap on a small phone, and push the card over the camera. */
+const MAX_LARGE_TITLE_LENGTH = 16;
 
 interface AlertCardFrameProps {
   backgroundColor: string;
@@ -46,7 +47,7 @@ export function AlertCardFrame({
         {symbol}
         <View style={styles.texts}>
           <GlanceText
-            size={title.length > LONG_TITLE_LENGTH ? 19 : 24}
+            size={title.length > MAX_LARGE_TITLE_LENGTH ? 19 : 24}
             color={color}
             numberOfLines={2}
           >

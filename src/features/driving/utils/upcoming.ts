@@ -14,13 +14,13 @@ export type UpcomingSymbol =
   | { kind: 'serviceArea' | 'camera' };
 
 /** Offsets run from 0 at the driver to 1 at the end of the bar. */
-export interface UpcomingItem {
+interface UpcomingItem {
   id: string;
   symbol: UpcomingSymbol;
   offset: number;
 }
 
-export interface UpcomingSection {
+interface UpcomingSection {
   id: string;
   state: SectionState;
   startOffset: number;

@@ -42,8 +42,8 @@ export function PhaseSummary({ phase }: { phase: RescuePhase }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Cancels the empty state's padding, so that the position card starts above the footer.
-  centered: { flexGrow: 1, marginVertical: -spacing.lg },
+  // Cancels the empty state's top padding, so that the position card starts above the footer.
+  centered: { flexGrow: 1, marginTop: -spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
   texts: { flex: 1, gap: spacing.xs },
 });
