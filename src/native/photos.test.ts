@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 
 import type { PhotoSource } from '../shared/services';
-import { MAX_PHOTO_BYTES, photos } from './photos';
+import { photos } from './photos';
 
 /** File sizes in bytes, by path. */
 const mockFiles = new Map<string, number>();
@@ -97,7 +97,7 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
   });
 
   it('does not recompress a photo at the size limit', async () => {
-    picker.openPicker.mockResolvedValue([createImage('a.jpg', MAX_PHOTO_BYTES)]);
+    picker.openPicker.mockResolvedValue([createImage('a.jpg', 500_000)]);
 
     await pickPhotoIds('gallery');
 

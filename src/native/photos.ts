@@ -13,7 +13,7 @@ import { v4 as createUuid } from 'uuid';
 import type { PhotoService, PhotoSource, PickPhotosResult } from '../shared/services';
 
 const MAX_SIDE_PX = 1280;
-export const MAX_PHOTO_BYTES = 500_000;
+const MAX_PHOTO_BYTES = 500_000;
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',
