@@ -6,7 +6,7 @@ export interface Junction {
   km: number;
 }
 
-export interface CommuteRoute {
+interface CommuteRoute {
   direction: Direction;
   /** In driving order. */
   segments: RoadSegment[];

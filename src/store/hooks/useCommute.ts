@@ -21,7 +21,7 @@ export interface CommuteSummary {
   checkpointCount: number;
 }
 
-export type Commute = CommuteSummary | { status: 'loading' | 'unset' | 'junction_removed' };
+type Commute = CommuteSummary | { status: 'loading' | 'unset' | 'junction_removed' };
 
 export function useCommute(): Commute {
   const junctions = useStore(useAppStore().commute, state => state.junctions);
