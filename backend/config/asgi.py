@@ -8,7 +8,7 @@ from django.core.asgi import get_asgi_application
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from config.startup import load_lazy_modules, shorten_garbage_collections
+from config.startup import load_lazy_modules, shorten_garbage_collections, shorten_thread_switches
 from devices.sockets import create_socket_server
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -30,3 +30,4 @@ application = socketio.ASGIApp(create_socket_server(), limit_request_body)
 
 load_lazy_modules()
 shorten_garbage_collections()
+shorten_thread_switches()
