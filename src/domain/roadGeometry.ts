@@ -18,6 +18,7 @@ interface Edge {
   line: [LngLat, LngLat];
   startKm: number;
   endKm: number;
+  bearingDeg: number;
   ruler: CheapRuler;
 }
 
@@ -60,6 +61,7 @@ function getEdges({ polyline, startKm, endKm }: RoadSegment): Edge[] {
         line: [start, end],
         startKm: km,
         endKm: km + lengthM * kmPerMetre,
+        bearingDeg: (ruler.bearing(start, end) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG,
         ruler,
       };
       edges.push(edge);
@@ -160,10 +162,16 @@ export function getLocationAtKm(index: RoadIndex, { direction, km }: RoadPoint):
   if (!edge) {
     throw new Error(`The road has no geometry in direction "${direction}"`);
   }
-  const { line, ruler, startKm, endKm } = edge;
-  const fraction = (km - startKm) / (endKm - startKm);
-  const [lng, lat] = ruler.along(line, fraction * ruler.distance(...line));
-  return { lat, lng, bearingDeg: (ruler.bearing(...line) + FULL_CIRCLE_DEG) % FULL_CIRCLE_DEG };
+  const { line, startKm, endKm, bearingDeg } = edge;
+  const fraction = Math.min(1, Math.max(0, (km - startKm) / (endKm - startKm)));
+  // Indexed, because array destructuring is slow in an interpreter and each marker calls this.
+  const start = line[0];
+  const end = line[1];
+  return {
+    lat: start[1] + (end[1] - start[1]) * fraction,
+    lng: start[0] + (end[0] - start[0]) * fraction,
+    bearingDeg,
+  };
 }
 
 /** The nearest km that exists on the carriageway of `direction`. */

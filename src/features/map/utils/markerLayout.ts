@@ -2,9 +2,9 @@ import type { RoadIndex } from '../../../domain/roadGeometry';
 import type { RoadPoint } from '../../../domain/roadOrder';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
-import { findPartitionPoint } from '../../../shared/utils/findPartitionPoint';
-import { getDistanceDp, type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
+import { type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
 import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
+import { createClearanceGrid } from './clearanceGrid';
 import { SELECTION_MIN_ZOOM } from './mapCamera';
 import type { MapItem } from './mapItems';
 import { getOffsetPoint, getRoadside } from './roadside';
@@ -63,21 +63,6 @@ function getStackOffsetsDp(item: MapItem, zoom: number): number[] {
   return zoom >= minZoom ? STACK_OFFSETS_DP : [0];
 }
 
-function findIndexAtX(markersByX: PlacedMarker[], x: number): number {
-  return findPartitionPoint(markersByX, marker => marker.point.x < x);
-}
-
-/** `markersByX` is sorted, so only the few markers in a narrow column need a comparison. */
-function hasClearance(point: MapPoint, spacingDp: number, markersByX: PlacedMarker[]): boolean {
-  const nearbyMarkers = markersByX.slice(
-    findIndexAtX(markersByX, point.x - MAX_SPACING_DP),
-    findIndexAtX(markersByX, point.x + MAX_SPACING_DP),
-  );
-  return nearbyMarkers.every(
-    marker => getDistanceDp(marker.point, point) >= Math.max(marker.spacingDp, spacingDp),
-  );
-}
-
 /**
  * Puts each item beside its own carriageway, and omits one that would crowd an item of higher
  * priority. The selected item is never omitted. Panning does not affect the result.
@@ -91,7 +76,7 @@ export function layOutMarkers({
   const otherItems = items.filter(item => item !== selectedItem);
 
   const markers: PlacedMarker[] = [];
-  const markersByX: PlacedMarker[] = [];
+  const grid = createClearanceGrid(MAX_SPACING_DP);
   for (const item of selectedItem ? [selectedItem, ...otherItems] : items) {
     const isSelected = item === selectedItem;
     const spacingDp = isSelected ? SELECTED_SPACING_DP : SPACINGS_DP[item.kind];
@@ -99,14 +84,14 @@ export function layOutMarkers({
     const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
     const point = getStackOffsetsDp(item, zoom)
       .map(stackOffsetDp => getOffsetPoint(roadside, offsetDp + stackOffsetDp))
-      .find(candidate => hasClearance(candidate, spacingDp, markersByX));
+      .find(candidate => grid.hasClearance(candidate, spacingDp));
 
     if (point) {
       const coordinates = unprojectPoint(point, zoom);
       const roadCoordinates = unprojectPoint(getOffsetPoint(roadside, ROAD_EDGE_DP), zoom);
       const marker = { item, isSelected, point, coordinates, roadCoordinates, spacingDp };
       markers.push(marker);
-      markersByX.splice(findIndexAtX(markersByX, point.x), 0, marker);
+      grid.addPoint(marker);
     }
   }
   return markers;

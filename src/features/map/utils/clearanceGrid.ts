@@ -1,0 +1,47 @@
+import { getDistanceDp, type MapPoint } from '../../../shared/utils/mercator';
+
+/** More than the rows of the world at any zoom, so that each cell has its own key. */
+const KEYS_PER_COLUMN = 2 ** 24;
+
+/** A marker's centre, and the least distance from it to any other. */
+interface SpacedPoint {
+  point: MapPoint;
+  spacingDp: number;
+}
+
+interface ClearanceGrid {
+  addPoint: (spacedPoint: SpacedPoint) => void;
+  hasClearance: (point: MapPoint, spacingDp: number) => boolean;
+}
+
+/** Lists each point in every cell within `maxSpacingDp` of it, so that a test reads one cell. */
+export function createClearanceGrid(maxSpacingDp: number): ClearanceGrid {
+  const cells = new Map<number, SpacedPoint[]>();
+  const cellSizeDp = 2 * maxSpacingDp;
+
+  function getCellKey(x: number, y: number): number {
+    return Math.floor(x / cellSizeDp) * KEYS_PER_COLUMN + Math.floor(y / cellSizeDp);
+  }
+
+  function addToCell(key: number, spacedPoint: SpacedPoint): void {
+    const cell = cells.get(key) ?? [];
+    cell.push(spacedPoint);
+    cells.set(key, cell);
+  }
+
+  return {
+    addPoint: spacedPoint => {
+      const { x, y } = spacedPoint.point;
+      addToCell(getCellKey(x - maxSpacingDp, y - maxSpacingDp), spacedPoint);
+      addToCell(getCellKey(x - maxSpacingDp, y + maxSpacingDp), spacedPoint);
+      addToCell(getCellKey(x + maxSpacingDp, y - maxSpacingDp), spacedPoint);
+      addToCell(getCellKey(x + maxSpacingDp, y + maxSpacingDp), spacedPoint);
+    },
+    hasClearance: (point, spacingDp) => {
+      const neighbours = cells.get(getCellKey(point.x, point.y)) ?? [];
+      return neighbours.every(
+        other => getDistanceDp(other.point, point) >= Math.max(other.spacingDp, spacingDp),
+      );
+    },
+  };
+}
