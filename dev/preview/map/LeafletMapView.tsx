@@ -98,6 +98,8 @@ export function LeafletMapView({
     const created = createMap(containerRef.current!);
     created.on('click', () => handlePress());
     created.on('dragstart dblclick', markGesture);
+    // Markers move only on a zoom change, which a flight that skips its frames may not have.
+    created.on('zoomend', () => created.fire('viewreset'));
     created.on('moveend', () => handleMoveEnd(created));
     setMap(created);
     return () => void created.remove();
