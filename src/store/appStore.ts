@@ -22,6 +22,7 @@ import {
 } from './serverClockStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, getLanguage, type Settings } from './settingsStore';
+import { createStatusFetchStore, type StatusFetchState } from './statusFetchStore';
 import { createTrackingStore, type TrackingState } from './trackingStore';
 
 /** All of the app's state. The runtime writes it, and screens read it through hooks. */
@@ -40,22 +41,33 @@ export interface AppStore {
   serverClock: ServerClockStore;
   session: StoreApi<SessionState>;
   settings: PersistedStore<Settings>;
+  statusFetch: PersistedStore<StatusFetchState>;
   tracking: StoreApi<TrackingState>;
 }
 
 /** Loads everything from the phone's storage. It makes no request. */
 export async function createAppStore(services: Services): Promise<AppStore> {
-  const [deviceId, alertLog, commute, permissions, reports, rescue, serverClock, settings] =
-    await Promise.all([
-      loadDeviceId(services),
-      createAlertLogStore(services),
-      createCommuteStore(services),
-      createPermissionsStore(services),
-      createReportsStore(services),
-      createRescueStore(services),
-      createServerClockStore(services),
-      createSettingsStore(services),
-    ]);
+  const [
+    deviceId,
+    alertLog,
+    commute,
+    permissions,
+    reports,
+    rescue,
+    serverClock,
+    settings,
+    statusFetch,
+  ] = await Promise.all([
+    loadDeviceId(services),
+    createAlertLogStore(services),
+    createCommuteStore(services),
+    createPermissionsStore(services),
+    createReportsStore(services),
+    createRescueStore(services),
+    createServerClockStore(services),
+    createSettingsStore(services),
+    createStatusFetchStore(services),
+  ]);
 
   const fetch = createClockSyncingFetch(services.fetch, serverClock);
   const api = createApiClient({ baseUrl: services.apiBaseUrl, deviceId, fetch });
@@ -80,6 +92,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     serverClock,
     session: createSessionStore(services.appState.isForeground()),
     settings,
+    statusFetch,
     tracking: createTrackingStore(),
   };
 }

@@ -13,6 +13,7 @@ export async function fetchStatuses({ services, store }: RuntimeContext): Promis
   }
   try {
     const { reports, rescues } = await store.api.getDeviceStatus();
+    store.statusFetch.setState({ succeededAtMs: Date.now(), hasLatestFailed: false });
     reports.forEach(update => applyReportStatus(store.reports, update));
 
     const { request } = store.rescue.getState();
@@ -22,6 +23,7 @@ export async function fetchStatuses({ services, store }: RuntimeContext): Promis
       dismissRescue(store.rescue);
     }
   } catch (error) {
+    store.statusFetch.setState({ hasLatestFailed: true });
     services.logger.warn('Cannot fetch report and rescue statuses', error);
   }
 }

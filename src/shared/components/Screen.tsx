@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../constants/theme';
-import type { QueryStatus } from '../types/queryStatus';
+import type { Freshness } from '../types/queryStatus';
 import { IconButton } from './IconButton';
 import { LastUpdatedBadge } from './LastUpdatedBadge';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ const MAX_TITLE_FONT_SCALE = 1.3;
 interface ScreenProps {
   title: string;
   /** Shows the data's age below the title whenever it is not live. */
-  status?: QueryStatus;
+  status?: Freshness;
   headerAccessory?: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;

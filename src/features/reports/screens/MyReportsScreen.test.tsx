@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { submitReport } from '../../../../dev/testing/operatorActions';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { HOUR_MS } from '../../../shared/constants/units';
 
 async function openSheet(app: RenderedApp, buttonName: string): Promise<void> {
   await app.press(buttonName);
@@ -40,13 +41,14 @@ it('shows a status that the desk sets', async () => {
   expect(screen.getByRole('progressbar', { name: 'In progress' })).toBeOnTheScreen();
 });
 
-it('warns that statuses may be outdated while offline', async () => {
+it('shows the age of the statuses after an offline restart', async () => {
   const app = await renderApp({ route: 'MyReports' });
   await submitReport(app);
-
   await app.setOnline(false);
 
-  expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
+  await app.restart({ afterMs: HOUR_MS });
+
+  expect(screen.getByText('Last updated 08:00')).toBeOnTheScreen();
 });
 
 it('pages through the photos of a report', async () => {

@@ -6,12 +6,10 @@ import { FlatList } from 'react-native';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { Notice } from '../../../shared/components/Notice';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
-import { useSession } from '../../../store/hooks/useAppStore';
 import { useReports } from '../../../store/hooks/useReports';
-import { isReportOpen } from '../../../store/reportsStore';
+import { useStatusFreshness } from '../../../store/hooks/useStatusFreshness';
 import { ReportCard } from '../components/ReportCard';
 
 export function MyReportsScreen(): ReactElement {
@@ -19,7 +17,7 @@ export function MyReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const { operator } = useRuntime();
   const reports = useReports(state => state.reports);
-  const isConnected = useSession(session => session.isConnected);
+  const freshness = useStatusFreshness();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshReports(): Promise<void> {
@@ -28,12 +26,12 @@ export function MyReportsScreen(): ReactElement {
     setIsRefreshing(false);
   }
 
-  const hasReportAtDesk = reports.some(report => isReportOpen(report) && report.statusUpdatedAt);
-  const offlineNotice = <Notice icon="cloud-off-outline" message={t('reports.list.offline')} />;
+  const hasReportAtDesk = reports.some(report => report.statusUpdatedAt !== null);
 
   return (
     <Screen
       title={t('reports.list.title')}
+      status={hasReportAtDesk ? freshness : undefined}
       footer={
         <Button
           label={t('reports.list.newReport')}
@@ -51,7 +49,6 @@ export function MyReportsScreen(): ReactElement {
           isRefreshing,
           refresh: () => void refreshReports(),
         })}
-        ListHeaderComponent={!isConnected && hasReportAtDesk ? offlineNotice : null}
         ListEmptyComponent={
           <EmptyState
             icon="message-alert-outline"

@@ -8,6 +8,7 @@ import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { StatusSteps } from '../../../shared/components/StatusSteps';
 import { useAppStore } from '../../../store/hooks/useAppStore';
+import { useStatusFreshness } from '../../../store/hooks/useStatusFreshness';
 import { dismissRescue, type StoredRescue } from '../../../store/rescueStore';
 import { PHASE_APPEARANCES } from '../constants';
 import { useRescuePhase } from '../hooks/useRescuePhase';
@@ -31,6 +32,7 @@ export function RescueProgress({
   onCorrectPosition,
 }: RescueProgressProps): ReactElement {
   const { t } = useTranslation();
+  const freshness = useStatusFreshness();
   const { rescue } = useAppStore();
   const phase = useRescuePhase(request);
   const { color } = PHASE_APPEARANCES[phase];
@@ -56,7 +58,11 @@ export function RescueProgress({
   );
 
   return (
-    <Screen title={t('rescue.title')} footer={footer}>
+    <Screen
+      title={t('rescue.title')}
+      status={phase === 'sending' ? undefined : freshness}
+      footer={footer}
+    >
       <ScrollView contentContainerStyle={screenContentStyle}>
         <PhaseSummary phase={phase} />
         <Card>

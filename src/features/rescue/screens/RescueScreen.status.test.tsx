@@ -30,6 +30,16 @@ it('shows the sending state with the emergency call', async () => {
   expect(screen.getByRole('button', CALL_BUTTON)).toBeEnabled();
 });
 
+it('shows the age of the status once the server stops answering', async () => {
+  const app = await renderApp({ route: 'Rescue' });
+  await sendRescue(app);
+  app.server.setFault({ type: 'unreachable' });
+
+  await app.advanceTime(MINUTE_MS);
+
+  expect(screen.getByText('Last updated 08:00')).toBeOnTheScreen();
+});
+
 it.each([
   ['sent', 'Request sent'],
   ['acknowledged', 'The operator has seen it'],
