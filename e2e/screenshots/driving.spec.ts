@@ -25,6 +25,12 @@ for (const orientation of ['portrait', 'landscape']) {
       await app.capture(`driving-${orientation}`);
     });
 
+    test('offline', async ({ app, openDisplay }) => {
+      await openDisplay(16.9);
+      await app.setOnline(false);
+      await app.capture(`driving-${orientation}-offline`);
+    });
+
     test('checkpoint alert', async ({ app, openDisplay }) => {
       await openDisplay(11.9, 104);
       await app.capture(`driving-${orientation}-checkpoint`);

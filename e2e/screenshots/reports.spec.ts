@@ -65,6 +65,12 @@ test('no reports', async ({ app }) => {
   await app.capture('reports-empty');
 });
 
+test('age of the statuses offline', async ({ app }) => {
+  await app.open({ route: 'MyReports', reports: { reports: [createStoredReport()] } });
+  await app.setOnline(false);
+  await app.capture('reports-last-updated');
+});
+
 test('open reports', async ({ app, page }) => {
   const reports = [
     createStoredReport({ status: 'sending', photoIds: PHOTO_IDS.slice(0, 2) }),

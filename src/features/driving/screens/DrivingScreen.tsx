@@ -14,6 +14,7 @@ import { DistanceTile } from '../components/DistanceTile';
 import { DrivingHeader } from '../components/DrivingHeader';
 import { EventTile } from '../components/EventTile';
 import { MemoizedNextCameraTile } from '../components/NextCameraTile';
+import { OfflineBadge } from '../components/OfflineBadge';
 import { SectionTiles } from '../components/SectionTiles';
 import { UpcomingBar } from '../components/UpcomingBar';
 import { useDrivingSession } from '../hooks/useDrivingSession';
@@ -55,6 +56,7 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
         </View>
       </View>
       <View style={[styles.column, styles.fill]}>
+        <OfflineBadge />
         <MemoizedNextCameraTile camera={nextCamera?.item} />
         <View style={[styles.row, styles.wrap]}>
           <DistanceTile
