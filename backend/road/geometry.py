@@ -88,7 +88,7 @@ class MeasuredLine:
     def _edge_index(self) -> shapely.STRtree:
         lats, lngs = zip(*self.positions, strict=True)
         points = zip(*self._to_plane(lngs, lats), strict=True)
-        return shapely.STRtree([shapely.LineString(edge) for edge in pairwise(points)])
+        return shapely.STRtree(shapely.linestrings(list(pairwise(points))))
 
 
 class Carriageway:
