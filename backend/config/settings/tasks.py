@@ -8,6 +8,9 @@ ROAD_ALERT_INTERVAL_SECONDS = 5
 CELERY_BROKER_URL = REDIS_URL
 # Retry without limit, so that a worker outlives any Redis outage.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Celery 5.7 exits if Redis fails while it emulates acknowledgements. Beat repeats every task, so
+# none needs redelivery.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"ack_emulation": False}
 CELERY_TASK_IGNORE_RESULT = True
 # Mail has its own queue, so that a worker for it never waits behind slow cameras.
 CELERY_TASK_QUEUES = {"celery": {"routing_key": "celery"}, "mail": {"routing_key": "mail"}}
