@@ -13,9 +13,7 @@ async function printReplay(): Promise<void> {
     throw new Error(USAGE);
   }
   const events = await replayDrive(readRoadFile(values.static), readTraceFile(values.trace));
-  for (const event of events) {
-    console.log(JSON.stringify(event));
-  }
+  process.stdout.write(events.map(event => `${JSON.stringify(event)}\n`).join(''));
 }
 
 printReplay().catch((error: unknown) => {
