@@ -1,8 +1,8 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '../shared/types/language';
-import en from './en.json';
-import it from './it.json';
+import { en } from './en';
+import { it } from './it';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,12 +10,14 @@ declare module 'i18next' {
   }
 }
 
+export const RESOURCES = { en: { translation: en }, it: { translation: it } };
+
 export async function createI18n(language: Language): Promise<I18n> {
   const i18n = createInstance();
   await i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, it: { translation: it } },
+    resources: RESOURCES,
     initAsync: false,
     // The texts go to native views and notifications, never to HTML.
     interpolation: { escapeValue: false },

@@ -1,5 +1,5 @@
-import english from './en.json';
-import italian from './it.json';
+import { LANGUAGES } from '../shared/types/language';
+import { RESOURCES } from '.';
 
 interface Translations {
   [key: string]: string | Translations;
@@ -16,6 +16,6 @@ function getSignatures(translations: Translations, prefix = ''): string[] {
   });
 }
 
-it('has the same keys and placeholders in Italian as in English', () => {
-  expect(getSignatures(italian).sort()).toEqual(getSignatures(english).sort());
+it.each(LANGUAGES)('has the keys and placeholders of the English texts in "%s"', language => {
+  expect(getSignatures(RESOURCES[language]).sort()).toEqual(getSignatures(RESOURCES.en).sort());
 });

@@ -1,0 +1,39 @@
+import about from './about.json';
+import alerts from './alerts.json';
+import cameras from './cameras.json';
+import common from './common.json';
+import commute from './commute.json';
+import driving from './driving.json';
+import events from './events.json';
+import limitations from './limitations.json';
+import map from './map.json';
+import more from './more.json';
+import notifications from './notifications.json';
+import onboarding from './onboarding.json';
+import reports from './reports.json';
+import rescue from './rescue.json';
+import serviceAreas from './serviceAreas.json';
+import settings from './settings.json';
+import travelTimes from './travelTimes.json';
+import weather from './weather.json';
+
+export const en = {
+  about,
+  alerts,
+  cameras,
+  common,
+  commute,
+  driving,
+  events,
+  limitations,
+  map,
+  more,
+  notifications,
+  onboarding,
+  reports,
+  rescue,
+  serviceAreas,
+  settings,
+  travelTimes,
+  weather,
+};
