@@ -564,12 +564,27 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Branch:
+      type: object
+      properties:
+        name:
+          type: string
+        destinations:
+          $ref: '#/components/schemas/Destinations'
+      required:
+      - destinations
+      - name
     Camera:
       type: object
       description: The frame fields are null until the camera has a frame.
       properties:
         id:
           type: string
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         km:
@@ -597,6 +612,7 @@ components:
           - string
           - 'null'
       required:
+      - branch
       - capturedAt
       - direction
       - id
@@ -625,6 +641,11 @@ components:
       properties:
         id:
           type: string
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         km:
@@ -653,6 +674,7 @@ components:
       required:
       - activeFrom
       - activeTo
+      - branch
       - direction
       - id
       - kind
@@ -1342,11 +1364,21 @@ components:
             type: string
         destinations:
           $ref: '#/components/schemas/Destinations'
+        branches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Branch'
+        timeZone:
+          type: string
+          readOnly: true
+          description: An IANA name.
       required:
       - attribution
+      - branches
       - destinations
       - name
       - provinces
+      - timeZone
     RoadSegment:
       type: object
       properties:
@@ -1356,6 +1388,11 @@ components:
           type: string
         toJunction:
           type: string
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         startKm:
@@ -1375,6 +1412,7 @@ components:
             maxItems: 2
           description: '[lat, lng] pairs, in driving order.'
       required:
+      - branch
       - direction
       - endKm
       - fromJunction
@@ -1387,6 +1425,11 @@ components:
       properties:
         id:
           type: string
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         km:
@@ -1405,6 +1448,7 @@ components:
           items:
             $ref: '#/components/schemas/FuelPrice'
       required:
+      - branch
       - direction
       - id
       - km
@@ -1457,6 +1501,11 @@ components:
           type: string
         type:
           $ref: '#/components/schemas/EventType'
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         startKm:
@@ -1478,6 +1527,7 @@ components:
         status:
           $ref: '#/components/schemas/EventStatus'
       required:
+      - branch
       - description
       - direction
       - endKm

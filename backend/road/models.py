@@ -13,6 +13,8 @@ SPEED_LIMIT_MAX_KMH = 200
 FUEL_PRICE_DECIMALS = 3
 FUEL_PRICE_MIN_EUR = Decimal("0.1")
 FUEL_PRICE_MAX_EUR = Decimal("9.999")
+# The `branch` of a record on the main line. The API writes it as null.
+MAIN_LINE = ""
 
 
 class Direction(models.TextChoices):
@@ -53,6 +55,7 @@ class Road(models.Model):
     attribution = models.TextField(blank=True)
     provinces = models.JSONField(help_text="Province names, in display order.")
     destinations = models.JSONField(help_text="The destination name of each direction.")
+    branches = models.JSONField(default=list, help_text="The name and destinations of each branch.")
 
     def __str__(self) -> str:
         return self.name
@@ -77,6 +80,7 @@ class RoadSegment(models.Model):
     id = models.CharField(primary_key=True, max_length=255)
     from_junction = models.CharField(max_length=NAME_MAX_LENGTH)
     to_junction = models.CharField(max_length=NAME_MAX_LENGTH)
+    branch = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE)
     direction = models.CharField(max_length=1, choices=Direction)
     start_km = models.FloatField()
     end_km = models.FloatField()
@@ -84,7 +88,7 @@ class RoadSegment(models.Model):
     free_flow_minutes = models.FloatField()
 
     class Meta:
-        ordering = ["direction", "start_km"]
+        ordering = ["branch", "direction", "start_km"]
 
     def __str__(self) -> str:
         return f"{self.from_junction} → {self.to_junction}"
@@ -99,6 +103,7 @@ class RoadPoint(models.Model):
     """A feature at one position of one carriageway."""
 
     id = models.CharField(primary_key=True, max_length=ID_MAX_LENGTH, editable=False)
+    branch = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE)
     direction = models.CharField(max_length=1, choices=Direction)
     km = models.FloatField()
     lat = models.FloatField("latitude")
@@ -106,7 +111,7 @@ class RoadPoint(models.Model):
 
     class Meta:
         abstract = True
-        ordering = ["direction", "km", "id"]
+        ordering = ["branch", "direction", "km", "id"]
 
 
 class CheckpointQuerySet(models.QuerySet["Checkpoint"]):

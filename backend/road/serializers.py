@@ -1,8 +1,9 @@
+from django.conf import settings
 from rest_framework import serializers
 
 from core.fields import TimestampField
-from road.fields import PolylineField
-from road.models import CheckpointKind, Direction, Fuel
+from road.fields import BranchField, PolylineField
+from road.models import CheckpointKind, Direction, Fuel, Road
 
 
 class DestinationsSerializer(serializers.Serializer):
@@ -10,17 +11,28 @@ class DestinationsSerializer(serializers.Serializer):
     W = serializers.CharField()
 
 
+class BranchSerializer(serializers.Serializer):
+    name = serializers.CharField()
+    destinations = DestinationsSerializer()
+
+
 class RoadSerializer(serializers.Serializer):
     name = serializers.CharField()
     attribution = serializers.CharField()
     provinces = serializers.ListField(child=serializers.CharField())
     destinations = DestinationsSerializer()
+    branches = BranchSerializer(many=True)
+    timeZone = serializers.SerializerMethodField("get_time_zone", help_text="An IANA name.")
+
+    def get_time_zone(self, road: Road) -> str:
+        return settings.TIME_ZONE
 
 
 class RoadSegmentSerializer(serializers.Serializer):
     id = serializers.CharField()
     fromJunction = serializers.CharField(source="from_junction")
     toJunction = serializers.CharField(source="to_junction")
+    branch = BranchField()
     direction = serializers.ChoiceField(Direction.choices)
     startKm = serializers.FloatField(source="start_km")
     endKm = serializers.FloatField(source="end_km")
@@ -29,6 +41,7 @@ class RoadSegmentSerializer(serializers.Serializer):
 
 class RoadPointSerializer(serializers.Serializer):
     id = serializers.CharField()
+    branch = BranchField()
     direction = serializers.ChoiceField(Direction.choices)
     km = serializers.FloatField()
     lat = serializers.FloatField()

@@ -4,7 +4,7 @@ from typing import Self
 from django.db import models
 from django.utils import timezone
 
-from road.models import ID_MAX_LENGTH, Direction, RoadSegment, Source
+from road.models import ID_MAX_LENGTH, MAIN_LINE, NAME_MAX_LENGTH, Direction, RoadSegment, Source
 
 DESCRIPTION_MAX_LENGTH = 500
 
@@ -47,6 +47,7 @@ class TrafficEvent(models.Model):
 
     id = models.CharField(primary_key=True, max_length=ID_MAX_LENGTH, editable=False)
     type = models.CharField(max_length=10, choices=EventType)
+    branch = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE)
     direction = models.CharField(max_length=1, choices=Direction)
     start_km = models.FloatField()
     end_km = models.FloatField()

@@ -3,6 +3,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from core.fields import TimestampField
+from road.fields import BranchField
 from road.models import Direction
 from traffic.models import EventStatus, EventType, SpeedState, Trend
 
@@ -19,6 +20,7 @@ class MinutesField(serializers.Field):
 class TrafficEventSerializer(serializers.Serializer):
     id = serializers.CharField()
     type = serializers.ChoiceField(EventType.choices)
+    branch = BranchField()
     direction = serializers.ChoiceField(Direction.choices)
     startKm = serializers.FloatField(source="start_km")
     endKm = serializers.FloatField(source="end_km")

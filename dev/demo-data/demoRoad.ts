@@ -27,7 +27,7 @@ interface FeaturesByType {
 
 type SiteType = 'checkpoint' | 'camera' | 'service_area';
 
-interface RoadFile extends Omit<Road, 'destinations'> {
+interface RoadFile extends Pick<Road, 'name' | 'attribution' | 'provinces'> {
   features: Feature<{ type: string }, unknown>[];
 }
 
@@ -63,6 +63,7 @@ function splitAtJunctions({ properties, geometry }: FeaturesByType['carriageway'
       id: getSlug(`${direction} ${start.properties.name} ${end.properties.name}`),
       fromJunction: start.properties.name,
       toJunction: end.properties.name,
+      branch: null,
       direction,
       startKm: start.properties.km,
       endKm: end.properties.km,
@@ -81,6 +82,8 @@ export const DEMO_ROAD: Road = {
   attribution: roadFile.attribution,
   provinces: roadFile.provinces,
   destinations: { E: getDestination('E'), W: getDestination('W') },
+  branches: [],
+  timeZone: 'Europe/Rome',
 };
 
 export const DEMO_SEGMENTS = getFeatures('carriageway').flatMap(splitAtJunctions);
@@ -88,7 +91,7 @@ export const DEMO_SEGMENTS = getFeatures('carriageway').flatMap(splitAtJunctions
 /** The features of one type, each with its coordinates and its km. */
 export function getDemoSites<Type extends SiteType>(
   type: Type,
-): (FeaturesByType[Type]['properties'] & Coordinates & { km: number })[] {
+): (FeaturesByType[Type]['properties'] & Coordinates & { branch: null; km: number })[] {
   const roadIndex = getRoadIndex(DEMO_SEGMENTS);
   return getFeatures(type).map(({ properties, geometry }) => {
     const [lng, lat] = geometry.coordinates;
@@ -97,6 +100,6 @@ export function getDemoSites<Type extends SiteType>(
     if (!match) {
       throw new Error(`Feature "${id}" is over ${MAX_SITE_DISTANCE_M} m from the demo road`);
     }
-    return { ...properties, lat, lng, km: Number(match.km.toFixed(3)) };
+    return { ...properties, lat, lng, branch: null, km: Number(match.km.toFixed(3)) };
   });
 }

@@ -13,6 +13,7 @@ export type ReplayRoad = Pick<StaticData, 'segments' | 'checkpoints'>;
 const latSchema = z.number().min(-90).max(90);
 const lngSchema = z.number().min(-180).max(180);
 const directionSchema = z.enum(['E', 'W']);
+const branchSchema = z.string().nullable().default(null);
 const optionalTimeSchema = z.iso.datetime({ offset: true }).nullable().default(null);
 
 // The file comes from a person, not from the server, so its shape is checked.
@@ -23,6 +24,7 @@ const roadSchema = z.object({
         id: z.string(),
         fromJunction: z.string(),
         toJunction: z.string(),
+        branch: branchSchema,
         direction: directionSchema,
         startKm: z.number(),
         endKm: z.number(),
@@ -34,6 +36,7 @@ const roadSchema = z.object({
     z.object({
       id: z.string(),
       kind: z.enum(['fixed', 'mobile', 'average_start', 'average_end']),
+      branch: branchSchema,
       direction: directionSchema,
       km: z.number(),
       lat: latSchema,

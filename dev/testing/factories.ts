@@ -70,6 +70,7 @@ export function createSegment(overrides: Partial<RoadSegment> = {}): RoadSegment
     id: 'w-alpha-bravo',
     fromJunction: 'Alpha',
     toJunction: 'Bravo',
+    branch: null,
     direction,
     startKm,
     endKm,
@@ -86,6 +87,7 @@ export function createCheckpoint(overrides: Partial<Checkpoint> = {}): Checkpoin
   return {
     id: `checkpoint-${location.direction}-${location.km}`,
     kind: 'fixed',
+    branch: null,
     limitKmh: 90,
     activeFrom: null,
     activeTo: null,
@@ -112,7 +114,7 @@ export function createCamera(overrides: Partial<Camera> = {}): Camera {
     capturedAt === null
       ? { capturedAt, imageUrl: null, thumbUrl: null }
       : createCameraFrame(id, capturedAt);
-  return { id, name: 'River Bridge', ...location, ...frame, ...overrides };
+  return { id, name: 'River Bridge', branch: null, ...location, ...frame, ...overrides };
 }
 
 export function createFuelPrice(overrides: Partial<FuelPrice> = {}): FuelPrice {
@@ -124,6 +126,7 @@ export function createServiceArea(overrides: Partial<ServiceArea> = {}): Service
   return {
     id: `service-area-${location.direction}-${location.km}`,
     name: 'Pine Grove',
+    branch: null,
     prices: [createFuelPrice(), createFuelPrice({ fuel: 'diesel', eurPerLitre: 1.699 })],
     ...location,
     ...overrides,
@@ -149,6 +152,7 @@ export function createEvent(overrides: Partial<TrafficEvent> = {}): TrafficEvent
   return {
     id: `${type}-${direction}-${startKm}`,
     type,
+    branch: null,
     direction,
     startKm,
     endKm: startKm,

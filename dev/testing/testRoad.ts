@@ -13,6 +13,8 @@ export const TEST_ROAD: Road = {
   attribution: 'Test data',
   provinces: ['Upland', 'Midland', 'Lowland'],
   destinations: { W: 'Westport', E: 'Eastfield' },
+  branches: [],
+  timeZone: 'Europe/Rome',
 };
 
 const JUNCTION_NAMES = ['Alpha', 'Bravo', 'Charlie', 'Delta', 'Echo', 'Foxtrot', 'Golf'];
@@ -43,6 +45,7 @@ function createCarriagewaySegments(direction: Direction): RoadSegment[] {
       id: `${direction}-${start.name}-${end.name}`.toLowerCase(),
       fromJunction: start.name,
       toJunction: end.name,
+      branch: null,
       direction,
       startKm: start.km,
       endKm: end.km,

@@ -21,6 +21,8 @@ class TestStaticData:
             "attribution": "",
             "provinces": ["Northshire", "Southshire"],
             "destinations": {"E": "Alpha", "W": "Charlie"},
+            "branches": [],
+            "timeZone": "Europe/Rome",
         }
 
     def test_omits_the_snapshot_url_of_a_camera(self):

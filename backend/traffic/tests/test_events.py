@@ -14,6 +14,7 @@ def test_event_has_every_field_with_times_in_utc_seconds():
         {
             "id": "a",
             "type": "accident",
+            "branch": None,
             "direction": "W",
             "startKm": 2,
             "endKm": 3,

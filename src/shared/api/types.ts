@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type Direction = Schemas['Direction'];
 export type StaticData = Schemas['StaticData'];
 export type Road = Schemas['Road'];
+export type Branch = Schemas['Branch'];
 export type RoadSegment = Schemas['RoadSegment'];
 export type Checkpoint = Schemas['Checkpoint'];
 export type CheckpointKind = Schemas['CheckpointKind'];
