@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** A layer imports only the layers after it. */
-const LAYERS = ['app', 'features', 'runtime', 'store', 'domain', 'shared'];
+const LAYERS = ['app', 'features', 'hooks', 'runtime', 'store', 'domain', 'shared'];
 const COMPOSING_FEATURES = ['map', 'driving'];
 
 const NATIVE_LIBRARIES = [
@@ -115,7 +115,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/{app,features,shared}/**/*.{ts,tsx}'],
+    files: ['src/{app,features,hooks,shared}/**/*.{ts,tsx}'],
     rules: { 'no-restricted-imports': ['error', { patterns: NATIVE_LIBRARIES }] },
   },
   {

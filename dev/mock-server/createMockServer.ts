@@ -5,8 +5,8 @@ import type { ServerEvents } from '../../src/shared/api/socketServices';
 import type { ReportStatus, RescueStatus, TrafficEvent } from '../../src/shared/api/types';
 import { type Fault, handleWithFault } from './faults';
 import { createMockData, type MockData } from './mockData';
-import { changeStatus, createOperatorRoutes, getStatusUpdate } from './operatorRoutes';
 import { createRoadRoutes } from './roadRoutes';
+import { changeStatus, createSubmissionRoutes, getStatusUpdate } from './submissionRoutes';
 
 interface LoggedRequest {
   method: string;
@@ -50,7 +50,9 @@ export function createMockServer(
   socketEmitters: ServerEvents,
 ): MockServer {
   const data = createMockData(overrides);
-  const app = new Hono().route('/', createRoadRoutes(data)).route('/', createOperatorRoutes(data));
+  const app = new Hono()
+    .route('/', createRoadRoutes(data))
+    .route('/', createSubmissionRoutes(data));
   const requests: LoggedRequest[] = [];
   let faults: { fault: Fault; pathPrefix: string }[] = [];
   let runningHandlerCount = 0;

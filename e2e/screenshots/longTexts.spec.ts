@@ -1,4 +1,4 @@
-import { createStoredReport, createStoredRescue } from '../../dev/testing/operatorFactories';
+import { createStoredReport, createStoredRescue } from '../../dev/testing/submissionFactories';
 import { MAX_TEXT_LENGTH } from '../../src/features/reports/constants';
 import { test } from './harness';
 

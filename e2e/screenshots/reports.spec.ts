@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getIsoTime } from '../../dev/testing/factories';
-import { createStoredReport } from '../../dev/testing/operatorFactories';
+import { createStoredReport } from '../../dev/testing/submissionFactories';
 import { DAY_MS, HOUR_MS } from '../../src/shared/constants/units';
 import { expect, test } from './harness';
 

@@ -1,5 +1,5 @@
 import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
-import { createStoredRescue } from '../../dev/testing/operatorFactories';
+import { createStoredRescue } from '../../dev/testing/submissionFactories';
 import { MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
 import { test } from './harness';
 
@@ -34,7 +34,7 @@ test('rescue without location', async ({ app, page }) => {
   await page.getByText(app.t('rescue.position.enter'), { exact: true }).last().click();
   await page.getByRole('textbox', { name: app.t('rescue.picker.kmLabel') }).fill('120');
   await page.getByRole('button', { name: app.t('rescue.picker.useKm') }).click();
-  await app.capture('rescue-marker');
+  await app.capture('rescue-km-post');
 
   await page.getByRole('radio', { name: app.t('rescue.picker.section') }).click();
   await app.capture('rescue-sections');

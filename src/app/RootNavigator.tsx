@@ -28,10 +28,10 @@ import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { CommutePickerScreen } from '../features/travelTimes/screens/CommutePickerScreen';
 import { TravelTimesScreen } from '../features/travelTimes/screens/TravelTimesScreen';
 import { WeatherScreen } from '../features/weather/screens/WeatherScreen';
+import { useSettings } from '../hooks/useAppStore';
 import { ToastHost } from '../shared/components/Toast';
 import { colors } from '../shared/constants/theme';
 import type { RootStackParamList } from '../shared/types/navigation';
-import { useSettings } from '../store/hooks/useAppStore';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

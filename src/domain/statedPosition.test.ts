@@ -1,6 +1,6 @@
 import { createFix } from '../../dev/testing/factories';
 import { createTestRoadSegments, getTestRoadCoordinates } from '../../dev/testing/testRoad';
-import { getFixPosition, getMarkerPosition, getSectionPosition } from './statedPosition';
+import { getFixPosition, getKmPostPosition, getSectionPosition } from './statedPosition';
 
 const segments = createTestRoadSegments();
 
@@ -16,10 +16,10 @@ it('keeps only the coordinates of a fix 205 m from the road', () => {
   expect(position).toEqual({ source: 'gps', lat: fix.lat, lng: fix.lng, accuracyM: 9, km: null });
 });
 
-it('places a km marker on the carriageway of its direction', () => {
+it('places a km post on the carriageway of its direction', () => {
   const expected = getTestRoadCoordinates('E', 12);
 
-  const position = getMarkerPosition(segments, 12, 'E');
+  const position = getKmPostPosition(segments, 12, 'E');
 
   expect(position.lat).toBeCloseTo(expected.lat, 5);
   expect(position.lng).toBeCloseTo(expected.lng, 5);
@@ -28,8 +28,8 @@ it('places a km marker on the carriageway of its direction', () => {
 it.each([
   [12, 500],
   [12.3, 100],
-])('gives the marker of km %d an accuracy of %i m', (km, accuracyM) => {
-  expect(getMarkerPosition(segments, km, null)).toMatchObject({ km, accuracyM });
+])('gives the post of km %d an accuracy of %i m', (km, accuracyM) => {
+  expect(getKmPostPosition(segments, km, null)).toMatchObject({ km, accuracyM });
 });
 
 it('places a section at its middle, with half its length as the accuracy', () => {

@@ -29,7 +29,7 @@ export function getFixPosition(segments: RoadSegment[], fix: Fix): StatedPositio
 }
 
 /** Without a `direction`, it uses either carriageway, because they are only metres apart. */
-export function getMarkerPosition(
+export function getKmPostPosition(
   segments: RoadSegment[],
   km: number,
   direction: Direction | null,
@@ -43,6 +43,6 @@ export function getMarkerPosition(
 /** The middle of `segment`, with an accuracy that covers all of it. */
 export function getSectionPosition(segments: RoadSegment[], segment: RoadSegment): StatedPosition {
   const { startKm, endKm, direction } = segment;
-  const middle = getMarkerPosition(segments, roundKm((startKm + endKm) / 2), direction);
+  const middle = getKmPostPosition(segments, roundKm((startKm + endKm) / 2), direction);
   return { ...middle, accuracyM: Math.round((Math.abs(endKm - startKm) * METRES_PER_KM) / 2) };
 }

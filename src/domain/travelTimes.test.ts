@@ -1,12 +1,12 @@
 import { createSegment, createTravelTime } from '../../dev/testing/factories';
 import { MINUTE_MS } from '../shared/constants/units';
-import type { Section, SectionState } from '../shared/types/traffic';
+import type { RoadSection, SectionState } from '../shared/types/traffic';
 import { getSections, getTravelTotal, hasFeedStopped } from './travelTimes';
 
 const UPDATED_AT = '2026-05-12T08:00:00Z';
 const UPDATED_AT_MS = Date.parse(UPDATED_AT);
 
-function createSection(state: SectionState, minutes: number): Section {
+function createSection(state: SectionState, minutes: number): RoadSection {
   return {
     segment: createSegment(),
     state,

@@ -1,6 +1,6 @@
 import type { RoadSegment, TravelTime } from '../shared/api/types';
 import { MINUTE_MS } from '../shared/constants/units';
-import type { Section, TravelTotal } from '../shared/types/traffic';
+import type { RoadSection, TravelTotal } from '../shared/types/traffic';
 
 const MAX_TRAVEL_TIME_AGE_MS = 15 * MINUTE_MS;
 
@@ -12,7 +12,7 @@ export function getSections(
   segments: RoadSegment[],
   travelTimes: TravelTime[],
   nowMs: number,
-): Section[] {
+): RoadSection[] {
   const travelTimesBySegmentId = new Map(travelTimes.map(time => [time.segmentId, time]));
   return segments.map(segment => {
     const travelTime = travelTimesBySegmentId.get(segment.id);
@@ -22,7 +22,7 @@ export function getSections(
 }
 
 /** A stale or closed section has no usable time, so it counts at its free-flow time. */
-export function getTravelTotal(sections: Section[]): TravelTotal {
+export function getTravelTotal(sections: RoadSection[]): TravelTotal {
   let minutes = 0;
   let freeFlowMinutes = 0;
   for (const { travelTime, state } of sections) {

@@ -1,16 +1,23 @@
 import type { Services } from '../shared/services';
 import { createAppStore } from '../store/appStore';
+import { type CommuteCommands, createCommuteCommands } from './commands/commuteCommands';
+import { createSessionCommands, type SessionCommands } from './commands/sessionCommands';
+import { createSettingsCommands, type SettingsCommands } from './commands/settingsCommands';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 import { type DrivingController, startDriving } from './driving/startDriving';
-import { type OperatorController, startOperatorLink } from './operator/startOperatorLink';
 import { type PermissionsController, startPermissions } from './permissions';
 import { startPolling } from './polling';
 import { startSessionSync } from './sessionSync';
+import { type SubmissionsController, startSubmissions } from './submissions/startSubmissions';
 
+/** Each group holds the named commands through which screens change state. */
 export interface Runtime extends RuntimeContext {
+  commute: CommuteCommands;
   driving: DrivingController;
-  operator: OperatorController;
   permissions: PermissionsController;
+  session: SessionCommands;
+  settings: SettingsCommands;
+  submissions: SubmissionsController;
   stop: () => void;
 }
 
@@ -22,15 +29,18 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const stopPolling = startPolling(context);
   const permissions = startPermissions(context);
   const driving = startDriving(context);
-  const operator = startOperatorLink(context);
+  const submissions = startSubmissions(context);
 
   return {
     ...context,
+    commute: createCommuteCommands(context),
     driving,
-    operator,
     permissions,
+    session: createSessionCommands(context),
+    settings: createSettingsCommands(context),
+    submissions,
     stop: combineUnsubscribes(
-      operator.stop,
+      submissions.stop,
       driving.stop,
       permissions.stop,
       stopPolling,

@@ -45,6 +45,10 @@ export interface AppStore {
   tracking: StoreApi<TrackingState>;
 }
 
+type WithoutSetState<Value> = Value extends { setState: unknown } ? Omit<Value, 'setState'> : Value;
+
+export type ReadonlyAppStore = { [Name in keyof AppStore]: WithoutSetState<AppStore[Name]> };
+
 /** Loads everything from the phone's storage. It makes no request. */
 export async function createAppStore(services: Services): Promise<AppStore> {
   const [

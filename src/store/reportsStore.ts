@@ -61,7 +61,10 @@ export function isReportOpen(report: StoredReport): boolean {
   return OPEN_STATUSES.some(status => status === report.status);
 }
 
-export function findReport(store: ReportsStore, id: string): StoredReport | undefined {
+export function findReport(
+  store: Pick<ReportsStore, 'getState'>,
+  id: string,
+): StoredReport | undefined {
   return store.getState().reports.find(report => report.id === id);
 }
 

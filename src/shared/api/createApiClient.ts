@@ -1,10 +1,10 @@
 import createClient from 'openapi-fetch';
 
-import { createOperatorApi, type OperatorApi } from './operatorApi';
 import { createRoadApi, type RoadApi } from './roadApi';
 import type { paths } from './schema';
+import { createSubmissionsApi, type SubmissionsApi } from './submissionsApi';
 
-export type ApiClient = RoadApi & OperatorApi;
+export type ApiClient = RoadApi & SubmissionsApi;
 
 interface ApiClientOptions {
   baseUrl: string;
@@ -14,5 +14,5 @@ interface ApiClientOptions {
 
 export function createApiClient({ baseUrl, deviceId, fetch }: ApiClientOptions): ApiClient {
   const client = createClient<paths>({ baseUrl, fetch, headers: { 'X-Device-Id': deviceId } });
-  return { ...createRoadApi(client), ...createOperatorApi(client) };
+  return { ...createRoadApi(client), ...createSubmissionsApi(client) };
 }

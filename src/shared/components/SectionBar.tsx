@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
-import type { Section, SectionState } from '../types/traffic';
+import type { RoadSection, SectionState } from '../types/traffic';
 
 interface StateRange {
   state: SectionState;
   lengthKm: number;
 }
 
-function mergeEqualStates(sections: Section[]): StateRange[] {
+function mergeEqualStates(sections: RoadSection[]): StateRange[] {
   const ranges: StateRange[] = [];
   for (const { segment, state } of sections) {
     const lengthKm = Math.abs(segment.endKm - segment.startKm);
@@ -25,7 +25,7 @@ function mergeEqualStates(sections: Section[]): StateRange[] {
 }
 
 /** A strip coloured by speed state, to scale. `sections` are in driving order. */
-export function SectionBar({ sections }: { sections: Section[] }): ReactElement {
+export function SectionBar({ sections }: { sections: RoadSection[] }): ReactElement {
   return (
     <View aria-hidden style={styles.bar}>
       {mergeEqualStates(sections).map(({ state, lengthKm }, index) => (

@@ -6,7 +6,7 @@ import type { Trend } from '../api/types';
 import { colors, radii, spacing } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
 import { useFormatter } from '../hooks/useFormatter';
-import type { Section } from '../types/traffic';
+import type { RoadSection } from '../types/traffic';
 import { formatRoute } from '../utils/formatRoute';
 import { Icon, type IconName } from './Icon';
 import { NumberText } from './NumberText';
@@ -20,7 +20,7 @@ const TREND_APPEARANCES: Record<Trend, { icon: IconName; color: string }> = {
   decreasing: { icon: 'trending-down', color: colors.success },
 };
 
-function SectionTime({ section: { state, travelTime } }: { section: Section }): ReactElement {
+function SectionTime({ section: { state, travelTime } }: { section: RoadSection }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
   const color = SECTION_STATE_COLORS[state];
@@ -48,7 +48,7 @@ function SectionTime({ section: { state, travelTime } }: { section: Section }): 
   );
 }
 
-export function TravelTimeRow({ section }: { section: Section }): ReactElement {
+export function TravelTimeRow({ section }: { section: RoadSection }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
   const { segment, travelTime, state } = section;

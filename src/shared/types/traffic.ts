@@ -3,7 +3,7 @@ import type { RoadSegment, SpeedState, TravelTime } from '../api/types';
 export type SectionState = SpeedState | 'stale';
 
 /** A segment with its travel time. It is `stale` when that is missing or too old. */
-export interface Section {
+export interface RoadSection {
   segment: RoadSegment;
   travelTime: TravelTime | undefined;
   state: SectionState;

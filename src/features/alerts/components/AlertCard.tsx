@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAlerts } from '../../../store/hooks/useAppStore';
+import { useAlerts } from '../../../hooks/useAppStore';
 import { CheckpointAlertCard } from './CheckpointAlertCard';
 import { HazardAlertCard } from './HazardAlertCard';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSession } from '../../../hooks/useAppStore';
 import { spacing } from '../../../shared/constants/theme';
-import { useSession } from '../../../store/hooks/useAppStore';
 import { AlertCard, useHasAlert } from './AlertCard';
 
 /** The alert above any screen except the driving display, which has its own place for it. */

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CheckpointAlert } from '../../../domain/alerts/types';
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
 import { ALERT_SYMBOL_SIZE_DP, AlertCardFrame } from './AlertCardFrame';
 
 export function CheckpointAlertCard({ alert }: { alert: CheckpointAlert }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HazardAlert } from '../../../domain/alerts/types';
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { colors } from '../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';

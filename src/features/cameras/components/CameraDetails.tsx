@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { findSegmentAt } from '../../../domain/roadOrder';
+import { useSections } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Camera } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
@@ -19,8 +21,6 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
 import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { useSections } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import type { CameraFeed } from '../hooks/useCameraFeed';
 import { getNeighbours } from '../utils/cameraOrder';
 import { CameraTile } from './CameraTile';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useSettings } from '../../../hooks/useAppStore';
+import { useResolveUrl } from '../../../hooks/useResolveUrl';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Camera } from '../../../shared/api/types';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
-import { useResolveUrl } from '../../../shared/hooks/useResolveUrl';
-import { useSettings } from '../../../store/hooks/useAppStore';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from './StalePill';
 import { ZoomableView } from './ZoomableView';
 

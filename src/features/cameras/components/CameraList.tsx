@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../../hooks/useAppStore';
 import type { Camera } from '../../../shared/api/types';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Notice } from '../../../shared/components/Notice';
@@ -11,7 +12,6 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { useSettings } from '../../../store/hooks/useAppStore';
 import type { CameraFeed } from '../hooks/useCameraFeed';
 import { type CameraRow, type CameraSection, getCameraSections } from '../utils/cameraOrder';
 import { CameraTile } from './CameraTile';

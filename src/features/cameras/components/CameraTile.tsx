@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useResolveUrl } from '../../../hooks/useResolveUrl';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Camera } from '../../../shared/api/types';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useResolveUrl } from '../../../shared/hooks/useResolveUrl';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from './StalePill';
 
 interface CameraTileProps {

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useAppStore, useSession } from '../../../hooks/useAppStore';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import type { Camera, StaticData } from '../../../shared/api/types';
 import { SECOND_MS } from '../../../shared/constants/units';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { useAppStore, useSession } from '../../../store/hooks/useAppStore';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 
 const REFRESH_INTERVAL_MS = 60 * SECOND_MS;
 

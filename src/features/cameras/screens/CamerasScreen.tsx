@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSettings } from '../../../hooks/useAppStore';
 import { LivePill } from '../../../shared/components/LivePill';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
-import { useSettings } from '../../../store/hooks/useAppStore';
 import { CameraList } from '../components/CameraList';
 import { CameraListSkeleton } from '../components/CameraSkeletons';
 import { useCameraFeed } from '../hooks/useCameraFeed';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTracking } from '../../../hooks/useAppStore';
 import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
 
 interface DistanceTileProps {
   icon: IconName;

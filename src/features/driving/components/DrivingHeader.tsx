@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoadPosition } from '../../../domain/roadOrder';
+import { useAlerts, useTracking } from '../../../hooks/useAppStore';
 import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useAlerts, useTracking } from '../../../store/hooks/useAppStore';
 import { AverageSpeed } from './AverageSpeed';
 import { SpeedRing } from './SpeedRing';
 

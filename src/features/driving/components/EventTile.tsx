@@ -4,18 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { findDrivingEvent } from '../../../domain/events';
 import type { RoadPosition } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useActiveEvents, useEventsQuery, useHasFeedStopped } from '../../../hooks/useRoadData';
 import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import {
-  useActiveEvents,
-  useEventsQuery,
-  useHasFeedStopped,
-} from '../../../store/hooks/useRoadData';
 
 const DISTANCE_SIZE = 42;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useServices } from '../../../hooks/useRuntime';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { CameraFrame } from '../../../shared/api/types';
-import { useServices } from '../../../shared/services/ServicesContext';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { StalePill } from '../../cameras/components/StalePill';
 import { useFrameIndex } from '../hooks/useFrameIndex';
 import { CameraMessage } from './CameraMessage';

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore, useSession } from '../../../hooks/useAppStore';
 import type { Camera } from '../../../shared/api/types';
 import { colors, radii } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import { createCameraFramesQuery } from '../../../store/cameraFramesQuery';
-import { useAppStore, useSession } from '../../../store/hooks/useAppStore';
 import { useHasAlert } from '../../alerts/components/AlertCard';
 import { CameraMessage } from './CameraMessage';
 import { FrameLoop } from './FrameLoop';

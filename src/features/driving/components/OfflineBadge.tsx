@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useEventsQuery, useTravelTimesQuery } from '../../../hooks/useRoadData';
 import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useEventsQuery, useTravelTimesQuery } from '../../../store/hooks/useRoadData';
 
 /** The age of the events and travel times, whenever they are not live. */
 export function OfflineBadge(): ReactElement | null {

@@ -7,19 +7,19 @@ import {
   getSegmentsInDrivingOrder,
   type RoadPosition,
 } from '../../../domain/roadOrder';
+import { useSections } from '../../../hooks/useRoadData';
 import type { RoadSegment } from '../../../shared/api/types';
 import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
 import { Icon } from '../../../shared/components/Icon';
 import { colors, radii, spacing, typography } from '../../../shared/constants/theme';
 import { SECTION_STATE_COLORS } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { Section } from '../../../shared/types/traffic';
-import { useSections } from '../../../store/hooks/useRoadData';
+import type { RoadSection } from '../../../shared/types/traffic';
 
 const VALUE_SIZE = 56;
 const WORD_SIZE = 36;
 
-function SectionValue({ section: { state, travelTime } }: { section: Section }): ReactElement {
+function SectionValue({ section: { state, travelTime } }: { section: RoadSection }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
   const color = SECTION_STATE_COLORS[state];
@@ -43,7 +43,7 @@ function SectionValue({ section: { state, travelTime } }: { section: Section }):
 interface SectionTileProps {
   label: string;
   /** Undefined after the last section. */
-  section: Section | undefined;
+  section: RoadSection | undefined;
 }
 
 function SectionTile({ label, section }: SectionTileProps): ReactElement {

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoadPosition } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useActiveEvents, useSections } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { StaticData } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
@@ -12,9 +15,6 @@ import {
   SECTION_STATE_COLORS,
   SERVICE_AREA_ICON,
 } from '../../../shared/constants/trafficAppearance';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useActiveEvents, useSections } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { getUpcomingItems, getUpcomingSections, type UpcomingSymbol } from '../utils/upcoming';
 
 const BAR_HEIGHT_DP = 44;

@@ -2,26 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTracking } from '../../../hooks/useAppStore';
+import { useRuntime, useServices } from '../../../hooks/useRuntime';
 import { showToast } from '../../../shared/components/Toast';
-import { useServices } from '../../../shared/services/ServicesContext';
-import { useAppStore, useTracking } from '../../../store/hooks/useAppStore';
 
 /** Keeps the screen awake and the polling slow, and closes the display when the road is left. */
 export function useDrivingSession(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { keepAwake } = useServices();
-  const { session } = useAppStore();
+  const { setDrivingDisplayOpen } = useRuntime().session;
   const isOnRoad = useTracking(tracking => tracking.position !== null);
 
   useEffect(() => {
     keepAwake.activate();
-    session.setState({ isDrivingDisplayOpen: true });
+    setDrivingDisplayOpen(true);
     return () => {
       keepAwake.deactivate();
-      session.setState({ isDrivingDisplayOpen: false });
+      setDrivingDisplayOpen(false);
     };
-  }, [keepAwake, session]);
+  }, [keepAwake, setDrivingDisplayOpen]);
 
   useEffect(() => {
     if (!isOnRoad) {

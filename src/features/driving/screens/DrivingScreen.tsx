@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { getPointsAhead, type RoadPosition } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import type { StaticData } from '../../../shared/api/types';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { AlertCard, useHasAlert } from '../../alerts/components/AlertCard';
 import { DistanceTile } from '../components/DistanceTile';
 import { DrivingHeader } from '../components/DrivingHeader';

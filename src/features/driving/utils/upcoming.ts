@@ -2,7 +2,7 @@ import { isCheckpointActive } from '../../../domain/checkpoints';
 import { getEventsAhead } from '../../../domain/events';
 import { getDistanceAheadM, getPointsAhead, type RoadPosition } from '../../../domain/roadOrder';
 import type { EventType, StaticData, TrafficEvent } from '../../../shared/api/types';
-import type { Section, SectionState } from '../../../shared/types/traffic';
+import type { RoadSection, SectionState } from '../../../shared/types/traffic';
 
 const BAR_LENGTH_M = 10_000;
 /** About one symbol's width on the narrowest bar. */
@@ -67,7 +67,7 @@ export function getUpcomingItems(
 }
 
 export function getUpcomingSections(
-  sections: Section[],
+  sections: RoadSection[],
   position: RoadPosition,
 ): UpcomingSection[] {
   return sections

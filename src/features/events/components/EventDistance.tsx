@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getEventsAhead } from '../../../domain/events';
+import { useTracking } from '../../../hooks/useAppStore';
 import type { TrafficEvent } from '../../../shared/api/types';
 import { Pill } from '../../../shared/components/Pill';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
 import type { TrackingState } from '../../../store/trackingStore';
 
 /** The distance to an event ahead of the driver. It renders only when its text changes. */

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Road, TrafficEvent } from '../../../shared/api/types';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
@@ -11,7 +12,6 @@ import { spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { useEventGroups } from '../hooks/useEventGroups';
 import type { EventGroup } from '../utils/eventList';
 import { MemoizedEventCard } from './EventCard';

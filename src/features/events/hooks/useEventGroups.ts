@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getEventsAhead } from '../../../domain/events';
+import { useTracking } from '../../../hooks/useAppStore';
 import type { TrafficEvent } from '../../../shared/api/types';
-import { useTracking } from '../../../store/hooks/useAppStore';
 import { type EventGroup, groupEvents } from '../utils/eventList';
 
 /** A fix renders the caller again only when it changes the order. */

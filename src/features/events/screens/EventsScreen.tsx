@@ -1,18 +1,18 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LivePill } from '../../../shared/components/LivePill';
-import { Notice } from '../../../shared/components/Notice';
-import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
-import { Screen } from '../../../shared/components/Screen';
-import { SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
 import {
   useActiveEvents,
   useEventsQuery,
   useHasFeedStopped,
   useStaticDataQuery,
-} from '../../../store/hooks/useRoadData';
+} from '../../../hooks/useRoadData';
+import { LivePill } from '../../../shared/components/LivePill';
+import { Notice } from '../../../shared/components/Notice';
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { EventFilters } from '../components/EventFilters';
 import { EventList } from '../components/EventList';
 import { NoEvents, NoMatchingEvents } from '../components/NoEvents';

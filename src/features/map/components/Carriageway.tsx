@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
+import { useSections } from '../../../hooks/useRoadData';
 import type { Direction, RoadSegment } from '../../../shared/api/types';
 import { colors } from '../../../shared/constants/theme';
 import { SECTION_STATE_COLORS } from '../../../shared/constants/trafficAppearance';
 import type { MapComponents, MapPolylineProps } from '../../../shared/services';
-import { useSections } from '../../../store/hooks/useRoadData';
 import { CARRIAGEWAY_WIDTH_DP, getCarriagewayPath } from '../utils/carriageways';
 import { POLYLINE_LAYERS } from './mapLayers';
 

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
 import { getSections, getTravelTotal } from '../../../domain/travelTimes';
+import { useStaticDataQuery, useTravelTimesQuery } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import { SectionBar } from '../../../shared/components/SectionBar';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
@@ -15,13 +17,11 @@ import {
   TotalStatusPill,
 } from '../../../shared/components/TravelTotalParts';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import type { Section } from '../../../shared/types/traffic';
-import { useStaticDataQuery, useTravelTimesQuery } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
+import type { RoadSection } from '../../../shared/types/traffic';
 
 interface TotalProps {
   destination: string;
-  sections: Section[];
+  sections: RoadSection[];
   onPress: () => void;
 }
 

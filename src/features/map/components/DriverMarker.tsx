@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRoadIndex } from '../../../domain/roadGeometry';
+import { useTracking } from '../../../hooks/useAppStore';
 import type { RoadSegment } from '../../../shared/api/types';
 import type { MapComponents } from '../../../shared/services';
-import { useTracking } from '../../../store/hooks/useAppStore';
 import { getDriverLocation } from '../utils/driverMarker';
 import { MARKER_LAYERS } from './mapLayers';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTracking } from '../../../hooks/useAppStore';
+import { useLocationLimitation } from '../../../hooks/usePermissions';
 import { Button } from '../../../shared/components/Button';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 
 export function DrivingDisplayButton({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getMostSeriousType } from '../../../domain/events';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import {
+  useActiveEvents,
+  useEventsQuery,
+  useHasFeedStopped,
+  useStaticDataQuery,
+} from '../../../hooks/useRoadData';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { LivePill } from '../../../shared/components/LivePill';
@@ -11,13 +18,6 @@ import { SkeletonRow } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import {
-  useActiveEvents,
-  useEventsQuery,
-  useHasFeedStopped,
-  useStaticDataQuery,
-} from '../../../store/hooks/useRoadData';
 import { bannerStyles } from './bannerStyles';
 
 interface BannerFrameProps {

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
-import { mapColors, spacing, withOpacity } from '../../../shared/constants/theme';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
 import {
   useEventsQuery,
   useStaticDataQuery,
   useTravelTimesQuery,
-} from '../../../store/hooks/useRoadData';
+} from '../../../hooks/useRoadData';
+import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
+import { mapColors, spacing, withOpacity } from '../../../shared/constants/theme';
 import { EventBanner } from './EventBanner';
 import { LimitationBanner } from './LimitationBanner';
 import { OpenRescueBanner } from './OpenRescueBanner';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRescue } from '../../../hooks/useRescue';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -15,7 +16,6 @@ import {
   withOpacity,
 } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useRescue } from '../../../store/hooks/useRescue';
 import { getOpenRescue } from '../../../store/rescueStore';
 import { HomeCommuteRow } from '../../travelTimes/components/HomeCommuteRow';
 import { DirectionTotals } from './DirectionTotals';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useAlertLimitations } from '../../../hooks/usePermissions';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, fonts, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
-import { useAlertLimitations } from '../../../store/hooks/usePermissions';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { bannerStyles } from './bannerStyles';
 
 type Action = 'turnOn' | 'allow' | 'retry';

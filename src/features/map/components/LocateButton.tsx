@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useLocationLimitation } from '../../../hooks/usePermissions';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { showToast } from '../../../shared/components/Toast';
-import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 import type { MapFocus } from '../hooks/useMapCamera';
 
 interface LocateButtonProps {

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import {
+  useEventsQuery,
+  useStaticDataQuery,
+  useTravelTimesQuery,
+} from '../../../hooks/useRoadData';
 import { Button } from '../../../shared/components/Button';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import {
-  useEventsQuery,
-  useStaticDataQuery,
-  useTravelTimesQuery,
-} from '../../../store/hooks/useRoadData';
 
 interface MapMessageProps {
   icon: IconName;

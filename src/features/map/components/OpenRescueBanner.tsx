@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRescue } from '../../../hooks/useRescue';
 import { Icon } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useRescue } from '../../../store/hooks/useRescue';
 import { getOpenRescue, type StoredRescue } from '../../../store/rescueStore';
 import { EMERGENCY_NUMBER, PHASE_APPEARANCES } from '../../rescue/constants';
 import { useRescuePhase } from '../../rescue/hooks/useRescuePhase';

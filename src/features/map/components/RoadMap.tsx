@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { getDirections } from '../../../domain/roadOrder';
+import { useSession } from '../../../hooks/useAppStore';
 import type { StaticData } from '../../../shared/api/types';
 import type { MapCamera, MapComponents } from '../../../shared/services';
 import type { MapSelection } from '../../../shared/types/navigation';
-import { useSession } from '../../../store/hooks/useAppStore';
 import { type MapFocus, useMapCamera } from '../hooks/useMapCamera';
 import { getLayoutZoom, type Viewport } from '../utils/mapCamera';
 import type { MapItem } from '../utils/mapItems';

@@ -4,12 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useActiveEvents } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { StaticData } from '../../../shared/api/types';
 import { showToast } from '../../../shared/components/Toast';
 import type { MapSelection, RootStackParamList } from '../../../shared/types/navigation';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { useActiveEvents } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { findMapItem, getMapItems, type MapItem } from '../utils/mapItems';
 
 interface MapSelectionState {

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useServices } from '../../../hooks/useRuntime';
 import { mapColors } from '../../../shared/constants/theme';
-import { useServices } from '../../../shared/services/ServicesContext';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { DetailSheet } from '../components/DetailSheet';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomePanel } from '../components/HomePanel';

@@ -1,6 +1,6 @@
 import type { KmSign, RoadPoint } from '../../../domain/roadOrder';
 import type { Camera, Checkpoint, TrafficEvent } from '../../../shared/api/types';
-import type { Section } from '../../../shared/types/traffic';
+import type { RoadSection } from '../../../shared/types/traffic';
 
 const MAX_CAMERA_DISTANCE_KM = 5;
 
@@ -41,10 +41,10 @@ export function getZoneLengthKm(
 
 /** The sections that `event` covers, in driving order. A junction belongs to the next section. */
 export function getEventSections(
-  sections: Section[],
+  sections: RoadSection[],
   event: TrafficEvent,
   kmSign: KmSign,
-): Section[] {
+): RoadSection[] {
   return sections
     .filter(({ segment }) => {
       const endsAfterEventStart = (segment.endKm - event.startKm) * kmSign > 0;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { getLowestPrices, PRICE_FRACTION_DIGITS } from '../../../domain/fuelPrices';
+import { useCommute } from '../../../hooks/useCommute';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import { hasCaveat } from '../../../shared/components/TravelTotalParts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
-import { useCommute } from '../../../store/hooks/useCommute';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 
 /** The commute, with its time only when that needs no caveat. */
 export function useTravelTimesSubtitle(): string {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import packageJson from '../../../../package.json';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import type { IconName } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { RowGroup } from '../../../shared/components/RowGroup';
@@ -11,7 +12,6 @@ import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { AppLogo } from '../components/AppLogo';
 
 const PRIVACY_TOPICS = [

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useAlertLimitations } from '../../../hooks/usePermissions';
+import { useOpenReportCount } from '../../../hooks/useReports';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Pill } from '../../../shared/components/Pill';
 import { RowGroup } from '../../../shared/components/RowGroup';
@@ -10,9 +13,6 @@ import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { colors } from '../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useAlertLimitations } from '../../../store/hooks/usePermissions';
-import { useOpenReportCount } from '../../../store/hooks/useReports';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { RescueCard } from '../components/RescueCard';
 import { useServiceAreasSubtitle, useTravelTimesSubtitle } from '../hooks/useMenuSubtitles';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { PermissionName, Permissions } from '../../../shared/services';
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
-import { usePermissions } from '../../../store/hooks/usePermissions';
 
 /** One card for each permission, in the order in which they are requested. */
 export const STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
@@ -46,7 +46,7 @@ export function useOnboarding(): Onboarding {
     if (nextStep) {
       openStep(nextStep);
     } else {
-      runtime.store.settings.setState({ hasCompletedOnboarding: true });
+      runtime.settings.completeOnboarding();
     }
   }
 

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDirections } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useGpsPosition } from '../../../hooks/useGpsPosition';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { Pill } from '../../../shared/components/Pill';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
@@ -11,9 +14,6 @@ import { TextField } from '../../../shared/components/TextField';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import type { ReportDraft } from '../../../store/reportsStore';
 
 interface LocationFieldsProps {

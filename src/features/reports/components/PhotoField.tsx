@@ -3,6 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../../hooks/useRuntime';
 import { Icon } from '../../../shared/components/Icon';
 import { Notice } from '../../../shared/components/Notice';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -14,7 +15,6 @@ import {
   withOpacity,
 } from '../../../shared/constants/theme';
 import type { PhotoSource } from '../../../shared/services';
-import { useServices } from '../../../shared/services/ServicesContext';
 import type { ReportDraft } from '../../../store/reportsStore';
 import { MAX_PHOTO_COUNT } from '../constants';
 import type { PhotoPicker } from '../hooks/usePhotoPicker';

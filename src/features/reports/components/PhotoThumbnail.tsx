@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { useServices } from '../../../hooks/useRuntime';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 import { Touchable } from '../../../shared/components/Touchable';
-import { useServices } from '../../../shared/services/ServicesContext';
 import { PhotoViewer } from './PhotoViewer';
 
 export const THUMBNAIL_ASPECT_RATIO = 1.25;

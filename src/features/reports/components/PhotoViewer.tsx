@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useServices } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { spacing } from '../../../shared/constants/theme';
-import { useServices } from '../../../shared/services/ServicesContext';
 
 const PHOTO_HEIGHT_RATIO = 0.55;
 

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useSession } from '../../../hooks/useAppStore';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toast';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useSession } from '../../../store/hooks/useAppStore';
 import type { StoredReport } from '../../../store/reportsStore';
 
 type DeletionCase = 'unsent' | 'attempted' | 'failed' | 'pending' | 'delivered';
@@ -25,7 +25,7 @@ function getDeletionCase({ status, hasAttemptedUpload }: StoredReport): Deletion
 export function ReportActions({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { operator } = useRuntime();
+  const { submissions } = useRuntime();
   const [openSheet, setOpenSheet] = useState<'withdraw' | 'delete' | null>(null);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const isConnected = useSession(session => session.isConnected);
@@ -35,7 +35,7 @@ export function ReportActions({ report }: { report: StoredReport }): ReactElemen
   async function withdrawReport(): Promise<void> {
     closeSheet();
     setIsWithdrawing(true);
-    const result = await operator.withdrawReport(report.id);
+    const result = await submissions.withdrawReport(report.id);
     setIsWithdrawing(false);
     showToast(t(`reports.withdraw.${result}`));
   }
@@ -84,7 +84,7 @@ export function ReportActions({ report }: { report: StoredReport }): ReactElemen
           title={t('reports.delete.title')}
           message={t(`reports.delete.${getDeletionCase(report)}`)}
           confirmLabel={t('reports.delete.confirm')}
-          onConfirm={() => operator.deleteReport(report.id)}
+          onConfirm={() => submissions.deleteReport(report.id)}
           onCancel={closeSheet}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
@@ -11,7 +12,6 @@ import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNowMs } from '../../../shared/hooks/useNowMs';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import type { StoredReport } from '../../../store/reportsStore';
 import { CATEGORY_ICONS } from '../constants';
 import { PhotoRow } from './PhotoRow';

@@ -5,7 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { countCodePoints, normalizeText } from '../../../domain/formInput';
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { FormScreen } from '../../../shared/components/FormScreen';
 import { Notice } from '../../../shared/components/Notice';
@@ -28,14 +28,14 @@ interface ReportFormProps {
 export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
-  const { operator } = useRuntime();
+  const { submissions } = useRuntime();
   const { form, origin } = useReportForm(draftKey);
   const picker = usePhotoPicker();
   const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const textLength = countCodePoints(normalizeText(form.watch('text')));
 
   async function submitReport(content: ReportContent): Promise<void> {
-    if (await operator.submitReport(content, draftKey)) {
+    if (await submissions.submitReport(content, draftKey)) {
       navigation.popTo('MyReports');
     } else {
       form.setError('root', { message: t('reports.errors.notSaved') });

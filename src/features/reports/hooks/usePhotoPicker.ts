@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { useServices } from '../../../hooks/useRuntime';
 import type { PhotoSource } from '../../../shared/services';
-import { useServices } from '../../../shared/services/ServicesContext';
 
 type PhotoPickerState =
   { status: 'idle' | 'failed' } | { status: 'picking' | 'permission_denied'; source: PhotoSource };

@@ -4,14 +4,10 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getKmRange } from '../../../domain/formInput';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
-import {
-  findReport,
-  type ReportContent,
-  type ReportDraft,
-  setDraft,
-} from '../../../store/reportsStore';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { findReport, type ReportContent, type ReportDraft } from '../../../store/reportsStore';
 import { createReportFormSchema } from '../utils/reportFormSchema';
 
 const EMPTY_DRAFT: ReportDraft = {
@@ -37,6 +33,7 @@ function hasContent({ text, photoIds, contactPhone }: ReportDraft): boolean {
 export function useReportForm(draftKey: string): ReportForm {
   const { t } = useTranslation();
   const { reports } = useAppStore();
+  const { saveDraft, discardDraft } = useRuntime().submissions;
   const segments = useStaticDataQuery().data?.segments ?? [];
 
   function getInitialState(): { origin: ReportForm['origin']; values: ReportDraft } {
@@ -63,8 +60,12 @@ export function useReportForm(draftKey: string): ReportForm {
 
   const values = useWatch({ control: form.control, compute: (draft: ReportDraft) => draft });
   useEffect(() => {
-    setDraft(reports, draftKey, hasContent(values) ? values : undefined);
-  }, [reports, draftKey, values]);
+    if (hasContent(values)) {
+      saveDraft(draftKey, values);
+    } else {
+      discardDraft(draftKey);
+    }
+  }, [saveDraft, discardDraft, draftKey, values]);
 
   return { form, origin: initialState.origin };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitReport } from '../../../../dev/testing/operatorActions';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { submitReport } from '../../../../dev/testing/submissionActions';
 import { HOUR_MS } from '../../../shared/constants/units';
 
 async function openSheet(app: RenderedApp, buttonName: string): Promise<void> {

@@ -3,26 +3,26 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useReports } from '../../../hooks/useReports';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useStatusFreshness } from '../../../hooks/useStatusFreshness';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
-import { useReports } from '../../../store/hooks/useReports';
-import { useStatusFreshness } from '../../../store/hooks/useStatusFreshness';
 import { ReportCard } from '../components/ReportCard';
 
 export function MyReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { operator } = useRuntime();
+  const { submissions } = useRuntime();
   const reports = useReports(state => state.reports);
   const freshness = useStatusFreshness();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshReports(): Promise<void> {
     setIsRefreshing(true);
-    await operator.refreshReports();
+    await submissions.refreshReports();
     setIsRefreshing(false);
   }
 

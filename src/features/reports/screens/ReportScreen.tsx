@@ -1,20 +1,20 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootStackParamList } from '../../../shared/types/navigation';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { NEW_DRAFT_KEY, setDraft } from '../../../store/reportsStore';
+import { NEW_DRAFT_KEY } from '../../../store/reportsStore';
 import { ReportForm } from '../components/ReportForm';
 
 type ReportScreenProps = NativeStackScreenProps<RootStackParamList, 'Report'>;
 
 export function ReportScreen({ route }: ReportScreenProps): ReactElement {
-  const { reports } = useAppStore();
+  const { submissions } = useRuntime();
   const [discardCount, setDiscardCount] = useState(0);
   const draftKey = route.params?.failedReportId ?? NEW_DRAFT_KEY;
 
   function discardDraft(): void {
-    setDraft(reports, draftKey, undefined);
+    submissions.discardDraft(draftKey);
     setDiscardCount(discardCount + 1);
   }
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Notice } from '../../../shared/components/Notice';
 import { colors } from '../../../shared/constants/theme';
-import { type RescueDetails, type StoredRescue, updateRescue } from '../../../store/rescueStore';
+import type { RescueDetails, StoredRescue } from '../../../store/rescueStore';
 import { FailedRescue } from './FailedRescue';
 import { PositionPicker, type PositionSelection } from './PositionPicker';
 import { RescueForm } from './RescueForm';
@@ -13,7 +13,7 @@ import { RescueProgress } from './RescueProgress';
 /** Shows an existing request, and the steps that correct it. */
 export function ActiveRescue({ request }: { request: StoredRescue }): ReactElement {
   const { t } = useTranslation();
-  const { operator, store } = useRuntime();
+  const { submissions } = useRuntime();
   const [step, setStep] = useState<'status' | 'position' | 'form'>('status');
   const [isSending, setIsSending] = useState(false);
   const { details, status } = request;
@@ -21,7 +21,7 @@ export function ActiveRescue({ request }: { request: StoredRescue }): ReactEleme
   async function sendDetails(newDetails: RescueDetails): Promise<void> {
     setStep('status');
     setIsSending(true);
-    await operator.sendRescue(newDetails);
+    await submissions.sendRescue(newDetails);
     setIsSending(false);
   }
 
@@ -29,7 +29,7 @@ export function ActiveRescue({ request }: { request: StoredRescue }): ReactEleme
     const newDetails = { ...details, ...selection };
     if (status === 'failed') {
       // The driver may want only to read it out. "Try again" sends it.
-      updateRescue(store.rescue, { details: newDetails, hasUnsentCorrection: true });
+      submissions.editFailedRescue(newDetails);
       setStep('status');
     } else {
       void sendDetails(newDetails);

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useServices } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { showToast } from '../../../shared/components/Toast';
-import { useServices } from '../../../shared/services/ServicesContext';
 import { EMERGENCY_NUMBER } from '../constants';
 
 interface EmergencyCallButtonProps {

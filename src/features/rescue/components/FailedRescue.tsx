@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useGpsPosition } from '../../../hooks/useGpsPosition';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
-import { dismissRescue, type RescueDetails } from '../../../store/rescueStore';
+import type { RescueDetails } from '../../../store/rescueStore';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { PhaseSummary } from './PhaseSummary';
 import { PositionCard } from './PositionCard';
@@ -25,7 +25,7 @@ export function FailedRescue({
   onEdit,
 }: FailedRescueProps): ReactElement {
   const { t } = useTranslation();
-  const { operator, store } = useRuntime();
+  const { submissions } = useRuntime();
   const gpsPosition = useGpsPosition();
   // The car may have moved since the attempt, but the driver's own statement outranks the GPS.
   const position =
@@ -38,7 +38,7 @@ export function FailedRescue({
         variant="secondary"
         icon="refresh"
         label={t('common.retry')}
-        onPress={() => void operator.sendRescue({ ...details, position })}
+        onPress={() => void submissions.sendRescue({ ...details, position })}
       />
     </>
   );
@@ -58,7 +58,7 @@ export function FailedRescue({
           <Button
             variant="plain"
             label={t('rescue.discard')}
-            onPress={() => dismissRescue(store.rescue)}
+            onPress={submissions.dismissRescue}
             style={styles.action}
           />
         </View>

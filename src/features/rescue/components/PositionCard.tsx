@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StatedPosition } from '../../../domain/statedPosition';
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useLocationLimitation } from '../../../hooks/usePermissions';
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { Direction } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
@@ -11,7 +12,6 @@ import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useLocationLimitation } from '../../../store/hooks/usePermissions';
 import { usePositionText } from '../hooks/usePositionText';
 
 interface CardLayoutProps {

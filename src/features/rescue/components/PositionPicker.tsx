@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { getKmRange } from '../../../domain/formInput';
 import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
 import {
-  getMarkerPosition,
+  getKmPostPosition,
   getSectionPosition,
   type StatedPosition,
 } from '../../../domain/statedPosition';
+import { useGpsPosition } from '../../../hooks/useGpsPosition';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import type { Direction, StaticData } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
@@ -19,14 +21,12 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import type { RescueDetails } from '../../../store/rescueStore';
 import { EMERGENCY_NUMBER } from '../constants';
 import { EmergencyCallButton } from './EmergencyCallButton';
-import { MarkerForm } from './MarkerForm';
+import { KmPostForm } from './KmPostForm';
 
-const METHODS = ['marker', 'section'] as const;
+const METHODS = ['kmPost', 'section'] as const;
 
 type SelectPosition = (position: StatedPosition) => void;
 
@@ -61,7 +61,7 @@ function RoadFields({
 }: RoadFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatKmRange } = useFormatter();
-  const [method, setMethod] = useState<(typeof METHODS)[number]>('marker');
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('kmPost');
   const directions = getDirections(segments);
 
   return (
@@ -79,10 +79,10 @@ function RoadFields({
         value={method}
         onChange={setMethod}
       />
-      {method === 'marker' ? (
-        <MarkerForm
+      {method === 'kmPost' ? (
+        <KmPostForm
           kmRange={getKmRange(segments)}
-          onSubmit={km => onSelect(getMarkerPosition(segments, km, direction))}
+          onSubmit={km => onSelect(getKmPostPosition(segments, km, direction))}
         />
       ) : (
         <RowGroup>

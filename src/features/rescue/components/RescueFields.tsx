@@ -5,11 +5,11 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { getDirections } from '../../../domain/roadOrder';
 import type { StatedPosition } from '../../../domain/statedPosition';
+import { useGpsPosition } from '../../../hooks/useGpsPosition';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { FormScreen } from '../../../shared/components/FormScreen';
 import { TextField } from '../../../shared/components/TextField';
-import { useGpsPosition } from '../../../store/hooks/useGpsPosition';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import type { RescueDetails } from '../../../store/rescueStore';
 import { MIN_TALL_WINDOW_HEIGHT_DP } from '../constants';
 import type { RescueFormValues } from '../utils/rescueFormSchemas';

@@ -4,8 +4,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StatedPosition } from '../../../domain/statedPosition';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useRescue } from '../../../store/hooks/useRescue';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useRescue } from '../../../hooks/useRescue';
 import type { RescueDetails } from '../../../store/rescueStore';
 import { createRescueFormSchema, type RescueFormValues } from '../utils/rescueFormSchemas';
 import { PositionPicker, type PositionSelection } from './PositionPicker';

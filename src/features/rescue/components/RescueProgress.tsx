@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useStatusFreshness } from '../../../hooks/useStatusFreshness';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { StatusSteps } from '../../../shared/components/StatusSteps';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { useStatusFreshness } from '../../../store/hooks/useStatusFreshness';
-import { dismissRescue, type StoredRescue } from '../../../store/rescueStore';
+import type { StoredRescue } from '../../../store/rescueStore';
 import { PHASE_APPEARANCES } from '../constants';
 import { useRescuePhase } from '../hooks/useRescuePhase';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -33,7 +33,7 @@ export function RescueProgress({
 }: RescueProgressProps): ReactElement {
   const { t } = useTranslation();
   const freshness = useStatusFreshness();
-  const { rescue } = useAppStore();
+  const { submissions } = useRuntime();
   const phase = useRescuePhase(request);
   const { color } = PHASE_APPEARANCES[phase];
   const { position, direction } = request.details;
@@ -51,7 +51,7 @@ export function RescueProgress({
   const footer = (
     <>
       {phase === 'closed' && (
-        <Button icon="plus" label={t('rescue.newRequest')} onPress={() => dismissRescue(rescue)} />
+        <Button icon="plus" label={t('rescue.newRequest')} onPress={submissions.dismissRescue} />
       )}
       <EmergencyCallButton isUrgent={phase === 'overdue'} />
     </>

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { findSegmentAt, getDirections } from '../../../domain/roadOrder';
 import type { StatedPosition } from '../../../domain/statedPosition';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import type { Direction } from '../../../shared/api/types';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 
 /** About one metre. */
 const COORDINATE_FRACTION_DIGITS = 5;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DENIED_PERMISSIONS } from '../../../../dev/fakes/location';
-import { sendRescue } from '../../../../dev/testing/operatorActions';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { sendRescue } from '../../../../dev/testing/submissionActions';
 import { HOUR_MS, SECOND_MS } from '../../../shared/constants/units';
 
 const PHONE_LABEL = 'Number to call you back';
@@ -26,7 +26,7 @@ async function sendRequest(app: RenderedApp): Promise<void> {
   await app.press('Send request');
 }
 
-async function enterMarker(app: RenderedApp, km: string): Promise<void> {
+async function enterKmPost(app: RenderedApp, km: string): Promise<void> {
   await app.press(/^(Enter|Correct) position$/);
   await app.enterText(KM_LABEL, km);
   await app.press('Use this position');
@@ -184,9 +184,9 @@ describe('GPS position', () => {
 });
 
 describe('manual position', () => {
-  it('can be a km marker, without location permission', async () => {
+  it('can be a km post, without location permission', async () => {
     const app = await renderApp({ route: 'Rescue', permissions: DENIED_PERMISSIONS });
-    await enterMarker(app, '17,5');
+    await enterKmPost(app, '17,5');
 
     await sendRequest(app);
 
@@ -207,14 +207,14 @@ describe('manual position', () => {
   it('must lie on the road', async () => {
     const app = await renderApp({ route: 'Rescue' });
 
-    await enterMarker(app, '31');
+    await enterKmPost(app, '31');
 
     expect(screen.getByText('Enter a km between 0 and 30.')).toBeOnTheScreen();
   });
 
   it('takes precedence over later fixes', async () => {
     const app = await renderFormAtKm(12);
-    await enterMarker(app, '17,5');
+    await enterKmPost(app, '17,5');
 
     await app.emitFix({ km: 12, speedKmh: 0 });
 
@@ -223,7 +223,7 @@ describe('manual position', () => {
 
   it('is replaced by the GPS position on request', async () => {
     const app = await renderFormAtKm(12);
-    await enterMarker(app, '17,5');
+    await enterKmPost(app, '17,5');
     await app.press('Correct position');
 
     await app.press('Use my GPS position');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { sendRescue } from '../../../../dev/testing/operatorActions';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { sendRescue } from '../../../../dev/testing/submissionActions';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
 
 const CALL_BUTTON = { name: 'Call emergency number' };

@@ -12,7 +12,7 @@ import { type RescueDetails, rescueDetailsSchema } from '../../../store/rescueSt
 /** The position is not a field, because it follows the GPS until the request is sent. */
 export type RescueFormValues = Omit<RescueDetails, 'position'>;
 
-export interface MarkerFormValues {
+export interface KmPostFormValues {
   km: string;
 }
 
@@ -28,10 +28,10 @@ export function createRescueFormSchema(
   });
 }
 
-export function createMarkerFormSchema(
+export function createKmPostFormSchema(
   t: TFunction,
   kmRange: KmRange,
-): z.ZodType<{ km: number }, MarkerFormValues> {
+): z.ZodType<{ km: number }, KmPostFormValues> {
   return z.object({
     km: z
       .string()

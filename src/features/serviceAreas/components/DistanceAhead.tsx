@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPointsAhead } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
 import type { ServiceArea } from '../../../shared/api/types';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useTracking } from '../../../store/hooks/useAppStore';
 
 /** Renders nothing unless the service area is ahead of a driver whose position is known. */
 export function DistanceAhead({ serviceArea }: { serviceArea: ServiceArea }): ReactElement | null {

@@ -10,13 +10,13 @@ import {
   type LowestPrices,
   PRICE_FRACTION_DIGITS,
 } from '../../../domain/fuelPrices';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Fuel, FuelPrice, ServiceArea } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
 import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
 import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { PriceDateNote } from './PriceDateNote';
 
 export const LOWEST_PRICE_ICON = 'arrow-down-bold';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../../hooks/useRuntime';
 import type { ServiceArea } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { showToast } from '../../../shared/components/Toast';
-import { useServices } from '../../../shared/services/ServicesContext';
 
 /** Hands the service area to the phone's maps app. */
 export function NavigateButton({ serviceArea }: { serviceArea: ServiceArea }): ReactElement {

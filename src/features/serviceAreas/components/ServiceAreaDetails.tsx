@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findPrice, FUELS, getLowestPrices } from '../../../domain/fuelPrices';
 import { findSegmentAt, getPointsInDrivingOrder } from '../../../domain/roadOrder';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { ServiceArea, StaticData } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { RowGroup } from '../../../shared/components/RowGroup';
@@ -13,7 +14,6 @@ import { colors } from '../../../shared/constants/theme';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { FuelPriceRow } from './FuelPriceRow';
 import { ServiceAreaCard } from './ServiceAreaCard';
 import { ServiceAreaHeading } from './ServiceAreaHeading';

@@ -5,6 +5,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getLowestPrices } from '../../../domain/fuelPrices';
 import { getDirections, getPointsInDrivingOrder } from '../../../domain/roadOrder';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { ServiceArea, StaticData } from '../../../shared/api/types';
 import {
   type DirectionChoice,
@@ -18,8 +20,6 @@ import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { LOWEST_PRICE_ICON } from './FuelPriceGrid';
 import { ServiceAreaCard } from './ServiceAreaCard';
 

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SkeletonCards } from '../../../shared/components/Skeleton';
 import type { RootStackParamList } from '../../../shared/types/navigation';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { NavigateButton } from '../components/NavigateButton';
 import { ServiceAreaDetails } from '../components/ServiceAreaDetails';
 

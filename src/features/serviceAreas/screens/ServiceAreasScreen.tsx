@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { ServiceAreaList } from '../components/ServiceAreaList';
 import { ServiceAreaListSkeleton } from '../components/ServiceAreaListSkeleton';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useAlertLimitations } from '../../../hooks/usePermissions';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Notice } from '../../../shared/components/Notice';
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
-import { useAlertLimitations } from '../../../store/hooks/usePermissions';
 
 /** "Alerts only work while Corsia is open" is untrue while they do not work at all. */
 function selectLimitations(limitations: AlertLimitation[]): AlertLimitation[] {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../../hooks/useAppStore';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { useAppStore, useSettings } from '../../../store/hooks/useAppStore';
 import type { Settings } from '../../../store/settingsStore';
 
 interface SettingChoiceProps<Name extends keyof Settings> {
@@ -19,7 +20,7 @@ export function SettingChoice<Name extends keyof Settings>({
   title,
   options,
 }: SettingChoiceProps<Name>): ReactElement {
-  const store = useAppStore();
+  const { changeSetting } = useRuntime().settings;
   const value = useSettings(settings => settings[name]);
 
   return (
@@ -29,7 +30,7 @@ export function SettingChoice<Name extends keyof Settings>({
         label={title}
         options={options}
         value={value}
-        onChange={newValue => store.settings.setState({ [name]: newValue })}
+        onChange={newValue => changeSetting(name, newValue)}
         backgroundColor={colors.background}
       />
     </View>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useSettings } from '../../../hooks/useAppStore';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MOTION_DURATION_MS, radii } from '../../../shared/constants/theme';
-import { useAppStore, useSettings } from '../../../store/hooks/useAppStore';
 
 const THUMB_TRAVEL_DP = 20;
 
@@ -31,15 +32,11 @@ interface SettingSwitchProps {
 /** A row that toggles one setting. The whole row is the touch target. */
 export function SettingSwitch({ name }: SettingSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const store = useAppStore();
+  const { changeSetting } = useRuntime().settings;
   const isOn = useSettings(settings => settings[name]);
 
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isOn}
-      onPress={() => store.settings.setState({ [name]: !isOn })}
-    >
+    <Touchable role="switch" aria-checked={isOn} onPress={() => changeSetting(name, !isOn)}>
       <ListRow
         title={t(`settings.${name}.title`)}
         subtitle={t(`settings.${name}.subtitle`)}

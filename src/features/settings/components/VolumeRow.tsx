@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRuntime } from '../../../runtime/useRuntime';
+import { useSettings } from '../../../hooks/useAppStore';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toast';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useSettings } from '../../../store/hooks/useAppStore';
 
 const FULL_VOLUME_PCT = 100;
 const VOLUME_STEP_PCT = 5;
 
 export function VolumeRow(): ReactElement {
   const { t } = useTranslation();
-  const { driving, store } = useRuntime();
+  const { driving } = useRuntime();
+  const { changeSetting } = useRuntime().settings;
   const volumePct = useSettings(settings => Math.round(settings.volume * FULL_VOLUME_PCT));
 
   async function playTestTone(): Promise<void> {
@@ -47,7 +48,7 @@ export function VolumeRow(): ReactElement {
           value={volumePct}
           maximumValue={FULL_VOLUME_PCT}
           step={VOLUME_STEP_PCT}
-          onValueChange={value => store.settings.setState({ volume: value / FULL_VOLUME_PCT })}
+          onValueChange={value => changeSetting('volume', value / FULL_VOLUME_PCT)}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.border}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { CommuteSummary } from '../../../hooks/useCommute';
 import { IconButton } from '../../../shared/components/IconButton';
 import { SectionBar } from '../../../shared/components/SectionBar';
 import { Text } from '../../../shared/components/Text';
@@ -15,7 +16,6 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
-import type { CommuteSummary } from '../../../store/hooks/useCommute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
 import { commuteStyles } from './commuteStyles';
 import { ReverseCommuteButton } from './ReverseCommuteButton';
@@ -32,7 +32,7 @@ export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElem
         <Text role="heading" variant="label" color={colors.accent} style={commuteStyles.texts}>
           {t('commute.title')}
         </Text>
-        <ReverseCommuteButton commute={commute} />
+        <ReverseCommuteButton />
         <IconButton
           icon="pencil-outline"
           label={t('commute.edit')}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { findCommuteRoute, getJunctions } from '../../../domain/commute';
+import { useCommute } from '../../../hooks/useCommute';
+import { useRuntime } from '../../../hooks/useRuntime';
 import type { RoadSegment } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -12,8 +14,6 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { spacing } from '../../../shared/constants/theme';
 import type { CommuteState } from '../../../store/commuteStore';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { useCommute } from '../../../store/hooks/useCommute';
 import { JunctionRow } from './JunctionRow';
 
 const ENDS = ['entry', 'exit'] as const;
@@ -24,7 +24,7 @@ type Selection = Partial<Record<End, string>>;
 export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const store = useAppStore();
+  const { saveCommute, removeCommute } = useRuntime().commute;
   const commute = useCommute();
   const [selection, setSelection] = useState<Selection>(
     commute.status === 'ready' ? { entry: commute.entry, exit: commute.exit } : {},
@@ -46,7 +46,11 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
   }
 
   function saveAndClose(newJunctions: CommuteState['junctions']): void {
-    store.commute.setState({ junctions: newJunctions, isPromptDismissed: true });
+    if (newJunctions) {
+      saveCommute(newJunctions);
+    } else {
+      removeCommute();
+    }
     navigation.goBack();
   }
 

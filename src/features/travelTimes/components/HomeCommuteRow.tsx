@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useAppStore } from '../../../hooks/useAppStore';
+import { type CommuteSummary, useCommute } from '../../../hooks/useCommute';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { TotalMinutes, TotalStatusPill } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { formatRoute } from '../../../shared/utils/formatRoute';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { type CommuteSummary, useCommute } from '../../../store/hooks/useCommute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
 import { CommutePrompt } from './CommutePrompt';
 import { commuteStyles } from './commuteStyles';
@@ -38,7 +39,7 @@ function CommuteRow({ commute }: { commute: CommuteSummary }): ReactElement {
           </View>
         </View>
       </Touchable>
-      <ReverseCommuteButton commute={commute} />
+      <ReverseCommuteButton />
     </View>
   );
 }
@@ -46,6 +47,7 @@ function CommuteRow({ commute }: { commute: CommuteSummary }): ReactElement {
 /** The commute on Home, or the prompt to set it up until the driver dismisses that. */
 export function HomeCommuteRow(): ReactElement | null {
   const store = useAppStore();
+  const { removeCommute } = useRuntime().commute;
   const commute = useCommute();
   const isPromptDismissed = useStore(store.commute, state => state.isPromptDismissed);
 
@@ -58,7 +60,7 @@ export function HomeCommuteRow(): ReactElement | null {
   return (
     <CommutePrompt
       isJunctionRemoved={commute.status === 'junction_removed'}
-      onDismiss={() => store.commute.setState({ junctions: null, isPromptDismissed: true })}
+      onDismiss={removeCommute}
     />
   );
 }

@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRuntime } from '../../../hooks/useRuntime';
 import { IconButton } from '../../../shared/components/IconButton';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import type { CommuteSummary } from '../../../store/hooks/useCommute';
 
-export function ReverseCommuteButton({ commute }: { commute: CommuteSummary }): ReactElement {
+export function ReverseCommuteButton(): ReactElement {
   const { t } = useTranslation();
-  const store = useAppStore();
+  const { reverseCommute } = useRuntime().commute;
   return (
-    <IconButton
-      icon="swap-horizontal"
-      label={t('commute.reverse')}
-      onPress={() =>
-        store.commute.setState({ junctions: { entry: commute.exit, exit: commute.entry } })
-      }
-    />
+    <IconButton icon="swap-horizontal" label={t('commute.reverse')} onPress={reverseCommute} />
   );
 }

@@ -4,6 +4,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
 import { getSections, getTravelTotal } from '../../../domain/travelTimes';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useCommute } from '../../../hooks/useCommute';
+import { useHasFeedStopped } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Direction, StaticData, TravelTime } from '../../../shared/api/types';
 import { DirectionControl } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -17,10 +21,6 @@ import { TotalMinutes, TotalStatusPill } from '../../../shared/components/Travel
 import { colors, spacing } from '../../../shared/constants/theme';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { TravelTotal } from '../../../shared/types/traffic';
-import { useTracking } from '../../../store/hooks/useAppStore';
-import { useCommute } from '../../../store/hooks/useCommute';
-import { useHasFeedStopped } from '../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { CommuteCard } from './CommuteCard';
 import { CommutePrompt } from './CommutePrompt';
 

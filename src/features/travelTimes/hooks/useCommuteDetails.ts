@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getMostSeriousType } from '../../../domain/events';
-import type { CommuteSummary } from '../../../store/hooks/useCommute';
+import type { CommuteSummary } from '../../../hooks/useCommute';
 
 /** "1 accident · 2 checkpoints". Events of several types are counted together. */
 export function useCommuteDetails({ events, checkpointCount }: CommuteSummary): string {

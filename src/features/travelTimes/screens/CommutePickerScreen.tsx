@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
 import { SkeletonCards } from '../../../shared/components/Skeleton';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { CommutePicker } from '../components/CommutePicker';
 
 export function CommutePickerScreen(): ReactElement {

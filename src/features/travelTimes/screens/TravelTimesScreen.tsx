@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LivePill } from '../../../shared/components/LivePill';
-import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
-import { Screen } from '../../../shared/components/Screen';
-import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
 import {
   useHasFeedStopped,
   useStaticDataQuery,
   useTravelTimesQuery,
-} from '../../../store/hooks/useRoadData';
+} from '../../../hooks/useRoadData';
+import { LivePill } from '../../../shared/components/LivePill';
+import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
+import { Screen } from '../../../shared/components/Screen';
+import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { TravelTimesList } from '../components/TravelTimesList';
 
 function TravelTimesSkeleton(): ReactElement {

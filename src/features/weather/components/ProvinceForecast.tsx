@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Forecast } from '../../../shared/api/types';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useServerNowMs } from '../../../store/hooks/useServerNowMs';
 import { getForecastDays } from '../utils/forecastDays';
 import { DayCard } from './DayCard';
 import { TodayCard } from './TodayCard';

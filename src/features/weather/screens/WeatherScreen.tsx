@@ -3,15 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useQueryStatus } from '../../../hooks/useQueryStatus';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { HOUR_MS } from '../../../shared/constants/units';
-import { useAppStore } from '../../../store/hooks/useAppStore';
-import { useQueryStatus } from '../../../store/hooks/useQueryStatus';
-import { useStaticDataQuery } from '../../../store/hooks/useRoadData';
 import { ProvinceForecast } from '../components/ProvinceForecast';
 
 /** Forecasts change slowly and are not polled, so they count as live for longer than traffic. */

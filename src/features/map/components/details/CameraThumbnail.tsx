@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useResolveUrl } from '../../../../hooks/useResolveUrl';
+import { useCamerasQuery } from '../../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../../hooks/useServerNowMs';
 import type { Camera } from '../../../../shared/api/types';
 import { RemoteImage } from '../../../../shared/components/RemoteImage';
 import { Text } from '../../../../shared/components/Text';
 import { colors, radii, spacing } from '../../../../shared/constants/theme';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useResolveUrl } from '../../../../shared/hooks/useResolveUrl';
-import { useCamerasQuery } from '../../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
 import { StalePill } from '../../../cameras/components/StalePill';
 
 interface CameraThumbnailProps {

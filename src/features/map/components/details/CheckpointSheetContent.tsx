@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getKmSign } from '../../../../domain/roadOrder';
+import { useSettings } from '../../../../hooks/useAppStore';
+import { useServerNowMs } from '../../../../hooks/useServerNowMs';
 import type { Checkpoint, StaticData } from '../../../../shared/api/types';
 import { Notice } from '../../../../shared/components/Notice';
 import { SpeedLimitSign } from '../../../../shared/components/SpeedLimitSign';
@@ -9,8 +11,6 @@ import { type Stat, StatRow } from '../../../../shared/components/StatRow';
 import { Text } from '../../../../shared/components/Text';
 import { METRES_PER_KM } from '../../../../shared/constants/units';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import { useSettings } from '../../../../store/hooks/useAppStore';
-import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { getZoneLengthKm } from '../../utils/itemContext';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';

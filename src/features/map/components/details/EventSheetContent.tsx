@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getKmSign } from '../../../../domain/roadOrder';
 import { getTravelTotal } from '../../../../domain/travelTimes';
+import { useSections } from '../../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../../hooks/useServerNowMs';
 import type { TrafficEvent } from '../../../../shared/api/types';
 import { IconCircle } from '../../../../shared/components/IconCircle';
 import { type Stat, StatRow } from '../../../../shared/components/StatRow';
@@ -10,15 +12,13 @@ import { Text } from '../../../../shared/components/Text';
 import { colors } from '../../../../shared/constants/theme';
 import { EVENT_APPEARANCES } from '../../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
-import type { Section } from '../../../../shared/types/traffic';
-import { useSections } from '../../../../store/hooks/useRoadData';
-import { useServerNowMs } from '../../../../store/hooks/useServerNowMs';
+import type { RoadSection } from '../../../../shared/types/traffic';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { findNearestCamera, getEventSections } from '../../utils/itemContext';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 import { NearestCameraRow } from './NearestCameraRow';
 
-function useDelayText(sections: Section[]): string {
+function useDelayText(sections: RoadSection[]): string {
   const { t } = useTranslation();
   const total = getTravelTotal(sections);
   if (total.hasClosedSection) {

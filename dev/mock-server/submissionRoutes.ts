@@ -55,7 +55,7 @@ function parseReport(form: FormData): Report {
   };
 }
 
-export function createOperatorRoutes(data: MockData): Hono {
+export function createSubmissionRoutes(data: MockData): Hono {
   const routes = new Hono();
 
   routes.post('/reports', requireDeviceId, async context => {

@@ -4,6 +4,8 @@ import {
   applyReportStatus,
   findReport,
   type ReportContent,
+  type ReportDraft,
+  setDraft,
   type StoredReport,
 } from '../../store/reportsStore';
 import type { RuntimeContext } from '../context';
@@ -11,6 +13,8 @@ import type { RuntimeContext } from '../context';
 export type WithdrawalResult = 'withdrawn' | 'already_received' | 'unreachable';
 
 export interface ReportCommands {
+  saveDraft: (draftKey: string, draft: ReportDraft) => void;
+  discardDraft: (draftKey: string) => void;
   /**
    * Queues a report in place of the draft `draftKey`, and of the failed report with that id.
    * Resolves to false, with both restored, when the phone cannot store it.
@@ -75,5 +79,11 @@ export function createReportCommands({ services, store }: RuntimeContext): Repor
     }));
   }
 
-  return { submitReport, withdrawReport, deleteReport };
+  return {
+    saveDraft: (draftKey, draft) => setDraft(store.reports, draftKey, draft),
+    discardDraft: draftKey => setDraft(store.reports, draftKey, undefined),
+    submitReport,
+    withdrawReport,
+    deleteReport,
+  };
 }

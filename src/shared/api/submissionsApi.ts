@@ -21,7 +21,7 @@ const HTTP_CONFLICT = 409;
 
 type ReportFields = Omit<ReportRequest, 'photos'>;
 
-export interface OperatorApi {
+export interface SubmissionsApi {
   createReport: (
     fields: ReportFields,
     photos: UploadPart[],
@@ -57,7 +57,7 @@ function getConfirmationOrThrow<Data extends { id: string }>(
   return data;
 }
 
-export function createOperatorApi(client: Client<paths>): OperatorApi {
+export function createSubmissionsApi(client: Client<paths>): SubmissionsApi {
   return {
     createReport: async (fields, photos, cancelSignal) => {
       const bodySerializer = (): FormData => createReportFormData(fields, photos);

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { isReportOpen, type ReportsState } from '../reportsStore';
+import { isReportOpen, type ReportsState } from '../store/reportsStore';
 import { useAppStore } from './useAppStore';
 
 export function useReports<Value>(selector: (state: ReportsState) => Value): Value {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Freshness } from '../../shared/types/queryStatus';
+import type { Freshness } from '../shared/types/queryStatus';
 import { useAppStore, useSession } from './useAppStore';
 
 /** The age of the report and rescue statuses. Undefined until they have been fetched once. */

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useNowMs } from '../../shared/hooks/useNowMs';
+import { useNowMs } from '../shared/hooks/useNowMs';
 import { useAppStore } from './useAppStore';
 
 export function useServerClockOffsetMs(): number {

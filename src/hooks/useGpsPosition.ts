@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { getFixPosition, type StatedPosition } from '../../domain/statedPosition';
-import { SECOND_MS } from '../../shared/constants/units';
-import { useNowMs } from '../../shared/hooks/useNowMs';
-import { isWithinAge } from '../../shared/utils/isWithinAge';
+import { getFixPosition, type StatedPosition } from '../domain/statedPosition';
+import { SECOND_MS } from '../shared/constants/units';
+import { useNowMs } from '../shared/hooks/useNowMs';
+import { isWithinAge } from '../shared/utils/isWithinAge';
 import { useTracking } from './useAppStore';
 import { useStaticDataQuery } from './useRoadData';
 

@@ -1,7 +1,7 @@
-import { getReports, sendRescue, submitReport } from '../../../dev/testing/operatorActions';
-import { createReportContent } from '../../../dev/testing/operatorFactories';
 import { getRequestTimesS } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
+import { getReports, sendRescue, submitReport } from '../../../dev/testing/submissionActions';
+import { createReportContent } from '../../../dev/testing/submissionFactories';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 
@@ -55,7 +55,7 @@ describe('upload', () => {
     phone.server.setFault({ type: 'delay', delayMs: 5 * SECOND_MS }, '/reports');
     const id = await submitReport(phone);
 
-    await phone.perform(() => phone.runtime.operator.deleteReport(id));
+    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
     await phone.advanceTime(MINUTE_MS);
 
     expect(phone.server.data.reports).toEqual([]);
@@ -85,7 +85,7 @@ describe('retry', () => {
 
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
     ['a launch', phone => phone.restart()],
-    ['a pull to refresh', phone => phone.perform(phone.runtime.operator.refreshReports)],
+    ['a pull to refresh', phone => phone.perform(phone.runtime.submissions.refreshReports)],
     ['a reconnection', phone => phone.setOnline(false).then(() => phone.setOnline(true))],
   ])('is immediate after %s', async (_name, trigger) => {
     const phone = await startTestRuntime();

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getAlertLimitations } from '../../domain/alertLimitations';
-import type { AlertLimitation } from '../../shared/types/alertLimitation';
-import type { PermissionsState } from '../permissionsStore';
+import { getAlertLimitations } from '../domain/alertLimitations';
+import type { AlertLimitation } from '../shared/types/alertLimitation';
+import type { PermissionsState } from '../store/permissionsStore';
 import { useAppStore, useSettings } from './useAppStore';
 import { useStaticDataQuery } from './useRoadData';
 

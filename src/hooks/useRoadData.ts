@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { hasEnded } from '../../domain/events';
-import { getSections, hasFeedStopped } from '../../domain/travelTimes';
-import type { Camera, StaticData, TrafficEvent, TravelTime } from '../../shared/api/types';
-import type { Section } from '../../shared/types/traffic';
+import { hasEnded } from '../domain/events';
+import { getSections, hasFeedStopped } from '../domain/travelTimes';
+import type { Camera, StaticData, TrafficEvent, TravelTime } from '../shared/api/types';
+import type { RoadSection } from '../shared/types/traffic';
 import { useAppStore } from './useAppStore';
 import { useServerClockOffsetMs, useServerNowMs } from './useServerNowMs';
 
@@ -33,7 +33,7 @@ export function useActiveEvents(): TrafficEvent[] {
 }
 
 /** Every segment of both directions with its current state. Empty without road data. */
-export function useSections(): Section[] {
+export function useSections(): RoadSection[] {
   const segments = useStaticDataQuery().data?.segments;
   const { data: travelTimes } = useTravelTimesQuery();
   const nowMs = useServerNowMs();

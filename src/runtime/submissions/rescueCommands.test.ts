@@ -1,6 +1,6 @@
-import { getRescue, sendRescue } from '../../../dev/testing/operatorActions';
-import { createRescueDetails } from '../../../dev/testing/operatorFactories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
+import { getRescue, sendRescue } from '../../../dev/testing/submissionActions';
+import { createRescueDetails } from '../../../dev/testing/submissionFactories';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 
 it('sends the position with its accuracy, the direction, the kind and the phone', async () => {

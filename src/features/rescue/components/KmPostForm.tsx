@@ -6,24 +6,24 @@ import { useTranslation } from 'react-i18next';
 import type { KmRange } from '../../../domain/formInput';
 import { Button } from '../../../shared/components/Button';
 import { TextField } from '../../../shared/components/TextField';
-import { createMarkerFormSchema, type MarkerFormValues } from '../utils/rescueFormSchemas';
+import { createKmPostFormSchema, type KmPostFormValues } from '../utils/rescueFormSchemas';
 
-interface MarkerFormProps {
+interface KmPostFormProps {
   kmRange: KmRange;
   onSubmit: (km: number) => void;
 }
 
-export function MarkerForm({ kmRange, onSubmit }: MarkerFormProps): ReactElement {
+export function KmPostForm({ kmRange, onSubmit }: KmPostFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: { km: '' },
-    resolver: zodResolver(createMarkerFormSchema(t, kmRange)),
+    resolver: zodResolver(createKmPostFormSchema(t, kmRange)),
   });
   const submitForm = (): void => void form.handleSubmit(({ km }) => onSubmit(km))();
 
   return (
     <FormProvider {...form}>
-      <TextField<MarkerFormValues>
+      <TextField<KmPostFormValues>
         name="km"
         label={t('rescue.picker.kmLabel')}
         placeholder={`${kmRange.minKm}–${kmRange.maxKm}`}

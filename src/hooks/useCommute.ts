@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { isCheckpointActive } from '../../domain/checkpoints';
-import { findCommuteRoute, isCheckpointOnRoute, isEventOnRoute } from '../../domain/commute';
-import { getSections, getTravelTotal } from '../../domain/travelTimes';
-import type { Direction, TrafficEvent } from '../../shared/api/types';
-import type { Section, TravelTotal } from '../../shared/types/traffic';
+import { isCheckpointActive } from '../domain/checkpoints';
+import { findCommuteRoute, isCheckpointOnRoute, isEventOnRoute } from '../domain/commute';
+import { getSections, getTravelTotal } from '../domain/travelTimes';
+import type { Direction, TrafficEvent } from '../shared/api/types';
+import type { RoadSection, TravelTotal } from '../shared/types/traffic';
 import { useAppStore } from './useAppStore';
 import { useActiveEvents, useStaticDataQuery, useTravelTimesQuery } from './useRoadData';
 import { useServerNowMs } from './useServerNowMs';
@@ -15,7 +15,7 @@ export interface CommuteSummary {
   entry: string;
   exit: string;
   lengthKm: number;
-  sections: Section[];
+  sections: RoadSection[];
   total: TravelTotal;
   events: TrafficEvent[];
   checkpointCount: number;

@@ -1,11 +1,11 @@
 import { getIsoTime } from '../../../dev/testing/factories';
+import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import {
   getReports,
   getRescue,
   sendRescue,
   submitReport,
-} from '../../../dev/testing/operatorActions';
-import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
+} from '../../../dev/testing/submissionActions';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 
@@ -155,9 +155,9 @@ describe('/status', () => {
     const phone = await startTestRuntime();
     const keptId = await submitReport(phone);
     const deletedId = await submitReport(phone);
-    phone.runtime.operator.deleteReport(deletedId);
+    phone.runtime.submissions.deleteReport(deletedId);
 
-    await phone.perform(phone.runtime.operator.refreshReports);
+    await phone.perform(phone.runtime.submissions.refreshReports);
 
     expect(getReports(phone)).toMatchObject([{ id: keptId }]);
   });
@@ -170,7 +170,7 @@ describe('order of updates', () => {
     const statusUpdatedAt = getIsoTime(SECOND_MS);
     phone.fakes.socket.emitReportStatus({ id, status: 'received', statusUpdatedAt });
 
-    await phone.perform(phone.runtime.operator.refreshReports);
+    await phone.perform(phone.runtime.submissions.refreshReports);
 
     expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
   });

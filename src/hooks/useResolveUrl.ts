@@ -1,4 +1,4 @@
-import { useServices } from '../services/ServicesContext';
+import { useServices } from './useRuntime';
 
 /** Returns a function that makes one of the API's root-relative URLs absolute. */
 export function useResolveUrl(): (path: string | null) => string | null {

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { MINUTE_MS } from '../../shared/constants/units';
-import { useNowMs } from '../../shared/hooks/useNowMs';
-import type { QueryStatus } from '../../shared/types/queryStatus';
-import { isWithinAge } from '../../shared/utils/isWithinAge';
+import { MINUTE_MS } from '../shared/constants/units';
+import { useNowMs } from '../shared/hooks/useNowMs';
+import type { QueryStatus } from '../shared/types/queryStatus';
+import { isWithinAge } from '../shared/utils/isWithinAge';
 import { useSession } from './useAppStore';
 
 /** Longer than the slowest polling interval plus a request's timeout. */

@@ -1,17 +1,14 @@
-import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useRequiredContext } from '../../shared/hooks/useRequiredContext';
-import type { AlertsState } from '../alertsStore';
-import type { AppStore } from '../appStore';
-import type { SessionState } from '../sessionStore';
-import type { Settings } from '../settingsStore';
-import type { TrackingState } from '../trackingStore';
+import type { AlertsState } from '../store/alertsStore';
+import type { ReadonlyAppStore } from '../store/appStore';
+import type { SessionState } from '../store/sessionStore';
+import type { Settings } from '../store/settingsStore';
+import type { TrackingState } from '../store/trackingStore';
+import { useRuntime } from './useRuntime';
 
-export const AppStoreContext = createContext<AppStore | null>(null);
-
-export function useAppStore(): AppStore {
-  return useRequiredContext(AppStoreContext, 'AppStoreContext');
+export function useAppStore(): ReadonlyAppStore {
+  return useRuntime().store;
 }
 
 export function useSettings<Value>(selector: (settings: Settings) => Value): Value {

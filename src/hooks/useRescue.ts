@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { RescueState } from '../rescueStore';
+import type { RescueState } from '../store/rescueStore';
 import { useAppStore } from './useAppStore';
 
 export function useRescue<Value>(selector: (state: RescueState) => Value): Value {

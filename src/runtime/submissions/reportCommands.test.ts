@@ -1,6 +1,6 @@
-import { getReports, submitReport } from '../../../dev/testing/operatorActions';
-import { createReportContent } from '../../../dev/testing/operatorFactories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
+import { getReports, submitReport } from '../../../dev/testing/submissionActions';
+import { createReportContent } from '../../../dev/testing/submissionFactories';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import { NEW_DRAFT_KEY, type ReportDraft, setDraft } from '../../store/reportsStore';
 
@@ -17,7 +17,7 @@ async function createFailedReport(phone: TestPhone, photoIds: string[] = []): Pr
 
 function submitDraft(phone: TestPhone, draftKey: string, photoIds: string[] = []): Promise<void> {
   const content = createReportContent({ photoIds });
-  return phone.perform(() => phone.runtime.operator.submitReport(content, draftKey));
+  return phone.perform(() => phone.runtime.submissions.submitReport(content, draftKey));
 }
 
 describe('submitReport with full storage', () => {
@@ -59,7 +59,7 @@ describe('photo files', () => {
     const id = await submitReport(phone, { photoIds: ['deleted'] });
     await phone.restart();
 
-    await phone.perform(() => phone.runtime.operator.deleteReport(id));
+    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
 
     expect([...phone.fakes.photos.storedIds]).toEqual(['kept']);
   });
@@ -87,7 +87,7 @@ describe('photo files', () => {
     const id = await submitReport(phone, { photoIds: ['kept'] });
     phone.fakes.storage.writes.shouldFail = true;
 
-    await phone.perform(() => phone.runtime.operator.deleteReport(id));
+    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
 
     expect([...phone.fakes.photos.storedIds]).toEqual(['kept']);
   });
