@@ -628,10 +628,13 @@ components:
         capturedAt:
           type: string
           format: date-time
+          readOnly: true
         imageUrl:
           type: string
+          readOnly: true
         thumbUrl:
           type: string
+          readOnly: true
       required:
       - capturedAt
       - imageUrl

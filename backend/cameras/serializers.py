@@ -1,14 +1,15 @@
 from rest_framework import serializers
 
-from cameras.models import ImageQuality
+from cameras.models import Frame, ImageQuality
 from core.fields import TimestampField
+from core.serializers import ReadOnlyModelSerializer
 from road.serializers import RoadPointSerializer
 
 
-class CameraFrameSerializer(serializers.Serializer):
-    capturedAt = TimestampField(source="captured_at")
-    imageUrl = serializers.CharField(source="image_url")
-    thumbUrl = serializers.CharField(source="thumb_url")
+class CameraFrameSerializer(ReadOnlyModelSerializer):
+    class Meta:
+        model = Frame
+        fields = ["capturedAt", "imageUrl", "thumbUrl"]
 
 
 class CameraSerializer(RoadPointSerializer):

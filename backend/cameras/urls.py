@@ -1,9 +1,7 @@
-from django.urls import path
+from cameras.views import CameraViewSet
+from core.routers import ApiRouter
 
-from cameras.views import CameraFrameListView, CameraImageView, CameraListView
+router = ApiRouter()
+router.register("cameras", CameraViewSet)
 
-urlpatterns = [
-    path("cameras", CameraListView.as_view()),
-    path("cameras/<slug:pk>/frames", CameraFrameListView.as_view()),
-    path("cameras/<slug:pk>/image", CameraImageView.as_view(), name="camera-image"),
-]
+urlpatterns = router.urls

@@ -2,52 +2,50 @@ from django.http import HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils.cache import get_conditional_response
 from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.decorators import action
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
-from rest_framework.views import APIView
+from rest_framework.viewsets import GenericViewSet
 
 from cameras.models import Camera, Frame, ImageQuality, build_latest_frame_prefetch
 from cameras.serializers import CameraFrameSerializer, CameraSerializer, ImageQuerySerializer
 from cameras.services import LISTED_FRAME_COUNT
 from core.negotiation import IgnoreAcceptNegotiation
 from core.public_reads import CACHE_CONTROL, get_cached_response
+from core.viewsets import CachedListMixin
 
 IMMUTABLE_CACHE_CONTROL = "public, max-age=86400, immutable"
 
 
-class CameraListView(APIView):
-    @extend_schema(operation_id="listCameras", responses=CameraSerializer(many=True))
-    def get(self, request: Request) -> HttpResponseBase:
-        """The cameras, each with its latest frame."""
-        return get_cached_response(request, self.build_payload)
+@extend_schema_view(
+    list=extend_schema(
+        operation_id="listCameras", description="The cameras, each with its latest frame."
+    )
+)
+class CameraViewSet(CachedListMixin, GenericViewSet):
+    queryset = Camera.objects.prefetch_related(build_latest_frame_prefetch())
+    serializer_class = CameraSerializer
+    lookup_value_converter = "slug"
 
-    def build_payload(self) -> object:
-        cameras = Camera.objects.prefetch_related(build_latest_frame_prefetch())
-        return CameraSerializer(cameras, many=True).data
-
-
-class CameraFrameListView(APIView):
     @extend_schema(operation_id="listCameraFrames", responses=CameraFrameSerializer(many=True))
-    def get(self, request: Request, pk: str) -> HttpResponseBase:
+    @action(detail=True)
+    def frames(self, request: Request, pk: str) -> HttpResponseBase:
         """The camera's last five frames, oldest first."""
-        return get_cached_response(request, lambda: self.build_payload(pk))
 
-    def build_payload(self, camera_id: str) -> object:
-        camera = get_object_or_404(Camera, pk=camera_id)
-        frames = camera.frames.all()[:LISTED_FRAME_COUNT]
-        return CameraFrameSerializer(list(reversed(frames)), many=True).data
+        def serialize_frames() -> object:
+            frames = get_object_or_404(Camera, pk=pk).frames.all()[:LISTED_FRAME_COUNT]
+            return CameraFrameSerializer(list(reversed(frames)), many=True).data
 
-
-class CameraImageView(APIView):
-    content_negotiation_class = IgnoreAcceptNegotiation
+        return get_cached_response(request, serialize_frames)
 
     @extend_schema(
         operation_id="getCameraImage",
         parameters=[ImageQuerySerializer],
         responses={(200, "image/jpeg"): OpenApiTypes.BINARY},
     )
-    def get(self, request: Request, pk: str) -> HttpResponseBase:
+    @action(detail=True, content_negotiation_class=IgnoreAcceptNegotiation)
+    def image(self, request: Request, pk: str) -> HttpResponseBase:
         """A JPEG: `low` is 480 px wide and at most 20 KB, `high` is at most 1280 px wide."""
         query = ImageQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)

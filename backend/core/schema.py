@@ -1,5 +1,10 @@
 from typing import Any
 
+from drf_spectacular.plumbing import get_lib_doc_excludes
+
+from core.serializers import CamelCaseModelSerializer, ReadOnlyModelSerializer
+from core.viewsets import CachedListMixin
+
 ERROR_SCHEMA = {
     "type": "object",
     "properties": {
@@ -30,3 +35,9 @@ def add_error_responses(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]
                 status, {"description": description, "content": content}
             )
     return result
+
+
+def list_undocumented_classes() -> list[type]:
+    """drf-spectacular hook: the base classes whose docstrings do not describe their subclasses."""
+    base_classes = [CachedListMixin, CamelCaseModelSerializer, ReadOnlyModelSerializer]
+    return [*get_lib_doc_excludes(), *base_classes]

@@ -43,6 +43,7 @@ SPECTACULAR_SETTINGS = {
         "Trend": "traffic.models.Trend",
     },
     "ENUM_SUFFIX": "",
+    "GET_LIB_DOC_EXCLUDES": "core.schema.list_undocumented_classes",
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "core.schema.add_error_responses",
