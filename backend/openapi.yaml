@@ -580,24 +580,33 @@ components:
       properties:
         id:
           type: string
+          readOnly: true
         branch:
           type:
           - string
           - 'null'
           maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          readOnly: true
         km:
           type: number
           format: double
+          readOnly: true
         lat:
           type: number
           format: double
+          readOnly: true
+          title: Latitude
         lng:
           type: number
           format: double
+          readOnly: true
+          title: Longitude
         name:
           type: string
+          readOnly: true
         capturedAt:
           type:
           - string

@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
-from cameras.models import Frame, ImageQuality
+from cameras.models import Camera, Frame, ImageQuality
 from core.fields import TimestampField
 from core.serializers import ReadOnlyModelSerializer
-from road.serializers import RoadPointSerializer
+from road.fields import BranchField
 
 
 class CameraFrameSerializer(ReadOnlyModelSerializer):
@@ -12,13 +12,28 @@ class CameraFrameSerializer(ReadOnlyModelSerializer):
         fields = ["capturedAt", "imageUrl", "thumbUrl"]
 
 
-class CameraSerializer(RoadPointSerializer):
+class CameraSerializer(ReadOnlyModelSerializer):
     """The frame fields are null until the camera has a frame."""
 
-    name = serializers.CharField()
+    branch = BranchField()
     capturedAt = TimestampField(source="latest_frame.captured_at", allow_null=True)
     imageUrl = serializers.CharField(source="latest_frame.image_url", allow_null=True)
     thumbUrl = serializers.CharField(source="latest_frame.thumb_url", allow_null=True)
+
+    class Meta:
+        model = Camera
+        fields = [
+            "id",
+            "branch",
+            "direction",
+            "km",
+            "lat",
+            "lng",
+            "name",
+            "capturedAt",
+            "imageUrl",
+            "thumbUrl",
+        ]
 
 
 class ImageQuerySerializer(serializers.Serializer):
