@@ -1,6 +1,6 @@
 from functools import cached_property
 
-from road.geometry import Carriageways, build_carriageways
+from road.carriageways import Carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source
 from traffic.models import TrafficEvent
 
@@ -17,7 +17,7 @@ class FeedContext:
 
     @cached_property
     def carriageways(self) -> Carriageways:
-        return build_carriageways(list(self.segment_by_id.values()))
+        return Carriageways(self.segment_by_id.values())
 
     @cached_property
     def service_area_ids(self) -> set[str]:

@@ -19,7 +19,13 @@ from road.models import (
     Direction,
     Fuel,
 )
-from road.validation import FieldValues, clean_checkpoint, clean_km, validate_not_in_future
+from road.validation import (
+    FieldValues,
+    clean_checkpoint,
+    clean_km,
+    select_carriageway,
+    validate_not_in_future,
+)
 from traffic.models import DESCRIPTION_MAX_LENGTH, EventStatus, EventType, SpeedState
 from traffic.travel_times import get_speed_state
 from traffic.validation import clean_event
@@ -104,7 +110,7 @@ class FeedSensorReadingSerializer(RecordSerializer):
     measuredAt = TimestampField(source="measured_at", validators=[validate_not_in_future])
 
     def clean(self, values: FieldValues, feed: FeedContext) -> FieldValues:
-        carriageway = feed.carriageways[values["direction"]]
+        carriageway = select_carriageway(values, feed.carriageways)
         return {**values, "km": clean_km(values["km"], carriageway, field="km")}
 
 

@@ -30,7 +30,7 @@ class CheckpointAdmin(DirectionAdmin):
         "source",
     ]
     list_filter = ["kind", DirectionFilter, "source"]
-    ordering = ["source", "-active_to", "km"]
+    ordering = ["source", "-active_to", "branch", "km"]
 
     def has_change_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
         return _is_desk_owned(obj) and super().has_change_permission(request, obj)
@@ -67,7 +67,7 @@ class FuelPriceAdmin(RoadDataAdmin):
     list_editable = ["eur_per_litre"]
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
-    ordering = ["service_area__km", "service_area", "fuel"]
+    ordering = ["service_area__branch", "service_area__km", "service_area", "fuel"]
 
     def save_model(
         self, request: HttpRequest, obj: FuelPrice, form: forms.ModelForm, change: bool

@@ -2,13 +2,13 @@
 
 from typing import Any
 
-from django import forms
 from django.contrib import admin
 from django.db import models
 from django.http import HttpRequest
 
 from road.forms import DecimalField, FloatField
-from road.models import Direction, Road, get_direction_choices
+from road.labels import build_carriageway_label, get_carriageway_choices, parse_choice
+from road.models import Road, get_direction_choices
 
 
 def build_direction_label() -> models.Case:
@@ -25,12 +25,11 @@ class DirectionFilter(admin.SimpleListFilter):
     parameter_name = "direction"
 
     def lookups(self, request: HttpRequest, model_admin: admin.ModelAdmin) -> list[tuple[str, str]]:
-        return get_direction_choices()
+        return get_carriageway_choices()
 
     def queryset(self, request: HttpRequest, queryset: models.QuerySet) -> models.QuerySet:
-        if self.value() in Direction.values:
-            return queryset.filter(direction=self.value())
-        return queryset
+        choice = self.value()
+        return queryset.filter(**parse_choice(choice)) if choice else queryset
 
 
 class RoadDataAdmin(admin.ModelAdmin):
@@ -45,17 +44,10 @@ class RoadDataAdmin(admin.ModelAdmin):
 
 
 class DirectionAdmin(RoadDataAdmin):
-    """For models with a direction, which the desk knows by its destination."""
+    """For models with a branch and direction, which the desk shows as their destination."""
 
     def get_queryset(self, request: HttpRequest) -> models.QuerySet:
-        return super().get_queryset(request).annotate(direction_label=build_direction_label())
-
-    def formfield_for_choice_field(
-        self, db_field: models.Field, request: HttpRequest, **kwargs: Any
-    ) -> forms.TypedChoiceField | None:
-        if db_field.name == "direction":
-            kwargs["choices"] = [*models.BLANK_CHOICE_DASH, *get_direction_choices()]
-        return super().formfield_for_choice_field(db_field, request, **kwargs)
+        return super().get_queryset(request).annotate(direction_label=build_carriageway_label())
 
     @admin.display(description="direction", ordering="direction")
     def show_direction(self, instance: Any) -> str:

@@ -1,8 +1,10 @@
 from typing import Any
 
 from django import forms
+from django.db.models import BLANK_CHOICE_DASH
 
-from road.geometry import load_carriageways
+from road.carriageways import load_carriageways
+from road.labels import format_choice, get_carriageway_choices, parse_choice
 from road.models import Checkpoint
 from road.validation import FieldValues, clean_checkpoint
 
@@ -39,7 +41,26 @@ class RoadDataForm(forms.ModelForm):
         raise NotImplementedError
 
 
-class MobileCheckpointForm(RoadDataForm):
+class CarriagewayForm(RoadDataForm):
+    """Sets the instance's `branch` and `direction` from one list of the road's carriageways.
+
+    `Meta.fields` has `direction` only. `apply_rules` receives both.
+    """
+
+    direction = forms.ChoiceField(choices=lambda: [*BLANK_CHOICE_DASH, *get_carriageway_choices()])
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if self.instance.direction:
+            self.initial["direction"] = format_choice(self.instance.branch, self.instance.direction)
+
+    def clean_direction(self) -> str:
+        carriageway = parse_choice(self.cleaned_data["direction"])
+        self.instance.branch = self.cleaned_data["branch"] = carriageway["branch"]
+        return carriageway["direction"]
+
+
+class MobileCheckpointForm(CarriagewayForm):
     class Meta:
         model = Checkpoint
         fields = ["direction", "km", "limit_kmh", "active_from", "active_to"]

@@ -1,7 +1,7 @@
 """Linear referencing: conversion between coordinates and positions along the road."""
 
 from bisect import bisect_left, bisect_right
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from functools import cached_property
 from itertools import accumulate, pairwise
 from typing import NamedTuple
@@ -9,12 +9,11 @@ from typing import NamedTuple
 import shapely
 from pyproj import Geod, Proj
 
-from road.models import Direction, RoadSegment
-
 COORDINATE_DECIMALS = 5  # About 1 m.
 KM_DECIMALS = 3
 MAX_LATITUDE = 90
 MAX_LONGITUDE = 180
+METERS_PER_KM = 1000
 MINUTES_PER_HOUR = 60
 
 WGS84 = Geod(ellps="WGS84")
@@ -43,7 +42,7 @@ def get_cumulative_lengths_m(positions: Sequence[Position]) -> list[float]:
 
 
 class MeasuredLine:
-    """A polyline whose vertices carry non-decreasing measures, such as metres or km markers."""
+    """A polyline whose vertices carry non-decreasing measures, such as metres or km posts."""
 
     def __init__(self, positions: Sequence[Position], measures: Sequence[float]) -> None:
         self.positions = positions
@@ -89,44 +88,3 @@ class MeasuredLine:
         lats, lngs = zip(*self.positions, strict=True)
         points = zip(*self._to_plane(lngs, lats), strict=True)
         return shapely.STRtree(shapely.linestrings(list(pairwise(points))))
-
-
-class Carriageway:
-    """The segments of one direction, in ascending km order."""
-
-    def __init__(self, segments: Iterable[RoadSegment]) -> None:
-        self.segments = sorted(segments, key=lambda segment: segment.km_range)
-        self.min_km = self.segments[0].km_range[0]
-        self.max_km = self.segments[-1].km_range[1]
-        self.is_km_descending = self.segments[0].start_km > self.segments[0].end_km
-
-    @cached_property
-    def line(self) -> MeasuredLine:
-        """The carriageway measured in km. Within a segment, km is proportional to length."""
-        positions: list[Position] = []
-        measures: list[float] = []
-        for segment in self.segments:
-            vertices = [Position(*vertex) for vertex in segment.polyline]
-            if self.is_km_descending:
-                vertices.reverse()
-            lengths_m = get_cumulative_lengths_m(vertices)
-            low_km, high_km = segment.km_range
-            km_per_m = (high_km - low_km) / lengths_m[-1]
-            positions += vertices
-            measures += [low_km + length_m * km_per_m for length_m in lengths_m]
-        return MeasuredLine(positions, measures)
-
-
-Carriageways = dict[str, Carriageway]
-
-
-def build_carriageways(segments: Sequence[RoadSegment]) -> Carriageways:
-    return {
-        direction: Carriageway(segment for segment in segments if segment.direction == direction)
-        for direction in Direction.values
-    }
-
-
-def load_carriageways() -> Carriageways:
-    """Return both carriageways by direction. The road must have been imported."""
-    return build_carriageways(list(RoadSegment.objects.all()))

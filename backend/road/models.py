@@ -113,6 +113,10 @@ class RoadPoint(models.Model):
         abstract = True
         ordering = ["branch", "direction", "km", "id"]
 
+    @property
+    def km_label(self) -> str:
+        return f"{self.branch} branch km {self.km:.1f}" if self.branch else f"km {self.km:.1f}"
+
 
 class CheckpointQuerySet(models.QuerySet["Checkpoint"]):
     def exclude_expired(self, now: datetime) -> Self:
@@ -132,7 +136,7 @@ class Checkpoint(RoadPoint):
     objects = CheckpointQuerySet.as_manager()
 
     def __str__(self) -> str:
-        return f"{self.get_kind_display()} at km {self.km:g}"
+        return f"{self.get_kind_display()} at {self.km_label}"
 
 
 class ServiceArea(RoadPoint):
@@ -140,7 +144,7 @@ class ServiceArea(RoadPoint):
 
     def __str__(self) -> str:
         # Areas on opposite carriageways often share a name.
-        return f"{self.name} (km {self.km:.1f}, {self.get_direction_display().lower()}bound)"
+        return f"{self.name} ({self.km_label}, {self.get_direction_display().lower()}bound)"
 
 
 class FuelPrice(models.Model):

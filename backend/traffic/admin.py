@@ -6,8 +6,8 @@ from django.http import HttpRequest
 
 from core.formatting import format_badge, format_time_window_badge
 from road.admin_base import DirectionAdmin, DirectionFilter
-from road.forms import FloatField, RoadDataForm
-from road.geometry import load_carriageways
+from road.carriageways import load_carriageways
+from road.forms import CarriagewayForm, FloatField
 from road.models import Source, generate_desk_id, lock_road
 from road.validation import FieldValues
 from traffic.alerts import broadcast_new_alerts
@@ -15,7 +15,7 @@ from traffic.models import EventStatus, TrafficEvent
 from traffic.validation import clean_event
 
 
-class TrafficEventForm(RoadDataForm):
+class TrafficEventForm(CarriagewayForm):
     end_km = FloatField(required=False, help_text="Leave empty for an event at a single point.")
 
     class Meta:

@@ -9,8 +9,9 @@ from operator import attrgetter
 from django.utils import timezone
 
 from core.persistence import upsert_newest_rows
-from road.geometry import MINUTES_PER_HOUR, Carriageways
-from road.models import RoadSegment
+from road.carriageways import Carriageways
+from road.geometry import MINUTES_PER_HOUR
+from road.models import MAIN_LINE, Direction, RoadSegment
 from traffic.models import SensorReading, TravelTime
 from traffic.travel_times import get_speed_state, store_travel_times
 
@@ -30,7 +31,8 @@ def store_sensor_readings(readings: Iterable[SensorReading], carriageways: Carri
 
     get_km = attrgetter("km")
     travel_times = []
-    for direction, carriageway in carriageways.items():
+    for direction in Direction.values:
+        carriageway = carriageways[MAIN_LINE, direction]
         sensors = list(SensorReading.objects.filter(direction=direction).order_by("km"))
         for segment in carriageway.segments:
             low_km, high_km = segment.km_range

@@ -1,5 +1,5 @@
-from road.geometry import Carriageways
-from road.validation import FieldValues, clean_km, validate_time_window
+from road.carriageways import Carriageways
+from road.validation import FieldValues, clean_km, select_carriageway, validate_time_window
 
 
 def clean_event(values: FieldValues, carriageways: Carriageways) -> FieldValues:
@@ -8,9 +8,9 @@ def clean_event(values: FieldValues, carriageways: Carriageways) -> FieldValues:
     An event without `end_km` is at a single point.
     """
     validate_time_window(values["started_at"], values.get("ends_at"), end_field="ends_at")
-    carriageway = carriageways[values["direction"]]
+    carriageway = select_carriageway(values, carriageways)
     start_km = end_km = clean_km(values["start_km"], carriageway, field="start_km")
     if values.get("end_km") is not None:
         end_km = clean_km(values["end_km"], carriageway, field="end_km")
     start_km, end_km = sorted((start_km, end_km), reverse=carriageway.is_km_descending)
-    return {**values, "start_km": start_km, "end_km": end_km}
+    return {**values, "branch": carriageway.branch, "start_km": start_km, "end_km": end_km}

@@ -7,9 +7,9 @@ from cameras.models import Camera
 from core.persistence import replace_rows
 from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
 from feed.road_file.segments import build_segments
-from road.geometry import Carriageways, build_carriageways
+from road.carriageways import Carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source, lock_road
-from road.validation import FieldValues, project_to_km
+from road.validation import FieldValues, project_to_km, select_carriageway
 from weather.models import Forecast
 
 
@@ -20,7 +20,7 @@ def import_road(road_file: RoadFile) -> dict[str, int]:
     A record whose id is unchanged keeps its travel times, prices or frames.
     """
     segments = build_segments(road_file)
-    carriageways = build_carriageways(segments)
+    carriageways = Carriageways(segments)
     checkpoints = [
         Checkpoint(**values, source=Source.ROAD_FILE)
         for values in _locate_points(road_file.filter_features("checkpoint"), carriageways)
@@ -67,7 +67,7 @@ def _locate_points(features: Sequence[Feature], carriageways: Carriageways) -> l
         position = feature.positions[0]
         try:
             km = project_to_km(
-                position, carriageways[feature.values["direction"]], field="geometry"
+                position, select_carriageway(feature.values, carriageways), field="geometry"
             )
         except ValidationError as error:
             messages.append(f"{feature.label}: {error.messages[0]}")

@@ -75,11 +75,11 @@ def _check_junctions_are_near(
 ) -> None:
     distant = [item for item in junctions if not is_near_line(item.positions[0], line)]
     if len(distant) == len(junctions):
-        cause = describe_distant_position(junctions[0].positions[0], line)
+        cause = describe_distant_position(junctions[0].positions[0], line, "")
         raise RoadFileError(f"{carriageway.label} is near none of the junctions. {cause}")
     if distant:
         messages = [
-            f"{item.label}: {describe_distant_position(item.positions[0], line)}"
+            f"{item.label}: {describe_distant_position(item.positions[0], line, '')}"
             for item in distant
         ]
         raise RoadFileError(*messages)

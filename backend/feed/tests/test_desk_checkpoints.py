@@ -4,13 +4,19 @@ from core.tests.helpers import format_time, get_time, read_json
 from feed.tests import paths
 from feed.tests.helpers import build_time_fields, get_form_errors, read_version
 from road.models import Checkpoint, Source
-from road.tests.factories import CheckpointFactory, get_position
+from road.tests.factories import (
+    BRANCH,
+    CheckpointFactory,
+    create_branch,
+    get_branch_position,
+    get_position,
+)
 
 pytestmark = pytest.mark.usefixtures("road")
 
 
-def add_checkpoint(desk_client, active_to):
-    data = {"direction": "W", "km": "8", "limit_kmh": "70"}
+def add_checkpoint(desk_client, active_to, direction="W"):
+    data = {"direction": direction, "km": "8", "limit_kmh": "70"}
     data |= build_time_fields("active_from", get_time())
     if active_to:
         data |= build_time_fields("active_to", active_to)
@@ -31,6 +37,34 @@ def test_mobile_checkpoint_is_placed_by_km_and_time_window(desk_client):
     [checkpoint] = read_json("/static")["checkpoints"]
     assert (checkpoint["kind"], checkpoint["activeTo"]) == ("mobile", format_time(active_to))
     assert (checkpoint["lat"], checkpoint["lng"]) == pytest.approx(get_position(8), abs=0.00005)
+
+
+class TestBranch:
+    @pytest.fixture(autouse=True)
+    def _branch(self, road):
+        create_branch()
+
+    def test_mobile_checkpoint_is_placed_on_the_chosen_branch(self, desk_client):
+        add_checkpoint(desk_client, get_time(days=2), direction="W:North")
+
+        checkpoint = Checkpoint.objects.get()
+        assert (checkpoint.branch, checkpoint.direction) == (BRANCH, "W")
+        assert checkpoint.lat == pytest.approx(get_branch_position(8).lat, abs=0.00005)
+
+    def test_form_preselects_the_stored_branch(self, desk_client):
+        checkpoint = CheckpointFactory(branch=BRANCH, source=Source.DESK)
+
+        response = desk_client.get(f"{paths.CHECKPOINTS_PATH}{checkpoint.id}/change/")
+
+        assert '"W:North" selected>Towards Echo (North branch)<' in response.text
+
+    def test_filter_separates_the_branch_from_the_main_line(self, desk_client):
+        CheckpointFactory()
+        expected = CheckpointFactory(branch=BRANCH)
+
+        response = desk_client.get(paths.CHECKPOINTS_PATH, {"direction": "W:North"})
+
+        assert list(response.context["cl"].result_list) == [expected]
 
 
 @pytest.mark.parametrize("active_to", [None, get_time(days=-1)], ids=["missing", "before start"])

@@ -1,14 +1,22 @@
-"""A straight test road: Alpha (km 0), Bravo (km 6), Charlie (km 15). km ascends westbound."""
+"""A straight test road: Alpha (km 0), Bravo (km 6), Charlie (km 15). km ascends westbound.
+
+Its optional branch, North, runs due north from Bravo, and its km restart: Bravo (km 0),
+Delta (km 4), Echo (km 10). Direction W leads away from the main line.
+"""
 
 from itertools import pairwise
 
 import factory
 from django.utils import timezone
+from django.utils.text import slugify
 
 from road.geometry import WGS84, Position
-from road.models import Checkpoint, FuelPrice, Road, RoadSegment, ServiceArea, Source
+from road.models import MAIN_LINE, Checkpoint, FuelPrice, Road, RoadSegment, ServiceArea, Source
 
 JUNCTIONS = [("Alpha", 0), ("Bravo", 6), ("Charlie", 15)]
+BRANCH = "North"
+BRANCH_JUNCTIONS = [("Bravo", 0), ("Delta", 4), ("Echo", 10)]
+FORK_KM = 6
 ORIGIN = Position(45, 10)
 FREE_FLOW_SPEED_KMH = 90
 
@@ -20,19 +28,36 @@ def get_position(km, offset_m=0):
     return Position(lat, lng)
 
 
-def create_road():
-    for direction, junctions in [("W", JUNCTIONS), ("E", JUNCTIONS[::-1])]:
-        for (from_junction, start_km), (to_junction, end_km) in pairwise(junctions):
+def get_branch_position(km, offset_m=0):
+    """Return the position at `km` of the branch, `offset_m` east of it."""
+    fork = get_position(FORK_KM)
+    lng, lat, _ = WGS84.fwd(fork.lng, fork.lat, 0, km * 1000)
+    lng, lat, _ = WGS84.fwd(lng, lat, 90, offset_m)
+    return Position(lat, lng)
+
+
+def get_line_position(branch, km):
+    return (get_branch_position(km) if branch else get_position(km)).round()
+
+
+def create_segments(branch, junctions):
+    for direction, ordered_junctions in [("W", junctions), ("E", junctions[::-1])]:
+        for (from_junction, start_km), (to_junction, end_km) in pairwise(ordered_junctions):
             RoadSegment.objects.create(
-                id=f"{direction}-{from_junction}-{to_junction}".lower(),
+                id=slugify(f"{direction} {branch} {from_junction} {to_junction}"),
+                branch=branch,
                 direction=direction,
                 from_junction=from_junction,
                 to_junction=to_junction,
                 start_km=start_km,
                 end_km=end_km,
-                polyline=[get_position(start_km).round(), get_position(end_km).round()],
+                polyline=[get_line_position(branch, km) for km in (start_km, end_km)],
                 free_flow_minutes=60 * abs(end_km - start_km) / FREE_FLOW_SPEED_KMH,
             )
+
+
+def create_road():
+    create_segments(MAIN_LINE, JUNCTIONS)
     return Road.objects.create(
         name="Test Expressway",
         provinces=["Northshire", "Southshire"],
@@ -40,12 +65,19 @@ def create_road():
     )
 
 
+def create_branch():
+    """Add the branch to the test road. Its first segment is `w-north-bravo-delta`."""
+    create_segments(BRANCH, BRANCH_JUNCTIONS)
+    Road.objects.update(branches=[{"name": BRANCH, "destinations": {"E": "Alpha", "W": "Echo"}}])
+
+
 class RoadPointFactory(factory.django.DjangoModelFactory):
     id = factory.Sequence(lambda index: f"point-{index}")
+    branch = MAIN_LINE
     direction = "W"
     km = 3
-    lat = factory.LazyAttribute(lambda point: get_position(point.km).round().lat)
-    lng = factory.LazyAttribute(lambda point: get_position(point.km).round().lng)
+    lat = factory.LazyAttribute(lambda point: get_line_position(point.branch, point.km).lat)
+    lng = factory.LazyAttribute(lambda point: get_line_position(point.branch, point.km).lng)
 
 
 class CheckpointFactory(RoadPointFactory):

@@ -1,7 +1,7 @@
 import pytest
 
 from core.tests.helpers import format_time, get_time, read_json
-from road.geometry import load_carriageways
+from road.carriageways import load_carriageways
 from traffic.models import SensorReading, TravelTime
 from traffic.sensors import store_sensor_readings
 from traffic.tests.factories import TrafficEventFactory

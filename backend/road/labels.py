@@ -1,0 +1,47 @@
+"""The names of the carriageways on the desk and in mail."""
+
+from django.db import models
+
+from road.models import MAIN_LINE, Direction, Road
+
+UNKNOWN_CARRIAGEWAY_LABEL = "Direction unknown"
+
+
+def get_carriageway_labels() -> dict[tuple[str, str], str]:
+    """Return the label of each (branch, direction), the main line first."""
+    road = Road.objects.first()
+    if road is None:
+        return {(MAIN_LINE, direction): label for direction, label in Direction.choices}
+    labels = {
+        (MAIN_LINE, direction): f"Towards {road.destinations[direction]}"
+        for direction in Direction.values
+    }
+    for branch in road.branches:
+        for direction in Direction.values:
+            destination = branch["destinations"][direction]
+            labels[branch["name"], direction] = f"Towards {destination} ({branch['name']} branch)"
+    return labels
+
+
+def build_carriageway_label() -> models.Case:
+    """Return a query expression for the label of a row's `branch` and `direction`."""
+    cases = [
+        models.When(branch=branch, direction=direction, then=models.Value(label))
+        for (branch, direction), label in get_carriageway_labels().items()
+    ]
+    return models.Case(*cases, default=models.Value(UNKNOWN_CARRIAGEWAY_LABEL))
+
+
+def get_carriageway_choices() -> list[tuple[str, str]]:
+    return [(format_choice(*key), label) for key, label in get_carriageway_labels().items()]
+
+
+def format_choice(branch: str, direction: str) -> str:
+    """Return a carriageway as one form value: "W" on the main line, "W:Pisa" on a branch."""
+    return f"{direction}:{branch}" if branch else direction
+
+
+def parse_choice(value: str) -> dict[str, str]:
+    """Return the `branch` and `direction` of a value from `format_choice`."""
+    direction, _, branch = value.partition(":")
+    return {"branch": branch, "direction": direction}
