@@ -5,6 +5,7 @@ from django import forms
 from django.contrib import admin
 from django.http import HttpRequest
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_age_badge, format_time_window_badge
 from road.admin_base import DirectionAdmin, DirectionFilter, RoadDataAdmin
@@ -51,7 +52,7 @@ class CheckpointAdmin(DirectionAdmin):
         obj.lat, obj.lng = form.cleaned_data["lat"], form.cleaned_data["lng"]
         super().save_model(request, obj, form, change)
 
-    @admin.display(description="status")
+    @admin.display(description=_("status"))
     def show_status(self, checkpoint: Checkpoint) -> str:
         return format_time_window_badge(checkpoint.active_from, checkpoint.active_to)
 
@@ -62,8 +63,8 @@ def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
 
 @admin.register(FuelPrice)
 class FuelPriceAdmin(RoadDataAdmin):
-    fields = ["service_area", "fuel", "eur_per_litre"]
-    list_display = ["service_area", "fuel", "eur_per_litre", "show_age"]
+    fields = ["service_area", "fuel", "eur_per_litre", "is_attended"]
+    list_display = ["service_area", "fuel", "eur_per_litre", "is_attended", "show_age"]
     list_editable = ["eur_per_litre"]
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
@@ -75,6 +76,6 @@ class FuelPriceAdmin(RoadDataAdmin):
         obj.updated_at = timezone.now()
         super().save_model(request, obj, form, change)
 
-    @admin.display(description="updated", ordering="updated_at")
+    @admin.display(description=_("updated"), ordering="updated_at")
     def show_age(self, price: FuelPrice) -> str:
         return format_age_badge(price.updated_at, stale_after=FUEL_PRICE_STALE_AFTER)

@@ -5,6 +5,7 @@ from typing import Any
 from django.contrib import admin
 from django.db import models
 from django.http import HttpRequest
+from django.utils.translation import gettext_lazy as _
 
 from road.forms import DecimalField, FloatField
 from road.labels import build_carriageway_label, get_carriageway_choices, parse_choice
@@ -21,7 +22,7 @@ def build_direction_label() -> models.Case:
 
 
 class DirectionFilter(admin.SimpleListFilter):
-    title = "direction"
+    title = _("direction")
     parameter_name = "direction"
 
     def lookups(self, request: HttpRequest, model_admin: admin.ModelAdmin) -> list[tuple[str, str]]:
@@ -49,6 +50,6 @@ class DirectionAdmin(RoadDataAdmin):
     def get_queryset(self, request: HttpRequest) -> models.QuerySet:
         return super().get_queryset(request).annotate(direction_label=build_carriageway_label())
 
-    @admin.display(description="direction", ordering="direction")
+    @admin.display(description=_("direction"), ordering="direction")
     def show_direction(self, instance: Any) -> str:
         return instance.direction_label

@@ -2,16 +2,19 @@
 
 from bisect import bisect_left
 from collections.abc import Iterable, Iterator
-from functools import cached_property
+from functools import cached_property, lru_cache
 from itertools import groupby
 from operator import attrgetter
 from typing import NamedTuple
+from uuid import UUID
 
 from road.geometry import KM_DECIMALS, WGS84, MeasuredLine, Position, get_cumulative_lengths_m
-from road.models import RoadSegment
+from road.models import Road, RoadSegment
 
 # A bearing is measured over this distance on each side of its km.
 BEARING_RADIUS_KM = 0.025
+# Lines coincide at a fork. There, a branch must be nearer than the main line by this distance.
+MAIN_LINE_PREFERENCE_M = 3
 
 
 class Carriageway:
@@ -91,11 +94,21 @@ class Carriageways:
         return iter(self._carriageway_by_key.values())
 
     def find_nearest(self, position: Position, *, direction: str | None = None) -> RoadMatch:
-        """Return the nearest point of any line, however distant. The main line wins a tie."""
+        """Return the nearest point of any line, however distant. The road must be imported."""
         matches = [item.project(position) for item in self if direction in {None, item.direction}]
-        # Rounded, because a branch and the main line have the same vertex at their fork.
-        return min(matches, key=lambda match: round(match.distance_m))
+        return min(matches, key=_get_match_cost)
+
+
+def _get_match_cost(match: RoadMatch) -> float:
+    return match.distance_m + (MAIN_LINE_PREFERENCE_M if match.carriageway.branch else 0)
 
 
 def load_carriageways() -> Carriageways:
+    """Return the stored carriageways, which each process builds once for each import."""
+    return _load_revision(Road.objects.values_list("revision", flat=True).first())
+
+
+@lru_cache(maxsize=1)
+def _load_revision(revision: UUID | None) -> Carriageways:
+    """`revision` is the cache key."""
     return Carriageways(RoadSegment.objects.all())

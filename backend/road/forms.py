@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 from django.db.models import BLANK_CHOICE_DASH
+from django.utils.translation import gettext_lazy as _
 
 from road.carriageways import load_carriageways
 from road.labels import format_choice, get_carriageway_choices, parse_choice
@@ -47,7 +48,9 @@ class CarriagewayForm(RoadDataForm):
     `Meta.fields` has `direction` only. `apply_rules` receives both.
     """
 
-    direction = forms.ChoiceField(choices=lambda: [*BLANK_CHOICE_DASH, *get_carriageway_choices()])
+    direction = forms.ChoiceField(
+        label=_("Direction"), choices=lambda: [*BLANK_CHOICE_DASH, *get_carriageway_choices()]
+    )
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
@@ -65,11 +68,11 @@ class MobileCheckpointForm(CarriagewayForm):
         model = Checkpoint
         fields = ["direction", "km", "limit_kmh", "active_from", "active_to"]
         help_texts = {
-            "km": "The position on the map is derived from the km.",
-            "active_to": "Drivers are alerted until this time.",
+            "km": _("The position on the map is derived from the km."),
+            "active_to": _("Drivers are alerted until this time."),
         }
 
     def apply_rules(self, values: FieldValues) -> FieldValues:
         if values["active_to"] is None:
-            raise forms.ValidationError({"active_to": "A mobile checkpoint needs an end time."})
+            raise forms.ValidationError({"active_to": _("A mobile checkpoint needs an end time.")})
         return clean_checkpoint(values, load_carriageways())

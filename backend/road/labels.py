@@ -1,25 +1,27 @@
 """The names of the carriageways on the desk and in mail."""
 
 from django.db import models
+from django.utils.translation import gettext as _
 
 from road.models import MAIN_LINE, Direction, Road
-
-UNKNOWN_CARRIAGEWAY_LABEL = "Direction unknown"
 
 
 def get_carriageway_labels() -> dict[tuple[str, str], str]:
     """Return the label of each (branch, direction), the main line first."""
     road = Road.objects.first()
     if road is None:
-        return {(MAIN_LINE, direction): label for direction, label in Direction.choices}
+        return {}
     labels = {
-        (MAIN_LINE, direction): f"Towards {road.destinations[direction]}"
+        (MAIN_LINE, direction): _("Towards %(destination)s")
+        % {"destination": road.destinations[direction]}
         for direction in Direction.values
     }
     for branch in road.branches:
         for direction in Direction.values:
-            destination = branch["destinations"][direction]
-            labels[branch["name"], direction] = f"Towards {destination} ({branch['name']} branch)"
+            names = {"destination": branch["destinations"][direction], "branch": branch["name"]}
+            labels[branch["name"], direction] = (
+                _("Towards %(destination)s (%(branch)s branch)") % names
+            )
     return labels
 
 
@@ -29,7 +31,7 @@ def build_carriageway_label() -> models.Case:
         models.When(branch=branch, direction=direction, then=models.Value(label))
         for (branch, direction), label in get_carriageway_labels().items()
     ]
-    return models.Case(*cases, default=models.Value(UNKNOWN_CARRIAGEWAY_LABEL))
+    return models.Case(*cases, default=models.Value(_("Direction unknown")))
 
 
 def get_carriageway_choices() -> list[tuple[str, str]]:

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+from django.utils.translation import gettext_lazy as _
 
 ID_MAX_LENGTH = 100
 NAME_MAX_LENGTH = 100
@@ -18,30 +19,30 @@ MAIN_LINE = ""
 
 
 class Direction(models.TextChoices):
-    EAST = "E"
-    WEST = "W"
+    EAST = "E", _("eastbound")
+    WEST = "W", _("westbound")
 
 
 class Source(models.TextChoices):
     """The owner of a record. A road file or feed snapshot replaces only its own records."""
 
-    ROAD_FILE = "road_file", "Road file"
-    FEED = "feed"
-    DESK = "desk"
+    ROAD_FILE = "road_file", _("Road file")
+    FEED = "feed", _("Feed")
+    DESK = "desk", _("Desk")
 
 
 class CheckpointKind(models.TextChoices):
-    FIXED = "fixed"
-    MOBILE = "mobile"
-    AVERAGE_START = "average_start", "Average-speed zone start"
-    AVERAGE_END = "average_end", "Average-speed zone end"
+    FIXED = "fixed", _("Fixed")
+    MOBILE = "mobile", _("Mobile")
+    AVERAGE_START = "average_start", _("Average-speed zone start")
+    AVERAGE_END = "average_end", _("Average-speed zone end")
 
 
 class Fuel(models.TextChoices):
-    PETROL = "petrol"
-    DIESEL = "diesel"
-    LPG = "lpg", "LPG"
-    METHANE = "methane"
+    PETROL = "petrol", _("Petrol")
+    DIESEL = "diesel", _("Diesel")
+    LPG = "lpg", _("LPG")
+    METHANE = "methane", _("Methane")
 
 
 def generate_desk_id() -> str:
@@ -56,6 +57,7 @@ class Road(models.Model):
     provinces = models.JSONField(help_text="Province names, in display order.")
     destinations = models.JSONField(help_text="The destination name of each direction.")
     branches = models.JSONField(default=list, help_text="The name and destinations of each branch.")
+    revision = models.UUIDField(default=uuid4, help_text="Changes with each import.")
 
     def __str__(self) -> str:
         return self.name
@@ -70,7 +72,7 @@ def get_direction_choices() -> list[tuple[str, str]]:
     """Return each direction with the label that drivers know it by, its destination."""
     road = Road.objects.first()
     if road is None:
-        return Direction.choices
+        return [(value, value) for value in Direction.values]
     return [(value, f"Towards {road.destinations[value]}") for value in Direction.values]
 
 
@@ -103,11 +105,13 @@ class RoadPoint(models.Model):
     """A feature at one position of one carriageway."""
 
     id = models.CharField(primary_key=True, max_length=ID_MAX_LENGTH, editable=False)
-    branch = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE)
-    direction = models.CharField(max_length=1, choices=Direction)
+    branch = models.CharField(
+        _("branch"), max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE
+    )
+    direction = models.CharField(_("direction"), max_length=1, choices=Direction)
     km = models.FloatField()
-    lat = models.FloatField("latitude")
-    lng = models.FloatField("longitude")
+    lat = models.FloatField(_("latitude"))
+    lng = models.FloatField(_("longitude"))
 
     class Meta:
         abstract = True
@@ -115,7 +119,9 @@ class RoadPoint(models.Model):
 
     @property
     def km_label(self) -> str:
-        return f"{self.branch} branch km {self.km:.1f}" if self.branch else f"km {self.km:.1f}"
+        if not self.branch:
+            return f"km {self.km:.1f}"
+        return _("km %(km).1f of the %(branch)s branch") % {"km": self.km, "branch": self.branch}
 
 
 class CheckpointQuerySet(models.QuerySet["Checkpoint"]):
@@ -124,41 +130,55 @@ class CheckpointQuerySet(models.QuerySet["Checkpoint"]):
 
 
 class Checkpoint(RoadPoint):
-    kind = models.CharField(max_length=20, choices=CheckpointKind)
+    kind = models.CharField(_("kind"), max_length=20, choices=CheckpointKind)
     limit_kmh = models.PositiveSmallIntegerField(
-        "speed limit (km/h)",
+        _("speed limit (km/h)"),
         validators=[MinValueValidator(SPEED_LIMIT_MIN_KMH), MaxValueValidator(SPEED_LIMIT_MAX_KMH)],
     )
-    active_from = models.DateTimeField(null=True, blank=True)
-    active_to = models.DateTimeField(null=True, blank=True)
-    source = models.CharField(max_length=10, choices=Source, editable=False)
+    active_from = models.DateTimeField(_("active from"), null=True, blank=True)
+    active_to = models.DateTimeField(_("active to"), null=True, blank=True)
+    source = models.CharField(_("source"), max_length=10, choices=Source, editable=False)
 
     objects = CheckpointQuerySet.as_manager()
 
+    class Meta(RoadPoint.Meta):
+        verbose_name = _("checkpoint")
+        verbose_name_plural = _("checkpoints")
+
     def __str__(self) -> str:
-        return f"{self.get_kind_display()} at {self.km_label}"
+        return f"{self.get_kind_display()}, {self.km_label}"
 
 
 class ServiceArea(RoadPoint):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
+    station_id = models.CharField(
+        max_length=ID_MAX_LENGTH,
+        blank=True,
+        help_text="Its id in the national fuel price file, if that differs from `id`.",
+    )
 
     def __str__(self) -> str:
         # Areas on opposite carriageways often share a name.
-        return f"{self.name} ({self.km_label}, {self.get_direction_display().lower()}bound)"
+        return f"{self.name} ({self.km_label}, {self.get_direction_display()})"
 
 
 class FuelPrice(models.Model):
-    service_area = models.ForeignKey(ServiceArea, models.CASCADE, related_name="prices")
-    fuel = models.CharField(max_length=10, choices=Fuel)
+    service_area = models.ForeignKey(
+        ServiceArea, models.CASCADE, related_name="prices", verbose_name=_("service area")
+    )
+    fuel = models.CharField(_("fuel"), max_length=10, choices=Fuel)
     eur_per_litre = models.DecimalField(
-        "price (€ per litre; methane per kg)",
+        _("price (€ per litre; methane per kg)"),
         max_digits=4,
         decimal_places=FUEL_PRICE_DECIMALS,
         validators=[MinValueValidator(FUEL_PRICE_MIN_EUR), MaxValueValidator(FUEL_PRICE_MAX_EUR)],
     )
+    is_attended = models.BooleanField(_("attended service"), default=False)
     updated_at = models.DateTimeField()
 
     class Meta:
+        verbose_name = _("fuel price")
+        verbose_name_plural = _("fuel prices")
         ordering = ["fuel"]
         constraints = [
             models.UniqueConstraint(fields=["service_area", "fuel"], name="unique_fuel_price")

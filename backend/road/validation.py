@@ -9,6 +9,7 @@ from typing import Any
 
 from django.core.exceptions import ValidationError
 from django.utils import timezone
+from django.utils.translation import gettext as _
 
 from road.carriageways import Carriageway, Carriageways
 from road.geometry import KM_DECIMALS, MAX_LATITUDE, MeasuredLine, Position
@@ -33,7 +34,7 @@ def validate_not_in_future(value: datetime) -> None:
 
 def validate_time_window(start: datetime | None, end: datetime | None, *, end_field: str) -> None:
     if start and end and end <= start:
-        raise ValidationError({end_field: "The end time must be later than the start time."})
+        raise ValidationError({end_field: _("The end time must be later than the start time.")})
 
 
 def clean_branch(name: str | None, carriageways: Carriageways) -> str:
@@ -53,14 +54,18 @@ def select_carriageway(values: FieldValues, carriageways: Carriageways) -> Carri
 
 
 def describe_line(branch: str) -> str:
-    return f"the {branch} branch" if branch else "the road"
+    return _("the %(branch)s branch") % {"branch": branch} if branch else _("the road")
 
 
 def clean_km(km: float, carriageway: Carriageway, *, field: str) -> float:
     clamped_km = min(max(km, carriageway.min_km), carriageway.max_km)
     if abs(km - clamped_km) > ROAD_END_TOLERANCE_KM:
-        km_range = f"km {carriageway.min_km:g} to {carriageway.max_km:g}"
-        message = f"km {km:g} is outside {describe_line(carriageway.branch)} ({km_range})."
+        message = _("km %(km)g is outside %(line)s (km %(min_km)g to %(max_km)g).") % {
+            "km": km,
+            "line": describe_line(carriageway.branch),
+            "min_km": carriageway.min_km,
+            "max_km": carriageway.max_km,
+        }
         raise ValidationError({field: message})
     return round(clamped_km, KM_DECIMALS)
 

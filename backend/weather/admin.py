@@ -2,6 +2,7 @@ from django import forms
 from django.contrib import admin
 from django.http import HttpRequest
 from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
 
 from road.admin_base import RoadDataAdmin
 from road.forms import RoadDataForm
@@ -16,7 +17,9 @@ def get_provinces() -> list[str]:
 
 
 class ForecastForm(RoadDataForm):
-    province = forms.ChoiceField(choices=lambda: [(name, name) for name in get_provinces()])
+    province = forms.ChoiceField(
+        label=_("Province"), choices=lambda: [(name, name) for name in get_provinces()]
+    )
 
     class Meta:
         model = Forecast

@@ -1,5 +1,6 @@
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+from django.utils.translation import gettext_lazy as _
 
 from road.models import NAME_MAX_LENGTH
 
@@ -15,29 +16,29 @@ TEMPERATURE_VALIDATORS = [
 
 
 class ForecastIcon(models.TextChoices):
-    SUNNY = "sunny"
-    PARTLY_CLOUDY = "partly_cloudy", "Partly cloudy"
-    CLOUDY = "cloudy"
-    FOG = "fog"
-    SHOWERS = "showers"
-    RAIN = "rain"
-    THUNDERSTORM = "thunderstorm"
-    SNOW = "snow"
+    SUNNY = "sunny", _("Sunny")
+    PARTLY_CLOUDY = "partly_cloudy", _("Partly cloudy")
+    CLOUDY = "cloudy", _("Cloudy")
+    FOG = "fog", _("Fog")
+    SHOWERS = "showers", _("Showers")
+    RAIN = "rain", _("Rain")
+    THUNDERSTORM = "thunderstorm", _("Thunderstorm")
+    SNOW = "snow", _("Snow")
 
 
 class Forecast(models.Model):
-    province = models.CharField(max_length=NAME_MAX_LENGTH)
-    date = models.DateField()
-    icon = models.CharField("conditions", max_length=20, choices=ForecastIcon)
-    min_c = models.FloatField("minimum (°C)", validators=TEMPERATURE_VALIDATORS)
-    max_c = models.FloatField("maximum (°C)", validators=TEMPERATURE_VALIDATORS)
+    province = models.CharField(_("province"), max_length=NAME_MAX_LENGTH)
+    date = models.DateField(_("date"))
+    icon = models.CharField(_("conditions"), max_length=20, choices=ForecastIcon)
+    min_c = models.FloatField(_("minimum (°C)"), validators=TEMPERATURE_VALIDATORS)
+    max_c = models.FloatField(_("maximum (°C)"), validators=TEMPERATURE_VALIDATORS)
     rain_pct = models.PositiveSmallIntegerField(
-        "rain probability (%)", validators=[MaxValueValidator(MAX_RAIN_PCT)]
+        _("rain probability (%)"), validators=[MaxValueValidator(MAX_RAIN_PCT)]
     )
     wind_kmh = models.PositiveSmallIntegerField(
-        "wind (km/h)", validators=[MaxValueValidator(MAX_WIND_KMH)]
+        _("wind (km/h)"), validators=[MaxValueValidator(MAX_WIND_KMH)]
     )
-    updated_at = models.DateTimeField()
+    updated_at = models.DateTimeField(_("updated"))
     feed_digest = models.CharField(
         max_length=32,
         blank=True,
@@ -46,6 +47,8 @@ class Forecast(models.Model):
     )
 
     class Meta:
+        verbose_name = _("forecast")
+        verbose_name_plural = _("forecasts")
         ordering = ["province", "date"]
         constraints = [models.UniqueConstraint(fields=["province", "date"], name="unique_forecast")]
 

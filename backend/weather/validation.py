@@ -2,6 +2,7 @@ import unicodedata
 from collections.abc import Sequence
 
 from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
 
 from road.validation import FieldValues
 
@@ -16,7 +17,7 @@ def clean_forecast(values: FieldValues, provinces: Sequence[str]) -> FieldValues
         message = f"Expected one of {', '.join(provinces)}; received {values['province']!r}."
         raise ValidationError({"province": message})
     if values["min_c"] > values["max_c"]:
-        raise ValidationError({"max_c": "The maximum must not be lower than the minimum."})
+        raise ValidationError({"max_c": _("The maximum must not be lower than the minimum.")})
     return {
         **values,
         "province": province,

@@ -5,6 +5,7 @@ Delta (km 4), Echo (km 10). Direction W leads away from the main line.
 """
 
 from itertools import pairwise
+from uuid import uuid4
 
 import factory
 from django.utils import timezone
@@ -68,7 +69,9 @@ def create_road():
 def create_branch():
     """Add the branch to the test road. Its first segment is `w-north-bravo-delta`."""
     create_segments(BRANCH, BRANCH_JUNCTIONS)
-    Road.objects.update(branches=[{"name": BRANCH, "destinations": {"E": "Alpha", "W": "Echo"}}])
+    Road.objects.update(
+        revision=uuid4(), branches=[{"name": BRANCH, "destinations": {"E": "Alpha", "W": "Echo"}}]
+    )
 
 
 class RoadPointFactory(factory.django.DjangoModelFactory):
