@@ -21,6 +21,16 @@ describe('startTestRuntime', () => {
     expect(position?.km).toBeCloseTo(9.5, 3);
   });
 
+  it('keeps the elapsed time across a restart', async () => {
+    const phone = await startTestRuntime();
+    await phone.advanceTime(MINUTE_MS);
+    const stoppedAtMs = Date.now();
+
+    await phone.restart({ afterMs: DAY_MS });
+
+    expect(Date.now()).toBe(stoppedAtMs + DAY_MS);
+  });
+
   it('keeps the storage across a restart', async () => {
     const phone = await startTestRuntime();
     const { deviceId } = phone.runtime.store;

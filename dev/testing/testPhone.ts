@@ -5,8 +5,8 @@ import { createSettingsStore, type Settings } from '../../src/store/settingsStor
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createMockServer, type MockServer } from '../mock-server/createMockServer';
 import type { MockData } from '../mock-server/mockData';
-import { getKmEachSecond } from './simulatedDrive';
 import { createFix, type FixOptions } from './factories';
+import { getKmEachSecond } from './simulatedDrive';
 import { createTestClock, type StepRunner, type TestClock } from './testClock';
 
 export const TEST_API_BASE_URL = 'http://server.test';
@@ -113,7 +113,10 @@ export async function startTestPhone(
   async function stopRuntime(): Promise<void> {
     await host.unmount?.();
     await clock.perform(phone.runtime.stop);
+    // Clearing the timers also resets the fake clock to its initial time.
+    const nowMs = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
   }
 
   async function emitFix(fixOptions: FixOptions): Promise<void> {
