@@ -145,10 +145,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/planned:
+    get:
+      operationId: listPlannedEvents
+      description: The events that start within seven days, earliest first.
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TrafficEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /feed/version:
     get:
       operationId: getFeedVersion
-      description: The version of /static.
+      description: The version of /static, and the feed sections that are out of date.
       tags:
       - feed
       security:
@@ -730,10 +759,27 @@ components:
       - E
       - W
       type: string
+    EventScope:
+      enum:
+      - carriageway
+      - lane
+      - entry
+      - exit
+      type: string
     EventStatus:
       enum:
       - active
       - cleared
+      type: string
+    EventSubtype:
+      enum:
+      - stopped_vehicle
+      - wrong_way_driver
+      - obstacle
+      - person_or_animal
+      - ice
+      - fog
+      - flooding
       type: string
     EventType:
       enum:
@@ -1017,7 +1063,14 @@ components:
         version:
           type: string
           description: Changes when /static does, camera frames excepted.
+        staleSections:
+          type: array
+          items:
+            type: string
+          description: The feed sections, such as `events`, of which a source has
+            stopped publishing.
       required:
+      - staleSections
       - version
     Forecast:
       type: object
@@ -1480,7 +1533,7 @@ components:
       properties:
         version:
           type: string
-          description: Changes when /static does, camera frames excepted.
+          description: As in /feed/version.
         road:
           $ref: '#/components/schemas/Road'
         segments:
@@ -1511,33 +1564,62 @@ components:
       properties:
         id:
           type: string
+          readOnly: true
         type:
-          $ref: '#/components/schemas/EventType'
+          allOf:
+          - $ref: '#/components/schemas/EventType'
+          readOnly: true
+        subtype:
+          readOnly: true
+          title: Kind of danger
+          oneOf:
+          - $ref: '#/components/schemas/EventSubtype'
+          - $ref: '#/components/schemas/Null'
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/EventScope'
+          readOnly: true
+          title: Affects
+        isHazard:
+          type: boolean
+          description: Whether drivers are warned of the event.
+          readOnly: true
         branch:
           type:
           - string
           - 'null'
           maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          readOnly: true
         startKm:
           type: number
           format: double
+          readOnly: true
         endKm:
           type: number
           format: double
+          readOnly: true
         description:
           type: string
+          readOnly: true
         startedAt:
           type: string
           format: date-time
+          readOnly: true
+          title: Start time
         endsAt:
           type:
           - string
           - 'null'
           format: date-time
+          readOnly: true
+          title: End time
         status:
-          $ref: '#/components/schemas/EventStatus'
+          allOf:
+          - $ref: '#/components/schemas/EventStatus'
+          readOnly: true
       required:
       - branch
       - description
@@ -1545,9 +1627,12 @@ components:
       - endKm
       - endsAt
       - id
+      - isHazard
+      - scope
       - startKm
       - startedAt
       - status
+      - subtype
       - type
     TravelTime:
       type: object
@@ -1561,12 +1646,17 @@ components:
           type: number
           format: double
         speedState:
-          $ref: '#/components/schemas/SpeedState'
+          allOf:
+          - $ref: '#/components/schemas/SpeedState'
+          readOnly: true
         trend:
-          $ref: '#/components/schemas/Trend'
+          allOf:
+          - $ref: '#/components/schemas/Trend'
+          readOnly: true
         updatedAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - freeFlowMinutes
       - minutes

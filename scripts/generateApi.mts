@@ -16,6 +16,15 @@ const nodes = await openapiTS(pathToFileURL('backend/openapi.yaml'), {
   // The default type of an uploaded file is `string`.
   transform: schema =>
     schema.format === 'binary' ? ts.factory.createTypeReferenceNode('Blob') : undefined,
+  // OpenAPI's `readOnly` means "absent from requests", not immutable, so the modifier is dropped.
+  transformProperty: property =>
+    ts.factory.updatePropertySignature(
+      property,
+      undefined,
+      property.name,
+      property.questionToken,
+      property.type,
+    ),
 });
 
 writeFileSync('src/shared/api/schema.ts', COMMENT_HEADER + astToString(nodes));

@@ -11,9 +11,14 @@ from road.serializers import (
 
 class FeedVersionSerializer(serializers.Serializer):
     version = serializers.CharField(help_text="Changes when /static does, camera frames excepted.")
+    staleSections = serializers.ListField(
+        child=serializers.CharField(),
+        help_text="The feed sections, such as `events`, of which a source has stopped publishing.",
+    )
 
 
-class StaticDataSerializer(FeedVersionSerializer):
+class StaticDataSerializer(serializers.Serializer):
+    version = serializers.CharField(help_text="As in /feed/version.")
     road = RoadSerializer()
     segments = RoadSegmentSerializer(many=True)
     checkpoints = CheckpointSerializer(many=True)

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.public_reads import get_cached_response
+from feed.freshness import list_stale_sections
 from feed.health import check_health
 from feed.serializers import FeedVersionSerializer, HealthSerializer, StaticDataSerializer
 from feed.static_data import build_static_data
@@ -15,8 +16,14 @@ from feed.static_data import build_static_data
 class FeedVersionView(APIView):
     @extend_schema(operation_id="getFeedVersion", responses=FeedVersionSerializer)
     def get(self, request: Request) -> HttpResponseBase:
-        """The version of /static."""
-        return get_cached_response(request, lambda: FeedVersionSerializer(build_static_data()).data)
+        """The version of /static, and the feed sections that are out of date."""
+        return get_cached_response(request, self.build_payload)
+
+    def build_payload(self) -> object:
+        version = build_static_data()["version"]
+        return FeedVersionSerializer(
+            {"version": version, "staleSections": list_stale_sections()}
+        ).data
 
 
 class StaticDataView(APIView):

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from django.db.models import Prefetch
 
 from road.models import RoadSegment
-from traffic.models import EventType, SpeedState, TrafficEvent, TravelTime
+from traffic.models import EventScope, EventType, SpeedState, TrafficEvent, TravelTime
 
 # Shorter than the 15 min after which the app shows a travel time as stale, so that sensors take
 # over from a silent source of explicit times without a gap.
@@ -13,7 +13,11 @@ EXPLICIT_TIME_PRECEDENCE = timedelta(minutes=10)
 
 def list_current_travel_times(now: datetime) -> list[TravelTime]:
     """Return the travel time to publish for each segment that has data or is closed."""
-    closures = list(TrafficEvent.objects.filter_active(now).filter(type=EventType.CLOSURE))
+    closures = list(
+        TrafficEvent.objects.filter_active(now).filter(
+            type=EventType.CLOSURE, scope=EventScope.CARRIAGEWAY
+        )
+    )
     segments = RoadSegment.objects.defer("polyline").prefetch_related(
         Prefetch("travel_times", TravelTime.objects.defer("history"))
     )
@@ -48,7 +52,7 @@ def _select_preferred(travel_times: Iterable[TravelTime]) -> TravelTime | None:
 
 def _is_closed_by(segment: RoadSegment, closure: TrafficEvent) -> bool:
     """A closure that ends or starts at a junction leaves the segment on its other side open."""
-    if closure.direction != segment.direction:
+    if (closure.branch, closure.direction) != (segment.branch, segment.direction):
         return False
     low_km, high_km = segment.km_range
     closure_low_km, closure_high_km = sorted((closure.start_km, closure.end_km))

@@ -2,10 +2,9 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.fields import TimestampField
+from core.serializers import ReadOnlyModelSerializer
 from road.fields import BranchField
-from road.models import Direction
-from traffic.models import EventStatus, EventType, SpeedState, Trend
+from traffic.models import TrafficEvent, TravelTime
 
 MINUTES_DECIMALS = 1
 MIN_PUBLISHED_MINUTES = 0.1
@@ -17,23 +16,33 @@ class MinutesField(serializers.Field):
         return max(round(value, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)
 
 
-class TrafficEventSerializer(serializers.Serializer):
-    id = serializers.CharField()
-    type = serializers.ChoiceField(EventType.choices)
+class TrafficEventSerializer(ReadOnlyModelSerializer):
     branch = BranchField()
-    direction = serializers.ChoiceField(Direction.choices)
-    startKm = serializers.FloatField(source="start_km")
-    endKm = serializers.FloatField(source="end_km")
-    description = serializers.CharField()
-    startedAt = TimestampField(source="started_at")
-    endsAt = TimestampField(source="ends_at", allow_null=True)
-    status = serializers.ChoiceField(EventStatus.choices)
+
+    class Meta:
+        model = TrafficEvent
+        fields = [
+            "id",
+            "type",
+            "subtype",
+            "scope",
+            "isHazard",
+            "branch",
+            "direction",
+            "startKm",
+            "endKm",
+            "description",
+            "startedAt",
+            "endsAt",
+            "status",
+        ]
 
 
-class TravelTimeSerializer(serializers.Serializer):
+class TravelTimeSerializer(ReadOnlyModelSerializer):
     segmentId = serializers.CharField(source="segment_id")
     minutes = MinutesField()
     freeFlowMinutes = MinutesField(source="effective_free_flow_minutes")
-    speedState = serializers.ChoiceField(SpeedState.choices, source="speed_state")
-    trend = serializers.ChoiceField(Trend.choices)
-    updatedAt = TimestampField(source="updated_at")
+
+    class Meta:
+        model = TravelTime
+        fields = ["segmentId", "minutes", "freeFlowMinutes", "speedState", "trend", "updatedAt"]

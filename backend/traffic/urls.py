@@ -1,8 +1,9 @@
-from django.urls import path
+from core.routers import ApiRouter
+from traffic.views import EventViewSet, PlannedEventViewSet, TravelTimeViewSet
 
-from traffic.views import EventListView, TravelTimeListView
+router = ApiRouter()
+router.register("events", EventViewSet, basename="event")
+router.register("events/planned", PlannedEventViewSet, basename="planned-event")
+router.register("traveltimes", TravelTimeViewSet)
 
-urlpatterns = [
-    path("events", EventListView.as_view()),
-    path("traveltimes", TravelTimeListView.as_view()),
-]
+urlpatterns = router.urls

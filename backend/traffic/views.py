@@ -1,31 +1,40 @@
-from django.http import HttpResponseBase
+from django.db.models import QuerySet
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema
-from rest_framework.request import Request
-from rest_framework.views import APIView
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.viewsets import GenericViewSet
 
-from core.public_reads import get_cached_response
-from traffic.models import TrafficEvent
+from core.viewsets import CachedListMixin
+from traffic.models import TrafficEvent, TravelTime
 from traffic.selectors import list_current_travel_times
 from traffic.serializers import TrafficEventSerializer, TravelTimeSerializer
 
 
-class EventListView(APIView):
-    @extend_schema(operation_id="listEvents", responses=TrafficEventSerializer(many=True))
-    def get(self, request: Request) -> HttpResponseBase:
-        """The events that have started, have not ended and are not cleared."""
-        return get_cached_response(request, self.build_payload)
+@extend_schema_view(list=extend_schema(operation_id="listEvents"))
+class EventViewSet(CachedListMixin, GenericViewSet):
+    """The events that have started, have not ended and are not cleared."""
 
-    def build_payload(self) -> object:
-        events = TrafficEvent.objects.filter_active(timezone.now())
-        return TrafficEventSerializer(events, many=True).data
+    serializer_class = TrafficEventSerializer
+
+    def get_queryset(self) -> QuerySet[TrafficEvent]:
+        return TrafficEvent.objects.filter_active(timezone.now())
 
 
-class TravelTimeListView(APIView):
-    @extend_schema(operation_id="listTravelTimes", responses=TravelTimeSerializer(many=True))
-    def get(self, request: Request) -> HttpResponseBase:
-        """The latest travel time of each segment that has ever had data or is closed."""
-        return get_cached_response(request, self.build_payload)
+@extend_schema_view(list=extend_schema(operation_id="listPlannedEvents"))
+class PlannedEventViewSet(CachedListMixin, GenericViewSet):
+    """The events that start within seven days, earliest first."""
 
-    def build_payload(self) -> object:
-        return TravelTimeSerializer(list_current_travel_times(timezone.now()), many=True).data
+    serializer_class = TrafficEventSerializer
+
+    def get_queryset(self) -> QuerySet[TrafficEvent]:
+        return TrafficEvent.objects.filter_planned(timezone.now()).order_by("started_at", "id")
+
+
+@extend_schema_view(list=extend_schema(operation_id="listTravelTimes"))
+class TravelTimeViewSet(CachedListMixin, GenericViewSet):
+    """The latest travel time of each segment that has ever had data or is closed."""
+
+    queryset = TravelTime.objects.none()
+    serializer_class = TravelTimeSerializer
+
+    def get_queryset(self) -> list[TravelTime]:  # type: ignore[override]
+        return list_current_travel_times(timezone.now())

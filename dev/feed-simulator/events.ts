@@ -105,6 +105,9 @@ export function getRecurringEvents(segments: RoadSegment[], nowMs: number): Traf
     return {
       id: `${type}-${occurrence}`,
       type,
+      subtype: null,
+      scope: 'carriageway',
+      isHazard: type === 'accident' || type === 'queue',
       description,
       branch: null,
       ...getStretch(segments, locateSite(segments, event), event.lengthKm),
@@ -124,6 +127,9 @@ export function createManualAccident(
   return {
     id: `manual-accident-${nowMs}`,
     type: 'accident',
+    subtype: null,
+    scope: 'carriageway',
+    isHazard: true,
     description: 'Collision, left lane blocked.',
     branch: null,
     ...getStretch(segments, point, MANUAL_ACCIDENT_LENGTH_KM),

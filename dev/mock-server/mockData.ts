@@ -21,6 +21,8 @@ export interface MockData {
   cameras: Camera[];
   serviceAreas: ServiceArea[];
   events: TrafficEvent[];
+  plannedEvents: TrafficEvent[];
+  staleSections: string[];
   travelTimes: TravelTime[];
   forecasts: Forecast[];
   /** The mock serves one device: it requires `X-Device-Id`, but does not separate devices. */
@@ -39,6 +41,8 @@ export function createMockData(overrides: Partial<MockData> = {}): MockData {
     cameras: [],
     serviceAreas: [],
     events: [],
+    plannedEvents: [],
+    staleSections: [],
     travelTimes: createTravelTimes(),
     forecasts: createForecasts(),
     reports: [],

@@ -47,7 +47,10 @@ export function createRoadRoutes(data: MockData): Hono {
   }
 
   routes.get('/feed/version', context =>
-    sendWithEtag(context, { version: getStaticData(data).version }),
+    sendWithEtag(context, {
+      version: getStaticData(data).version,
+      staleSections: data.staleSections,
+    }),
   );
   routes.get('/static', context => sendWithEtag(context, getStaticData(data)));
   routes.get('/traveltimes', context => sendWithEtag(context, data.travelTimes));
@@ -60,6 +63,7 @@ export function createRoadRoutes(data: MockData): Hono {
     );
     return sendWithEtag(context, activeEvents);
   });
+  routes.get('/events/planned', context => sendWithEtag(context, data.plannedEvents));
 
   routes.get('/cameras/:id/frames', context => {
     const camera = findCamera(context.req.param('id'));

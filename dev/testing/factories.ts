@@ -148,10 +148,15 @@ export function createStaticData(overrides: Partial<StaticData> = {}): StaticDat
 
 /** Without `endKm`, the event is at a single point. */
 export function createEvent(overrides: Partial<TrafficEvent> = {}): TrafficEvent {
-  const { type = 'accident', direction = 'W', startKm = 12 } = overrides;
+  const { type = 'accident', subtype = null, scope = 'carriageway' } = overrides;
+  const { direction = 'W', startKm = 12 } = overrides;
+  const isLaneClosed = type === 'closure' && (scope === 'carriageway' || scope === 'lane');
   return {
     id: `${type}-${direction}-${startKm}`,
     type,
+    subtype,
+    scope,
+    isHazard: type === 'accident' || type === 'queue' || isLaneClosed || subtype !== null,
     branch: null,
     direction,
     startKm,

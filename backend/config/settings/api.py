@@ -31,7 +31,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "CheckpointKind": "road.models.CheckpointKind",
         "Direction": "road.models.Direction",
+        "EventScope": "traffic.models.EventScope",
         "EventStatus": "traffic.models.EventStatus",
+        "EventSubtype": "traffic.models.EventSubtype",
         "EventType": "traffic.models.EventType",
         "ForecastIcon": "weather.models.ForecastIcon",
         "Fuel": "road.models.Fuel",

@@ -184,9 +184,17 @@ class TestClosures:
         assert read_travel_time()["updatedAt"] == format_time(get_time(minutes=-20))
 
     @pytest.mark.parametrize(
-        "values", [{"type": "closure", "status": "cleared"}, {"type": "queue"}]
+        "values",
+        [
+            {"type": "closure", "status": "cleared"},
+            {"type": "closure", "scope": "lane"},
+            {"type": "closure", "scope": "entry"},
+            {"type": "closure", "scope": "exit"},
+            {"type": "closure", "branch": "Delta"},
+            {"type": "queue"},
+        ],
     )
-    def test_only_an_active_closure_closes_a_segment(self, values):
+    def test_only_an_active_closure_of_its_carriageway_closes_a_segment(self, values):
         store_reading()
         TrafficEventFactory(**values)
 

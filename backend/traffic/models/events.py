@@ -1,0 +1,118 @@
+from datetime import datetime, timedelta
+from typing import Self
+
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext, pgettext_lazy
+from django.utils.translation import gettext_lazy as _
+
+from road.models import ID_MAX_LENGTH, MAIN_LINE, NAME_MAX_LENGTH, Direction, Source
+
+DESCRIPTION_MAX_LENGTH = 500
+PLANNING_HORIZON = timedelta(days=7)
+
+
+class EventType(models.TextChoices):
+    ACCIDENT = "accident", _("Accident")
+    QUEUE = "queue", _("Queue")
+    ROADWORK = "roadwork", _("Roadwork")
+    CLOSURE = "closure", _("Closure")
+    WEATHER = "weather", _("Weather")
+    OTHER = "other", _("Other")
+
+
+class EventScope(models.TextChoices):
+    CARRIAGEWAY = "carriageway", _("Carriageway")
+    LANE = "lane", _("Lane")
+    ENTRY = "entry", _("Entry ramp")
+    EXIT = "exit", _("Exit ramp")
+
+
+class EventSubtype(models.TextChoices):
+    STOPPED_VEHICLE = "stopped_vehicle", _("Stopped vehicle")
+    WRONG_WAY_DRIVER = "wrong_way_driver", _("Wrong-way driver")
+    OBSTACLE = "obstacle", _("Object on the road")
+    PERSON_OR_ANIMAL = "person_or_animal", _("Person or animal")
+    ICE = "ice", _("Ice")
+    FOG = "fog", _("Fog")
+    FLOODING = "flooding", _("Flooding")
+
+
+class EventStatus(models.TextChoices):
+    ACTIVE = "active", pgettext_lazy("event", "Active")
+    CLEARED = "cleared", pgettext_lazy("event", "Cleared")
+
+
+class TrafficEventQuerySet(models.QuerySet["TrafficEvent"]):
+    def filter_active(self, now: datetime) -> Self:
+        """Keep the events that have started, have not ended and are not cleared."""
+        return self.filter(status=EventStatus.ACTIVE, started_at__lte=now).exclude(ends_at__lte=now)
+
+    def filter_planned(self, now: datetime) -> Self:
+        """Keep the events that start within PLANNING_HORIZON and are not cleared."""
+        return self.filter(
+            status=EventStatus.ACTIVE, started_at__gt=now, started_at__lte=now + PLANNING_HORIZON
+        )
+
+
+class TrafficEvent(models.Model):
+    """`start_km` to `end_km` runs in driving order."""
+
+    id = models.CharField(primary_key=True, max_length=ID_MAX_LENGTH, editable=False)
+    type = models.CharField(_("type"), max_length=10, choices=EventType)
+    subtype = models.CharField(
+        _("kind of danger"), max_length=20, choices=EventSubtype, null=True, blank=True
+    )
+    scope = models.CharField(
+        _("affects"), max_length=20, choices=EventScope, default=EventScope.CARRIAGEWAY
+    )
+    branch = models.CharField(
+        _("branch"), max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE
+    )
+    direction = models.CharField(_("direction"), max_length=1, choices=Direction)
+    start_km = models.FloatField(_("start km"))
+    end_km = models.FloatField(_("end km"))
+    description = models.TextField(_("description"), max_length=DESCRIPTION_MAX_LENGTH, blank=True)
+    started_at = models.DateTimeField(_("start time"), default=timezone.now)
+    ends_at = models.DateTimeField(_("end time"), null=True, blank=True)
+    status = models.CharField(
+        _("status"), max_length=10, choices=EventStatus, default=EventStatus.ACTIVE, db_index=True
+    )
+    source = models.CharField(_("source"), max_length=10, choices=Source, editable=False)
+    feed_digest = models.CharField(
+        max_length=32,
+        blank=True,
+        editable=False,
+        help_text="Digest of the event's record in the latest feed snapshot; empty if absent.",
+    )
+
+    objects = TrafficEventQuerySet.as_manager()
+
+    class Meta:
+        verbose_name = _("event")
+        verbose_name_plural = _("events")
+        ordering = ["branch", "direction", "start_km", "id"]
+
+    def __str__(self) -> str:
+        name = self.get_subtype_display() or self.get_type_display()
+        return gettext("%(name)s at km %(km)s") % {"name": name, "km": f"{self.start_km:g}"}
+
+    @property
+    def is_hazard(self) -> bool:
+        """Whether drivers are warned of the event."""
+        if self.subtype or self.type in (EventType.ACCIDENT, EventType.QUEUE):
+            return True
+        is_on_main_lanes = self.scope in (EventScope.CARRIAGEWAY, EventScope.LANE)
+        return self.type == EventType.CLOSURE and is_on_main_lanes
+
+
+class RoadAlert(models.Model):
+    """Records that a currently active event has been broadcast, and as which type."""
+
+    event = models.OneToOneField(
+        TrafficEvent, models.CASCADE, primary_key=True, related_name="alert"
+    )
+    event_type = models.CharField(max_length=10, choices=EventType)
+
+    def __str__(self) -> str:
+        return f"Alert for {self.event_id}"
