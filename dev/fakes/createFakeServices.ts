@@ -1,4 +1,4 @@
-import type { Services } from '../../src/shared/services';
+import type { MapComponents, Services } from '../../src/shared/services';
 import {
   createFakeCallState,
   createFakeNotifications,
@@ -19,7 +19,12 @@ import { createFakeForegroundService, createFakeLocation, createFakePermissions 
 import { createFakePhotos } from './photos';
 import { createFakeSocketServices } from './socket';
 
-type FakeServicesOptions = Pick<Services, 'apiBaseUrl' | 'fetch' | 'map'>;
+interface FakeServicesOptions extends Pick<Services, 'apiBaseUrl' | 'fetch'> {
+  /** Null for a runtime that renders no screen. */
+  map: MapComponents | null;
+}
+
+const EMPTY_MAP: MapComponents = { MapView: () => null, Polyline: () => null, Marker: () => null };
 
 /**
  * A phone in the foreground, online and in English, with every permission granted.
@@ -37,7 +42,7 @@ export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptio
   return {
     apiBaseUrl,
     fetch: fetchWhenConnected,
-    map,
+    map: map ?? EMPTY_MAP,
     network,
     appState: createFakeAppState(),
     callState: createFakeCallState(),

@@ -7,7 +7,7 @@ import { SECOND_MS } from '../../src/shared/constants/units';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createInitialState, type InitialRoute } from '../testing/initialState';
 import type { UntimedFix } from '../testing/simulatedDrive';
-import { previewMap } from './map';
+import { previewMap, previewSvgMap } from './map';
 import { renderPhone } from './phone/renderPhone';
 
 type StoredState<Name extends 'settings' | 'commute' | 'reports' | 'rescue'> = Partial<
@@ -26,7 +26,7 @@ export interface LaunchOptions {
   permissions?: Partial<Permissions>;
   isOnline?: boolean;
   /** False simulates a build without a Maps key. */
-  hasMap?: boolean;
+  hasMapsKey?: boolean;
 }
 
 export interface LaunchedPhone {
@@ -67,11 +67,11 @@ async function launchApp(
   language: Language,
   options: LaunchOptions,
 ): Promise<LaunchedPhone> {
-  const { route, permissions = {}, isOnline = true, hasMap = true } = options;
+  const { route, permissions = {}, isOnline = true, hasMapsKey = true } = options;
   const fakes = createFakeServices({
     apiBaseUrl,
     fetch: request => fetch(request),
-    map: hasMap ? previewMap : null,
+    map: hasMapsKey ? previewMap : previewSvgMap,
   });
   fakes.locale.languageCodes = [language];
   fakes.network.setConnected(isOnline);

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/app/App';
+import { createSvgMap } from '../../src/shared/components/svgMap/createSvgMap';
 import { createFakeMap, type FakeMap } from '../fakes/map';
 import { createInitialState, type InitialRoute } from './initialState';
 import { startTestPhone, type TestPhone, type TestPhoneOptions } from './testPhone';
@@ -15,7 +16,7 @@ interface RenderAppOptions extends TestPhoneOptions {
   /** Opens on this route, above Home. Without it, the app chooses its first screen. */
   route?: InitialRoute;
   /** False simulates a build without a Maps key. */
-  hasMap?: boolean;
+  hasMapsKey?: boolean;
 }
 
 export interface RenderedApp extends TestPhone {
@@ -35,12 +36,12 @@ function getPressTarget(target: string | RegExp | Element): Element {
 
 /** The real app on fakes, the mock server and fake timers. Query it through `screen`. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  const { route, hasMap = true } = options;
+  const { route, hasMapsKey = true } = options;
   const map = createFakeMap();
   let unmountApp: (() => void) | undefined;
 
   const phone = await startTestPhone(options, {
-    map: hasMap ? map : null,
+    map: hasMapsKey ? map : createSvgMap(image => ({ uri: image })),
     runStep: step => act(step),
     mount: runtime => {
       const initialState = route && createInitialState(route);

@@ -81,8 +81,8 @@ test('home with long names, a closure and many events', async ({ app }) => {
 });
 
 test('home without a Maps key', async ({ app }) => {
-  await app.open({ hasMap: false });
-  await app.capture('home-no-map');
+  await app.open({ hasMapsKey: false });
+  await app.capture('home-no-maps-key');
 });
 
 for (const [name, selection] of Object.entries(SHEETS)) {

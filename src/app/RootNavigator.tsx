@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   type InitialState,
@@ -29,6 +28,7 @@ import { CommutePickerScreen } from '../features/travelTimes/screens/CommutePick
 import { TravelTimesScreen } from '../features/travelTimes/screens/TravelTimesScreen';
 import { WeatherScreen } from '../features/weather/screens/WeatherScreen';
 import { useSettings } from '../hooks/useAppStore';
+import { SheetHost } from '../shared/components/SheetHost';
 import { ToastHost } from '../shared/components/Toast';
 import { colors } from '../shared/constants/theme';
 import type { RootStackParamList } from '../shared/types/navigation';
@@ -46,7 +46,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <>
-      <PortalProvider>
+      <SheetHost>
         <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
           <Stack.Navigator
             screenOptions={{ headerShown: false, orientation: 'portrait_up', animation }}
@@ -80,7 +80,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             )}
           </Stack.Navigator>
         </NavigationContainer>
-      </PortalProvider>
+      </SheetHost>
       <ToastHost />
       <AlertOverlay />
     </>

@@ -9,7 +9,7 @@ import { linking } from './linking';
 import { locale } from './locale';
 import { location } from './location';
 import { logger } from './logger';
-import { googleMap } from './map';
+import { googleMap, svgMap } from './map';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { permissions } from './permissions';
@@ -33,7 +33,7 @@ export function createServices(): Services {
     locale,
     location,
     logger,
-    map: hasMapsKey() ? googleMap : null,
+    map: hasMapsKey() ? googleMap : svgMap,
     network: createNetworkService(),
     notifications: createNotificationService(),
     permissions,

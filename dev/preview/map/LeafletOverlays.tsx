@@ -6,17 +6,11 @@ import { getMarkerImageSizeDp } from '../../../src/shared/constants/markerImages
 import { useRequiredContext } from '../../../src/shared/hooks/useRequiredContext';
 import type { MapMarkerProps, MapPolylineProps } from '../../../src/shared/services';
 import { LeafletMapContext } from './LeafletMapView';
+import { getMarkerUrl } from './markerUrls';
 
 const OVERLAY_PANE_Z_INDEX = 400;
 /** Leaflet adds a marker's vertical position, in pixels, to its `zIndexOffset`. */
 const MARKER_Z_INDEX_STEP = 10_000;
-
-const IMAGE_DIRECTORY = '../../../src/assets/markers';
-const IMAGE_URLS = import.meta.glob<string>('../../../src/assets/markers/*@3x.png', {
-  eager: true,
-  import: 'default',
-  query: '?url',
-});
 
 /** Leaflet orders polylines by pane, so each `zIndex` has its own. */
 function getPolylinePane(map: L.Map, zIndex: number): string {
@@ -75,7 +69,7 @@ export function LeafletMarker({
 
   return createPortal(
     <img
-      src={IMAGE_URLS[`${IMAGE_DIRECTORY}/${image}@3x.png`]}
+      src={getMarkerUrl(image)}
       alt={label}
       draggable={false}
       style={{ width: sizeDp, rotate: `${rotationDeg}deg` }}

@@ -44,6 +44,12 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone draws no outline around a focused field. */
+input,
+textarea {
+  outline: none;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the padding that is read from it. */
 [style*='safe-area-inset'] {
   padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;

@@ -1,3 +1,5 @@
+import { MARKER_SOURCES } from '../../assets/markers';
+import { createSvgMap } from '../../shared/components/svgMap/createSvgMap';
 import type { MapComponents } from '../../shared/services';
 import { GoogleMapView } from './GoogleMapView';
 import { GoogleMarker, GooglePolyline } from './GoogleOverlays';
@@ -8,3 +10,5 @@ export const googleMap: MapComponents = {
   Polyline: GooglePolyline,
   Marker: GoogleMarker,
 };
+
+export const svgMap = createSvgMap(image => MARKER_SOURCES[image]);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
+import { colors, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +20,7 @@ export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElem
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text color={color} style={styles.label}>
+        <Text variant="noteStrong" color={color}>
           {label}
         </Text>
       </View>
@@ -34,12 +34,11 @@ const styles = StyleSheet.create({
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,
   },
   selected: { borderColor: colors.accent, backgroundColor: getTint(colors.accent) },
-  label: { fontFamily: fonts.semiBold, fontSize: 15 },
 });

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  halo: { padding: 18, marginBottom: spacing.xs, borderRadius: radii.round },
+  halo: { padding: spacing.lg, marginBottom: spacing.xs, borderRadius: radii.round },
   text: { textAlign: 'center' },
   action: { minWidth: 200, marginTop: spacing.lg },
 });

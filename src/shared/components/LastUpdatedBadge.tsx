@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../constants/theme';
+import { colors, radii, spacing } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import { useNowMs } from '../hooks/useNowMs';
 import { Icon } from './Icon';
@@ -27,9 +27,9 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: 3,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,

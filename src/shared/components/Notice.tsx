@@ -24,10 +24,10 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: getTint(color) }]}>
       <Icon name={icon} size={20} color={color} />
       <View style={styles.content}>
-        <Text style={styles.message}>{message}</Text>
+        <Text variant="note">{message}</Text>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="rowTitle" color={colors.accent} style={styles.message}>
+            <Text variant="noteStrong" color={colors.accent}>
               {action.label}
             </Text>
           </Touchable>
@@ -40,7 +40,6 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.field },
   content: { flex: 1 },
-  message: { fontSize: 15, lineHeight: 21 },
   action: {
     minHeight: MIN_TOUCH_TARGET_DP,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii } from '../constants/theme';
+import { radii, spacing } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
 import type { RoadSection, SectionState } from '../types/traffic';
 
@@ -42,6 +42,6 @@ export function SectionBar({ sections }: { sections: RoadSection[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, flexDirection: 'row', gap: 2 },
+  bar: { height: 8, flexDirection: 'row', gap: spacing.xxs },
   range: { flexBasis: 4, flexShrink: 1, borderRadius: radii.round },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
+import { colors, getTint, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
 import { MAX_NARROW_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,6 +34,7 @@ export function SegmentedControl<Value>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
+                variant="noteStrong"
                 numberOfLines={2}
                 maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
                 color={isSelected ? colors.accent : colors.textSecondary}
@@ -55,9 +56,9 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.field,
   },
   selected: { backgroundColor: getTint(colors.accent) },
-  label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 18, textAlign: 'center' },
+  label: { textAlign: 'center' },
 });

@@ -5,13 +5,15 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MOTION_DURATION_MS, radii, spacing, withOpacity } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { SheetHostContext } from './SheetHost';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
@@ -59,7 +61,16 @@ interface SheetProps {
  */
 export function Sheet({ onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const contentRef = useRef<View>(null);
+  const registerSheet = useRequiredContext(SheetHostContext, 'SheetHostContext');
+  useEffect(registerSheet, [registerSheet]);
   useBackButton(onClose);
+
+  function moveScreenReaderFocus(snapIndex: number): void {
+    if (snapIndex >= 0 && contentRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+    }
+  }
 
   return (
     // Not BottomSheetModal, which stays on screen when it is unmounted before it has opened.
@@ -68,12 +79,17 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
         {...BASE_SHEET_PROPS}
         backdropComponent={SheetBackdrop}
         topInset={insets.top}
+        onChange={moveScreenReaderFocus}
         onClose={onClose}
       >
-        <BottomSheetScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {children}
+        <BottomSheetScrollView>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {children}
+          </View>
         </BottomSheetScrollView>
       </BottomSheet>
     </Portal>

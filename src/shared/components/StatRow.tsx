@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, numberSizes, radii, spacing } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { NumberText } from './NumberText';
 import { MAX_NARROW_FONT_SCALE, Text } from './Text';
@@ -24,7 +24,11 @@ export function StatRow({ stats, style }: StatRowProps): ReactElement {
       {stats.map(({ icon, value, label }) => (
         <View key={label} accessible style={[styles.stat, stats.length === 2 && styles.half]}>
           <Icon name={icon} size={22} color={colors.accent} />
-          <NumberText value={value} size={22} maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE} />
+          <NumberText
+            value={value}
+            size={numberSizes.sm}
+            maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
+          />
           <Text
             variant="caption"
             color={colors.textSecondary}
@@ -43,11 +47,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: spacing.xs,
-    padding: 10,
+    padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  stat: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
+  stat: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xxs },
   // Three columns share the width by content instead, because a km range needs more than a third.
   half: { flexBasis: 0 },
   label: { textAlign: 'center' },

@@ -26,10 +26,9 @@ export function StatusSteps({ labels, currentIndex, color }: StatusStepsProps): 
         <View key={label} aria-hidden style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && { backgroundColor: color }]} />
           <Text
-            variant="caption"
+            variant="footnote"
             color={index === currentIndex ? colors.text : colors.textMuted}
             maxFontSizeMultiplier={1}
-            style={styles.label}
           >
             {label}
           </Text>
@@ -41,7 +40,6 @@ export function StatusSteps({ labels, currentIndex, color }: StatusStepsProps): 
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, gap: 6 },
+  step: { flex: 1, gap: spacing.xs },
   bar: { height: 5, borderRadius: radii.round, backgroundColor: colors.border },
-  label: { fontSize: 13 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from '
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, fonts, radii, spacing } from '../constants/theme';
+import { colors, radii, spacing, typography } from '../constants/theme';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { FocusedFieldContext } from './FormScreen';
 import { SectionLabel } from './SectionLabel';
@@ -119,11 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: 17,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...typography.input,
   },
   prefixedInput: { paddingLeft: spacing.sm },
   // The limit keeps the whole field visible above the keyboard of a small phone.

@@ -27,7 +27,7 @@ export const mapColors = {
   road: '#2A3759',
 } as const;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { field: 12, card: 16, sheet: 24, round: 999 } as const;
 
@@ -45,11 +45,16 @@ export const fonts = {
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 37 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 29 },
+  subtitle: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   rowTitle: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fonts.regular, fontSize: 17 },
+  note: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
+  noteStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
+  footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
   label: {
     fontFamily: fonts.semiBold,
     fontSize: 13,
@@ -57,6 +62,17 @@ export const typography = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+} as const;
+
+/** The font sizes of `NumberText`. */
+export const numberSizes = {
+  xs: 16,
+  sm: 21,
+  md: 24,
+  lg: 28,
+  xl: 32,
+  xxl: 40,
+  display: 62,
 } as const;
 
 const TINT_OPACITY = 0.14;

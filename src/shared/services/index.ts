@@ -40,8 +40,7 @@ export interface Services {
   locale: LocaleService;
   location: LocationService;
   logger: Logger;
-  /** Null when the build has no Maps key. */
-  map: MapComponents | null;
+  map: MapComponents;
   network: NetworkService;
   notifications: NotificationService;
   permissions: PermissionService;

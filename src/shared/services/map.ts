@@ -39,6 +39,14 @@ export interface MapMarkerProps {
   onPress?: () => void;
 }
 
+export const MAP_LABEL_SIZE_DP = { width: 76, height: 34 } as const;
+
+export interface MapLabelProps {
+  /** The text is centred on this point, within `MAP_LABEL_SIZE_DP`. */
+  coordinates: Coordinates;
+  text: string;
+}
+
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialCamera: MapCamera;
@@ -56,4 +64,6 @@ export interface MapComponents {
   MapView: ComponentType<MapViewProps>;
   Polyline: ComponentType<MapPolylineProps>;
   Marker: ComponentType<MapMarkerProps>;
+  /** Present on a map that has no place names of its own. */
+  Label?: ComponentType<MapLabelProps>;
 }

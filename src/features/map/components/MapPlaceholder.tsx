@@ -38,7 +38,7 @@ function MapMessage(props: MapMessageProps): ReactElement {
   );
 }
 
-/** Fills the map's area while there is no road to draw, or no map to draw it on. */
+/** Fills the map's area while there is no road to draw. */
 export function MapPlaceholder({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const staticDataQuery = useStaticDataQuery();
@@ -49,8 +49,8 @@ export function MapPlaceholder({ isCompact }: { isCompact: boolean }): ReactElem
       <MapMessage
         icon="map-marker-off-outline"
         color={colors.textMuted}
-        title={t('map.unavailable.title')}
-        message={t('map.unavailable.message')}
+        title={t('map.noRoad.title')}
+        message={t('map.noRoad.message')}
         isCompact={isCompact}
       />
     );

@@ -29,11 +29,11 @@ export function HomeScreen(): ReactElement {
   const [sheetHeightDp, setSheetHeightDp] = useState(ESTIMATED_SHEET_HEIGHT_DP);
 
   const isSheetOpen = selectedItem !== undefined;
-  const hasMap = map !== null && staticData !== undefined && staticData.segments.length > 0;
+  const hasRoad = staticData !== undefined && staticData.segments.length > 0;
 
   return (
     <View onLayout={layout.onScreenLayout} style={styles.screen}>
-      {hasMap && (
+      {hasRoad && (
         <RoadMap
           map={map}
           staticData={staticData}
@@ -48,11 +48,11 @@ export function HomeScreen(): ReactElement {
       )}
       <HomeHeader isSheetOpen={isSheetOpen} onLayout={layout.onHeaderLayout} />
       <View style={styles.mapArea}>
-        {!hasMap && <MapPlaceholder isCompact={layout.isCompact} />}
+        {!hasRoad && <MapPlaceholder isCompact={layout.isCompact} />}
       </View>
       <MapButtons
         isSheetOpen={isSheetOpen}
-        locateButton={hasMap && <LocateButton focus={focus} onFocusChange={setFocus} />}
+        locateButton={hasRoad && <LocateButton focus={focus} onFocusChange={setFocus} />}
       />
       <View onLayout={layout.onFooterLayout}>
         {isSheetOpen ? (
