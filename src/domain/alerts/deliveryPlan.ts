@@ -8,10 +8,10 @@ interface DeliveryConditions {
 }
 
 /** How one alert reaches the driver, besides the overlay and the vibration. */
-interface DeliveryPlan {
+export interface DeliveryPlan {
   channel: NotificationChannel | null;
   shouldPlayTone: boolean;
-  /** The channel on which the notification is shown again if the player fails. */
+  /** The channel on which the notification is shown if the player fails. */
   fallbackChannel: NotificationChannel | null;
   shouldSpeak: boolean;
 }
@@ -30,7 +30,7 @@ export function getDeliveryPlan(tone: Tone, conditions: DeliveryConditions): Del
   return {
     channel: isForeground ? null : 'silent',
     shouldPlayTone: soundOn,
-    fallbackChannel: isForeground ? null : tone,
+    fallbackChannel: soundOn ? tone : null,
     shouldSpeak: soundOn && spokenAlerts,
   };
 }

@@ -1,17 +1,11 @@
-import { getDeliveryPlan } from '../../domain/alerts/deliveryPlan';
+import { type DeliveryPlan, getDeliveryPlan } from '../../domain/alerts/deliveryPlan';
 import type { FiredAlert } from '../../domain/alerts/types';
-import { SECOND_MS } from '../../shared/constants/units';
 import type { NotificationChannel, Tone } from '../../shared/services';
-import { rejectAfterTimeout } from '../../shared/utils/rejectAfterTimeout';
 import { getLanguage } from '../../store/settingsStore';
 import type { RuntimeContext } from '../context';
 import { type AlertTexts, getAlertTexts } from './alertTexts';
 import type { Notifier } from './notifier';
 import { attemptCall, createTaskQueue } from './serviceCalls';
-
-const CALL_STATE_TIMEOUT_MS = 500;
-const TONE_TIMEOUT_MS = 5 * SECOND_MS;
-const SPEECH_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface AlertDelivery {
   /** Delivers the alert after the tones of earlier ones have ended. */
@@ -50,23 +44,17 @@ export function createAlertDelivery(
 
   async function detectCall(): Promise<boolean> {
     try {
-      return await rejectAfterTimeout(
-        services.callState.isCallActive(),
-        CALL_STATE_TIMEOUT_MS,
-        'Call state',
-      );
+      return await services.callState.isCallActive();
     } catch (error) {
       logger.warn('Cannot read the call state', error);
-      // A call in progress usually hides the app, and the call path is the louder one.
+      // A call usually hides the app. Assuming one adds the notification's sound to the tone.
       return !store.session.getState().isForeground;
     }
   }
 
   function playTone(tone: Tone, isCallActive: boolean): Promise<boolean> {
     const options = { volume: store.settings.getState().volume, isCallActive };
-    return attemptCall(logger, `play tone "${tone}"`, () =>
-      rejectAfterTimeout(services.sound.playTone(tone, options), TONE_TIMEOUT_MS, 'Tone'),
-    );
+    return attemptCall(logger, `play tone "${tone}"`, () => services.sound.playTone(tone, options));
   }
 
   function showNotification(
@@ -80,30 +68,38 @@ export function createAlertDelivery(
     }
   }
 
+  /** Each step reads the settings when it runs, because they can change while it is queued. */
+  function getPlan(tone: Tone, isCallActive: boolean): DeliveryPlan {
+    const { isForeground } = store.session.getState();
+    return getDeliveryPlan(tone, { ...store.settings.getState(), isForeground, isCallActive });
+  }
+
+  function getTexts(alert: FiredAlert): AlertTexts {
+    const language = getLanguage(store.settings.getState(), services.locale);
+    return getAlertTexts(alert, language, store.i18n.getFixedT(language));
+  }
+
+  async function speakAlert(alert: FiredAlert): Promise<void> {
+    const { shouldSpeak } = getPlan(alert.type, await detectCall());
+    if (shouldSpeak && openAlertIds.has(getAlertId(alert))) {
+      const settings = store.settings.getState();
+      const language = getLanguage(settings, services.locale);
+      await services.speech.speak(getTexts(alert).phrase, { language, volume: settings.volume });
+    }
+  }
+
   async function sendAlert(alert: FiredAlert): Promise<void> {
     const isCallActive = await detectCall();
-    const settings = store.settings.getState();
-    const { isForeground } = store.session.getState();
-    const plan = getDeliveryPlan(alert.type, { ...settings, isForeground, isCallActive });
-    const language = getLanguage(settings, services.locale);
-    const texts = getAlertTexts(alert, language, store.i18n.getFixedT(language));
+    const plan = getPlan(alert.type, isCallActive);
+    const texts = getTexts(alert);
     const id = getAlertId(alert);
 
     void attemptCall(logger, 'vibrate', () => services.vibration.vibrate());
     showNotification(id, texts, plan.channel);
     if (plan.shouldPlayTone && !(await playTone(alert.type, isCallActive))) {
-      showNotification(id, texts, plan.fallbackChannel);
+      showNotification(id, texts, getPlan(alert.type, isCallActive).fallbackChannel);
     }
-    if (plan.shouldSpeak) {
-      const options = { language, volume: settings.volume };
-      enqueuePhrase(() =>
-        rejectAfterTimeout(
-          services.speech.speak(texts.phrase, options),
-          SPEECH_TIMEOUT_MS,
-          'Speech',
-        ),
-      );
-    }
+    enqueuePhrase(() => speakAlert(alert));
   }
 
   function closeAlert(id: string): void {
