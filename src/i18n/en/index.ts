@@ -4,6 +4,7 @@ import cameras from './cameras.json';
 import common from './common.json';
 import commute from './commute.json';
 import driving from './driving.json';
+import eventKinds from './eventKinds.json';
 import events from './events.json';
 import limitations from './limitations.json';
 import map from './map.json';
@@ -24,6 +25,7 @@ export const en = {
   common,
   commute,
   driving,
+  eventKinds,
   events,
   limitations,
   map,
