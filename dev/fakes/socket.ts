@@ -2,9 +2,13 @@ import type {
   ReportStatusUpdate,
   RescueStatusUpdate,
   TrafficEvent,
+  TravelTime,
 } from '../../src/shared/api/types';
 import type {
+  ChangedCheckpoints,
+  ClearedEvents,
   PushGateway,
+  RoadListener,
   StatusChannel,
   StatusListener,
   Unsubscribe,
@@ -19,6 +23,9 @@ interface FakeSocket {
   emitReportStatus: (update: ReportStatusUpdate) => void;
   emitRescueStatus: (update: RescueStatusUpdate) => void;
   emitAlert: (event: TrafficEvent) => void;
+  emitClear: (change: ClearedEvents) => void;
+  emitCheckpoints: (change: ChangedCheckpoints) => void;
+  emitDelay: (travelTime: TravelTime) => void;
 }
 
 interface FakeSocketServices {
@@ -34,7 +41,7 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Un
 
 export function createFakeSocketServices(network: FakeNetwork): FakeSocketServices {
   const statusListeners = new Set<StatusListener>();
-  const alertListeners = new Set<(event: TrafficEvent) => void>();
+  const roadListeners = new Set<RoadListener>();
   let referenceCount = 0;
   let isReachable = true;
   let isConnected = false;
@@ -43,7 +50,9 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
     const shouldBeConnected = referenceCount > 0 && isReachable && network.isConnected();
     if (shouldBeConnected !== isConnected) {
       isConnected = shouldBeConnected;
-      statusListeners.forEach(listener => listener.onConnectionChange(isConnected));
+      [...statusListeners, ...roadListeners].forEach(listener =>
+        listener.onConnectionChange(isConnected),
+      );
     }
   }
 
@@ -76,11 +85,15 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
         deliver(statusListeners, listener => listener.onReportStatus(update)),
       emitRescueStatus: update =>
         deliver(statusListeners, listener => listener.onRescueStatus(update)),
-      emitAlert: event => deliver(alertListeners, listener => listener(event)),
+      emitAlert: event => deliver(roadListeners, listener => listener.onEvent(event)),
+      emitClear: change => deliver(roadListeners, listener => listener.onEventsCleared(change)),
+      emitCheckpoints: change =>
+        deliver(roadListeners, listener => listener.onCheckpointsChanged(change)),
+      emitDelay: time => deliver(roadListeners, listener => listener.onDelayChanged(time)),
     },
     pushGateway: {
       registerDevice: retainConnection,
-      subscribeToAlerts: listener => addListener(alertListeners, listener),
+      subscribe: listener => addListener(roadListeners, listener),
     },
     statusChannel: {
       connect: retainConnection,

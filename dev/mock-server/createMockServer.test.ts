@@ -14,6 +14,9 @@ const socketEmitters = {
   'report:status': jest.fn(),
   'rescue:status': jest.fn(),
   'road:alert': jest.fn(),
+  'road:clear': jest.fn(),
+  'road:checkpoints': jest.fn(),
+  'road:delay': jest.fn(),
 };
 
 function startServer(data: Partial<MockData> = {}): MockServer {

@@ -1,8 +1,13 @@
 import { Hono } from 'hono';
 
-import { isHazard } from '../../src/domain/events';
 import type { ServerEvents } from '../../src/shared/api/socketServices';
-import type { ReportStatus, RescueStatus, TrafficEvent } from '../../src/shared/api/types';
+import type {
+  Checkpoint,
+  ReportStatus,
+  RescueStatus,
+  TrafficEvent,
+  TravelTime,
+} from '../../src/shared/api/types';
 import { type Fault, handleWithFault } from './faults';
 import { createMockData, type MockData } from './mockData';
 import { createRoadRoutes } from './roadRoutes';
@@ -28,10 +33,14 @@ export interface MockServer {
   setFault: (fault: Fault, pathPrefix?: string) => void;
   clearFaults: () => void;
   changeVersion: () => void;
-  /** Each of these three changes `data`, and emits the socket event that the real server would. */
+  /** Each of these changes `data`, and emits the socket event that the real server would. */
   setReportStatus: (reportId: string, status: ReportStatus) => void;
   setRescueStatus: (rescueId: string, status: RescueStatus) => void;
   publishEvent: (event: TrafficEvent) => void;
+  clearEvent: (eventId: string) => void;
+  publishCheckpoint: (checkpoint: Checkpoint) => void;
+  removeCheckpoint: (checkpointId: string) => void;
+  publishDelay: (travelTime: TravelTime) => void;
   /** True while a handler runs. A request that a fault holds back does not count. */
   isBusy: () => boolean;
 }
@@ -109,9 +118,25 @@ export function createMockServer(
     },
     publishEvent: event => {
       data.events = [...data.events.filter(({ id }) => id !== event.id), event];
-      if (isHazard(event)) {
-        socketEmitters['road:alert'](event);
-      }
+      socketEmitters['road:alert'](event);
+    },
+    clearEvent: eventId => {
+      data.events = data.events.filter(({ id }) => id !== eventId);
+      socketEmitters['road:clear']({ eventIds: [eventId] });
+    },
+    publishCheckpoint: checkpoint => {
+      data.checkpoints = [...data.checkpoints.filter(({ id }) => id !== checkpoint.id), checkpoint];
+      socketEmitters['road:checkpoints']({ checkpoints: [checkpoint], removedIds: [] });
+    },
+    removeCheckpoint: checkpointId => {
+      data.checkpoints = data.checkpoints.filter(({ id }) => id !== checkpointId);
+      socketEmitters['road:checkpoints']({ checkpoints: [], removedIds: [checkpointId] });
+    },
+    publishDelay: travelTime => {
+      data.travelTimes = data.travelTimes.map(time =>
+        time.segmentId === travelTime.segmentId ? travelTime : time,
+      );
+      socketEmitters['road:delay'](travelTime);
     },
     isBusy: () => runningHandlerCount > 0,
   };

@@ -15,6 +15,9 @@ const mockServer = createMockServer(createDemoData(), {
   'report:status': update => sockets.emit('report:status', update),
   'rescue:status': update => sockets.emit('rescue:status', update),
   'road:alert': event => sockets.emit('road:alert', event),
+  'road:clear': change => sockets.emit('road:clear', change),
+  'road:checkpoints': change => sockets.emit('road:checkpoints', change),
+  'road:delay': travelTime => sockets.emit('road:delay', travelTime),
 });
 
 const app = new Hono<{ Bindings: HttpBindings }>();

@@ -89,6 +89,9 @@ export async function startTestPhone(
     'report:status': update => fakes.socket.emitReportStatus(update),
     'rescue:status': update => fakes.socket.emitRescueStatus(update),
     'road:alert': event => fakes.socket.emitAlert(event),
+    'road:clear': change => fakes.socket.emitClear(change),
+    'road:checkpoints': change => fakes.socket.emitCheckpoints(change),
+    'road:delay': travelTime => fakes.socket.emitDelay(travelTime),
   });
   const fakes = createFakeServices({
     apiBaseUrl: TEST_API_BASE_URL,

@@ -64,6 +64,12 @@ export class ScreenshotApp {
         void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitRescueStatus(value), update),
       'road:alert': event =>
         void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitAlert(value), event),
+      'road:clear': change =>
+        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitClear(value), change),
+      'road:checkpoints': change =>
+        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitCheckpoints(value), change),
+      'road:delay': travelTime =>
+        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitDelay(value), travelTime),
     });
     return app;
   }

@@ -1,14 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { MINUTE_MS } from '../shared/constants/units';
+import { MAX_LIVE_AGE_MS } from '../domain/freshness';
 import { useNowMs } from '../shared/hooks/useNowMs';
 import type { QueryStatus } from '../shared/types/queryStatus';
 import { isWithinAge } from '../shared/utils/isWithinAge';
 import { useSession } from './useAppStore';
-
-/** Longer than the slowest polling interval plus a request's timeout. */
-const MAX_LIVE_AGE_MS = 4 * MINUTE_MS;
 
 function getPhase(queries: UseQueryResult[]): QueryStatus['phase'] {
   const emptyQueries = queries.filter(query => query.data === undefined);

@@ -1,23 +1,47 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { hasEnded } from '../domain/events';
 import { getSections, hasFeedStopped } from '../domain/travelTimes';
 import type { Camera, StaticData, TrafficEvent, TravelTime } from '../shared/api/types';
 import type { RoadSection } from '../shared/types/traffic';
+import {
+  applyCheckpointChanges,
+  applyEventChanges,
+  applyTravelTimeChanges,
+} from '../store/roadChangesStore';
 import { useAppStore } from './useAppStore';
 import { useServerClockOffsetMs, useServerNowMs } from './useServerNowMs';
 
+/** Its checkpoints include the pushed changes. */
 export function useStaticDataQuery(): UseQueryResult<StaticData> {
-  return useQuery(useAppStore().queries.staticData);
+  const { queries, roadChanges } = useAppStore();
+  const changes = useStore(roadChanges, state => state.checkpoints);
+  const select = useCallback(
+    (data: StaticData) =>
+      changes.size === 0
+        ? data
+        : { ...data, checkpoints: applyCheckpointChanges(data.checkpoints, changes) },
+    [changes],
+  );
+  return useQuery({ ...queries.staticData, select });
 }
 
-export function useEventsQuery(): UseQueryResult<TrafficEvent[]> {
+/** For the state of the poll. `useActiveEvents` gives the events, with the pushed changes. */
+export function useEventsQuery(): UseQueryResult {
   return useQuery(useAppStore().queries.events);
 }
 
+/** Includes the pushed changes. */
 export function useTravelTimesQuery(): UseQueryResult<TravelTime[]> {
-  return useQuery(useAppStore().queries.travelTimes);
+  const { queries, roadChanges } = useAppStore();
+  const changes = useStore(roadChanges, state => state.travelTimes);
+  const select = useCallback(
+    (travelTimes: TravelTime[]) => applyTravelTimeChanges(travelTimes, changes),
+    [changes],
+  );
+  return useQuery({ ...queries.travelTimes, select });
 }
 
 /** Fetches the cameras' latest frame times on mount, unless they are under a minute old. */
@@ -25,11 +49,16 @@ export function useCamerasQuery(): UseQueryResult<Camera[]> {
   return useQuery(useAppStore().queries.cameras);
 }
 
-/** The cached events, without those that have ended since the fetch. */
+/** The polled and pushed events, without those that have ended since. */
 export function useActiveEvents(): TrafficEvent[] {
-  const { data: events } = useEventsQuery();
+  const { queries, roadChanges } = useAppStore();
+  const { data: events } = useQuery(queries.events);
+  const changes = useStore(roadChanges, state => state.events);
   const nowMs = useServerNowMs();
-  return useMemo(() => (events ?? []).filter(event => !hasEnded(event, nowMs)), [events, nowMs]);
+  return useMemo(
+    () => applyEventChanges(events ?? [], changes).filter(event => !hasEnded(event, nowMs)),
+    [events, changes, nowMs],
+  );
 }
 
 /** Every segment of both directions with its current state. Empty without road data. */

@@ -89,7 +89,14 @@ async function launchApp(platform: 'android' | 'ios'): Promise<void> {
 
   const server = createMockServer(
     { checkpoints: [createCheckpoint({ km: 10, limitKmh: 90 })] },
-    { 'report:status': jest.fn(), 'rescue:status': jest.fn(), 'road:alert': jest.fn() },
+    {
+      'report:status': jest.fn(),
+      'rescue:status': jest.fn(),
+      'road:alert': jest.fn(),
+      'road:clear': jest.fn(),
+      'road:checkpoints': jest.fn(),
+      'road:delay': jest.fn(),
+    },
   );
   jest.spyOn(globalThis, 'fetch').mockImplementation(input => server.fetch(new Request(input)));
   clock = createTestClock(server, step => step());

@@ -131,11 +131,21 @@ describe('in the background', () => {
   it('polls only the feed version and events, every 180 s, on the road', async () => {
     const phone = await startTestRuntime();
     await phone.setForeground(false);
-    await phone.drive({ fromKm: 1, toKm: 1.1 });
+    await phone.drive({ fromKm: 1, toKm: 2 });
 
-    const paths = await getRequestedPaths(phone, () => phone.drive({ fromKm: 1.12, toKm: 9.2 }));
+    const paths = await getRequestedPaths(phone, () => phone.drive({ fromKm: 2.02, toKm: 9.2 }));
 
     expect(paths.sort()).toEqual(['/events', '/events', '/feed/version', '/feed/version']);
+  });
+
+  it('renews the travel times before they are 15 min old', async () => {
+    const phone = await startTestRuntime();
+    await phone.setForeground(false);
+    await phone.drive({ fromKm: 1, toKm: 2 });
+
+    const paths = await getRequestedPaths(phone, () => phone.drive({ fromKm: 2.02, toKm: 19 }));
+
+    expect(paths.filter(path => path === '/traveltimes')).toHaveLength(1);
   });
 });
 

@@ -15,6 +15,7 @@ import { createQueries, createQueryClient, type Queries } from './queries';
 import { persistQuery } from './queryPersistence';
 import { createReportsStore, type ReportsState } from './reportsStore';
 import { createRescueStore, type RescueState } from './rescueStore';
+import { createRoadChangesStore, type RoadChanges } from './roadChangesStore';
 import {
   createClockSyncingFetch,
   createServerClockStore,
@@ -38,6 +39,7 @@ export interface AppStore {
   permissions: StoreApi<PermissionsState>;
   reports: PersistedStore<ReportsState>;
   rescue: PersistedStore<RescueState>;
+  roadChanges: StoreApi<RoadChanges>;
   serverClock: ServerClockStore;
   session: StoreApi<SessionState>;
   settings: PersistedStore<Settings>;
@@ -93,6 +95,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     permissions,
     reports,
     rescue,
+    roadChanges: createRoadChangesStore(),
     serverClock,
     session: createSessionStore(services.appState.isForeground()),
     settings,

@@ -1,9 +1,8 @@
 import { type FetchQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { RoadApi } from '../shared/api/roadApi';
-import type { StaticData, TrafficEvent } from '../shared/api/types';
+import type { StaticData } from '../shared/api/types';
 import { MINUTE_MS } from '../shared/constants/units';
-import { EVENTS_QUERY_KEY, mergePushedEvents } from './pushedEvents';
 
 const CAMERAS_STALE_TIME_MS = MINUTE_MS;
 const FORECASTS_STALE_TIME_MS = 30 * MINUTE_MS;
@@ -24,41 +23,43 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+type Query<Data> = FetchQueryOptions<Data, Error, Data, string[]>;
+
 /**
- * Fetches `query` whatever its age, and never rejects. `staleTime: 0` is not enough: once the
- * phone's clock is set back, cached data counts as fresh until the clock reaches its fetch time.
+ * Fetches `query` whatever its age. `staleTime: 0` is not enough: once the phone's clock is set
+ * back, cached data counts as fresh until the clock reaches its fetch time.
  */
-export function refreshQuery<Data>(
-  queryClient: QueryClient,
-  query: FetchQueryOptions<Data, Error, Data, string[]>,
-): Promise<void> {
+function refetchQuery<Data>(queryClient: QueryClient, query: Query<Data>): Promise<Data> {
   void queryClient.invalidateQueries({ queryKey: query.queryKey, refetchType: 'none' });
-  return queryClient.prefetchQuery(query);
+  return queryClient.fetchQuery(query);
 }
 
-async function fetchStaticData(api: RoadApi, cached: StaticData | undefined): Promise<StaticData> {
-  if (cached && (await api.getFeedVersion()).version === cached.version) {
-    return cached;
-  }
-  return api.getStaticData();
-}
-
-async function fetchEvents(api: RoadApi, queryClient: QueryClient): Promise<TrafficEvent[]> {
-  const requestedAtMs = Date.now();
-  return mergePushedEvents(queryClient, await api.getEvents(), requestedAtMs);
+/** `refetchQuery` that never rejects. The query's state records a failure. */
+export async function refreshQuery<Data>(
+  queryClient: QueryClient,
+  query: Query<Data>,
+): Promise<void> {
+  await Promise.allSettled([refetchQuery(queryClient, query)]);
 }
 
 // The return type is inferred, because `queryOptions` tags each key with its data type.
 export function createQueries(api: RoadApi) {
+  const feedStatus = queryOptions({ queryKey: ['feedStatus'], queryFn: api.getFeedVersion });
+
+  async function fetchStaticData(client: QueryClient, cached?: StaticData): Promise<StaticData> {
+    if (cached && (await refetchQuery(client, feedStatus)).version === cached.version) {
+      return cached;
+    }
+    return api.getStaticData();
+  }
+
   return {
+    feedStatus,
     staticData: queryOptions({
       queryKey: ['staticData'],
-      queryFn: ({ client, queryKey }) => fetchStaticData(api, client.getQueryData(queryKey)),
+      queryFn: ({ client, queryKey }) => fetchStaticData(client, client.getQueryData(queryKey)),
     }),
-    events: queryOptions({
-      queryKey: EVENTS_QUERY_KEY,
-      queryFn: ({ client }) => fetchEvents(api, client),
-    }),
+    events: queryOptions({ queryKey: ['events'], queryFn: api.getEvents }),
     travelTimes: queryOptions({ queryKey: ['travelTimes'], queryFn: api.getTravelTimes }),
     forecasts: queryOptions({
       queryKey: ['forecasts'],

@@ -4,7 +4,7 @@ import { createAlertDelivery } from './alertDelivery';
 import { startAlertEngine } from './alertEngine';
 import { startLocationLifecycle } from './locationLifecycle';
 import { startNotifier } from './notifier';
-import { startRoadAlertPush } from './roadAlertPush';
+import { startRoadChangePush } from './roadChangePush';
 
 export interface DrivingController {
   dismissCheckpointAlert: () => void;
@@ -28,7 +28,7 @@ export function startDriving(
       onAlert?.(alert);
     },
   });
-  const stopPush = startRoadAlertPush(context);
+  const stopPush = startRoadChangePush(context);
   const stopLocation = startLocationLifecycle(context, engine, notifier);
 
   return {

@@ -4,10 +4,18 @@ import { type ApiResult, ApiError, getDataOrThrow } from './apiError';
 import { createConditionalRead, READ_TIMEOUT_MS } from './conditionalRead';
 import { runWithTimeout } from './runWithTimeout';
 import type { paths } from './schema';
-import type { Camera, CameraFrame, Forecast, StaticData, TrafficEvent, TravelTime } from './types';
+import type {
+  Camera,
+  CameraFrame,
+  FeedVersion,
+  Forecast,
+  StaticData,
+  TrafficEvent,
+  TravelTime,
+} from './types';
 
 export interface RoadApi {
-  getFeedVersion: () => Promise<{ version: string }>;
+  getFeedVersion: () => Promise<FeedVersion>;
   getStaticData: () => Promise<StaticData>;
   getEvents: () => Promise<TrafficEvent[]>;
   getTravelTimes: () => Promise<TravelTime[]>;

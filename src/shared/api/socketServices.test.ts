@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Server, type Socket } from 'socket.io';
 
-import { createEvent } from '../../../dev/testing/factories';
+import { createCheckpoint, createEvent, createTravelTime } from '../../../dev/testing/factories';
 import type { Unsubscribe } from '../services';
 import { createSocketServices, type ServerEvents } from './socketServices';
 
@@ -12,7 +12,7 @@ const STATUS_FIELDS = { id: 'record-1', statusUpdatedAt: '2026-05-12T08:00:00Z' 
 
 let server: Server<object, ServerEvents>;
 let services: ReturnType<typeof createSocketServices>;
-/** Emits what the app's listeners receive: `connect`, `disconnect`, `report`, `rescue`, `alert`. */
+/** Emits what the app's listeners receive. */
 let received: EventEmitter;
 let releases: Set<Unsubscribe>;
 
@@ -24,7 +24,13 @@ beforeEach(async () => {
   services = createSocketServices(`http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`);
   received = new EventEmitter();
   releases = new Set();
-  services.pushGateway.subscribeToAlerts(event => received.emit('alert', event));
+  services.pushGateway.subscribe({
+    onEvent: event => received.emit('alert', event),
+    onEventsCleared: change => received.emit('clear', change),
+    onCheckpointsChanged: change => received.emit('checkpoints', change),
+    onDelayChanged: travelTime => received.emit('delay', travelTime),
+    onConnectionChange: () => undefined,
+  });
   services.statusChannel.subscribe({
     onReportStatus: update => received.emit('report', update),
     onRescueStatus: update => received.emit('rescue', update),
@@ -60,6 +66,9 @@ it.each([
   ['report:status', 'report', { ...STATUS_FIELDS, status: 'received' }],
   ['rescue:status', 'rescue', { ...STATUS_FIELDS, status: 'dispatched' }],
   ['road:alert', 'alert', createEvent()],
+  ['road:clear', 'clear', { eventIds: ['accident-1'] }],
+  ['road:checkpoints', 'checkpoints', { checkpoints: [createCheckpoint()], removedIds: ['old'] }],
+  ['road:delay', 'delay', createTravelTime()],
 ])('delivers %s', async (serverEvent, listenerEvent, payload) => {
   const socket = await connectStatusChannel();
 

@@ -1,7 +1,13 @@
 import { io, type Socket } from 'socket.io-client';
 
-import type { PushGateway, StatusChannel, Unsubscribe } from '../services';
-import type { ReportStatusUpdate, RescueStatusUpdate, TrafficEvent } from './types';
+import type {
+  ChangedCheckpoints,
+  ClearedEvents,
+  PushGateway,
+  StatusChannel,
+  Unsubscribe,
+} from '../services';
+import type { ReportStatusUpdate, RescueStatusUpdate, TrafficEvent, TravelTime } from './types';
 
 const MIN_RECONNECTION_DELAY_MS = 1_000;
 const MAX_RECONNECTION_DELAY_MS = 30_000;
@@ -10,6 +16,9 @@ export interface ServerEvents {
   'report:status': (update: ReportStatusUpdate) => void;
   'rescue:status': (update: RescueStatusUpdate) => void;
   'road:alert': (event: TrafficEvent) => void;
+  'road:clear': (change: ClearedEvents) => void;
+  'road:checkpoints': (change: ChangedCheckpoints) => void;
+  'road:delay': (travelTime: TravelTime) => void;
 }
 
 interface SocketServices {
@@ -65,27 +74,44 @@ export function createSocketServices(baseUrl: string): SocketServices {
     };
   }
 
+  function subscribeToConnection(listener: (isConnected: boolean) => void): Unsubscribe {
+    const handleConnectionChange = (): void => listener(socket.connected);
+    socket.on('connect', handleConnectionChange);
+    socket.on('disconnect', handleConnectionChange);
+    return () => {
+      socket.off('connect', handleConnectionChange);
+      socket.off('disconnect', handleConnectionChange);
+    };
+  }
+
   return {
     pushGateway: {
       registerDevice: retainConnection,
-      subscribeToAlerts: listener => {
-        socket.on('road:alert', listener);
-        return () => socket.off('road:alert', listener);
+      subscribe: listener => {
+        const unsubscribeFromConnection = subscribeToConnection(listener.onConnectionChange);
+        socket.on('road:alert', listener.onEvent);
+        socket.on('road:clear', listener.onEventsCleared);
+        socket.on('road:checkpoints', listener.onCheckpointsChanged);
+        socket.on('road:delay', listener.onDelayChanged);
+        return () => {
+          unsubscribeFromConnection();
+          socket.off('road:alert', listener.onEvent);
+          socket.off('road:clear', listener.onEventsCleared);
+          socket.off('road:checkpoints', listener.onCheckpointsChanged);
+          socket.off('road:delay', listener.onDelayChanged);
+        };
       },
     },
     statusChannel: {
       connect: retainConnection,
       subscribe: ({ onReportStatus, onRescueStatus, onConnectionChange }) => {
-        const handleConnectionChange = (): void => onConnectionChange(socket.connected);
+        const unsubscribeFromConnection = subscribeToConnection(onConnectionChange);
         socket.on('report:status', onReportStatus);
         socket.on('rescue:status', onRescueStatus);
-        socket.on('connect', handleConnectionChange);
-        socket.on('disconnect', handleConnectionChange);
         return () => {
+          unsubscribeFromConnection();
           socket.off('report:status', onReportStatus);
           socket.off('rescue:status', onRescueStatus);
-          socket.off('connect', handleConnectionChange);
-          socket.off('disconnect', handleConnectionChange);
         };
       },
     },

@@ -1,6 +1,4 @@
-import type { TrafficEvent } from '../api/types';
 import type { Language } from '../types/language';
-import type { Unsubscribe } from './device';
 
 export type Tone = 'checkpoint' | 'overspeed' | 'hazard';
 
@@ -38,10 +36,4 @@ export interface NotificationService {
 
 export interface CallStateService {
   isCallActive: () => Promise<boolean>;
-}
-
-export interface PushGateway {
-  /** Alerts arrive from this call until the returned function is called. */
-  registerDevice: (deviceId: string) => Unsubscribe;
-  subscribeToAlerts: (listener: (event: TrafficEvent) => void) => Unsubscribe;
 }

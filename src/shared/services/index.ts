@@ -1,7 +1,6 @@
 import type {
   CallStateService,
   NotificationService,
-  PushGateway,
   SoundService,
   SpeechService,
   VibrationService,
@@ -18,6 +17,7 @@ import type {
 import type { ForegroundService, LocationService, PermissionService } from './location';
 import type { MapComponents } from './map';
 import type { PhotoService } from './photos';
+import type { PushGateway } from './pushGateway';
 import type { StatusChannel } from './statusChannel';
 
 export type * from './alerts';
@@ -25,6 +25,7 @@ export type * from './device';
 export type * from './location';
 export type * from './map';
 export type * from './photos';
+export type * from './pushGateway';
 export type * from './statusChannel';
 
 /** Everything that the app needs from its platform. The entry point supplies it. */

@@ -62,7 +62,8 @@ describe('opening and closing', () => {
 
     await app.skipTime(2 * MINUTE_MS);
 
-    expect(app.server.getRequests('/traveltimes')).toHaveLength(1);
+    // The launch, and the two fetches that follow the socket's connection.
+    expect(app.server.getRequests('/traveltimes')).toHaveLength(3);
   });
 });
 

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { getRoadFreshness, isExpired, type RoadFreshness } from '../domain/freshness';
+import type { TrafficEvent } from '../shared/api/types';
+import { useNowMs } from '../shared/hooks/useNowMs';
+import { useAppStore, useSession } from './useAppStore';
+import { useServerClockOffsetMs } from './useServerNowMs';
+
+export interface Freshness extends RoadFreshness {
+  /** True when `event` may have ended long ago, so that it must not look current. */
+  isEventOutdated: (event: TrafficEvent) => boolean;
+}
+
+/** What screens may claim about the events and travel times. */
+export function useFreshness(): Freshness {
+  const { queries, roadChanges } = useAppStore();
+  const eventChanges = useStore(roadChanges, state => state.events);
+  const nowMs = useNowMs();
+  const freshness = getRoadFreshness({
+    feedStatus: useQuery(queries.feedStatus),
+    events: useQuery(queries.events),
+    travelTimes: useQuery(queries.travelTimes),
+    isConnected: useSession(session => session.isConnected),
+    serverClockOffsetMs: useServerClockOffsetMs(),
+    nowMs,
+  });
+
+  function isEventOutdated(event: TrafficEvent): boolean {
+    const change = eventChanges.get(event.id);
+    return change ? isExpired(change.receivedAtMs, nowMs) : freshness.isEventListOutdated;
+  }
+
+  return { ...freshness, isEventOutdated };
+}
