@@ -682,36 +682,50 @@ components:
       properties:
         id:
           type: string
+          readOnly: true
         branch:
           type:
           - string
           - 'null'
           maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          readOnly: true
         km:
           type: number
           format: double
+          readOnly: true
         lat:
           type: number
           format: double
+          readOnly: true
+          title: Latitude
         lng:
           type: number
           format: double
+          readOnly: true
+          title: Longitude
         kind:
-          $ref: '#/components/schemas/CheckpointKind'
+          allOf:
+          - $ref: '#/components/schemas/CheckpointKind'
+          readOnly: true
         limitKmh:
           type: integer
+          readOnly: true
+          title: Speed limit (km/h)
         activeFrom:
           type:
           - string
           - 'null'
           format: date-time
+          readOnly: true
         activeTo:
           type:
           - string
           - 'null'
           format: date-time
+          readOnly: true
       required:
       - activeFrom
       - activeTo
@@ -1077,24 +1091,39 @@ components:
       properties:
         province:
           type: string
+          readOnly: true
         date:
           type: string
           format: date
+          readOnly: true
         icon:
-          $ref: '#/components/schemas/ForecastIcon'
+          allOf:
+          - $ref: '#/components/schemas/ForecastIcon'
+          readOnly: true
+          title: Conditions
         minC:
           type: number
           format: double
+          readOnly: true
+          title: Minimum (°C)
         maxC:
           type: number
           format: double
+          readOnly: true
+          title: Maximum (°C)
         rainPct:
           type: integer
+          readOnly: true
+          title: Rain probability (%)
         windKmh:
           type: integer
+          readOnly: true
+          title: Wind (km/h)
         updatedAt:
           type: string
           format: date-time
+          readOnly: true
+          title: Updated
       required:
       - date
       - icon
@@ -1139,17 +1168,25 @@ components:
       type: object
       properties:
         fuel:
-          $ref: '#/components/schemas/Fuel'
+          allOf:
+          - $ref: '#/components/schemas/Fuel'
+          readOnly: true
         eurPerLitre:
           type: number
           format: double
           description: Per kg for methane.
+        isAttended:
+          type: boolean
+          readOnly: true
+          title: Attended service
         updatedAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - eurPerLitre
       - fuel
+      - isAttended
       - updatedAt
     Health:
       type: object
@@ -1421,8 +1458,10 @@ components:
       properties:
         name:
           type: string
+          readOnly: true
         attribution:
           type: string
+          readOnly: true
         provinces:
           type: array
           items:
@@ -1449,23 +1488,30 @@ components:
       properties:
         id:
           type: string
+          readOnly: true
         fromJunction:
           type: string
+          readOnly: true
         toJunction:
           type: string
+          readOnly: true
         branch:
           type:
           - string
           - 'null'
           maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          readOnly: true
         startKm:
           type: number
           format: double
+          readOnly: true
         endKm:
           type: number
           format: double
+          readOnly: true
         polyline:
           type: array
           items:
@@ -1490,24 +1536,33 @@ components:
       properties:
         id:
           type: string
+          readOnly: true
         branch:
           type:
           - string
           - 'null'
           maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          allOf:
+          - $ref: '#/components/schemas/Direction'
+          readOnly: true
         km:
           type: number
           format: double
+          readOnly: true
         lat:
           type: number
           format: double
+          readOnly: true
+          title: Latitude
         lng:
           type: number
           format: double
+          readOnly: true
+          title: Longitude
         name:
           type: string
+          readOnly: true
         prices:
           type: array
           items:

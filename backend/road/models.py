@@ -138,6 +138,9 @@ class Checkpoint(RoadPoint):
     active_from = models.DateTimeField(_("active from"), null=True, blank=True)
     active_to = models.DateTimeField(_("active to"), null=True, blank=True)
     source = models.CharField(_("source"), max_length=10, choices=Source, editable=False)
+    # For a checkpoint from the feed: the name of its source, and the id that the source gives it.
+    feed_source = models.CharField(max_length=200, blank=True, editable=False)
+    feed_id = models.CharField(max_length=ID_MAX_LENGTH, blank=True, editable=False)
 
     objects = CheckpointQuerySet.as_manager()
 

@@ -1,9 +1,9 @@
 from django.conf import settings
 from rest_framework import serializers
 
-from core.fields import TimestampField
+from core.serializers import ReadOnlyModelSerializer
 from road.fields import BranchField, PolylineField
-from road.models import CheckpointKind, Direction, Fuel, Road
+from road.models import Checkpoint, FuelPrice, Road, RoadSegment, ServiceArea
 
 
 class DestinationsSerializer(serializers.Serializer):
@@ -16,51 +16,62 @@ class BranchSerializer(serializers.Serializer):
     destinations = DestinationsSerializer()
 
 
-class RoadSerializer(serializers.Serializer):
-    name = serializers.CharField()
-    attribution = serializers.CharField()
+class RoadSerializer(ReadOnlyModelSerializer):
     provinces = serializers.ListField(child=serializers.CharField())
     destinations = DestinationsSerializer()
     branches = BranchSerializer(many=True)
     timeZone = serializers.SerializerMethodField("get_time_zone", help_text="An IANA name.")
 
+    class Meta:
+        model = Road
+        fields = ["name", "attribution", "provinces", "destinations", "branches", "timeZone"]
+
     def get_time_zone(self, road: Road) -> str:
         return settings.TIME_ZONE
 
 
-class RoadSegmentSerializer(serializers.Serializer):
-    id = serializers.CharField()
-    fromJunction = serializers.CharField(source="from_junction")
-    toJunction = serializers.CharField(source="to_junction")
+class RoadSegmentSerializer(ReadOnlyModelSerializer):
     branch = BranchField()
-    direction = serializers.ChoiceField(Direction.choices)
-    startKm = serializers.FloatField(source="start_km")
-    endKm = serializers.FloatField(source="end_km")
     polyline = PolylineField(help_text="[lat, lng] pairs, in driving order.")
 
+    class Meta:
+        model = RoadSegment
+        fields = [
+            "id",
+            "fromJunction",
+            "toJunction",
+            "branch",
+            "direction",
+            "startKm",
+            "endKm",
+            "polyline",
+        ]
 
-class RoadPointSerializer(serializers.Serializer):
-    id = serializers.CharField()
+
+class RoadPointSerializer(ReadOnlyModelSerializer):
     branch = BranchField()
-    direction = serializers.ChoiceField(Direction.choices)
-    km = serializers.FloatField()
-    lat = serializers.FloatField()
-    lng = serializers.FloatField()
+
+    class Meta:
+        fields = ["id", "branch", "direction", "km", "lat", "lng"]
 
 
 class CheckpointSerializer(RoadPointSerializer):
-    kind = serializers.ChoiceField(CheckpointKind.choices)
-    limitKmh = serializers.IntegerField(source="limit_kmh")
-    activeFrom = TimestampField(source="active_from", allow_null=True)
-    activeTo = TimestampField(source="active_to", allow_null=True)
+    class Meta:
+        model = Checkpoint
+        fields = [*RoadPointSerializer.Meta.fields, "kind", "limitKmh", "activeFrom", "activeTo"]
 
 
-class FuelPriceSerializer(serializers.Serializer):
-    fuel = serializers.ChoiceField(Fuel.choices)
+class FuelPriceSerializer(ReadOnlyModelSerializer):
     eurPerLitre = serializers.FloatField(source="eur_per_litre", help_text="Per kg for methane.")
-    updatedAt = TimestampField(source="updated_at")
+
+    class Meta:
+        model = FuelPrice
+        fields = ["fuel", "eurPerLitre", "isAttended", "updatedAt"]
 
 
 class ServiceAreaSerializer(RoadPointSerializer):
-    name = serializers.CharField()
     prices = FuelPriceSerializer(many=True)
+
+    class Meta:
+        model = ServiceArea
+        fields = [*RoadPointSerializer.Meta.fields, "name", "prices"]

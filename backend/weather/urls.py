@@ -1,5 +1,7 @@
-from django.urls import path
+from core.routers import ApiRouter
+from weather.views import ForecastViewSet
 
-from weather.views import ForecastListView
+router = ApiRouter()
+router.register("forecasts", ForecastViewSet, basename="forecast")
 
-urlpatterns = [path("forecasts", ForecastListView.as_view())]
+urlpatterns = router.urls

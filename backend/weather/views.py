@@ -1,25 +1,23 @@
 from datetime import timedelta
 
-from django.http import HttpResponseBase
+from django.db.models import QuerySet
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema
-from rest_framework.request import Request
-from rest_framework.views import APIView
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.viewsets import GenericViewSet
 
-from core.public_reads import get_cached_response
+from core.viewsets import CachedListMixin
 from weather.models import Forecast
 from weather.serializers import ForecastSerializer
 
 FORECAST_PERIOD = timedelta(days=3)
 
 
-class ForecastListView(APIView):
-    @extend_schema(operation_id="listForecasts", responses=ForecastSerializer(many=True))
-    def get(self, request: Request) -> HttpResponseBase:
-        """Today, in the road's time zone, and the next two days for each province."""
-        return get_cached_response(request, self.build_payload)
+@extend_schema_view(list=extend_schema(operation_id="listForecasts"))
+class ForecastViewSet(CachedListMixin, GenericViewSet):
+    """Today, in the road's time zone, and the next two days for each province."""
 
-    def build_payload(self) -> object:
+    serializer_class = ForecastSerializer
+
+    def get_queryset(self) -> QuerySet[Forecast]:
         today = timezone.localdate()
-        forecasts = Forecast.objects.filter(date__gte=today, date__lt=today + FORECAST_PERIOD)
-        return ForecastSerializer(forecasts, many=True).data
+        return Forecast.objects.filter(date__gte=today, date__lt=today + FORECAST_PERIOD)

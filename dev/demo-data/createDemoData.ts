@@ -133,7 +133,12 @@ function createDemoServiceAreas(): ServiceArea[] {
     const updatedAt = getIsoTime(-ageMs);
     return {
       ...site,
-      prices: entries.map(([fuel, eurPerLitre]) => ({ fuel, eurPerLitre, updatedAt })),
+      prices: entries.map(([fuel, eurPerLitre]) => ({
+        fuel,
+        eurPerLitre,
+        isAttended: fuel === 'lpg' || fuel === 'methane',
+        updatedAt,
+      })),
     };
   });
 }

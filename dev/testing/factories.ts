@@ -118,7 +118,13 @@ export function createCamera(overrides: Partial<Camera> = {}): Camera {
 }
 
 export function createFuelPrice(overrides: Partial<FuelPrice> = {}): FuelPrice {
-  return { fuel: 'petrol', eurPerLitre: 1.799, updatedAt: getIsoTime(), ...overrides };
+  return {
+    fuel: 'petrol',
+    eurPerLitre: 1.799,
+    isAttended: false,
+    updatedAt: getIsoTime(),
+    ...overrides,
+  };
 }
 
 export function createServiceArea(overrides: Partial<ServiceArea> = {}): ServiceArea {

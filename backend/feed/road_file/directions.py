@@ -4,40 +4,83 @@ import math
 from collections.abc import Sequence
 
 from feed.road_file.features import Feature, RoadFileError
+from feed.road_file.lines import RoadLine, find_fork
+from road.carriageways import Carriageway, Carriageways
 from road.geometry import WGS84, get_cumulative_lengths_m
-from road.models import Direction, RoadSegment
+from road.models import MAIN_LINE, Direction
 
 AZIMUTH_DEGREES_BY_DIRECTION = {Direction.EAST: 90, Direction.WEST: 270}
 # The share of its length that a line may advance against its compass direction. A road that runs
 # north to south, or in a ring, stays below it, and may use either label for either carriageway.
 MAX_REVERSE_PROGRESS_RATIO = 0.5
+# A branch's heading is measured this far from the fork, beyond the ramps of the interchange.
+FORK_HEADING_DISTANCE_KM = 1
+MAX_FORK_ANGLE_DEGREES = 120
 
 
-def check_directions(carriageways: Sequence[Feature], segments: Sequence[RoadSegment]) -> None:
-    """The `segments` of each carriageway are in the order in which its line is drawn."""
-    start_junctions = [_get_start_junction(carriageway, segments) for carriageway in carriageways]
-    if start_junctions[0] == start_junctions[1]:
-        raise RoadFileError(
-            f"{carriageways[0].label} and {carriageways[1].label} both start at "
-            f"{start_junctions[0]!r}. Draw each line in its driving direction."
-        )
-
-    for carriageway, start_junction in zip(carriageways, start_junctions, strict=True):
-        if start_junction.casefold() == carriageway.values["destination"].casefold():
+def check_directions(lines: Sequence[RoadLine], carriageways: Carriageways) -> None:
+    """The segments in `carriageways` run in the direction in which their line is drawn."""
+    for line in lines:
+        _check_start_junctions(line, carriageways)
+    main_line, *branches = lines
+    for feature in main_line.carriageways:
+        if _get_progress_ratio(feature) < -MAX_REVERSE_PROGRESS_RATIO:
             raise RoadFileError(
-                f"{carriageway.label} starts at its destination, {start_junction!r}. "
-                "Draw each line in its driving direction, or correct its destination."
-            )
-        if _get_progress_ratio(carriageway) < -MAX_REVERSE_PROGRESS_RATIO:
-            raise RoadFileError(
-                f"{carriageway.label} runs against its compass direction. "
+                f"{feature.label} runs against its compass direction. "
                 "Draw each line in its driving direction, or exchange E and W."
             )
+    for branch in branches:
+        _check_fork_angle(branch, find_fork(branch, main_line), carriageways)
 
 
-def _get_start_junction(carriageway: Feature, segments: Sequence[RoadSegment]) -> str:
-    direction = carriageway.values["direction"]
-    return next(segment.from_junction for segment in segments if segment.direction == direction)
+def _check_start_junctions(line: RoadLine, carriageways: Carriageways) -> None:
+    start_junctions = [
+        _get_start_junction(carriageways[line.branch, feature.values["direction"]])
+        for feature in line.carriageways
+    ]
+    if start_junctions[0] == start_junctions[1]:
+        raise RoadFileError(
+            f"{line.carriageways[0].label} and {line.carriageways[1].label} both start at "
+            f"{start_junctions[0]!r}. Draw each line in its driving direction."
+        )
+    for feature, start_junction in zip(line.carriageways, start_junctions, strict=True):
+        if start_junction.casefold() == feature.values["destination"].casefold():
+            raise RoadFileError(
+                f"{feature.label} starts at its destination, {start_junction!r}. "
+                "Draw each line in its driving direction, or correct its destination."
+            )
+
+
+def _check_fork_angle(branch: RoadLine, fork: Feature, carriageways: Carriageways) -> None:
+    """A branch has the directions of the traffic that uses it, whatever its compass direction."""
+    for feature in branch.carriageways:
+        direction = feature.values["direction"]
+        carriageway = carriageways[branch.branch, direction]
+        if _get_start_junction(carriageway) != fork.values["name"]:
+            continue
+        main_carriageway = carriageways[MAIN_LINE, direction]
+        fork_km = main_carriageway.project(fork.positions[0]).km
+        angle = _get_start_heading(carriageway) - main_carriageway.get_bearing_degrees(fork_km)
+        if math.cos(math.radians(angle)) < math.cos(math.radians(MAX_FORK_ANGLE_DEGREES)):
+            raise RoadFileError(
+                f"{feature.label} leaves the main line against its traffic. Give it the direction "
+                "of the carriageway that it leaves, and draw each line in its driving direction."
+            )
+
+
+def _get_start_junction(carriageway: Carriageway) -> str:
+    return carriageway.segments[-1 if carriageway.is_km_descending else 0].from_junction
+
+
+def _get_start_heading(carriageway: Carriageway) -> float:
+    """Return the azimuth, in degrees, of the first FORK_HEADING_DISTANCE_KM of `carriageway`."""
+    distance_km = min(FORK_HEADING_DISTANCE_KM, carriageway.max_km - carriageway.min_km)
+    start_km, end_km = carriageway.min_km, carriageway.min_km + distance_km
+    if carriageway.is_km_descending:
+        start_km, end_km = carriageway.max_km, carriageway.max_km - distance_km
+    start, end = carriageway.line.interpolate(start_km), carriageway.line.interpolate(end_km)
+    azimuth_degrees, _, _ = WGS84.inv(start.lng, start.lat, end.lng, end.lat)
+    return azimuth_degrees
 
 
 def _get_progress_ratio(carriageway: Feature) -> float:

@@ -5,8 +5,9 @@ from rest_framework import serializers
 
 from cameras.models import SNAPSHOT_URL_MAX_LENGTH
 from core.fields import CaseInsensitiveChoiceField, NumberField
-from road.fields import IdField, SpeedLimitField
+from road.fields import BranchField, IdField, SpeedLimitField
 from road.models import (
+    MAIN_LINE,
     NAME_MAX_LENGTH,
     SPEED_LIMIT_MAX_KMH,
     SPEED_LIMIT_MIN_KMH,
@@ -25,7 +26,11 @@ class HeaderSerializer(serializers.Serializer):
     )
 
 
-class CarriagewaySerializer(serializers.Serializer):
+class FeatureSerializer(serializers.Serializer):
+    branch = BranchField(default=MAIN_LINE)
+
+
+class CarriagewaySerializer(FeatureSerializer):
     direction = CaseInsensitiveChoiceField(Direction.choices)
     destination = serializers.CharField(max_length=NAME_MAX_LENGTH)
     freeFlowSpeedKmh = NumberField(
@@ -33,19 +38,19 @@ class CarriagewaySerializer(serializers.Serializer):
     )
 
 
-class JunctionSerializer(serializers.Serializer):
+class JunctionSerializer(FeatureSerializer):
     name = serializers.CharField(max_length=NAME_MAX_LENGTH)
     km = NumberField(min_value=0)
 
 
-class CheckpointSerializer(serializers.Serializer):
+class CheckpointSerializer(FeatureSerializer):
     id = IdField()
     kind = CaseInsensitiveChoiceField(CheckpointKind.choices)
     direction = CaseInsensitiveChoiceField(Direction.choices)
     limitKmh = SpeedLimitField(source="limit_kmh")
 
 
-class ServiceAreaSerializer(serializers.Serializer):
+class ServiceAreaSerializer(FeatureSerializer):
     id = IdField()
     name = serializers.CharField(max_length=NAME_MAX_LENGTH)
     direction = CaseInsensitiveChoiceField(Direction.choices)

@@ -5,7 +5,13 @@ from io import StringIO
 
 from django.core.management import call_command
 
-from road.tests.factories import JUNCTIONS, get_position
+from road.tests.factories import (
+    BRANCH,
+    BRANCH_JUNCTIONS,
+    JUNCTIONS,
+    get_branch_position,
+    get_position,
+)
 
 
 def get_coordinates(km, offset_m=0):
@@ -49,6 +55,36 @@ def build_features(junctions=JUNCTIONS):
         ),
         "camera": build_point("camera", 7, id="camera-1", name="Overpass", direction="W"),
         "area": build_point("service_area", 11, id="area-1", name="Meadow", direction="W"),
+    }
+
+
+def get_branch_coordinates(km, offset_m=0):
+    position = get_branch_position(km, offset_m)
+    return [position.lng, position.lat]
+
+
+def move_to_branch(feature, coordinates):
+    feature["properties"]["branch"] = BRANCH
+    feature["geometry"]["coordinates"] = coordinates
+    return feature
+
+
+def build_branch_features():
+    """Return the features of the test road's branch, to add to `build_features()`."""
+    vertex_kms = range(BRANCH_JUNCTIONS[-1][1] + 1)
+    outbound = [get_branch_coordinates(km, 5) for km in vertex_kms]
+    inbound = [get_branch_coordinates(km, -5) for km in reversed(vertex_kms)]
+    checkpoint = build_point("checkpoint", 0, id="13", kind="fixed", direction="W", limitKmh=70)
+    return {
+        "outbound": move_to_branch(build_carriageway("W", "Echo", [], 0), outbound),
+        "inbound": move_to_branch(build_carriageway("E", "Alpha", [], 0), inbound),
+        **{
+            f"branch {name}": move_to_branch(
+                build_point("junction", 0, name=name, km=km), get_branch_coordinates(km)
+            )
+            for name, km in BRANCH_JUNCTIONS
+        },
+        "branch checkpoint": move_to_branch(checkpoint, get_branch_coordinates(2.5)),
     }
 
 
