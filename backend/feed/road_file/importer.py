@@ -1,19 +1,18 @@
 from collections.abc import Sequence
 
-from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.utils import timezone
 
 from cameras.models import Camera
 from core.persistence import replace_rows
 from feed.road_file.directions import check_directions
-from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
+from feed.road_file.features import RoadFile, RoadFileError
 from feed.road_file.lines import RoadLine, group_lines
-from feed.road_file.segments import build_segments
 from feed.road_file.points import locate_points
+from feed.road_file.segments import build_segments
 from road.carriageways import Carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source, lock_road
-from road.validation import FieldValues, clean_road_point
+from road.validation import FieldValues
 from traffic.models import EventStatus, TrafficEvent
 from weather.models import Forecast
 

@@ -4,20 +4,19 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('road', '0003_labels_and_stations'),
+        ("road", "0003_labels_and_stations"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='checkpoint',
-            name='feed_id',
+            model_name="checkpoint",
+            name="feed_id",
             field=models.CharField(blank=True, editable=False, max_length=100),
         ),
         migrations.AddField(
-            model_name='checkpoint',
-            name='feed_source',
+            model_name="checkpoint",
+            name="feed_source",
             field=models.CharField(blank=True, editable=False, max_length=200),
         ),
     ]
