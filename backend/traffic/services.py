@@ -4,7 +4,7 @@ from collections.abc import Iterable
 
 from django.db import transaction
 
-from road.geometry import load_carriageways
+from road.carriageways import load_carriageways
 from road.models import Source, generate_desk_id, lock_road
 from road.validation import FieldValues
 from traffic.alerts import broadcast_new_alerts
