@@ -9,6 +9,8 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 /** A layer imports only the layers after it. */
 const LAYERS = ['app', 'features', 'hooks', 'runtime', 'store', 'domain', 'shared'];
 const COMPOSING_FEATURES = ['map', 'driving'];
+/** Any other feature imports only the features that this lists for it. */
+const FEATURE_DEPENDENCIES = { commute: ['cameras', 'events'], travelTimes: ['commute'] };
 
 const NATIVE_LIBRARIES = [
   '@bam.tech/*',
@@ -38,7 +40,7 @@ const featureZones = readdirSync(new URL('src/features', import.meta.url))
   .map(feature => ({
     target: `./src/features/${feature}`,
     from: './src/features',
-    except: [`./${feature}`],
+    except: [feature, ...(FEATURE_DEPENDENCIES[feature] ?? [])].map(name => `./${name}`),
   }));
 
 const platformZones = [

@@ -24,7 +24,7 @@ import { RescueScreen } from '../features/rescue/screens/RescueScreen';
 import { ServiceAreaScreen } from '../features/serviceAreas/screens/ServiceAreaScreen';
 import { ServiceAreasScreen } from '../features/serviceAreas/screens/ServiceAreasScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { CommutePickerScreen } from '../features/travelTimes/screens/CommutePickerScreen';
+import { CommutePickerScreen } from '../features/commute/screens/CommutePickerScreen';
 import { TravelTimesScreen } from '../features/travelTimes/screens/TravelTimesScreen';
 import { WeatherScreen } from '../features/weather/screens/WeatherScreen';
 import { useSettings } from '../hooks/useAppStore';

@@ -1,69 +1,100 @@
-import type { Checkpoint, Direction, RoadSegment, TrafficEvent } from '../shared/api/types';
-import { getDirections, getSegmentsInDrivingOrder } from './roadOrder';
+import type { TrafficEvent } from '../shared/api/types';
+import type { RoadSection, TravelTotal } from '../shared/types/traffic';
+import type { OffsetRange, SegmentSpan } from './road/carriageway';
+import type { RoadNetwork, Route } from './road/network';
+import { findOffsetM, findOffsetRange, getSpanAt, isOverlapping } from './road/offsets';
+import { getPointsOnRoute } from './road/ordering';
+import type { RoadPoint } from './road/roadPoint';
+import { getTravelTotal, selectSections } from './travelTimes';
 
-export interface Junction {
-  name: string;
-  km: number;
+export interface CommuteJunctions {
+  entry: string;
+  exit: string;
 }
 
-interface CommuteRoute {
-  direction: Direction;
+/** The drive from `entry`, at `startM` on `route`, to `exit`, at `endM`. */
+export interface CommuteTrip extends CommuteJunctions, OffsetRange {
+  /** The main line's, unless the trip uses a branch. */
+  route: Route;
   /** In driving order. */
-  segments: RoadSegment[];
-  minKm: number;
-  maxKm: number;
+  spans: SegmentSpan[];
 }
 
-/** Every junction, in km order. */
-export function getJunctions(segments: RoadSegment[]): Junction[] {
-  const orderedSegments = getSegmentsInDrivingOrder(segments, getDirections(segments)[0]);
-  const [first] = orderedSegments;
-  if (!first) {
-    return [];
+/** Undefined when no route passes the entry and then the exit. */
+export function findCommuteTrip(
+  network: RoadNetwork,
+  junctions: CommuteJunctions | null,
+): CommuteTrip | undefined {
+  if (!junctions) {
+    return undefined;
   }
-  return [
-    { name: first.fromJunction, km: first.startKm },
-    ...orderedSegments.map(segment => ({ name: segment.toJunction, km: segment.endKm })),
-  ];
-}
-
-/** Undefined when either junction is not on the road. */
-export function findCommuteRoute(
-  segments: RoadSegment[],
-  junctions: { entry: string; exit: string },
-): CommuteRoute | undefined {
-  for (const direction of getDirections(segments)) {
-    const orderedSegments = getSegmentsInDrivingOrder(segments, direction);
-    const firstIndex = orderedSegments.findIndex(
-      segment => segment.fromJunction === junctions.entry,
-    );
-    const lastIndex = orderedSegments.findIndex(segment => segment.toJunction === junctions.exit);
-    if (firstIndex >= 0 && lastIndex >= firstIndex) {
-      const routeSegments = orderedSegments.slice(firstIndex, lastIndex + 1);
-      const kms = routeSegments.flatMap(segment => [segment.startKm, segment.endKm]);
-      return {
-        direction,
-        segments: routeSegments,
-        minKm: Math.min(...kms),
-        maxKm: Math.max(...kms),
-      };
+  for (const route of network.routes) {
+    const first = route.spans.find(({ segment }) => segment.fromJunction === junctions.entry);
+    const last = route.spans.find(({ segment }) => segment.toJunction === junctions.exit);
+    if (first && last && first.startM < last.endM) {
+      const spans = route.spans.slice(route.spans.indexOf(first), route.spans.indexOf(last) + 1);
+      return { ...junctions, route, spans, startM: first.startM, endM: last.endM };
     }
   }
   return undefined;
 }
 
-export function isEventOnRoute(event: TrafficEvent, route: CommuteRoute): boolean {
-  return (
-    event.direction === route.direction &&
-    Math.max(event.startKm, event.endKm) >= route.minKm &&
-    Math.min(event.startKm, event.endKm) <= route.maxKm
-  );
+function getNearestJunction(route: Route, { startM, endM }: OffsetRange): string {
+  const offsetM = (startM + endM) / 2;
+  const span = getSpanAt(route, offsetM);
+  const isNearerToStart = offsetM - span.startM <= span.endM - offsetM;
+  return isNearerToStart ? span.segment.fromJunction : span.segment.toJunction;
 }
 
-export function isCheckpointOnRoute(checkpoint: Checkpoint, route: CommuteRoute): boolean {
-  return (
-    checkpoint.direction === route.direction &&
-    checkpoint.km >= route.minKm &&
-    checkpoint.km <= route.maxKm
+/** An event on a ramp affects the trip only at its own entry or exit. */
+function isRangeOnTrip(range: OffsetRange, { scope }: TrafficEvent, trip: CommuteTrip): boolean {
+  if (scope === 'entry' || scope === 'exit') {
+    return getNearestJunction(trip.route, range) === trip[scope];
+  }
+  return isOverlapping(range, trip);
+}
+
+/** The events that affect `trip`, in driving order. */
+export function getEventsOnTrip(events: TrafficEvent[], trip: CommuteTrip): TrafficEvent[] {
+  return events
+    .flatMap(event => {
+      const range = findOffsetRange(trip.route, event);
+      return range && isRangeOnTrip(range, event, trip) ? [{ event, startM: range.startM }] : [];
+    })
+    .sort((first, second) => first.startM - second.startM)
+    .map(({ event }) => event);
+}
+
+/** The points that `trip` passes, in driving order. */
+export function getPointsOnTrip<Point extends RoadPoint>(
+  points: Point[],
+  trip: CommuteTrip,
+): Point[] {
+  return getPointsOnRoute(points, trip.route)
+    .filter(({ offsetM }) => offsetM >= trip.startM && offsetM <= trip.endM)
+    .map(({ item }) => item);
+}
+
+/** What is left of `trip` at `point`. Undefined when `point` is not on the trip. */
+export function findTotalToExit(
+  trip: CommuteTrip,
+  point: RoadPoint,
+  sections: RoadSection[],
+): TravelTotal | undefined {
+  const offsetM = findOffsetM(trip.route, point);
+  if (offsetM === undefined || offsetM < trip.startM || offsetM >= trip.endM) {
+    return undefined;
+  }
+  const remainingSections = selectSections(
+    sections,
+    trip.spans.filter(({ endM }) => endM > offsetM),
   );
+  const total = getTravelTotal(remainingSections);
+  const [current] = remainingSections;
+  if (!current || total.minutes === null) {
+    return total;
+  }
+  const drivenFraction = (offsetM - getSpanAt(trip.route, offsetM).startM) / current.lengthM;
+  const drivenMinutes = (current.minutes ?? current.freeFlowMinutes ?? 0) * drivenFraction;
+  return { ...total, minutes: Math.max(1, Math.round(total.minutes - drivenMinutes)) };
 }

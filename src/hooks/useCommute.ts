@@ -1,58 +1,48 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { isCheckpointActive } from '../domain/checkpoints';
-import { findCommuteRoute, isCheckpointOnRoute, isEventOnRoute } from '../domain/commute';
-import { getSections, getTravelTotal } from '../domain/travelTimes';
-import type { Direction, TrafficEvent } from '../shared/api/types';
+import { type CommuteTrip, findCommuteTrip } from '../domain/commute';
+import { getRoadNetwork } from '../domain/road/network';
+import { getTravelTotal, selectSections } from '../domain/travelTimes';
 import type { RoadSection, TravelTotal } from '../shared/types/traffic';
+import type { CommuteState } from '../store/commuteStore';
 import { useAppStore } from './useAppStore';
-import { useActiveEvents, useStaticDataQuery, useTravelTimesQuery } from './useRoadData';
-import { useServerNowMs } from './useServerNowMs';
+import { useSections, useStaticDataQuery } from './useRoadData';
 
-export interface CommuteSummary {
+export interface CommuteSummary extends CommuteTrip {
   status: 'ready';
-  direction: Direction;
-  entry: string;
-  exit: string;
-  lengthKm: number;
   sections: RoadSection[];
   total: TravelTotal;
-  events: TrafficEvent[];
-  checkpointCount: number;
 }
 
 type Commute = CommuteSummary | { status: 'loading' | 'unset' | 'junction_removed' };
 
-export function useCommute(): Commute {
-  const junctions = useStore(useAppStore().commute, state => state.junctions);
-  const { data: staticData } = useStaticDataQuery();
-  const { data: travelTimes } = useTravelTimesQuery();
-  const events = useActiveEvents();
-  const nowMs = useServerNowMs();
+export function useCommuteState<Value>(selector: (state: CommuteState) => Value): Value {
+  return useStore(useAppStore().commute, selector);
+}
 
-  if (!staticData) {
+/** Undefined until a commute is chosen and the road has loaded, and once a junction is gone. */
+export function useCommuteTrip(): CommuteTrip | undefined {
+  const junctions = useCommuteState(state => state.junctions);
+  const segments = useStaticDataQuery().data?.segments;
+  return useMemo(
+    () => segments && findCommuteTrip(getRoadNetwork(segments), junctions),
+    [segments, junctions],
+  );
+}
+
+export function useCommute(): Commute {
+  const isChosen = useCommuteState(state => state.junctions !== null);
+  const hasRoad = useStaticDataQuery().data !== undefined;
+  const trip = useCommuteTrip();
+  const roadSections = useSections();
+
+  if (!hasRoad) {
     return { status: 'loading' };
   }
-  if (!junctions) {
-    return { status: 'unset' };
+  if (!trip) {
+    return { status: isChosen ? 'junction_removed' : 'unset' };
   }
-  const route = findCommuteRoute(staticData.segments, junctions);
-  if (!route) {
-    return { status: 'junction_removed' };
-  }
-
-  const sections = getSections(route.segments, travelTimes ?? [], nowMs);
-  const checkpoints = staticData.checkpoints.filter(
-    checkpoint => isCheckpointOnRoute(checkpoint, route) && isCheckpointActive(checkpoint, nowMs),
-  );
-  return {
-    status: 'ready',
-    ...junctions,
-    direction: route.direction,
-    lengthKm: route.maxKm - route.minKm,
-    sections,
-    total: getTravelTotal(sections),
-    events: events.filter(event => isEventOnRoute(event, route)),
-    checkpointCount: checkpoints.length,
-  };
+  const sections = selectSections(roadSections, trip.spans);
+  return { status: 'ready', ...trip, sections, total: getTravelTotal(sections) };
 }

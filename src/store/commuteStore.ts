@@ -10,6 +10,8 @@ import {
 const commuteSchema = z.object({
   junctions: z.object({ entry: z.string(), exit: z.string() }).nullable().catch(null),
   isPromptDismissed: z.boolean().catch(false),
+  /** The branch whose totals Home and Travel times show. Null is the main line. */
+  selectedBranch: z.string().nullable().catch(null),
 });
 
 export type CommuteState = z.infer<typeof commuteSchema>;

@@ -6,6 +6,7 @@ export interface CommuteCommands {
   /** Also dismisses the prompt to set up a commute. */
   removeCommute: () => void;
   reverseCommute: () => void;
+  selectBranch: (branch: string | null) => void;
 }
 
 export function createCommuteCommands({ store }: RuntimeContext): CommuteCommands {
@@ -16,5 +17,6 @@ export function createCommuteCommands({ store }: RuntimeContext): CommuteCommand
       store.commute.setState(({ junctions }) => ({
         junctions: junctions && { entry: junctions.exit, exit: junctions.entry },
       })),
+    selectBranch: selectedBranch => store.commute.setState({ selectedBranch }),
   };
 }

@@ -7,18 +7,17 @@ import type { RoadSection, SectionState } from '../types/traffic';
 
 interface StateRange {
   state: SectionState;
-  lengthKm: number;
+  lengthM: number;
 }
 
 function mergeEqualStates(sections: RoadSection[]): StateRange[] {
   const ranges: StateRange[] = [];
-  for (const { segment, state } of sections) {
-    const lengthKm = Math.abs(segment.endKm - segment.startKm);
+  for (const { state, lengthM } of sections) {
     const previous = ranges[ranges.length - 1];
     if (previous?.state === state) {
-      previous.lengthKm += lengthKm;
+      previous.lengthM += lengthM;
     } else {
-      ranges.push({ state, lengthKm });
+      ranges.push({ state, lengthM });
     }
   }
   return ranges;
@@ -28,12 +27,12 @@ function mergeEqualStates(sections: RoadSection[]): StateRange[] {
 export function SectionBar({ sections }: { sections: RoadSection[] }): ReactElement {
   return (
     <View aria-hidden style={styles.bar}>
-      {mergeEqualStates(sections).map(({ state, lengthKm }, index) => (
+      {mergeEqualStates(sections).map(({ state, lengthM }, index) => (
         <View
           key={index}
           style={[
             styles.range,
-            { flexGrow: lengthKm, backgroundColor: SECTION_STATE_COLORS[state] },
+            { flexGrow: lengthM, backgroundColor: SECTION_STATE_COLORS[state] },
           ]}
         />
       ))}

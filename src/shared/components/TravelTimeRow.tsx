@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trend } from '../api/types';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, numberSizes, radii, spacing } from '../constants/theme';
 import { SECTION_STATE_COLORS } from '../constants/trafficAppearance';
 import { useFormatter } from '../hooks/useFormatter';
 import type { RoadSection } from '../types/traffic';
@@ -12,7 +12,7 @@ import { Icon, type IconName } from './Icon';
 import { NumberText } from './NumberText';
 import { Text } from './Text';
 
-const MINUTES_SIZE = 26;
+const MINUTES_SIZE = numberSizes.lg;
 
 const TREND_APPEARANCES: Record<Trend, { icon: IconName; color: string }> = {
   increasing: { icon: 'trending-up', color: colors.error },
@@ -20,7 +20,11 @@ const TREND_APPEARANCES: Record<Trend, { icon: IconName; color: string }> = {
   decreasing: { icon: 'trending-down', color: colors.success },
 };
 
-function SectionTime({ section: { state, travelTime } }: { section: RoadSection }): ReactElement {
+function SectionTime({
+  section: { state, travelTime, minutes },
+}: {
+  section: RoadSection;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
   const color = SECTION_STATE_COLORS[state];
@@ -28,7 +32,7 @@ function SectionTime({ section: { state, travelTime } }: { section: RoadSection 
   if (state === 'closed') {
     return <Icon name="minus-circle" size={MINUTES_SIZE} color={color} />;
   }
-  if (state === 'stale' || !travelTime) {
+  if (minutes === null || !travelTime) {
     return <NumberText value={t('common.notAvailable')} size={MINUTES_SIZE} color={color} />;
   }
   const trend = TREND_APPEARANCES[travelTime.trend];
@@ -38,7 +42,7 @@ function SectionTime({ section: { state, travelTime } }: { section: RoadSection 
         <Icon name={trend.icon} color={trend.color} size={22} />
       </View>
       <NumberText
-        value={formatMinutes(travelTime.minutes)}
+        value={formatMinutes(minutes)}
         unit={t('common.minutesUnit')}
         size={MINUTES_SIZE}
         color={state === 'free' ? colors.text : color}
@@ -51,11 +55,11 @@ function SectionTime({ section: { state, travelTime } }: { section: RoadSection 
 export function TravelTimeRow({ section }: { section: RoadSection }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
-  const { segment, travelTime, state } = section;
+  const { segment, freeFlowMinutes, state } = section;
 
   const details: string[] = [t(`common.sectionState.${state}`)];
-  if (travelTime) {
-    details.push(t('common.whenClear', { minutes: formatMinutes(travelTime.freeFlowMinutes) }));
+  if (freeFlowMinutes !== null) {
+    details.push(t('common.whenClear', { minutes: formatMinutes(freeFlowMinutes) }));
   }
   return (
     <View accessible style={styles.row}>

@@ -7,12 +7,12 @@ import type { TravelTotal } from '../types/traffic';
 import { NumberText } from './NumberText';
 import { Pill } from './Pill';
 
-/** A stale or closed section makes the total's minutes unreliable. */
-export function hasCaveat(total: TravelTotal): boolean {
+/** True when `total` counts a stale or closed section at its free-flow time. */
+export function isTotalEstimated(total: TravelTotal): boolean {
   return total.hasStaleSection || total.hasClosedSection;
 }
 
-/** The total's minutes, grey when it has a caveat. */
+/** The total's minutes, grey when they are estimated. */
 export function TotalMinutes({ total, size }: { total: TravelTotal; size: number }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
@@ -26,22 +26,21 @@ export function TotalMinutes({ total, size }: { total: TravelTotal; size: number
       value={formatMinutes(total.minutes)}
       unit={t('common.minutesUnit')}
       size={size}
-      color={hasCaveat(total) ? colors.textMuted : colors.text}
+      color={isTotalEstimated(total) ? colors.textMuted : colors.text}
     />
   );
 }
 
-/** The total's delay, or nothing when it is under a minute. */
+/** The delay of the measured sections, or nothing when there is none. */
 export function TotalDelayPill({ total }: { total: TravelTotal }): ReactElement | null {
   const { t } = useTranslation();
-  const minutes = Math.round(total.delayMinutes);
-  return minutes > 0 ? (
-    <Pill label={t('common.delay', { minutes })} color={colors.warning} />
+  return total.delayMinutes > 0 ? (
+    <Pill label={t('common.delay', { minutes: total.delayMinutes })} color={colors.warning} />
   ) : null;
 }
 
-/** Says that the total includes a closed or stale section, or nothing when it does not. */
-export function TotalCaveatPill({ total }: { total: TravelTotal }): ReactElement | null {
+/** Says why the total is estimated, or nothing when it is not. */
+export function TotalEstimatePill({ total }: { total: TravelTotal }): ReactElement | null {
   const { t } = useTranslation();
   if (total.hasClosedSection) {
     return <Pill label={t('common.total.includesClosed')} color={colors.closed} />;
@@ -55,7 +54,11 @@ export function TotalCaveatPill({ total }: { total: TravelTotal }): ReactElement
   return null;
 }
 
-/** For a row with space for one pill: the caveat, or else the delay. */
-export function TotalStatusPill({ total }: { total: TravelTotal }): ReactElement {
-  return hasCaveat(total) ? <TotalCaveatPill total={total} /> : <TotalDelayPill total={total} />;
+export function TotalPills({ total }: { total: TravelTotal }): ReactElement {
+  return (
+    <>
+      <TotalEstimatePill total={total} />
+      <TotalDelayPill total={total} />
+    </>
+  );
 }

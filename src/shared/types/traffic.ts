@@ -7,10 +7,15 @@ export interface RoadSection {
   segment: RoadSegment;
   travelTime: TravelTime | undefined;
   state: SectionState;
+  lengthM: number;
+  /** Whole minutes, estimated from the length without a `travelTime`. Null if no section has one. */
+  freeFlowMinutes: number | null;
+  /** Whole minutes. Null when the section is stale or closed. */
+  minutes: number | null;
 }
 
 export interface TravelTotal {
-  /** Null when no section has a recent time, or one has never had a time. */
+  /** Null when no section has a recent time. */
   minutes: number | null;
   delayMinutes: number;
   hasStaleSection: boolean;

@@ -12,9 +12,9 @@ import { Skeleton } from '../../../shared/components/Skeleton';
 import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import {
-  hasCaveat,
+  isTotalEstimated,
   TotalMinutes,
-  TotalStatusPill,
+  TotalPills,
 } from '../../../shared/components/TravelTotalParts';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import type { RoadSection } from '../../../shared/types/traffic';
@@ -35,7 +35,7 @@ function TotalRow({ destination, sections, onPress }: TotalProps): ReactElement 
         <Text variant="button" numberOfLines={1} style={styles.fill}>
           {t('common.towards', { destination })}
         </Text>
-        <TotalStatusPill total={total} />
+        <TotalPills total={total} />
         <TotalMinutes total={total} size={24} />
       </View>
       <SectionBar sections={sections} />
@@ -63,12 +63,12 @@ function TotalColumn({ destination, sections, onPress }: TotalProps): ReactEleme
         <TotalMinutes total={total} size={20} />
       </View>
       <View style={[styles.line, styles.pillLine]}>
-        {!hasCaveat(total) && (
+        {!isTotalEstimated(total) && (
           <View style={styles.fill}>
             <SectionBar sections={sections} />
           </View>
         )}
-        <TotalStatusPill total={total} />
+        <TotalPills total={total} />
       </View>
     </Touchable>
   );

@@ -17,7 +17,7 @@ import {
 } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import { getOpenRescue } from '../../../store/rescueStore';
-import { HomeCommuteRow } from '../../travelTimes/components/HomeCommuteRow';
+import { HomeCommuteRow } from '../../commute/components/HomeCommuteRow';
 import { DirectionTotals } from './DirectionTotals';
 import { DrivingDisplayButton } from './DrivingDisplayButton';
 

@@ -4,7 +4,7 @@ import { getLowestPrices, PRICE_FRACTION_DIGITS } from '../../../domain/fuelPric
 import { useCommute } from '../../../hooks/useCommute';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
-import { hasCaveat } from '../../../shared/components/TravelTotalParts';
+import { isTotalEstimated } from '../../../shared/components/TravelTotalParts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 
@@ -19,7 +19,7 @@ export function useTravelTimesSubtitle(): string {
   }
   const route = formatRoute(commute.entry, commute.exit);
   const { minutes } = commute.total;
-  if (minutes === null || hasCaveat(commute.total)) {
+  if (minutes === null || isTotalEstimated(commute.total)) {
     return route;
   }
   return `${route}, ${formatMinutes(minutes)} ${t('common.minutesUnit')}`;

@@ -1,93 +1,95 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
-import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
-import { getSections, getTravelTotal } from '../../../domain/travelTimes';
+import { getRoadNetwork } from '../../../domain/road/network';
+import { getDestination } from '../../../domain/roadLabels';
+import { getTravelTotal } from '../../../domain/travelTimes';
 import { useTracking } from '../../../hooks/useAppStore';
 import { useCommute } from '../../../hooks/useCommute';
-import { useHasFeedStopped } from '../../../hooks/useRoadData';
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
-import type { Direction, StaticData, TravelTime } from '../../../shared/api/types';
+import { useFreshness } from '../../../hooks/useFreshness';
+import { useSections } from '../../../hooks/useRoadData';
+import { useSelectedRoutes } from '../../../hooks/useSelectedRoutes';
+import type { Direction, StaticData } from '../../../shared/api/types';
 import { DirectionControl } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Notice } from '../../../shared/components/Notice';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Divider } from '../../../shared/components/RowGroup';
 import { screenContentStyle } from '../../../shared/components/Screen';
-import { Text } from '../../../shared/components/Text';
 import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
-import { TotalMinutes, TotalStatusPill } from '../../../shared/components/TravelTotalParts';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { spacing } from '../../../shared/constants/theme';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import type { TravelTotal } from '../../../shared/types/traffic';
-import { CommuteCard } from './CommuteCard';
-import { CommutePrompt } from './CommutePrompt';
-
-function RoadTotal({ total }: { total: TravelTotal }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View accessible style={styles.total}>
-      <Text variant="label" color={colors.textMuted} style={styles.totalLabel}>
-        {t('travelTimes.wholeRoad')}
-      </Text>
-      <TotalStatusPill total={total} />
-      <TotalMinutes total={total} size={26} />
-    </View>
-  );
-}
+import type { RoadSection } from '../../../shared/types/traffic';
+import { formatRoute } from '../../../shared/utils/formatRoute';
+import { CommuteCard } from '../../commute/components/CommuteCard';
+import { CommutePrompt } from '../../commute/components/CommutePrompt';
+import { groupSections, type SectionGroup } from '../utils/sectionGroups';
+import { BranchSwitch } from './BranchSwitch';
+import { GroupTotal } from './GroupTotal';
 
 interface TravelTimesListProps {
   staticData: StaticData;
-  travelTimes: TravelTime[];
   status: QueryStatus;
 }
 
-export function TravelTimesList({
-  staticData,
-  travelTimes,
-  status,
-}: TravelTimesListProps): ReactElement {
+export function TravelTimesList({ staticData, status }: TravelTimesListProps): ReactElement {
   const { t } = useTranslation();
-  const nowMs = useServerNowMs();
   const commute = useCommute();
-  const hasFeedStopped = useHasFeedStopped();
+  const freshness = useFreshness();
+  const sections = useSections();
+  const network = getRoadNetwork(staticData.segments);
+  const routes = useSelectedRoutes(network);
   const drivingDirection = useTracking(tracking => tracking.position?.direction);
   const [chosenDirection, setChosenDirection] = useState<Direction>();
 
-  const directions = getDirections(staticData.segments);
-  const commuteDirection = commute.status === 'ready' ? commute.direction : undefined;
-  const direction = chosenDirection ?? drivingDirection ?? commuteDirection ?? directions[0];
-  const sections = getSections(
-    getSegmentsInDrivingOrder(staticData.segments, direction),
-    travelTimes,
-    nowMs,
-  );
-  const hasTravelTimes = travelTimes.length > 0;
+  const commuteDirection = commute.status === 'ready' ? commute.route.direction : undefined;
+  const direction =
+    chosenDirection ?? drivingDirection ?? commuteDirection ?? network.directions[0];
+  const route = routes.find(candidate => candidate.direction === direction);
+  const hasTravelTimes = sections.some(section => section.travelTime);
+  const branch = route?.branch ?? null;
+  const destinations = {
+    E: getDestination(staticData.road, { branch, direction: 'E' }),
+    W: getDestination(staticData.road, { branch, direction: 'W' }),
+  };
+
+  function formatGroupTitle({ data }: SectionGroup): string {
+    if (network.branches.length === 0) {
+      return t('travelTimes.wholeRoad');
+    }
+    return formatRoute(data[0]!.segment.fromJunction, data[data.length - 1]!.segment.toJunction);
+  }
 
   const header = (
     <View style={styles.header}>
-      {hasTravelTimes && hasFeedStopped && <Notice message={t('common.feedStopped')} />}
+      {hasTravelTimes && freshness.travelTimes === 'stopped' && (
+        <Notice message={t('common.freshness.stopped')} />
+      )}
       {commute.status === 'ready' ? (
         <CommuteCard commute={commute} />
       ) : (
         <CommutePrompt isJunctionRemoved={commute.status === 'junction_removed'} />
       )}
+      <BranchSwitch staticData={staticData} />
       <DirectionControl
-        directions={directions}
-        destinations={staticData.road.destinations}
+        directions={network.directions}
+        destinations={destinations}
         value={direction}
         onChange={setChosenDirection}
       />
-      {hasTravelTimes && <RoadTotal total={getTravelTotal(sections)} />}
     </View>
   );
 
   return (
-    <FlatList
-      data={hasTravelTimes ? sections : []}
+    <SectionList<RoadSection, SectionGroup>
+      sections={route && hasTravelTimes ? groupSections(network, route, sections) : []}
       keyExtractor={section => section.segment.id}
       renderItem={({ item }) => <TravelTimeRow section={item} />}
+      renderSectionHeader={({ section: group }) => (
+        <GroupTotal title={formatGroupTitle(group)} total={getTravelTotal(group.data)} />
+      )}
+      stickySectionHeadersEnabled={false}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -105,7 +107,5 @@ export function TravelTimesList({
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  header: { gap: spacing.md, paddingBottom: spacing.xs },
-  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  totalLabel: { flex: 1 },
+  header: { gap: spacing.sm },
 });

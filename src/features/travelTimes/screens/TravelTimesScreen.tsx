@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFreshness } from '../../../hooks/useFreshness';
 import { useQueryStatus } from '../../../hooks/useQueryStatus';
-import {
-  useHasFeedStopped,
-  useStaticDataQuery,
-  useTravelTimesQuery,
-} from '../../../hooks/useRoadData';
+import { useStaticDataQuery, useTravelTimesQuery } from '../../../hooks/useRoadData';
 import { LivePill } from '../../../shared/components/LivePill';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
@@ -29,20 +26,16 @@ export function TravelTimesScreen(): ReactElement {
   const staticDataQuery = useStaticDataQuery();
   const travelTimesQuery = useTravelTimesQuery();
   const status = useQueryStatus([staticDataQuery, travelTimesQuery]);
-  const hasFeedStopped = useHasFeedStopped();
+  const freshness = useFreshness();
 
   return (
     <Screen
       title={t('travelTimes.title')}
       status={status}
-      headerAccessory={status.isLive && !hasFeedStopped && <LivePill />}
+      headerAccessory={freshness.travelTimes === 'live' && <LivePill />}
     >
       {staticDataQuery.data && travelTimesQuery.data ? (
-        <TravelTimesList
-          staticData={staticDataQuery.data}
-          travelTimes={travelTimesQuery.data}
-          status={status}
-        />
+        <TravelTimesList staticData={staticDataQuery.data} status={status} />
       ) : (
         <QueryPlaceholder status={status} skeleton={<TravelTimesSkeleton />} />
       )}

@@ -8,12 +8,11 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { SectionBar } from '../../../shared/components/SectionBar';
 import { Text } from '../../../shared/components/Text';
 import {
-  TotalCaveatPill,
+  TotalEstimatePill,
   TotalDelayPill,
   TotalMinutes,
 } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
@@ -46,7 +45,7 @@ export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElem
               {formatRoute(commute.entry, commute.exit)}
             </Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {`${formatDistance(commute.lengthKm * METRES_PER_KM)} · ${details}`}
+              {`${formatDistance(commute.endM - commute.startM)} · ${details.join(' · ')}`}
             </Text>
           </View>
           <View style={styles.total}>
@@ -56,7 +55,7 @@ export function CommuteCard({ commute }: { commute: CommuteSummary }): ReactElem
         </View>
         <SectionBar sections={commute.sections} />
         <View style={styles.caveat}>
-          <TotalCaveatPill total={commute.total} />
+          <TotalEstimatePill total={commute.total} />
         </View>
       </View>
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Junction } from '../../../domain/commute';
+import type { Junction } from '../../../domain/junctions';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -13,14 +13,14 @@ interface JunctionRowProps {
   junction: Junction;
   /** Set when this junction is one end of the commute. */
   end: 'entry' | 'exit' | undefined;
-  isOnRoute: boolean;
+  isOnTrip: boolean;
   onPress: () => void;
 }
 
-export function JunctionRow({ junction, end, isOnRoute, onPress }: JunctionRowProps): ReactElement {
+export function JunctionRow({ junction, end, isOnTrip, onPress }: JunctionRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
-  const color = isOnRoute || end ? colors.accent : colors.border;
+  const color = isOnTrip || end ? colors.accent : colors.border;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.rail}>

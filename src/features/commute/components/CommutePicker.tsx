@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
-import { findCommuteRoute, getJunctions } from '../../../domain/commute';
+import { findCommuteTrip } from '../../../domain/commute';
+import { getJunctionLines } from '../../../domain/junctions';
+import { getRoadNetwork } from '../../../domain/road/network';
 import { useCommute } from '../../../hooks/useCommute';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RoadSegment } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
+import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -26,6 +30,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
   const navigation = useNavigation();
   const { saveCommute, removeCommute } = useRuntime().commute;
   const commute = useCommute();
+  const { formatDirection } = useRoadLabels();
   const [selection, setSelection] = useState<Selection>(
     commute.status === 'ready' ? { entry: commute.entry, exit: commute.exit } : {},
   );
@@ -33,7 +38,13 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
 
   const { entry, exit } = selection;
   const junctions = entry !== undefined && exit !== undefined ? { entry, exit } : null;
-  const route = junctions && findCommuteRoute(segments, junctions);
+  const network = getRoadNetwork(segments);
+  const trip = findCommuteTrip(network, junctions);
+  const lines = getJunctionLines(network).map(line => ({ ...line, data: line.junctions }));
+
+  function isOnTrip(name: string): boolean {
+    return trip?.spans.some(({ segment }) => segment.toJunction === name) ?? false;
+  }
 
   function selectJunction(name: string): void {
     const otherEnd = activeEnd === 'entry' ? 'exit' : 'entry';
@@ -69,7 +80,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
       footer={
         <Button
           label={t('commute.save')}
-          disabled={!route}
+          disabled={!trip}
           onPress={() => saveAndClose(junctions)}
         />
       }
@@ -81,18 +92,27 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
           value={activeEnd}
           onChange={setActiveEnd}
         />
+        {junctions && !trip && <Notice message={t('commute.noRoute', junctions)} />}
         <SectionLabel>
           {t(activeEnd === 'entry' ? 'commute.chooseEntry' : 'commute.chooseExit')}
         </SectionLabel>
       </View>
-      <FlatList
-        data={getJunctions(segments)}
+      <SectionList
+        sections={lines}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section: { carriageway } }) =>
+          carriageway.branch === null ? null : (
+            <View style={styles.header}>
+              <SectionLabel>{formatDirection(carriageway)}</SectionLabel>
+            </View>
+          )
+        }
         keyExtractor={junction => junction.name}
         renderItem={({ item }) => (
           <JunctionRow
             junction={item}
             end={ENDS.find(end => selection[end] === item.name)}
-            isOnRoute={!!route && item.km >= route.minKm && item.km <= route.maxKm}
+            isOnTrip={isOnTrip(item.name)}
             onPress={() => selectJunction(item.name)}
           />
         )}

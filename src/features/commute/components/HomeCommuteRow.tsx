@@ -8,7 +8,7 @@ import { type CommuteSummary, useCommute } from '../../../hooks/useCommute';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { TotalMinutes, TotalStatusPill } from '../../../shared/components/TravelTotalParts';
+import { TotalMinutes, TotalPills } from '../../../shared/components/TravelTotalParts';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 import { useCommuteDetails } from '../hooks/useCommuteDetails';
@@ -33,9 +33,9 @@ function CommuteRow({ commute }: { commute: CommuteSummary }): ReactElement {
           </View>
           <View style={styles.line}>
             <Text variant="caption" color={colors.textSecondary} style={commuteStyles.texts}>
-              {details}
+              {details.join(' · ')}
             </Text>
-            <TotalStatusPill total={total} />
+            <TotalPills total={total} />
           </View>
         </View>
       </Touchable>

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRoadNetwork } from '../../../domain/road/network';
+import { getDestination, getDivergingBranches } from '../../../domain/roadLabels';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useSelectedRoutes } from '../../../hooks/useSelectedRoutes';
+import type { StaticData } from '../../../shared/api/types';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+
+/** Chooses the branch for totals, by its destination. Nothing on a road without branches. */
+export function BranchSwitch({ staticData }: { staticData: StaticData }): ReactElement | null {
+  const { t } = useTranslation();
+  const { selectBranch } = useRuntime().commute;
+  const network = getRoadNetwork(staticData.segments);
+  const [selectedRoute] = useSelectedRoutes(network);
+  const branches = getDivergingBranches(network);
+
+  if (!branches[0]) {
+    return null;
+  }
+  const options = [{ branch: null, direction: branches[0].direction }, ...branches].map(key => ({
+    value: key.branch,
+    label: getDestination(staticData.road, key),
+  }));
+  return (
+    <SegmentedControl
+      label={t('common.branch')}
+      options={options}
+      value={selectedRoute?.branch ?? null}
+      onChange={selectBranch}
+    />
+  );
+}
