@@ -6,13 +6,15 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
 import { createServices } from './src/native/createServices';
-import { startRuntime } from './src/runtime/startRuntime';
+import { createLauncher } from './src/runtime/createLauncher';
+
+const launcher = createLauncher(createServices());
 
 // Outside React, so that alerts continue when Android destroys the activity.
-const runtimePromise = startRuntime(createServices());
+launcher.launchRuntime();
 
 function Root() {
-  return <App runtimePromise={runtimePromise} />;
+  return <App launcher={launcher} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

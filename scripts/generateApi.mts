@@ -13,6 +13,8 @@ execFileSync('poetry', ['run', 'python', 'manage.py', 'spectacular', ...SPECTACU
 });
 
 const nodes = await openapiTS(pathToFileURL('backend/openapi.yaml'), {
+  // The app's reply schemas are built from these arrays.
+  enumValues: true,
   // The default type of an uploaded file is `string`.
   transform: schema =>
     schema.format === 'binary' ? ts.factory.createTypeReferenceNode('Blob') : undefined,

@@ -1,3 +1,7 @@
+import {
+  createNormalizingRoadListener,
+  createNormalizingStatusListener,
+} from '../../src/shared/api/socketListeners';
 import type {
   ReportStatusUpdate,
   RescueStatusUpdate,
@@ -93,11 +97,12 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
     },
     pushGateway: {
       registerDevice: retainConnection,
-      subscribe: listener => addListener(roadListeners, listener),
+      subscribe: listener => addListener(roadListeners, createNormalizingRoadListener(listener)),
     },
     statusChannel: {
       connect: retainConnection,
-      subscribe: listener => addListener(statusListeners, listener),
+      subscribe: listener =>
+        addListener(statusListeners, createNormalizingStatusListener(listener)),
     },
   };
 }

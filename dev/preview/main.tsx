@@ -1,5 +1,6 @@
 /** The preview's counterpart of index.js: the app on browser stand-ins and the real server. */
-import { type Runtime, startRuntime } from '../../src/runtime/startRuntime';
+import { createLauncher } from '../../src/runtime/createLauncher';
+import type { Runtime } from '../../src/runtime/startRuntime';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { type ActivityLog, createActivityLog } from './phone/activityLog';
 import { createPreviewFakes, createPreviewServices } from './phone/createPreviewServices';
@@ -18,9 +19,12 @@ declare global {
   }
 }
 
-const fakes = createPreviewFakes();
-const activityLog = createActivityLog();
-const runtimePromise = createPreviewServices(fakes, activityLog).then(startRuntime);
+async function launchPhone(): Promise<PreviewPhone> {
+  const fakes = createPreviewFakes();
+  const activityLog = createActivityLog();
+  const launcher = createLauncher(await createPreviewServices(fakes, activityLog));
+  renderPhone(fakes, launcher);
+  return { fakes, activityLog, runtime: await launcher.launchRuntime() };
+}
 
-renderPhone(fakes, runtimePromise);
-window.previewPhone = runtimePromise.then(runtime => ({ fakes, activityLog, runtime }));
+window.previewPhone = launchPhone();

@@ -1,9 +1,10 @@
 /** The entry point of `npm run screenshots`: the app on fakes alone, launched by each spec. */
-import { type Runtime, startRuntime } from '../../src/runtime/startRuntime';
+import { createLauncher } from '../../src/runtime/createLauncher';
+import type { Runtime } from '../../src/runtime/startRuntime';
+import { SECOND_MS } from '../../src/shared/constants/units';
 import type { Permissions } from '../../src/shared/services';
 import type { Language } from '../../src/shared/types/language';
 import { type AppStore, createAppStore } from '../../src/store/appStore';
-import { SECOND_MS } from '../../src/shared/constants/units';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createInitialState, type InitialRoute } from '../testing/initialState';
 import type { UntimedFix } from '../testing/simulatedDrive';
@@ -25,6 +26,8 @@ export interface LaunchOptions {
   /** Every permission is granted unless these say otherwise. */
   permissions?: Partial<Permissions>;
   isOnline?: boolean;
+  /** `launchApp` then rejects, and the page shows the retry screen. */
+  shouldFailToStart?: boolean;
   /** False simulates a build without a Maps key. */
   hasMapsKey?: boolean;
 }
@@ -79,9 +82,15 @@ async function launchApp(
   fakes.photos.getPhotoUri = photoId => `${apiBaseUrl}/fake-photos/${photoId}`;
   await saveStoredState(fakes, options);
 
-  const runtimePromise = startRuntime(fakes);
-  renderPhone(fakes, runtimePromise, route && createInitialState(route));
-  return { fakes, runtime: await runtimePromise, holdFix: createFixHolder(fakes) };
+  if (options.shouldFailToStart) {
+    fakes.network.subscribe = () => {
+      throw new Error('Simulated failure of network.subscribe');
+    };
+  }
+
+  const launcher = createLauncher(fakes);
+  renderPhone(fakes, launcher, route && createInitialState(route));
+  return { fakes, runtime: await launcher.launchRuntime(), holdFix: createFixHolder(fakes) };
 }
 
 window.launchApp = launchApp;

@@ -45,8 +45,11 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
     runStep: step => act(step),
     mount: runtime => {
       const initialState = route && createInitialState(route);
-      const app = <App runtimePromise={Promise.resolve(runtime)} initialState={initialState} />;
-      unmountApp = render(app).unmount;
+      const launcher = {
+        services: runtime.services,
+        launchRuntime: () => Promise.resolve(runtime),
+      };
+      unmountApp = render(<App launcher={launcher} initialState={initialState} />).unmount;
     },
     unmount: async () => {
       unmountApp?.();

@@ -1,16 +1,23 @@
-import { createEvent } from '../../dev/testing/factories';
-import type { EventType } from '../../src/shared/api/types';
 import { expect, test } from './harness';
 
-test('a screen that fails to render an unknown event type', async ({ app, page }) => {
+test('a screen that fails to render', async ({ app, page }) => {
   await page.addInitScript(() => {
     // React logs every error that a boundary catches.
     console.error = () => {};
   });
-  app.server.data.events = [createEvent({ type: 'unknown' as EventType })];
-
   await app.open({ route: 'Events' });
+
+  await app.phone.evaluate(({ runtime: { store } }) => {
+    store.queryClient.setQueryData<unknown>(['events'], [null]);
+  });
 
   await expect(page.getByText(app.t('common.crash.title'))).toBeVisible();
   await app.capture('crash');
+});
+
+test('a failed start', async ({ app, page }) => {
+  await expect(app.open({ shouldFailToStart: true })).rejects.toThrow('Simulated failure');
+
+  await expect(page.getByText(app.t('startFailure.title'))).toBeVisible();
+  await app.capture('start-failure');
 });

@@ -3,28 +3,36 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import type { Launcher } from '../runtime/createLauncher';
 import type { Runtime } from '../runtime/startRuntime';
 import { colors } from '../shared/constants/theme';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
+import { StartFailureScreen } from './StartFailureScreen';
 
 interface AppProps {
   /** The entry point starts the runtime, so that it outlives this component. */
-  runtimePromise: Promise<Runtime>;
+  launcher: Launcher;
   initialState?: InitialState;
 }
 
-export function App({ runtimePromise, initialState }: AppProps): ReactElement {
+export function App({ launcher, initialState }: AppProps): ReactElement {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    void runtimePromise.then(setRuntime);
-  }, [runtimePromise]);
+    if (!hasFailed) {
+      launcher.launchRuntime().then(setRuntime, () => setHasFailed(true));
+    }
+  }, [launcher, hasFailed]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
+      {hasFailed && (
+        <StartFailureScreen locale={launcher.services.locale} onRetry={() => setHasFailed(false)} />
+      )}
       {runtime && (
         <AppProviders runtime={runtime}>
           <ErrorBoundary logger={runtime.services.logger}>

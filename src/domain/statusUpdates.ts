@@ -1,5 +1,6 @@
 interface StatusRecord {
   id: string;
+  status: string;
   /** The server's time of the status. Null while the status is the phone's own. */
   statusUpdatedAt: string | null;
 }
@@ -12,8 +13,10 @@ export function isNewerStatus(
   if (update.id !== record.id) {
     return false;
   }
-  return (
-    record.statusUpdatedAt === null ||
-    Date.parse(update.statusUpdatedAt) > Date.parse(record.statusUpdatedAt)
-  );
+  if (record.statusUpdatedAt === null) {
+    return true;
+  }
+  const differenceMs = Date.parse(update.statusUpdatedAt) - Date.parse(record.statusUpdatedAt);
+  // A status that was stored as `unknown` may be known after an update of the app.
+  return record.status === 'unknown' ? differenceMs >= 0 : differenceMs > 0;
 }

@@ -1,9 +1,9 @@
-import type { Services } from '../shared/services';
+import type { Services, Unsubscribe } from '../shared/services';
 import { createAppStore } from '../store/appStore';
 import { type CommuteCommands, createCommuteCommands } from './commands/commuteCommands';
 import { createSessionCommands, type SessionCommands } from './commands/sessionCommands';
 import { createSettingsCommands, type SettingsCommands } from './commands/settingsCommands';
-import { combineUnsubscribes, type RuntimeContext } from './context';
+import type { RuntimeContext } from './context';
 import { type DrivingController, startDriving } from './driving/startDriving';
 import { type PermissionsController, startPermissions } from './permissions';
 import { startPolling } from './polling';
@@ -21,30 +21,46 @@ export interface Runtime extends RuntimeContext {
   stop: () => void;
 }
 
+/** If one part throws, the parts that had started are stopped. */
+function startParts(context: RuntimeContext): Runtime {
+  const stopFunctions: Unsubscribe[] = [];
+  const stop = (): void => [...stopFunctions].reverse().forEach(stopPart => stopPart());
+
+  try {
+    stopFunctions.push(startSessionSync(context));
+    stopFunctions.push(startPolling(context));
+    const permissions = startPermissions(context);
+    stopFunctions.push(permissions.stop);
+    const driving = startDriving(context);
+    stopFunctions.push(driving.stop);
+    const submissions = startSubmissions(context);
+    stopFunctions.push(submissions.stop);
+
+    return {
+      ...context,
+      commute: createCommuteCommands(context),
+      driving,
+      permissions,
+      session: createSessionCommands(context),
+      settings: createSettingsCommands(context),
+      submissions,
+      stop,
+    };
+  } catch (error) {
+    stop();
+    throw error;
+  }
+}
+
 /** Starts everything that must keep working while no component is mounted. */
 export async function startRuntime(services: Services): Promise<Runtime> {
   const context = { services, store: await createAppStore(services) };
-
-  const stopSessionSync = startSessionSync(context);
-  const stopPolling = startPolling(context);
-  const permissions = startPermissions(context);
-  const driving = startDriving(context);
-  const submissions = startSubmissions(context);
-
-  return {
-    ...context,
-    commute: createCommuteCommands(context),
-    driving,
-    permissions,
-    session: createSessionCommands(context),
-    settings: createSettingsCommands(context),
-    submissions,
-    stop: combineUnsubscribes(
-      submissions.stop,
-      driving.stop,
-      permissions.stop,
-      stopPolling,
-      stopSessionSync,
-    ),
-  };
+  try {
+    return startParts(context);
+  } catch (error) {
+    // Cached data that makes the start fail would otherwise never be replaced.
+    services.logger.warn('Cannot start with the query cache', error);
+    context.store.queryClient.clear();
+    return startParts(context);
+  }
 }

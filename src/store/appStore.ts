@@ -12,7 +12,7 @@ import { loadDeviceId } from './deviceId';
 import { createPermissionsStore, type PermissionsState } from './permissionsStore';
 import type { PersistedStore } from './persistedStore';
 import { createQueries, createQueryClient, type Queries } from './queries';
-import { persistQuery } from './queryPersistence';
+import { persistQueries } from './queryPersistence';
 import { createReportsStore, type ReportsState } from './reportsStore';
 import { createRescueStore, type RescueState } from './rescueStore';
 import { createRoadChangesStore, type RoadChanges } from './roadChangesStore';
@@ -79,9 +79,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   const api = createApiClient({ baseUrl: services.apiBaseUrl, deviceId, fetch });
   const queryClient = createQueryClient();
   const queries = createQueries(api);
-  await Promise.all(
-    Object.values(queries).map(query => persistQuery(services, queryClient, query.queryKey)),
-  );
+  await persistQueries(services, queryClient, queries);
 
   return {
     deviceId,

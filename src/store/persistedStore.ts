@@ -3,6 +3,7 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../shared/services';
+import { migrateValue, type VersionedFormat } from './migrations';
 
 export type PersistenceServices = Pick<Services, 'storage' | 'logger'>;
 
@@ -11,9 +12,8 @@ export interface PersistedStore<State> extends StoreApi<State> {
   waitUntilSaved: () => Promise<boolean>;
 }
 
-interface PersistedStoreOptions<State> {
+interface PersistedStoreOptions<State> extends VersionedFormat {
   name: string;
-  version: number;
   /**
    * Validates the stored state, and gives the initial state for `{}`. Each field has a `catch`
    * value, so that one damaged field does not discard the others.
@@ -24,14 +24,14 @@ interface PersistedStoreOptions<State> {
 /** Resolves once the stored state is loaded. A storage failure is logged, never thrown. */
 export async function createPersistedStore<State extends object>(
   { storage, logger }: PersistenceServices,
-  { name, version, schema }: PersistedStoreOptions<State>,
+  { name, schema, ...format }: PersistedStoreOptions<State>,
 ): Promise<PersistedStore<State>> {
   let latestWrite = Promise.resolve(true);
-  let hasReadEntry = false;
+  let canOverwriteEntry = false;
 
   async function writeItem(key: string, value: string): Promise<boolean> {
-    // An entry that could not be read may be intact, so it is kept for the next launch.
-    if (!hasReadEntry) {
+    // An entry that could not be read or migrated may be intact, so it is kept for the next launch.
+    if (!canOverwriteEntry) {
       return false;
     }
     try {
@@ -47,7 +47,7 @@ export async function createPersistedStore<State extends object>(
     removeItem: storage.removeItem,
     getItem: async key => {
       const value = await storage.getItem(key);
-      hasReadEntry = true;
+      canOverwriteEntry = true;
       return value;
     },
     // Chained, so that an older state never overwrites a newer one.
@@ -56,10 +56,20 @@ export async function createPersistedStore<State extends object>(
     },
   };
 
+  function migrateState(storedState: unknown, storedVersion: number): State {
+    try {
+      return schema.parse(migrateValue(storedState, storedVersion, format));
+    } catch (error) {
+      canOverwriteEntry = false;
+      throw error;
+    }
+  }
+
   const store = createStore<State>()(
     persist(() => schema.parse({}), {
       name,
-      version,
+      version: format.version,
+      migrate: migrateState,
       storage: createJSONStorage(() => orderedStorage),
       skipHydration: true,
       merge: storedState => schema.parse(storedState ?? {}),

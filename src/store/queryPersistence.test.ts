@@ -60,3 +60,26 @@ it('restores the other queries when one stored query is corrupt', async () => {
 
   expect(getCachedEventIds(phone)).toEqual(['cached']);
 });
+
+it('fetches the road again when its cache has another shape', async () => {
+  const phone = await startWithOneEvent();
+  const { items } = phone.fakes.storage;
+  items.set('query:staticData', items.get('query:staticData')!.replace('"segments"', '"lines"'));
+
+  await phone.restart();
+
+  expect(phone.server.getRequests('/static')).toHaveLength(2);
+});
+
+it('fetches the road again when its cache has an earlier format', async () => {
+  const phone = await startWithOneEvent();
+  const { items } = phone.fakes.storage;
+  items.set(
+    'query:staticData',
+    items.get('query:staticData')!.replace('"buster":"2"', '"buster":""'),
+  );
+
+  await phone.restart();
+
+  expect(phone.server.getRequests('/static')).toHaveLength(2);
+});

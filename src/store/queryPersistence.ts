@@ -2,16 +2,23 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { hashKey, hydrate, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
+import { migrateValue } from './migrations';
 import type { PersistenceServices } from './persistedStore';
+import type { Queries } from './queries';
+import { QUERY_FORMATS, type QueryFormat } from './queryFormats';
+
+/** The format's version is stored as the persister's `buster`, which release 1.0.0 left empty. */
+const DEFAULT_VERSION = 1;
 
 /**
  * Restores one query, then saves it after each successful fetch and at no other time, so that a
  * failed refresh never removes the offline copy. Each query has its own storage key.
  */
-export async function persistQuery(
+async function persistQuery(
   { storage, logger }: PersistenceServices,
   queryClient: QueryClient,
   queryKey: QueryKey,
+  format: QueryFormat,
 ): Promise<void> {
   const key = `query:${queryKey.join(':')}`;
   const queryHash = hashKey(queryKey);
@@ -26,10 +33,13 @@ export async function persistQuery(
   });
 
   try {
-    // Not persistQueryClientRestore, which deletes the entry when a read fails.
+    // Not persistQueryClientRestore, which deletes an entry that is unreadable or of another version.
     const stored = await persister.restoreClient();
     if (stored) {
-      hydrate(queryClient, stored.clientState);
+      const storedVersion = Number(stored.buster || DEFAULT_VERSION);
+      const deserializeData = (data: unknown): unknown =>
+        format.schema.parse(migrateValue(data, storedVersion, format));
+      hydrate(queryClient, stored.clientState, { defaultOptions: { deserializeData } });
     }
   } catch (error) {
     logger.warn(`Cannot load storage key "${key}"`, error);
@@ -41,8 +51,23 @@ export async function persistQuery(
       void persistQueryClientSave({
         queryClient,
         persister,
+        buster: String(format.version),
         dehydrateOptions: { shouldDehydrateQuery: query => query.queryHash === queryHash },
       });
     }
   });
+}
+
+/** Resolves once the cache is restored. An invalid entry is logged and skipped. */
+export async function persistQueries(
+  services: PersistenceServices,
+  queryClient: QueryClient,
+  queries: Queries,
+): Promise<void> {
+  const names = Object.keys(queries) as (keyof Queries)[];
+  await Promise.all(
+    names.map(name =>
+      persistQuery(services, queryClient, queries[name].queryKey, QUERY_FORMATS[name]),
+    ),
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from './persistedStore';
 
 export const REPORT_CATEGORIES = ['hazard', 'damage', 'debris', 'signage', 'other'] as const;
-const OPEN_STATUSES = ['sending', 'pending', 'received', 'in_progress'] as const;
+const OPEN_STATUSES = ['sending', 'pending', 'received', 'in_progress', 'unknown'] as const;
 
 const reportContentSchema = z.object({
   category: z.enum(REPORT_CATEGORIES),
@@ -23,7 +23,7 @@ const reportContentSchema = z.object({
 const storedReportSchema = reportContentSchema.extend({
   id: z.string(),
   createdAt: z.iso.datetime(),
-  status: z.enum([...OPEN_STATUSES, 'closed', 'withdrawn', 'failed']),
+  status: z.enum([...OPEN_STATUSES, 'closed', 'withdrawn', 'failed']).catch('unknown'),
   /** Null until the server has confirmed the report. */
   statusUpdatedAt: z.string().nullable(),
   hasAttemptedUpload: z.boolean(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isNewerStatus } from '../domain/statusUpdates';
+import { rescueStatusValues } from '../shared/api/schema';
 import type { RescueStatusUpdate } from '../shared/api/types';
 import {
   createPersistedStore,
@@ -28,7 +29,7 @@ export const rescueDetailsSchema = z.object({
 const storedRescueSchema = z.object({
   id: z.string(),
   details: rescueDetailsSchema,
-  status: z.enum(['sending', 'failed', 'sent', 'acknowledged', 'dispatched', 'closed']),
+  status: z.enum([...rescueStatusValues, 'sending', 'failed', 'unknown']).catch('unknown'),
   /** Null until the server has confirmed the request. */
   statusUpdatedAt: z.string().nullable(),
   /** The phone's time of the latest attempt before that confirmation. */

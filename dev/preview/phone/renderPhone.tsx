@@ -5,7 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { AccessibilityInfo } from 'react-native';
 
 import { App } from '../../../src/app/App';
-import type { Runtime } from '../../../src/runtime/startRuntime';
+import type { Launcher } from '../../../src/runtime/createLauncher';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { SystemBars } from './SystemBars';
 
@@ -14,12 +14,12 @@ AccessibilityInfo.sendAccessibilityEvent = () => undefined;
 
 export function renderPhone(
   fakes: FakeServices,
-  runtimePromise: Promise<Runtime>,
+  launcher: Launcher,
   initialState?: InitialState,
 ): void {
   createRoot(document.getElementById('root')!).render(
     <>
-      <App runtimePromise={runtimePromise} initialState={initialState} />
+      <App launcher={launcher} initialState={initialState} />
       <SystemBars fakes={fakes} />
     </>,
   );

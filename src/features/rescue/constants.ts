@@ -22,5 +22,6 @@ export const PHASE_APPEARANCES: Record<RescuePhase, { icon: IconName; color: str
   overdue: { icon: 'clock-alert-outline', color: colors.warning },
   acknowledged: { icon: 'headset', color: colors.success },
   dispatched: { icon: 'tow-truck', color: colors.success },
+  unknown: { icon: 'help-circle-outline', color: colors.warning },
   closed: { icon: 'check-circle-outline', color: colors.textSecondary },
 };

@@ -15,6 +15,7 @@ import reports from './reports.json';
 import rescue from './rescue.json';
 import serviceAreas from './serviceAreas.json';
 import settings from './settings.json';
+import startFailure from './startFailure.json';
 import travelTimes from './travelTimes.json';
 import weather from './weather.json';
 
@@ -36,6 +37,7 @@ export const en = {
   rescue,
   serviceAreas,
   settings,
+  startFailure,
   travelTimes,
   weather,
 };

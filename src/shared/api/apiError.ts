@@ -1,15 +1,33 @@
-/** The server answered, but not with the expected success. */
+import type { ZodType } from 'zod';
+
+/** Something answered, but not with the expected success. */
 export class ApiError extends Error {
   readonly status: number;
 
-  constructor(response: Response) {
-    super(`Unexpected response with HTTP status ${response.status} from ${response.url}`);
+  constructor(response: Response, cause?: unknown) {
+    super(`Unexpected response with HTTP status ${response.status} from ${response.url}`, {
+      cause,
+    });
     this.name = 'ApiError';
     this.status = response.status;
   }
 }
 
-export interface ApiResult<Data> {
+/**
+ * - `offline`: the phone has no network.
+ * - `server`: the server replied with an error status.
+ * - `unreachable`: no valid reply arrived, for which either side may be responsible.
+ */
+export type FailureKind = 'offline' | 'server' | 'unreachable';
+
+export function getFailureKind(error: unknown, isConnected: boolean): FailureKind {
+  if (!isConnected) {
+    return 'offline';
+  }
+  return error instanceof ApiError && error.status >= 400 ? 'server' : 'unreachable';
+}
+
+export interface ApiResult<Data = unknown> {
   data?: Data;
   response: Response;
 }
@@ -17,6 +35,15 @@ export interface ApiResult<Data> {
 export function getDataOrThrow<Data>({ data, response }: ApiResult<Data>): Data {
   if (!response.ok || !data) {
     throw new ApiError(response);
+  }
+  return data;
+}
+
+/** Also rejects a successful reply of another shape, such as a captive portal's. */
+export function parseReply<Data>(schema: ZodType<Data>, result: ApiResult): Data {
+  const { success, data, error } = schema.safeParse(getDataOrThrow(result));
+  if (!success) {
+    throw new ApiError(result.response, error);
   }
   return data;
 }

@@ -1,4 +1,6 @@
-import { type ApiResult, getDataOrThrow } from './apiError';
+import type { ZodType } from 'zod';
+
+import { type ApiResult, parseReply } from './apiError';
 import { runWithTimeout } from './runWithTimeout';
 
 export const READ_TIMEOUT_MS = 15_000;
@@ -14,7 +16,8 @@ type ReadOptions = {
  * The ETag is kept only after the body has parsed, so a cut-off reply is never revalidated.
  */
 export function createConditionalRead<Data>(
-  sendRequest: (options: ReadOptions) => Promise<ApiResult<Data>>,
+  schema: ZodType<Data>,
+  sendRequest: (options: ReadOptions) => Promise<ApiResult>,
 ): () => Promise<Data> {
   let latest: { etag: string | undefined; data: Data } | undefined;
 
@@ -26,7 +29,7 @@ export function createConditionalRead<Data>(
     if (previous && result.response.status === HTTP_NOT_MODIFIED) {
       return previous.data;
     }
-    const data = getDataOrThrow(result);
+    const data = parseReply(schema, result);
     latest = { etag: result.response.headers.get('ETag') ?? undefined, data };
     return data;
   };

@@ -1,5 +1,5 @@
 import { createEvent } from '../../../dev/testing/factories';
-import { ApiError } from './apiError';
+import { ApiError, getFailureKind } from './apiError';
 import { createApiClient } from './createApiClient';
 
 const DEVICE_ID = '33333333-3333-4333-8333-333333333333';
@@ -68,3 +68,16 @@ it.each(['getEvents', 'getStaticData'] as const)(
     await expect(api[method]()).rejects.toThrow(ApiError);
   },
 );
+
+it.each([
+  ['an error status', Response.json({}, { status: 503 }), true, 'server'],
+  ["a captive portal's reply", Response.json({ captive: true }), true, 'unreachable'],
+  ['no reply', Response.error(), true, 'unreachable'],
+  ['no network', Response.error(), false, 'offline'],
+])('classifies %s', async (_name, reply, isConnected, expectedKind) => {
+  const { api } = createClientWithReplies(reply);
+
+  const error: unknown = await api.getEvents().catch((cause: unknown) => cause);
+
+  expect(getFailureKind(error, isConnected)).toBe(expectedKind);
+});

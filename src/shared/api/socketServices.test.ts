@@ -138,3 +138,11 @@ it('cancels a pending reconnection when no service needs the connection', async 
 
   expect(jest.getTimerCount()).toBe(timerCount - 1);
 });
+
+it('normalises a pushed event', async () => {
+  const socket = await connectStatusChannel();
+
+  socket.emit('road:alert', { ...createEvent(), type: 'future' });
+
+  expect(await once(received, 'alert')).toMatchObject([{ type: 'other', isHazard: true }]);
+});

@@ -7,6 +7,7 @@ import type {
   StatusChannel,
   Unsubscribe,
 } from '../services';
+import { createNormalizingRoadListener, createNormalizingStatusListener } from './socketListeners';
 import type { ReportStatusUpdate, RescueStatusUpdate, TrafficEvent, TravelTime } from './types';
 
 const MIN_RECONNECTION_DELAY_MS = 1_000;
@@ -87,7 +88,8 @@ export function createSocketServices(baseUrl: string): SocketServices {
   return {
     pushGateway: {
       registerDevice: retainConnection,
-      subscribe: listener => {
+      subscribe: roadListener => {
+        const listener = createNormalizingRoadListener(roadListener);
         const unsubscribeFromConnection = subscribeToConnection(listener.onConnectionChange);
         socket.on('road:alert', listener.onEvent);
         socket.on('road:clear', listener.onEventsCleared);
@@ -104,7 +106,9 @@ export function createSocketServices(baseUrl: string): SocketServices {
     },
     statusChannel: {
       connect: retainConnection,
-      subscribe: ({ onReportStatus, onRescueStatus, onConnectionChange }) => {
+      subscribe: statusListener => {
+        const { onReportStatus, onRescueStatus, onConnectionChange } =
+          createNormalizingStatusListener(statusListener);
         const unsubscribeFromConnection = subscribeToConnection(onConnectionChange);
         socket.on('report:status', onReportStatus);
         socket.on('rescue:status', onRescueStatus);

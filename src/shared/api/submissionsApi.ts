@@ -1,11 +1,17 @@
 import type { Client } from 'openapi-fetch';
+import type { ZodType } from 'zod';
 
 import { SECOND_MS } from '../constants/units';
 import type { UploadPart } from '../services';
-import { ApiError, type ApiResult, getDataOrThrow } from './apiError';
+import { ApiError, type ApiResult, parseReply } from './apiError';
 import { READ_TIMEOUT_MS } from './conditionalRead';
 import { runWithTimeout } from './runWithTimeout';
 import type { paths } from './schema';
+import {
+  deviceStatusSchema,
+  reportStatusUpdateSchema,
+  rescueStatusUpdateSchema,
+} from './submissionSchemas';
 import type {
   DeviceStatus,
   ReportRequest,
@@ -47,10 +53,11 @@ function createReportFormData(fields: ReportFields, photos: UploadPart[]): FormD
 
 /** A captive portal's reply can also be a 200, so only the echoed `id` proves delivery. */
 function getConfirmationOrThrow<Data extends { id: string }>(
-  result: ApiResult<Data>,
+  schema: ZodType<Data>,
+  result: ApiResult,
   id: string,
 ): Data {
-  const data = getDataOrThrow(result);
+  const data = parseReply(schema, result);
   if (data.id !== id) {
     throw new ApiError(result.response);
   }
@@ -66,25 +73,26 @@ export function createSubmissionsApi(client: Client<paths>): SubmissionsApi {
         signal => client.POST('/reports', { body: fields, bodySerializer, signal }),
         cancelSignal,
       );
-      return getConfirmationOrThrow(result, fields.id);
+      return getConfirmationOrThrow(reportStatusUpdateSchema, result, fields.id);
     },
     withdrawReport: async id => {
       const result = await runWithTimeout(READ_TIMEOUT_MS, signal =>
         client.POST('/reports/{id}/withdraw', { params: { path: { id } }, signal }),
       );
-      if (result.response.status === HTTP_CONFLICT && result.error && 'status' in result.error) {
-        return result.error;
+      if (result.response.status === HTTP_CONFLICT) {
+        return reportStatusUpdateSchema.parse(result.error);
       }
-      return getConfirmationOrThrow(result, id);
+      return getConfirmationOrThrow(reportStatusUpdateSchema, result, id);
     },
     requestRescue: async request => {
       const result = await runWithTimeout(RESCUE_TIMEOUT_MS, signal =>
         client.POST('/rescue', { body: request, signal }),
       );
-      return getConfirmationOrThrow(result, request.id);
+      return getConfirmationOrThrow(rescueStatusUpdateSchema, result, request.id);
     },
     getDeviceStatus: async () =>
-      getDataOrThrow(
+      parseReply(
+        deviceStatusSchema,
         await runWithTimeout(READ_TIMEOUT_MS, signal => client.GET('/status', { signal })),
       ),
   };

@@ -2,6 +2,10 @@ import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
+/** The app replaces a value of `Field` that only a newer server has with `unknown`. */
+type WithUnknown<Type, Field extends keyof Type> = Omit<Type, Field> &
+  Record<Field, Type[Field] | 'unknown'>;
+
 export type Direction = Schemas['Direction'];
 export type StaticData = Schemas['StaticData'];
 export type Road = Schemas['Road'];
@@ -22,16 +26,16 @@ export type FeedVersion = Schemas['FeedVersion'];
 export type TravelTime = Schemas['TravelTime'];
 export type SpeedState = Schemas['SpeedState'];
 export type Trend = Schemas['Trend'];
-export type Forecast = Schemas['Forecast'];
+export type Forecast = WithUnknown<Schemas['Forecast'], 'icon'>;
 export type ForecastIcon = Schemas['ForecastIcon'];
 export type Report = Schemas['Report'];
 export type ReportRequest = Schemas['ReportRequest'];
 export type ReportCategory = Schemas['ReportCategory'];
 export type ReportStatus = Schemas['ReportStatus'];
-export type ReportStatusUpdate = Schemas['ReportStatusUpdate'];
+export type ReportStatusUpdate = WithUnknown<Schemas['ReportStatusUpdate'], 'status'>;
 export type Rescue = Schemas['Rescue'];
 export type RescueRequest = Schemas['RescueRequest'];
 export type RescueKind = Schemas['RescueKind'];
 export type RescueStatus = Schemas['RescueStatus'];
-export type RescueStatusUpdate = Schemas['RescueStatusUpdate'];
-export type DeviceStatus = Schemas['DeviceStatus'];
+export type RescueStatusUpdate = WithUnknown<Schemas['RescueStatusUpdate'], 'status'>;
+export type DeviceStatus = { reports: ReportStatusUpdate[]; rescues: RescueStatusUpdate[] };

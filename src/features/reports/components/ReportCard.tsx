@@ -27,6 +27,7 @@ const STATUS_APPEARANCES: Record<StoredReport['status'], { color: string; icon?:
   received: { color: colors.success },
   in_progress: { color: colors.success },
   closed: { color: colors.textSecondary, icon: 'check' },
+  unknown: { color: colors.textSecondary },
   withdrawn: { color: colors.textSecondary, icon: 'undo' },
 };
 

@@ -15,7 +15,7 @@ interface ReportProgressProps {
 /** The desk's steps while it has the report, or the reason why it does not. */
 export function ReportProgress({ status, color }: ReportProgressProps): ReactElement | null {
   const { t } = useTranslation();
-  if (status === 'sending' || status === 'withdrawn') {
+  if (status === 'sending' || status === 'withdrawn' || status === 'unknown') {
     return null;
   }
   if (status === 'failed') {

@@ -1,0 +1,25 @@
+import type { Services } from '../shared/services';
+import { type Runtime, startRuntime } from './startRuntime';
+
+export interface Launcher {
+  services: Services;
+  /** Starts the runtime once, however often it is called. Only a failed start is repeated. */
+  launchRuntime: () => Promise<Runtime>;
+}
+
+export function createLauncher(services: Services): Launcher {
+  let runtimePromise: Promise<Runtime> | null = null;
+
+  function launchRuntime(): Promise<Runtime> {
+    if (!runtimePromise) {
+      runtimePromise = startRuntime(services);
+      runtimePromise.catch((error: unknown) => {
+        services.logger.warn('Cannot start the runtime', error);
+        runtimePromise = null;
+      });
+    }
+    return runtimePromise;
+  }
+
+  return { services, launchRuntime };
+}
