@@ -4,6 +4,7 @@ from config.settings.api import *
 from config.settings.application import *
 from config.settings.database import *
 from config.settings.desk import *
+from config.settings.downloads import *
 from config.settings.feed import *
 from config.settings.logging import *
 from config.settings.mail import *
