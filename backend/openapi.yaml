@@ -177,7 +177,8 @@ paths:
   /feed/version:
     get:
       operationId: getFeedVersion
-      description: The version of /static, and the feed sections that are out of date.
+      description: The versions of /static and /events/planned, and the stale feed
+        sections.
       tags:
       - feed
       security:
@@ -773,6 +774,12 @@ components:
       - E
       - W
       type: string
+    EventDirection:
+      enum:
+      - E
+      - W
+      - both
+      type: string
     EventScope:
       enum:
       - carriageway
@@ -814,6 +821,11 @@ components:
           maxLength: 100
         kind:
           $ref: '#/components/schemas/CheckpointKind'
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         km:
@@ -908,8 +920,8 @@ components:
       - section
     FeedEventRequest:
       type: object
-      description: A null or blank value means the same as an absent field. Unknown
-        fields are ignored.
+      description: Either `startKm`, or `lat` and `lng`, are required. `both` makes
+        one event per direction.
       properties:
         id:
           type: string
@@ -917,8 +929,19 @@ components:
           maxLength: 100
         type:
           $ref: '#/components/schemas/EventType'
+        subtype:
+          oneOf:
+          - $ref: '#/components/schemas/EventSubtype'
+          - $ref: '#/components/schemas/Null'
+        scope:
+          $ref: '#/components/schemas/EventScope'
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
-          $ref: '#/components/schemas/Direction'
+          $ref: '#/components/schemas/EventDirection'
         startKm:
           type: number
           format: double
@@ -927,6 +950,26 @@ components:
           - number
           - 'null'
           format: double
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        endLat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        endLng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
         description:
           type: string
           maxLength: 500
@@ -943,7 +986,6 @@ components:
       required:
       - direction
       - id
-      - startKm
       - startedAt
       - type
     FeedForecastRequest:
@@ -954,6 +996,7 @@ components:
         province:
           type: string
           minLength: 1
+          maxLength: 100
         date:
           type: string
           format: date
@@ -1001,6 +1044,8 @@ components:
           format: double
           maximum: 9.999
           minimum: 0.1
+        isAttended:
+          type: boolean
         updatedAt:
           type: string
           format: date-time
@@ -1023,14 +1068,28 @@ components:
       - errors
     FeedSensorReadingRequest:
       type: object
-      description: A null or blank value means the same as an absent field. Unknown
-        fields are ignored.
+      description: Either `km`, or `lat` and `lng`, are required.
       properties:
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           $ref: '#/components/schemas/Direction'
         km:
           type: number
           format: double
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
         speedKmh:
           type: number
           format: double
@@ -1041,7 +1100,6 @@ components:
           format: date-time
       required:
       - direction
-      - km
       - measuredAt
       - speedKmh
     FeedTravelTimeRequest:
@@ -1052,6 +1110,7 @@ components:
         segmentId:
           type: string
           minLength: 1
+          maxLength: 255
         minutes:
           type: number
           format: double
@@ -1077,6 +1136,9 @@ components:
         version:
           type: string
           description: Changes when /static does, camera frames excepted.
+        plannedVersion:
+          type: string
+          description: Changes when /events/planned does.
         staleSections:
           type: array
           items:
@@ -1084,6 +1146,7 @@ components:
           description: The feed sections, such as `events`, of which a source has
             stopped publishing.
       required:
+      - plannedVersion
       - staleSections
       - version
     Forecast:

@@ -1,25 +1,65 @@
 from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
 from django.utils.html import format_html_join
+from django.utils.translation import gettext
+from django.utils.translation import gettext_lazy as _
 
 from core.admin import ReadOnlyAdmin
-from core.formatting import format_age_badge
+from core.formatting import format_age_badge, format_badge
 from feed.models import FeedSection
-from feed.sections import SECTIONS
-from feed.services import FeedError
+from feed.results import FeedError
+from feed.section_types import SECTION_TYPES
 
 
 @admin.register(FeedSection)
 class FeedSectionAdmin(ReadOnlyAdmin):
-    list_display = ["name", "show_age", "generated_at", "accepted_count", "rejected_count"]
-    fields = ["name", "show_age", "generated_at", "accepted_count", "rejected_count", "show_errors"]
+    list_display = [
+        "name",
+        "show_source",
+        "show_age",
+        "generated_at",
+        "accepted_count",
+        "rejected_count",
+        "show_pull_error",
+    ]
+    fields = [
+        "name",
+        "show_source",
+        "show_age",
+        "generated_at",
+        "accepted_count",
+        "rejected_count",
+        "show_pull_error",
+        "show_skipped_counts",
+        "show_errors",
+    ]
 
-    @admin.display(description="age", ordering="generated_at")
+    def get_queryset(self, request: HttpRequest) -> QuerySet[FeedSection]:
+        return super().get_queryset(request).select_related("source")
+
+    @admin.display(description=_("source"), ordering="source")
+    def show_source(self, section: FeedSection) -> str:
+        return section.source.name
+
+    @admin.display(description=_("age"), ordering="usable_at")
     def show_age(self, section: FeedSection) -> str:
+        if section.usable_at is None:
+            return format_badge(gettext("No usable data"), "warning")
         return format_age_badge(
-            section.generated_at, stale_after=SECTIONS[section.name].stale_after
+            section.usable_at, stale_after=SECTION_TYPES[section.name].stale_after
         )
 
-    @admin.display(description="first errors")
+    @admin.display(description=_("failed pull"))
+    def show_pull_error(self, section: FeedSection) -> str:
+        return section.source.pull_error or self.get_empty_value_display()
+
+    @admin.display(description=_("skipped records"))
+    def show_skipped_counts(self, section: FeedSection) -> str:
+        lines = format_html_join("", "<div>{}: {}</div>", section.skipped_counts.items())
+        return lines or self.get_empty_value_display()
+
+    @admin.display(description=_("first errors"))
     def show_errors(self, section: FeedSection) -> str:
-        lines = [(str(FeedError(**error)),) for error in section.errors]
-        return format_html_join("", "<div>{}</div>", lines) or "None"
+        messages = [(str(FeedError(**error)),) for error in section.errors]
+        return format_html_join("", "<div>{}</div>", messages) or self.get_empty_value_display()

@@ -1,6 +1,7 @@
 from functools import cached_property
 
-from road.carriageways import Carriageways
+from feed.models import FeedSource
+from road.carriageways import Carriageways, load_carriageways
 from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source
 from traffic.models import TrafficEvent
 
@@ -8,16 +9,17 @@ from traffic.models import TrafficEvent
 class FeedContext:
     """The stored data that feed records are validated against, each part loaded at most once."""
 
-    def __init__(self, road: Road) -> None:
+    def __init__(self, road: Road, source: FeedSource) -> None:
         self.road = road
+        self.source = source
 
     @cached_property
     def segment_by_id(self) -> dict[str, RoadSegment]:
-        return RoadSegment.objects.in_bulk()
+        return {segment.id: segment for line in self.carriageways for segment in line.segments}
 
     @cached_property
     def carriageways(self) -> Carriageways:
-        return Carriageways(self.segment_by_id.values())
+        return load_carriageways()
 
     @cached_property
     def service_area_ids(self) -> set[str]:

@@ -6,7 +6,7 @@ from datetime import datetime
 from django.utils import timezone
 
 from feed.models import FeedSection
-from feed.sections import SECTIONS
+from feed.section_types import SECTION_TYPES
 
 
 @dataclass(frozen=True)
@@ -15,7 +15,7 @@ class SourceStatus:
 
     source_name: str
     section_name: str
-    # None if the source has never been read successfully.
+    # The time of the newest usable document; None if there has been none.
     generated_at: datetime | None
     is_stale: bool
     rejected_count: int
@@ -24,18 +24,19 @@ class SourceStatus:
 
 
 def list_source_statuses() -> list[SourceStatus]:
-    now = timezone.now()
-    return [
-        SourceStatus(
-            source_name="feed",
-            section_name=section.name,
-            generated_at=section.generated_at,
-            is_stale=now - section.generated_at > SECTIONS[section.name].stale_after,
-            rejected_count=section.rejected_count,
-            pull_error="",
-        )
-        for section in FeedSection.objects.all()
-    ]
+    return [get_status(section) for section in FeedSection.objects.select_related("source")]
+
+
+def get_status(section: FeedSection) -> SourceStatus:
+    oldest_fresh_time = timezone.now() - SECTION_TYPES[section.name].stale_after
+    return SourceStatus(
+        source_name=section.source.name,
+        section_name=section.name,
+        generated_at=section.usable_at,
+        is_stale=section.usable_at is None or section.usable_at < oldest_fresh_time,
+        rejected_count=section.rejected_count,
+        pull_error=section.source.pull_error,
+    )
 
 
 def list_stale_sections() -> list[str]:

@@ -6,7 +6,11 @@ from rest_framework import serializers
 from cameras.images import EncodedPicture, encode_picture
 from core.fields import TimestampField
 from core.images import InvalidImageError
-from feed import records
+from feed.records.checkpoints import FeedCheckpointSerializer
+from feed.records.events import FeedEventSerializer
+from feed.records.forecasts import FeedForecastSerializer
+from feed.records.fuel_prices import FeedFuelPriceSerializer
+from feed.records.measurements import FeedSensorReadingSerializer, FeedTravelTimeSerializer
 from road.validation import validate_not_in_future
 
 
@@ -22,12 +26,12 @@ class FeedHeaderSerializer(serializers.Serializer):
 class FeedDocumentSerializer(FeedHeaderSerializer):
     """An omitted section changes nothing. An invalid record does not block the others."""
 
-    events = records.FeedEventSerializer(many=True, required=False)
-    travelTimes = records.FeedTravelTimeSerializer(many=True, required=False)
-    sensorReadings = records.FeedSensorReadingSerializer(many=True, required=False)
-    checkpoints = records.FeedCheckpointSerializer(many=True, required=False)
-    fuelPrices = records.FeedFuelPriceSerializer(many=True, required=False)
-    forecasts = records.FeedForecastSerializer(many=True, required=False)
+    events = FeedEventSerializer(many=True, required=False)
+    travelTimes = FeedTravelTimeSerializer(many=True, required=False)
+    sensorReadings = FeedSensorReadingSerializer(many=True, required=False)
+    checkpoints = FeedCheckpointSerializer(many=True, required=False)
+    fuelPrices = FeedFuelPriceSerializer(many=True, required=False)
+    forecasts = FeedForecastSerializer(many=True, required=False)
 
 
 class FeedErrorSerializer(serializers.Serializer):

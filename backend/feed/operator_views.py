@@ -6,11 +6,13 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.authentication import TokenAuthentication
+from rest_framework.decorators import action
 from rest_framework.parsers import MultiPartParser
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
+from rest_framework.viewsets import ViewSet
 
 from cameras.models import Camera
 from cameras.serializers import CameraFrameSerializer
@@ -29,31 +31,34 @@ class CanPublishFeed(BasePermission):
         return request.user.has_perm("feed.publish_feed")
 
 
-class OperatorView(APIView):
+class OperatorViewSet(ViewSet):
     authentication_classes = [TokenAuthentication]
     permission_classes = [CanPublishFeed]
 
 
-class OperatorFeedView(OperatorView):
+class OperatorFeedViewSet(OperatorViewSet):
     @extend_schema(
         operation_id="publishFeed", request=FeedDocumentSerializer, responses=FeedResultSerializer
     )
-    def post(self, request: Request) -> Response:
+    @action(detail=False, methods=["post"], url_path="feed")
+    def publish_feed(self, request: Request) -> Response:
         """Store a feed document's valid records, and list the errors of the others."""
         # request.data would read an empty body as an empty document.
-        result = apply_feed(parse_json(request.body))
+        result = apply_feed(parse_json(request.body), source_name=request.user.get_username())
         return Response(FeedResultSerializer(result).data)
 
 
-class OperatorFrameView(OperatorView):
+class OperatorCameraViewSet(OperatorViewSet):
     parser_classes = [MultiPartParser]
+    lookup_value_converter = "slug"
 
     @extend_schema(
         operation_id="uploadCameraFrame",
         request=FrameUploadSerializer,
         responses={200: CameraFrameSerializer, 201: CameraFrameSerializer},
     )
-    def post(self, request: Request, pk: str) -> Response:
+    @action(detail=True, methods=["post"], url_path="frames")
+    def upload_frame(self, request: Request, pk: str) -> Response:
         """201 with the new frame; 200 with the latest one if the picture is unchanged or older."""
         camera = get_object_or_404(Camera, pk=pk)
         upload = FrameUploadSerializer(data=request.data)

@@ -11,6 +11,7 @@ from road.serializers import (
 
 class FeedVersionSerializer(serializers.Serializer):
     version = serializers.CharField(help_text="Changes when /static does, camera frames excepted.")
+    plannedVersion = serializers.CharField(help_text="Changes when /events/planned does.")
     staleSections = serializers.ListField(
         child=serializers.CharField(),
         help_text="The feed sections, such as `events`, of which a source has stopped publishing.",

@@ -1,12 +1,17 @@
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from celery import shared_task
 from django.conf import settings
-from rest_framework.exceptions import ParseError
+from rest_framework.exceptions import APIException, ParseError
 
 from core.downloads import DownloadError, download_bytes
+from core.errors import flatten_messages
 from core.parsers import parse_json
 from feed.services import apply_feed
+from feed.source_names import JSON_PULL_SOURCE_NAME
+from feed.sources import record_pull_error
 
 RETRY_COUNT = 2
 RETRY_DELAY_SECONDS = 5
@@ -27,12 +32,26 @@ def pull_feed() -> None:
     headers = {"Accept": "application/json"}
     if settings.OPERATOR_FEED_AUTHORIZATION:
         headers["Authorization"] = settings.OPERATOR_FEED_AUTHORIZATION
-    content = download_bytes(
-        settings.OPERATOR_FEED_URL,
-        timeout_seconds=settings.OPERATOR_FEED_TIMEOUT_SECONDS,
-        max_bytes=settings.OPERATOR_FEED_MAX_BYTES,
-        headers=headers,
-    )
-    errors = apply_feed(parse_json(content)).errors
+    with _record_failure(JSON_PULL_SOURCE_NAME):
+        content = download_bytes(
+            settings.OPERATOR_FEED_URL,
+            timeout_seconds=settings.OPERATOR_FEED_TIMEOUT_SECONDS,
+            max_bytes=settings.OPERATOR_FEED_MAX_BYTES,
+            headers=headers,
+        )
+        errors = apply_feed(parse_json(content), source_name=JSON_PULL_SOURCE_NAME).errors
     if errors:
-        logger.warning("The pulled feed has %d errors. First: %s", len(errors), errors[0])
+        logger.warning("The pulled feed has errors. First: %s", errors[0])
+
+
+@contextmanager
+def _record_failure(source_name: str) -> Iterator[None]:
+    """Store the cause of a failed download or a refused document for the desk, and re-raise it."""
+    try:
+        yield
+    except DownloadError as error:
+        record_pull_error(source_name, str(error))
+        raise
+    except APIException as error:
+        record_pull_error(source_name, " ".join(flatten_messages(error.detail)))
+        raise

@@ -1,11 +1,17 @@
 from django.urls import path
 
+from core.routers import ApiRouter
 from feed import operator_views, views
+
+router = ApiRouter()
+router.register("operator", operator_views.OperatorFeedViewSet, basename="operator")
+router.register(
+    "operator/cameras", operator_views.OperatorCameraViewSet, basename="operator-camera"
+)
 
 urlpatterns = [
     path("feed/version", views.FeedVersionView.as_view()),
     path("static", views.StaticDataView.as_view()),
     path("health", views.HealthView.as_view()),
-    path("operator/feed", operator_views.OperatorFeedView.as_view()),
-    path("operator/cameras/<slug:pk>/frames", operator_views.OperatorFrameView.as_view()),
+    *router.urls,
 ]

@@ -1,29 +1,38 @@
 from http import HTTPStatus
 
 from django.http import HttpResponseBase
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from core.digests import compute_json_digest
 from core.public_reads import get_cached_response
 from feed.freshness import list_stale_sections
 from feed.health import check_health
 from feed.serializers import FeedVersionSerializer, HealthSerializer, StaticDataSerializer
 from feed.static_data import build_static_data
+from traffic.models import TrafficEvent
+from traffic.serializers import TrafficEventSerializer
 
 
 class FeedVersionView(APIView):
     @extend_schema(operation_id="getFeedVersion", responses=FeedVersionSerializer)
     def get(self, request: Request) -> HttpResponseBase:
-        """The version of /static, and the feed sections that are out of date."""
+        """The versions of /static and /events/planned, and the stale feed sections."""
         return get_cached_response(request, self.build_payload)
 
     def build_payload(self) -> object:
-        version = build_static_data()["version"]
-        return FeedVersionSerializer(
-            {"version": version, "staleSections": list_stale_sections()}
-        ).data
+        planned_events = TrafficEvent.objects.filter_planned(timezone.now())
+        versions = {
+            "version": build_static_data()["version"],
+            "plannedVersion": compute_json_digest(
+                TrafficEventSerializer(planned_events, many=True).data
+            ),
+            "staleSections": list_stale_sections(),
+        }
+        return FeedVersionSerializer(versions).data
 
 
 class StaticDataView(APIView):

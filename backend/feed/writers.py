@@ -1,31 +1,19 @@
 """Storage of each feed section's valid records, in a constant number of queries."""
 
-from dataclasses import dataclass
-from datetime import datetime
-
 from django.utils import timezone
 
 from core.digests import compute_json_digest
 from core.persistence import upsert_newest_rows, upsert_rows
-from feed.context import FeedContext
+from feed.adoption import adopt_records
+from feed.batches import Batch
 from road.models import Checkpoint, FuelPrice, Source
 from road.validation import FieldValues
-from traffic.alerts import broadcast_new_alerts
-from traffic.models import EventStatus, SensorReading, TrafficEvent, TravelTime
+from traffic.models import SensorReading, TrafficEvent, TravelTime
+from traffic.record_ids import IdAllocator
 from traffic.sensors import store_sensor_readings
+from traffic.snapshots import apply_event_snapshot
 from traffic.travel_times import store_travel_times
 from weather.models import Forecast
-
-
-@dataclass(frozen=True)
-class Batch:
-    """One validated section."""
-
-    records: list[FieldValues]
-    # Includes the ids of invalid records, which a snapshot must not clear.
-    listed_ids: set[str]
-    generated_at: datetime
-    feed: FeedContext
 
 
 def compute_record_digest(record: FieldValues) -> str:
@@ -33,20 +21,14 @@ def compute_record_digest(record: FieldValues) -> str:
 
 
 def write_events(batch: Batch) -> None:
-    """Write only the events that the feed changed, so that desk edits to others survive."""
-    previously_listed = TrafficEvent.objects.filter(source=Source.FEED).exclude(feed_digest="")
-    digest_by_id = dict(previously_listed.values_list("id", "feed_digest"))
-    events = [
-        TrafficEvent(**record, source=Source.FEED, feed_digest=compute_record_digest(record))
-        for record in batch.records
-    ]
-    changed_events = [event for event in events if event.feed_digest != digest_by_id.get(event.id)]
-    upsert_rows(TrafficEvent, changed_events)
-    absent_ids = digest_by_id.keys() - batch.listed_ids
-    TrafficEvent.objects.filter(id__in=absent_ids).update(
-        status=EventStatus.CLEARED, feed_digest=""
-    )
-    broadcast_new_alerts()
+    source = batch.feed.source
+    adopt_records(TrafficEvent.objects.all(), source, batch.listed_ids)
+    kept_ids = batch.rejected_ids - {record["id"] for record in batch.records}
+    if batch.has_unidentified_record:
+        owned_events = TrafficEvent.objects.filter(feed_source=source.name)
+        kept_ids = set(owned_events.values_list("feed_id", flat=True))
+    events = [event for record in batch.records for event in record["events"]]
+    apply_event_snapshot(events, source_name=source.name, kept_feed_ids=kept_ids)
 
 
 def write_travel_times(batch: Batch) -> None:
@@ -59,8 +41,22 @@ def write_sensor_readings(batch: Batch) -> None:
 
 
 def write_checkpoints(batch: Batch) -> None:
-    Checkpoint.objects.filter(source=Source.FEED).exclude(id__in=batch.listed_ids).delete()
-    upsert_rows(Checkpoint, [Checkpoint(**record, source=Source.FEED) for record in batch.records])
+    source = batch.feed.source
+    adopt_records(Checkpoint.objects.all(), source, batch.listed_ids)
+    owned_checkpoints = Checkpoint.objects.filter(feed_source=source.name)
+    if not batch.has_unidentified_record:
+        owned_checkpoints.exclude(feed_id__in=batch.listed_ids).delete()
+
+    id_by_feed_id = dict(owned_checkpoints.values_list("feed_id", "id"))
+    allocator = IdAllocator(Checkpoint, source.name, batch.listed_ids)
+    checkpoints = [
+        Checkpoint(**record, source=Source.FEED, feed_source=source.name, feed_id=record["id"])
+        for record in batch.records
+    ]
+    for checkpoint in checkpoints:
+        feed_id = checkpoint.feed_id
+        checkpoint.id = id_by_feed_id.get(feed_id) or allocator.allocate_id(feed_id)
+    upsert_rows(Checkpoint, checkpoints)
 
 
 def write_fuel_prices(batch: Batch) -> None:

@@ -3,6 +3,8 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
+from django.db import transaction
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -10,7 +12,8 @@ from django.utils.translation import gettext_lazy as _
 from core.formatting import format_age_badge, format_time_window_badge
 from road.admin_base import DirectionAdmin, DirectionFilter, RoadDataAdmin
 from road.forms import MobileCheckpointForm
-from road.models import Checkpoint, CheckpointKind, FuelPrice, Source, generate_desk_id
+from road.models import Checkpoint, CheckpointKind, FuelPrice, Source, generate_desk_id, lock_road
+from road.signals import road_changed
 
 # The age at which the app notes that a price may be outdated.
 FUEL_PRICE_STALE_AFTER = timedelta(days=7)
@@ -50,7 +53,18 @@ class CheckpointAdmin(DirectionAdmin):
             obj.kind = CheckpointKind.MOBILE
             obj.source = Source.DESK
         obj.lat, obj.lng = form.cleaned_data["lat"], form.cleaned_data["lng"]
+        lock_road()
         super().save_model(request, obj, form, change)
+        road_changed.send(Checkpoint)
+
+    def delete_model(self, request: HttpRequest, obj: Checkpoint) -> None:
+        self.delete_queryset(request, Checkpoint.objects.filter(pk=obj.pk))
+
+    @transaction.atomic
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet[Checkpoint]) -> None:
+        lock_road()
+        queryset.delete()
+        road_changed.send(Checkpoint)
 
     @admin.display(description=_("status"))
     def show_status(self, checkpoint: Checkpoint) -> str:

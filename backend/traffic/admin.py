@@ -1,43 +1,17 @@
+from typing import Any
+
 from django import forms
 from django.contrib import admin
-from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_badge, format_time_window_badge
 from road.admin_base import DirectionAdmin, DirectionFilter
-from road.carriageways import load_carriageways
-from road.forms import CarriagewayForm, FloatField
-from road.models import Source, generate_desk_id, lock_road
-from road.validation import FieldValues
-from traffic.alerts import broadcast_new_alerts
-from traffic.models import EventStatus, TrafficEvent
-from traffic.validation import clean_event
-
-
-class TrafficEventForm(CarriagewayForm):
-    end_km = FloatField(required=False, help_text="Leave empty for an event at a single point.")
-
-    class Meta:
-        model = TrafficEvent
-        fields = [
-            "type",
-            "direction",
-            "start_km",
-            "end_km",
-            "description",
-            "started_at",
-            "ends_at",
-            "status",
-        ]
-        help_texts = {
-            "description": "Drivers see this text.",
-            "ends_at": "Leave empty to keep the event active until it is cleared.",
-        }
-        widgets = {"description": forms.Textarea(attrs={"rows": 3, "class": "vLargeTextField"})}
-
-    def apply_rules(self, values: FieldValues) -> FieldValues:
-        return clean_event(values, load_carriageways())
+from road.models import Source, generate_desk_id
+from traffic import services
+from traffic.forms import NewTrafficEventForm, TrafficEventForm
+from traffic.models import EventScope, EventStatus, TrafficEvent
 
 
 @admin.register(TrafficEvent)
@@ -45,44 +19,59 @@ class TrafficEventAdmin(DirectionAdmin):
     form = TrafficEventForm
     actions = ["clear_events"]
     list_display = [
-        "type",
+        "show_name",
         "show_direction",
         "show_km_range",
         "description",
         "show_status",
         "started_at",
-        "source",
+        "ends_at",
+        "show_source",
     ]
     list_filter = ["status", "type", DirectionFilter, "source"]
+    object_history_template = "traffic/event_history.html"
     ordering = ["status", "-started_at"]
-    search_fields = ["description", "id"]
+    search_fields = ["description", "id", "feed_source"]
 
     def has_delete_permission(self, request: HttpRequest, obj: TrafficEvent | None = None) -> bool:
         """Events are cleared instead: the next snapshot would restore a deleted one."""
         return False
 
+    def get_form(
+        self,
+        request: HttpRequest,
+        obj: TrafficEvent | None = None,
+        change: bool = False,
+        **kwargs: Any,
+    ) -> type[forms.ModelForm]:
+        form_class = TrafficEventForm if obj else NewTrafficEventForm
+        return super().get_form(request, obj, change, form=form_class, **kwargs)
+
     def save_model(
         self, request: HttpRequest, obj: TrafficEvent, form: forms.ModelForm, change: bool
     ) -> None:
-        # Taken before the event's row lock, as the feed does, to rule out a deadlock.
-        lock_road()
+        events = [obj]
         if not change:
             obj.id = generate_desk_id()
             obj.source = Source.DESK
-        super().save_model(request, obj, form, change)
-        broadcast_new_alerts()
+            copy_count = form.cleaned_data["night_count"] - 1
+            events += services.build_daily_copies(obj, copy_count=copy_count)
+        services.save_desk_events(events, author=request.user.get_username())
 
-    @admin.action(description="Clear selected events", permissions=["change"])
-    @transaction.atomic
+    @admin.action(description=_("Clear selected events"), permissions=["change"])
     def clear_events(self, request: HttpRequest, queryset: QuerySet[TrafficEvent]) -> None:
-        lock_road()
-        events = list(queryset.filter(status=EventStatus.ACTIVE))
-        for event in events:
-            event.status = EventStatus.CLEARED
-            event.save(update_fields=["status"])
-            self.log_change(request, event, "Cleared.")
-        broadcast_new_alerts()
-        self.message_user(request, f"Events cleared: {len(events)}.")
+        count = services.clear_events(
+            event_ids=list(queryset.values_list("id", flat=True)),
+            author=request.user.get_username(),
+        )
+        self.message_user(request, _("Events cleared: %(count)d.") % {"count": count})
+
+    @admin.display(description=_("type"), ordering="type")
+    def show_name(self, event: TrafficEvent) -> str:
+        name = event.get_subtype_display() or event.get_type_display()
+        if event.scope == EventScope.CARRIAGEWAY:
+            return name
+        return f"{name} · {event.get_scope_display()}"
 
     @admin.display(description="km", ordering="start_km")
     def show_km_range(self, event: TrafficEvent) -> str:
@@ -90,8 +79,12 @@ class TrafficEventAdmin(DirectionAdmin):
             return f"{event.start_km:g}"
         return f"{event.start_km:g} → {event.end_km:g}"
 
-    @admin.display(description="status", ordering="status")
+    @admin.display(description=_("status"), ordering="status")
     def show_status(self, event: TrafficEvent) -> str:
         if event.status == EventStatus.CLEARED:
-            return format_badge("Cleared", "muted")
+            return format_badge(event.get_status_display(), "muted")
         return format_time_window_badge(event.started_at, event.ends_at)
+
+    @admin.display(description=_("source"), ordering="feed_source")
+    def show_source(self, event: TrafficEvent) -> str:
+        return event.feed_source or event.get_source_display()

@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 
 from django.db.models import Prefetch
 
-from road.models import RoadSegment
+from road.models import RoadSegment, Source
 from traffic.models import EventScope, EventType, SpeedState, TrafficEvent, TravelTime
 
 # Shorter than the 15 min after which the app shows a travel time as stale, so that sensors take
@@ -36,10 +36,22 @@ def list_current_travel_times(now: datetime) -> list[TravelTime]:
             travel_time.speed_state = SpeedState.CLOSED
             # A closed segment has no traffic to measure. With the time of its own last reading,
             # the app would show it as stale instead of closed.
-            travel_time.updated_at = max([closure.started_at, *update_times])
+            travel_time.updated_at = _get_closure_time(closure, update_times, now)
         if travel_time:
             travel_times.append(travel_time)
     return travel_times
+
+
+def _get_closure_time(
+    closure: TrafficEvent, update_times: list[datetime], now: datetime
+) -> datetime:
+    """Return the latest time at which `closure` is known to have held."""
+    if closure.source == Source.DESK:
+        # Without any measurements, no system exists whose silence could outdate the desk's entry.
+        confirmed_times = update_times or [now.replace(second=0, microsecond=0)]
+    else:
+        confirmed_times = [closure.updated_at, *update_times]
+    return max([closure.started_at, *confirmed_times])
 
 
 def _select_preferred(travel_times: Iterable[TravelTime]) -> TravelTime | None:

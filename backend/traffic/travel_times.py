@@ -1,6 +1,7 @@
 """Storage of travel times, with their speed state and trend."""
 
 from collections.abc import Iterable
+from datetime import timedelta
 
 from core.persistence import upsert_rows
 from traffic.models import SpeedState, TravelTime, Trend
@@ -8,6 +9,10 @@ from traffic.models import SpeedState, TravelTime, Trend
 # Lower bounds of each state, as the ratio of the current speed to the free-flow speed.
 FREE_MIN_SPEED_RATIO = 0.7
 SLOW_MIN_SPEED_RATIO = 0.35
+# A queue lasts until the speed ratio exceeds this, so that stop-and-go traffic stays one queue.
+QUEUE_END_SPEED_RATIO = 0.5
+# The age at which the app shows a travel time as stale.
+TRAVEL_TIME_MAX_AGE = timedelta(minutes=15)
 
 TREND_LOOKBACK_SECONDS = 10 * 60
 TREND_LOOKBACK_TOLERANCE_SECONDS = 5 * 60
@@ -34,9 +39,22 @@ def store_travel_times(travel_times: Iterable[TravelTime], *, is_derived: bool) 
             continue
         travel_time.is_derived = is_derived
         travel_time.history = _extend_history(previous.history if previous else [], travel_time)
+        travel_time.is_queued = _is_queued(travel_time, previous)
         travel_time.trend = _get_trend(travel_time)
         latest[travel_time.segment_id] = updated[travel_time.segment_id] = travel_time
     upsert_rows(TravelTime, updated.values(), unique_fields=["segment", "is_derived"])
+
+
+def _is_queued(travel_time: TravelTime, previous: TravelTime | None) -> bool:
+    if travel_time.speed_state != SpeedState.SLOW:
+        return travel_time.speed_state == SpeedState.QUEUED
+    speed_ratio = travel_time.effective_free_flow_minutes / travel_time.minutes
+    return (
+        previous is not None
+        and previous.is_queued
+        and travel_time.updated_at - previous.updated_at <= TRAVEL_TIME_MAX_AGE
+        and speed_ratio <= QUEUE_END_SPEED_RATIO
+    )
 
 
 def _extend_history(history: list[list[float]], travel_time: TravelTime) -> list[list[float]]:

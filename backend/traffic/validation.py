@@ -1,5 +1,20 @@
 from road.carriageways import Carriageways
 from road.validation import FieldValues, clean_km, select_carriageway, validate_time_window
+from traffic.models import EventSubtype, EventType
+
+INCIDENT_SUBTYPES = {
+    EventSubtype.STOPPED_VEHICLE,
+    EventSubtype.WRONG_WAY_DRIVER,
+    EventSubtype.OBSTACLE,
+    EventSubtype.PERSON_OR_ANIMAL,
+}
+
+
+def is_incident(values: FieldValues) -> bool:
+    """Whether the event cannot be planned, so that a start in the future is a clock error."""
+    if values["type"] == EventType.OTHER:
+        return values["subtype"] in INCIDENT_SUBTYPES
+    return values["type"] == EventType.ACCIDENT
 
 
 def clean_event(values: FieldValues, carriageways: Carriageways) -> FieldValues:

@@ -6,4 +6,4 @@ export type FeedDocument = Schemas['FeedDocumentRequest'];
 export type FeedCheckpoint = Schemas['FeedCheckpointRequest'];
 export type FeedForecast = Schemas['FeedForecastRequest'];
 export type FeedFuelPrice = Schemas['FeedFuelPriceRequest'];
-export type SensorReading = Schemas['FeedSensorReadingRequest'];
+export type SensorReading = Schemas['FeedSensorReadingRequest'] & { km: number };

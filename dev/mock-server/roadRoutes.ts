@@ -49,6 +49,7 @@ export function createRoadRoutes(data: MockData): Hono {
   routes.get('/feed/version', context =>
     sendWithEtag(context, {
       version: getStaticData(data).version,
+      plannedVersion: getHash(data.plannedEvents),
       staleSections: data.staleSections,
     }),
   );

@@ -31,6 +31,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "CheckpointKind": "road.models.CheckpointKind",
         "Direction": "road.models.Direction",
+        "EventDirection": "feed.records.events.EVENT_DIRECTIONS",
         "EventScope": "traffic.models.EventScope",
         "EventStatus": "traffic.models.EventStatus",
         "EventSubtype": "traffic.models.EventSubtype",

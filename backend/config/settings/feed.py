@@ -1,5 +1,7 @@
 from config.settings.environment import env
 
+FEED_STALE_MINUTES = env.int("FEED_STALE_MINUTES", default=15)
+
 OPERATOR_FEED_URL = env.str("OPERATOR_FEED_URL", default="")
 OPERATOR_FEED_AUTHORIZATION = env.str("OPERATOR_FEED_AUTHORIZATION", default="")
 OPERATOR_FEED_INTERVAL_SECONDS = env.int("OPERATOR_FEED_INTERVAL_SECONDS", default=60)

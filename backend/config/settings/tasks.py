@@ -3,7 +3,9 @@ from config.settings.redis import REDIS_URL
 
 MAIL_RETRY_INTERVAL_SECONDS = 30
 RETENTION_INTERVAL_SECONDS = 60 * 60
-ROAD_ALERT_INTERVAL_SECONDS = 5
+# Half of the 1 s within which an event's start or end reaches the phones.
+DUE_EVENT_INTERVAL_SECONDS = 0.5
+TRAFFIC_EXPIRY_INTERVAL_SECONDS = 5
 
 CELERY_BROKER_URL = REDIS_URL
 # Retry without limit, so that a worker outlives any Redis outage.
@@ -23,7 +25,9 @@ _INTERVAL_SECONDS_BY_TASK = {
     "desk.tasks.erase_expired_data": RETENTION_INTERVAL_SECONDS,
     "desk.tasks.send_queued_mail": MAIL_RETRY_INTERVAL_SECONDS,
     "feed.tasks.pull_feed": OPERATOR_FEED_INTERVAL_SECONDS,
-    "traffic.tasks.broadcast_scheduled_alerts": ROAD_ALERT_INTERVAL_SECONDS,
+    "traffic.tasks.broadcast_due_changes": DUE_EVENT_INTERVAL_SECONDS,
+    "traffic.tasks.expire_queues": TRAFFIC_EXPIRY_INTERVAL_SECONDS,
+    "traffic.tasks.purge_past_events": RETENTION_INTERVAL_SECONDS,
 }
 
 # Each run expires when the next is due, so that a worker outage leaves no backlog.

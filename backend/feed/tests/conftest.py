@@ -1,10 +1,8 @@
 from functools import partial
 
 import pytest
-from django.contrib.auth.models import Group, User
-from rest_framework.authtoken.models import Token
-from rest_framework.test import APIClient
 
+from feed.tests.helpers import create_operator_client, post_document
 from feed.tests.road_files import build_features, import_features
 from road.tests.factories import create_road
 
@@ -16,21 +14,19 @@ def road(db):
 
 @pytest.fixture
 def operator_client(db):
-    user = User.objects.create_user("operator-system")
-    user.groups.add(Group.objects.get(name="Operator feed"))
-    return APIClient(headers={"Authorization": f"Token {Token.objects.create(user=user).key}"})
+    return create_operator_client("operator-system")
 
 
 @pytest.fixture
 def publish(road, operator_client):
     """POST a feed document, given as keyword arguments, and return the reply's body."""
+    return partial(post_document, operator_client)
 
-    def post_document(**document):
-        response = operator_client.post("/operator/feed", document, format="json")
-        assert response.status_code == 200, response.content
-        return response.json()
 
-    return post_document
+@pytest.fixture
+def publish_as_other(road):
+    """Like `publish`, with a second token."""
+    return partial(post_document, create_operator_client("other-system"))
 
 
 @pytest.fixture

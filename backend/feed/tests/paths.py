@@ -1,4 +1,12 @@
-PUBLIC_PATHS = ["/feed/version", "/static", "/events", "/traveltimes", "/forecasts", "/cameras"]
+PUBLIC_PATHS = [
+    "/feed/version",
+    "/static",
+    "/events",
+    "/events/planned",
+    "/traveltimes",
+    "/forecasts",
+    "/cameras",
+]
 
 EVENTS_PATH = "/desk/traffic/trafficevent/"
 CHECKPOINTS_PATH = "/desk/road/checkpoint/"

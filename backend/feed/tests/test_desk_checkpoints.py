@@ -92,3 +92,22 @@ def test_checkpoint_of_another_source_is_read_only(desk_client):
     path = f"{paths.CHECKPOINTS_PATH}{CheckpointFactory().id}/change/"
 
     assert (desk_client.get(path).status_code, desk_client.post(path).status_code) == (200, 403)
+
+
+def test_new_checkpoint_is_broadcast(desk_client, emit, run_commit_hooks):
+    with run_commit_hooks():
+        add_checkpoint(desk_client, get_time(hours=2))
+
+    payload = {"checkpoints": read_json("/static")["checkpoints"], "removedIds": []}
+    emit.assert_called_once_with("road:checkpoints", payload, room=None)
+
+
+def test_deleted_checkpoint_is_broadcast(desk_client, emit, run_commit_hooks):
+    add_checkpoint(desk_client, get_time(hours=2))
+    checkpoint = Checkpoint.objects.get()
+
+    with run_commit_hooks():
+        delete_checkpoints(desk_client, [checkpoint])
+
+    payload = {"checkpoints": [], "removedIds": [checkpoint.id]}
+    emit.assert_called_once_with("road:checkpoints", payload, room=None)

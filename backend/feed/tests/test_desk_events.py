@@ -1,9 +1,14 @@
+from datetime import datetime
+
 import pytest
+from django.contrib.auth.models import User
+from django.utils.html import strip_tags
 
 from core.tests.helpers import get_time, read_json
 from feed.tests import paths
 from feed.tests.helpers import build_time_fields, get_form_errors
-from feed.tests.records import build_event
+from feed.tests.records import build_event, format_relative_time
+from road.tests.factories import BRANCH, create_branch
 from traffic.tests.factories import TrafficEventFactory
 
 pytestmark = pytest.mark.usefixtures("road")
@@ -12,7 +17,7 @@ pytestmark = pytest.mark.usefixtures("road")
 def add_event(desk_client, **overrides):
     values = {"type": "accident", "direction": "E", "start_km": "2,5", "end_km": "4"}
     started_at = build_time_fields("started_at", get_time(minutes=-1))
-    data = {**values, **started_at, "status": "active", **overrides}
+    data = {**values, **started_at, "scope": "carriageway", "status": "active", **overrides}
     return desk_client.post(f"{paths.EVENTS_PATH}add/", data)
 
 
@@ -63,3 +68,77 @@ def test_description_is_shown_as_text(desk_client):
     TrafficEventFactory(description="<b>Slow</b>")
 
     assert "&lt;b&gt;Slow&lt;/b&gt;" in desk_client.get(paths.EVENTS_PATH).text
+
+
+def test_event_can_be_on_a_branch(desk_client):
+    create_branch()
+
+    add_event(desk_client, direction=f"W:{BRANCH}")
+
+    assert read_json("/events")[0]["branch"] == BRANCH
+
+
+def test_scope_and_subtype_are_published(desk_client):
+    add_event(desk_client, type="other", scope="exit", subtype="obstacle")
+
+    [event] = read_json("/events")
+    assert (event["scope"], event["subtype"]) == ("exit", "obstacle")
+
+
+class TestRepeatedClosure:
+    def test_keeps_its_local_times_across_a_clock_change(self, desk_client, time_machine):
+        time_machine.move_to("2030-03-29T12:00:00Z")
+        desk_client.force_login(User.objects.get())
+
+        add_event(
+            desk_client,
+            type="closure",
+            night_count=3,
+            **build_time_fields("started_at", datetime.fromisoformat("2030-03-29T22:00+01:00")),
+            **build_time_fields("ends_at", datetime.fromisoformat("2030-03-30T06:00+01:00")),
+        )
+
+        assert [(row["startedAt"], row["endsAt"]) for row in read_json("/events/planned")] == [
+            ("2030-03-29T21:00:00Z", "2030-03-30T05:00:00Z"),
+            ("2030-03-30T21:00:00Z", "2030-03-31T04:00:00Z"),
+            ("2030-03-31T20:00:00Z", "2030-04-01T04:00:00Z"),
+        ]
+
+    def test_needs_an_end_time(self, desk_client):
+        assert list(get_form_errors(add_event(desk_client, night_count=2))) == ["ends_at"]
+
+    def test_must_end_before_the_next_night_starts(self, desk_client):
+        ends_at = build_time_fields("ends_at", get_time(hours=25))
+
+        response = add_event(desk_client, night_count=2, **ends_at)
+
+        assert list(get_form_errors(response)) == ["ends_at"]
+
+
+class TestHistory:
+    def read_rows(self, desk_client):
+        page = desk_client.get(f"{paths.EVENTS_PATH}event-1/history/").text
+        rows = page.partition("<tbody>")[2].partition("</tbody>")[0].split("</tr>")[:-1]
+        return [" ".join(strip_tags(row).split()) for row in rows]
+
+    def test_shows_what_a_source_changed(self, desk_client, publish):
+        publish(events=[build_event()])
+
+        publish(events=[build_event(type="closure")])
+
+        assert self.read_rows(desk_client)[0].endswith("operator-system Type: Accident → Closure")
+
+    def test_shows_who_cleared_the_event(self, desk_client, publish):
+        publish(events=[build_event()])
+
+        desk_client.post(
+            paths.EVENTS_PATH, {"action": "clear_events", "_selected_action": ["event-1"]}
+        )
+
+        assert self.read_rows(desk_client)[0].endswith("operator Status: Active → Cleared")
+
+    def test_end_that_is_postponed_again_and_again_is_one_entry(self, desk_client, publish):
+        for minutes in range(30, 35):
+            publish(events=[build_event(endsAt=format_relative_time(minutes=minutes))])
+
+        assert len(self.read_rows(desk_client)) == 2

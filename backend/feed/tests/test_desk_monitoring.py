@@ -1,6 +1,7 @@
 import pytest
 
 from cameras.tests.factories import CameraFactory, create_frame
+from feed.models import FeedSection
 from feed.tests import paths
 from feed.tests.records import build_event, format_relative_time
 
@@ -45,6 +46,6 @@ def test_traffic_is_stale_after_15_minutes(desk_client, publish, age_minutes, is
 def test_feed_section_shows_its_errors(desk_client, publish):
     publish(events=[build_event(startKm=99)])
 
-    page = desk_client.get(f"{paths.FEED_SECTIONS_PATH}events/change/").text
+    page = desk_client.get(f"{paths.FEED_SECTIONS_PATH}{FeedSection.objects.get().pk}/change/").text
 
     assert "events[0].startKm: km 99 is outside the road" in page

@@ -1,6 +1,7 @@
 import pytest
 
 from core.tests.helpers import get_time, read_json
+from feed.tests.helpers import read_event_ids
 from feed.tests.paths import PUBLIC_PATHS
 from feed.tests.records import (
     build_checkpoint,
@@ -26,10 +27,6 @@ def _service_area(road):
 
 def read_all():
     return [read_json(path) for path in PUBLIC_PATHS]
-
-
-def read_event_ids():
-    return {event["id"] for event in read_json("/events")}
 
 
 def read_checkpoints():

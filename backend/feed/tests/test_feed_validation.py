@@ -23,6 +23,14 @@ INVALID_RECORDS = [
     ("events", {"startedAt": "2020-05-17T08:30:00"}, "startedAt", "UTC offset"),
     ("events", {"startedAt": "0001-01-01T00:00:00+02:00"}, "startedAt", "out of range"),
     ("events", {"endsAt": "2020-05-17T08:00:00Z"}, "endsAt", "later than the start"),
+    ("events", {"startedAt": "9999-12-31T23:59:59Z"}, "startedAt", "out of range"),
+    ("events", {"scope": "ramp"}, "scope", "received 'ramp'"),
+    ("events", {"subtype": "meteor"}, "subtype", "received 'meteor'"),
+    ("events", {"branch": "North"}, "branch", "no branch 'North'"),
+    ("events", {"startKm": None}, "startKm", "Either startKm"),
+    ("events", {"startKm": None, "lat": 10, "lng": 10}, "lat", "m from the road"),
+    ("events", {"endKm": None, "endLat": 45}, "endLat", "together"),
+    ("sensorReadings", {"branch": "North"}, "branch", "no branch 'North'"),
     ("travelTimes", {"segmentId": "w-x-y"}, "segmentId", "No segment has the id 'w-x-y'"),
     ("travelTimes", {"minutes": 0}, "minutes", "greater than"),
     ("sensorReadings", {"speedKmh": -1}, "speedKmh", "greater than"),
@@ -100,6 +108,32 @@ def test_record_that_is_not_an_object_is_reported(publish, item):
     [error] = publish(events=[item])["errors"]
 
     assert (error["section"], error["index"], error["field"]) == ("events", 0, None)
+
+
+@pytest.mark.parametrize("section", BUILDER_BY_SECTION)
+def test_lone_surrogate_in_any_field_or_key_is_reported(operator_client, section):
+    record = BUILDER_BY_SECTION[section]()
+    invalid_records = [{**record, field: "\ud800"} for field in record]
+    content = json.dumps({section: invalid_records, "\ud800": []})
+
+    result = post_bytes(operator_client, content).json()
+
+    assert (result["acceptedCount"], len(result["errors"])) == (0, len(invalid_records) + 1)
+
+
+def test_reply_lists_100_errors_and_counts_the_others(publish):
+    errors = publish(events=[{}] * 1000)["errors"]
+
+    assert (len(errors), errors[-1]["message"]) == (101, "900 more errors are not listed.")
+
+
+def test_section_with_too_many_records_is_reported_and_clears_nothing(publish):
+    publish(events=[build_event()])
+
+    [error] = publish(events=[{}] * 50_001)["errors"]
+
+    assert error["message"] == "Expected at most 50000 records; received 50001."
+    assert len(read_json("/events")) == 1
 
 
 def test_second_record_with_the_same_id_is_reported(publish):

@@ -3,7 +3,10 @@ import pytest
 
 from core.downloads import DownloadError
 from core.tests.helpers import read_json
+from feed.freshness import list_source_statuses
 from feed.tasks import pull_feed
+from feed.tests.helpers import read_stale_sections
+from feed.tests.paths import FEED_SECTIONS_PATH
 from feed.tests.records import build_event
 
 FEED_URL = "http://operator.test/feed.json"
@@ -86,3 +89,29 @@ def test_refuses_a_document_over_the_size_limit(feed_route, settings):
 
     with pytest.raises(DownloadError, match="exceeds 50 bytes"):
         pull_feed()
+
+
+def test_address_that_has_never_been_read_makes_events_stale(feed_route):
+    feed_route.respond(503)
+
+    pull_feed.apply()
+
+    assert read_stale_sections() == ["events"]
+
+
+def test_desk_shows_why_the_latest_pull_failed(feed_route, desk_client):
+    feed_route.respond(404)
+
+    pull_feed.apply()
+
+    assert "status 404" in desk_client.get(FEED_SECTIONS_PATH).text
+
+
+def test_successful_pull_removes_the_failure(feed_route):
+    feed_route.side_effect = [httpx.Response(503), httpx.Response(200, json={"forecasts": []})]
+
+    pull_feed.apply()
+
+    assert [(row.section_name, row.pull_error) for row in list_source_statuses()] == [
+        ("forecasts", "")
+    ]

@@ -44,12 +44,16 @@ def build_document(size):
     }
 
 
+def publish_document(document):
+    return apply_feed(document, source_name="system")
+
+
 def count_queries_by_operation(directory, size, desk_client):
     """Load a road of `size` with all its data, and roll it back afterwards."""
     with transaction.atomic():
         counts = {"import": count_queries(import_road, directory, size)}
-        counts["feed"] = count_queries(apply_feed, build_document(size))
-        assert apply_feed(build_document(size)).errors == []
+        counts["feed"] = count_queries(publish_document, build_document(size))
+        assert publish_document(build_document(size)).errors == []
         for camera in Camera.objects.all():
             create_frame(camera)
         counts |= {path: count_queries(read_json, path) for path in PUBLIC_PATHS}

@@ -9,6 +9,7 @@ from django.utils.translation import gettext_lazy as _
 from road.models import ID_MAX_LENGTH, MAIN_LINE, NAME_MAX_LENGTH, Direction, Source
 
 DESCRIPTION_MAX_LENGTH = 500
+SOURCE_NAME_MAX_LENGTH = 200
 PLANNING_HORIZON = timedelta(days=7)
 
 
@@ -54,6 +55,11 @@ class TrafficEventQuerySet(models.QuerySet["TrafficEvent"]):
             status=EventStatus.ACTIVE, started_at__gt=now, started_at__lte=now + PLANNING_HORIZON
         )
 
+    def filter_over_since(self, time: datetime) -> Self:
+        """Keep the events that were cleared or had ended by `time`, and that no source lists."""
+        is_over = models.Q(status=EventStatus.CLEARED) | models.Q(ends_at__lte=time)
+        return self.filter(is_over, updated_at__lte=time, feed_digest="")
+
 
 class TrafficEvent(models.Model):
     """`start_km` to `end_km` runs in driving order."""
@@ -79,11 +85,34 @@ class TrafficEvent(models.Model):
         _("status"), max_length=10, choices=EventStatus, default=EventStatus.ACTIVE, db_index=True
     )
     source = models.CharField(_("source"), max_length=10, choices=Source, editable=False)
+    updated_at = models.DateTimeField(
+        default=timezone.now,
+        editable=False,
+        help_text="When the event was last changed, or listed in a snapshot.",
+    )
+    feed_source = models.CharField(max_length=SOURCE_NAME_MAX_LENGTH, blank=True, editable=False)
+    feed_id = models.CharField(
+        max_length=ID_MAX_LENGTH, blank=True, editable=False, help_text="The source's own id."
+    )
+    feed_part = models.CharField(
+        max_length=1,
+        blank=True,
+        editable=False,
+        help_text="The direction, if the source's record is for both directions.",
+    )
     feed_digest = models.CharField(
         max_length=32,
         blank=True,
         editable=False,
         help_text="Digest of the event's record in the latest feed snapshot; empty if absent.",
+    )
+    feed_ends_at = models.DateTimeField(
+        null=True, editable=False, help_text="The end time in the record of `feed_digest`."
+    )
+    resized_at = models.DateTimeField(
+        null=True,
+        editable=False,
+        help_text="When a sensor queue's range last changed without its tail moving upstream.",
     )
 
     objects = TrafficEventQuerySet.as_manager()
@@ -104,15 +133,3 @@ class TrafficEvent(models.Model):
             return True
         is_on_main_lanes = self.scope in (EventScope.CARRIAGEWAY, EventScope.LANE)
         return self.type == EventType.CLOSURE and is_on_main_lanes
-
-
-class RoadAlert(models.Model):
-    """Records that a currently active event has been broadcast, and as which type."""
-
-    event = models.OneToOneField(
-        TrafficEvent, models.CASCADE, primary_key=True, related_name="alert"
-    )
-    event_type = models.CharField(max_length=10, choices=EventType)
-
-    def __str__(self) -> str:
-        return f"Alert for {self.event_id}"

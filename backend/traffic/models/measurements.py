@@ -1,6 +1,6 @@
 from django.db import models
 
-from road.models import Direction, RoadSegment
+from road.models import MAIN_LINE, NAME_MAX_LENGTH, Direction, RoadSegment
 
 
 class SpeedState(models.TextChoices):
@@ -17,15 +17,19 @@ class Trend(models.TextChoices):
 
 
 class SensorReading(models.Model):
-    """The latest reading of one sensor, which its direction and km identify."""
+    """The latest reading of one sensor, which its branch, direction and km identify."""
 
+    branch = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default=MAIN_LINE)
     direction = models.CharField(max_length=1, choices=Direction)
     km = models.FloatField()
     speed_kmh = models.FloatField()
     measured_at = models.DateTimeField()
+    is_queued = models.BooleanField(default=False)
 
     class Meta:
-        constraints = [models.UniqueConstraint(fields=["direction", "km"], name="unique_sensor")]
+        constraints = [
+            models.UniqueConstraint(fields=["branch", "direction", "km"], name="unique_sensor")
+        ]
 
     def __str__(self) -> str:
         return f"{self.speed_kmh:g} km/h at km {self.km:g} {self.direction}"
@@ -43,6 +47,9 @@ class TravelTime(models.Model):
     speed_state = models.CharField(max_length=10, choices=SpeedState)
     trend = models.CharField(max_length=10, choices=Trend, default=Trend.STABLE)
     updated_at = models.DateTimeField()
+    is_queued = models.BooleanField(
+        default=False, help_text="True from a queued state until the speed has recovered."
+    )
     history = models.JSONField(
         default=list, help_text="Recent [Unix time, minutes] samples, oldest first."
     )

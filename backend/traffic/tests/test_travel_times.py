@@ -1,34 +1,12 @@
 import pytest
 
 from core.tests.helpers import format_time, get_time, read_json
-from road.carriageways import load_carriageways
-from traffic.models import SensorReading, TravelTime
-from traffic.sensors import store_sensor_readings
+from road.tests.factories import BRANCH, create_branch
+from traffic.models import TravelTime
 from traffic.tests.factories import TrafficEventFactory
-from traffic.travel_times import store_travel_times
-
-# 6 km long, and 4 minutes at free flow.
-SEGMENT_ID = "w-alpha-bravo"
+from traffic.tests.helpers import SEGMENT_ID, store_explicit_time, store_reading
 
 pytestmark = pytest.mark.usefixtures("frozen_time")
-
-
-def store_reading(*, km=3, speed_kmh=90, age_minutes=0, direction="W"):
-    measured_at = get_time(minutes=-age_minutes)
-    reading = SensorReading(
-        direction=direction, km=km, speed_kmh=speed_kmh, measured_at=measured_at
-    )
-    store_sensor_readings([reading], load_carriageways())
-
-
-def store_explicit_time(*, minutes, age_minutes=0):
-    travel_time = TravelTime(
-        segment_id=SEGMENT_ID,
-        minutes=minutes,
-        speed_state="slow",
-        updated_at=get_time(minutes=-age_minutes),
-    )
-    store_travel_times([travel_time], is_derived=False)
 
 
 def read_travel_times():
@@ -68,6 +46,15 @@ class TestSensors:
         store_reading(km=6)
 
         assert set(read_travel_times()) == {SEGMENT_ID, "w-bravo-charlie"}
+
+    def test_sensors_at_the_same_km_of_two_lines_are_separate(self):
+        create_branch()
+
+        store_reading(km=3, speed_kmh=90)
+        store_reading(km=3, speed_kmh=20, branch=BRANCH)
+
+        minutes = {segment_id: row["minutes"] for segment_id, row in read_travel_times().items()}
+        assert minutes == {SEGMENT_ID: 4, "w-north-bravo-delta": 12}
 
     def test_stopped_sensor_gives_a_finite_time(self):
         store_reading(speed_kmh=0)
@@ -182,6 +169,19 @@ class TestClosures:
         store_reading(km=7, age_minutes=20)
 
         assert read_travel_time()["updatedAt"] == format_time(get_time(minutes=-20))
+
+    def test_desk_closure_is_current_on_a_road_without_measurements(self):
+        TrafficEventFactory(type="closure", started_at=get_time(hours=-3))
+
+        assert read_travel_time()["updatedAt"] == format_time(get_time().replace(second=0))
+
+    def test_feed_closure_is_as_recent_as_its_latest_snapshot(self):
+        listed_at = get_time(minutes=-2)
+        TrafficEventFactory(
+            type="closure", source="feed", started_at=get_time(hours=-3), updated_at=listed_at
+        )
+
+        assert read_travel_time()["updatedAt"] == format_time(listed_at)
 
     @pytest.mark.parametrize(
         "values",

@@ -161,6 +161,7 @@ export const staticDataSchema: ZodType<StaticData> = z.object({
 
 export const feedVersionSchema: ZodType<FeedVersion> = z.object({
   version: z.string(),
+  plannedVersion: z.string().default(''),
   staleSections: z.array(z.string()).default([]),
 });
 

@@ -2,6 +2,7 @@ from typing import Any
 
 from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import Group, User
+from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import transaction
 from rest_framework.authtoken.models import Token
@@ -18,6 +19,8 @@ class Command(BaseCommand):
 
     @transaction.atomic
     def handle(self, *args: Any, name: str, rotate: bool, **options: Any) -> None:
+        if not User.objects.filter(username=name).exists():
+            _validate_username(name)
         user, _ = User.objects.get_or_create(
             username=name, defaults={"password": make_password(None)}
         )
@@ -28,3 +31,10 @@ class Command(BaseCommand):
             Token.objects.filter(user=user).delete()
         token, _ = Token.objects.get_or_create(user=user)
         self.stdout.write(token.key)
+
+
+def _validate_username(name: str) -> None:
+    try:
+        User._meta.get_field("username").clean(name, None)
+    except ValidationError as error:
+        raise CommandError(f"{name!r} is not a valid name. {error.messages[0]}") from error
