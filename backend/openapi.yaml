@@ -592,6 +592,42 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /traveltimes/usual/{weekday}:
+    get:
+      operationId: getUsualTravelTimes
+      description: |-
+        Each segment's median time on one weekday of the last eight weeks, in the road's zone.
+
+        A segment with too little history is omitted.
+      parameters:
+      - in: path
+        name: weekday
+        schema:
+          type: integer
+        required: true
+      tags:
+      - traveltimes
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UsualTravelTimes'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Branch:
@@ -1788,6 +1824,36 @@ components:
       - stable
       - decreasing
       type: string
+    UsualSectionTimes:
+      type: object
+      properties:
+        segmentId:
+          type: string
+        minutes:
+          type: array
+          items:
+            type:
+            - number
+            - 'null'
+            format: double
+          description: 96 quarters of an hour from midnight. Null where there is too
+            little history.
+      required:
+      - minutes
+      - segmentId
+    UsualTravelTimes:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          description: 1 is Monday, and 7 is Sunday.
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/UsualSectionTimes'
+      required:
+      - sections
+      - weekday
     Error:
       type: object
       properties:

@@ -11,7 +11,12 @@ import {
   PROJECT_ROOT,
 } from './server/environment';
 import { probePort, waitUntilResponding } from './server/network';
-import { prepareDatabase, PrerequisiteError, UVICORN_ARGUMENTS } from './server/python';
+import {
+  addDemoHistory,
+  prepareDatabase,
+  PrerequisiteError,
+  UVICORN_ARGUMENTS,
+} from './server/python';
 
 const DATA_DIRECTORY = path.join(PROJECT_ROOT, '.dev-data');
 const PORT_VARIABLES = [
@@ -108,6 +113,7 @@ async function main(): Promise<void> {
   await checkPorts(env);
   mkdirSync(DATA_DIRECTORY, { recursive: true });
   console.log(prepareDatabase(env, roadFile));
+  console.log(addDemoHistory(env));
   await runProcesses(env);
 }
 

@@ -4,6 +4,7 @@ from django.urls import include, path
 urlpatterns = [
     path("desk/", admin.site.urls),
     path("", include("traffic.urls")),
+    path("", include("history.urls")),
     path("", include("cameras.urls")),
     path("", include("weather.urls")),
     path("", include("reports.urls")),

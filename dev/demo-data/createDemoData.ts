@@ -21,6 +21,7 @@ import {
   getIsoTime,
 } from '../testing/factories';
 import { DEMO_ROAD, DEMO_SEGMENTS, getDemoSites } from './demoRoad';
+import { createDemoUsualTravelTimes } from './usualTravelTimes';
 
 const FREE_FLOW_KM_PER_MINUTE = 1.5;
 const STALE_CAMERA_ID = 'camera-04';
@@ -171,6 +172,7 @@ export function createDemoData(): Partial<MockData> {
     serviceAreas: createDemoServiceAreas(),
     events: createDemoEvents(),
     travelTimes: createDemoTravelTimes(),
+    usualTravelTimes: createDemoUsualTravelTimes(createDemoTravelTimes()),
     forecasts: createDemoForecasts(),
   };
 }

@@ -9,6 +9,7 @@ import type {
   ServiceArea,
   TrafficEvent,
   TravelTime,
+  UsualTravelTimes,
 } from '../../src/shared/api/types';
 import { createForecasts, createTravelTimes } from '../testing/factories';
 import { createTestRoadSegments, TEST_ROAD } from '../testing/testRoad';
@@ -24,6 +25,8 @@ export interface MockData {
   plannedEvents: TrafficEvent[];
   staleSections: string[];
   travelTimes: TravelTime[];
+  /** A weekday that is absent has no history. */
+  usualTravelTimes: UsualTravelTimes[];
   forecasts: Forecast[];
   /** The mock serves one device: it requires `X-Device-Id`, but does not separate devices. */
   reports: Report[];
@@ -44,6 +47,7 @@ export function createMockData(overrides: Partial<MockData> = {}): MockData {
     plannedEvents: [],
     staleSections: [],
     travelTimes: createTravelTimes(),
+    usualTravelTimes: [],
     forecasts: createForecasts(),
     reports: [],
     rescues: [],

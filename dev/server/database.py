@@ -88,14 +88,24 @@ def prepare_database(road_file: Path) -> None:
     create_test_accounts()
 
 
+def add_demo_history() -> None:
+    django.setup()
+    from demo_history import import_demo_history
+
+    import_demo_history()
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("prepare").add_argument("road_file", type=Path)
+    commands.add_parser("demo-history")
     commands.add_parser("drop")
     arguments = parser.parse_args()
     if arguments.command == "prepare":
         prepare_database(arguments.road_file)
+    elif arguments.command == "demo-history":
+        add_demo_history()
     else:
         drop_database()
 

@@ -35,6 +35,11 @@ export function prepareDatabase(env: Environment, roadFile: string): string {
   return runDatabaseScript(['prepare', roadFile], env);
 }
 
+/** Imports invented travel times, so that the app has usual times from the first run. */
+export function addDemoHistory(env: Environment): string {
+  return runDatabaseScript(['demo-history'], env);
+}
+
 export function dropDatabase(env: Environment): void {
   runDatabaseScript(['drop'], env);
 }

@@ -24,6 +24,7 @@ export type EventScope = Schemas['EventScope'];
 export type EventSubtype = Schemas['EventSubtype'];
 export type FeedVersion = Schemas['FeedVersion'];
 export type TravelTime = Schemas['TravelTime'];
+export type UsualTravelTimes = Schemas['UsualTravelTimes'];
 export type SpeedState = Schemas['SpeedState'];
 export type Trend = Schemas['Trend'];
 export type Forecast = WithUnknown<Schemas['Forecast'], 'icon'>;
