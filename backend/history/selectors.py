@@ -11,8 +11,10 @@ from history.services import get_oldest_date
 MIN_DAY_COUNT = 3
 MINUTES_DECIMALS = 1
 MIN_PUBLISHED_MINUTES = 0.1
-# A change up to this ratio is noise. Repeating the previous value shrinks the gzipped reply.
-NOISE_RATIO = 0.03
+# A change between slots is noise within this many median absolute deviations of the days, up to
+# MAX_NOISE_RATIO. Publishing noise would double the gzipped reply.
+NOISE_DEVIATION_COUNT = 3
+MAX_NOISE_RATIO = 0.1
 
 
 def get_usual_minutes(weekday: int) -> dict[str, list[float | None]]:
@@ -28,24 +30,31 @@ def get_usual_minutes(weekday: int) -> dict[str, list[float | None]]:
         days_by_segment_id[segment_id].append(minutes)
 
     minutes_by_segment_id = {
-        segment_id: _remove_noise(map(_get_median, zip(*segment_days, strict=True)))
+        segment_id: _summarize_slots(segment_days)
         for segment_id, segment_days in days_by_segment_id.items()
     }
     return {key: minutes for key, minutes in minutes_by_segment_id.items() if any(minutes)}
 
 
-def _get_median(samples: Iterable[float | None]) -> float | None:
-    values = [sample for sample in samples if sample is not None]
-    return median(values) if len(values) >= MIN_DAY_COUNT else None
+def _summarize_slots(days: Iterable[list[float | None]]) -> list[float | None]:
+    """Return each slot's median, or the previous slot's where the difference is noise."""
+    usual_minutes: list[float | None] = []
+    current = None
+    for slot in zip(*days, strict=True):
+        samples = [minutes for minutes in slot if minutes is not None]
+        if len(samples) < MIN_DAY_COUNT:
+            current = None
+        elif current is None or not _is_within_noise(current, samples):
+            current = median(samples)
+        usual_minutes.append(None if current is None else _round_minutes(current))
+    return usual_minutes
 
 
-def _remove_noise(medians: Iterable[float | None]) -> list[float | None]:
-    published: list[float | None] = []
-    previous = None
-    for minutes in medians:
-        if minutes is None:
-            previous = None
-        elif previous is None or abs(minutes - previous) > NOISE_RATIO * minutes:
-            previous = max(round(minutes, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)
-        published.append(previous)
-    return published
+def _is_within_noise(minutes: float, samples: list[float]) -> bool:
+    center = median(samples)
+    deviation = median(abs(sample - center) for sample in samples)
+    return abs(minutes - center) <= min(NOISE_DEVIATION_COUNT * deviation, MAX_NOISE_RATIO * center)
+
+
+def _round_minutes(minutes: float) -> float:
+    return max(round(minutes, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)
