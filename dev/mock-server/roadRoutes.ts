@@ -55,6 +55,11 @@ export function createRoadRoutes(data: MockData): Hono {
   );
   routes.get('/static', context => sendWithEtag(context, getStaticData(data)));
   routes.get('/traveltimes', context => sendWithEtag(context, data.travelTimes));
+  routes.get('/traveltimes/usual/:weekday', context => {
+    const weekday = Number(context.req.param('weekday'));
+    const usualTimes = data.usualTravelTimes.find(day => day.weekday === weekday);
+    return sendWithEtag(context, usualTimes ?? { weekday, sections: [] });
+  });
   routes.get('/forecasts', context => sendWithEtag(context, data.forecasts));
   routes.get('/cameras', context => sendWithEtag(context, data.cameras));
 
