@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
@@ -14,6 +15,7 @@ import { colors, MOTION_DURATION_MS, radii, spacing, withOpacity } from '../cons
 import { useBackButton } from '../hooks/useBackButton';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { SheetHostContext } from './SheetHost';
+import { Touchable } from './Touchable';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
@@ -35,17 +37,27 @@ export const BASE_SHEET_PROPS = {
   handleComponent: SheetHandle,
 };
 
+/** A `Touchable` handles the press, so that a double tap does not close the sheet that it opened. */
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.65}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Touchable
+        aria-label={t('common.close')}
+        onPress={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
