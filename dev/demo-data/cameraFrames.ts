@@ -1,22 +1,24 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { RoadPoint } from '../../src/domain/roadOrder';
-import type { TrafficEvent } from '../../src/shared/api/types';
+import { isSameCarriageway, type RoadPoint, type RoadRange } from '../../src/domain/road/roadPoint';
+import type { EventType } from '../../src/shared/api/types';
 
 const FREE_FLOW_SCENES = ['hills', 'plain', 'overpass', 'industrial'];
 const FRAMES_PER_SCENE = 6;
 const VIEW_RANGE_KM = 1;
 
-function isInView(event: TrafficEvent, camera: RoadPoint): boolean {
+type VisibleEvent = RoadRange & { type: EventType };
+
+function isInView(event: VisibleEvent, camera: RoadPoint): boolean {
   return (
-    event.direction === camera.direction &&
+    isSameCarriageway(event, camera) &&
     camera.km >= Math.min(event.startKm, event.endKm) - VIEW_RANGE_KM &&
     camera.km <= Math.max(event.startKm, event.endKm) + VIEW_RANGE_KM
   );
 }
 
-function selectScene(camera: RoadPoint, events: TrafficEvent[]): string {
+function selectScene(camera: RoadPoint, events: VisibleEvent[]): string {
   const visibleTypes = events.filter(event => isInView(event, camera)).map(event => event.type);
   if (visibleTypes.includes('queue') || visibleTypes.includes('accident')) {
     return 'queue';
@@ -35,7 +37,7 @@ export function readSceneFrame(scene: string, frameNumber: number): Uint8Array<A
 /** A JPEG that agrees with the events near `camera`. Consecutive frame numbers differ. */
 export function readDemoFrame(
   camera: RoadPoint,
-  events: TrafficEvent[],
+  events: VisibleEvent[],
   frameNumber: number,
 ): Uint8Array<ArrayBuffer> {
   return readSceneFrame(selectScene(camera, events), frameNumber);

@@ -1,17 +1,25 @@
 import createClient from 'openapi-fetch';
 
-import { hasEnded } from '../../src/domain/events';
-import type { RoadPoint } from '../../src/domain/roadOrder';
+import { getStartPoint, type RoadPoint } from '../../src/domain/road/roadPoint';
 import { getDataOrThrow } from '../../src/shared/api/apiError';
 import { createRoadApi } from '../../src/shared/api/roadApi';
 import type { paths } from '../../src/shared/api/schema';
-import type { Camera, RoadSegment, TrafficEvent } from '../../src/shared/api/types';
+import type { Camera, RoadSegment } from '../../src/shared/api/types';
 import { HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
 import { readDemoFrame } from '../demo-data/cameraFrames';
 import { getForecasts, getFuelPrices } from './dailyData';
-import { createManualAccident, getMobileCheckpoint, getRecurringEvents } from './events';
-import type { FeedDocument, SensorReading } from './feedTypes';
-import { getSensorReadings } from './sensors';
+import { getMobileCheckpoint, getPlannedEvents, getRecurringEvents } from './events';
+import type { FeedDocument, FeedEvent, SensorReading } from './feedTypes';
+import { getRangeAround } from './locations';
+import {
+  getManualCheckpoints,
+  getManualEvents,
+  getManualSlowdowns,
+  MANUAL_ENTRY_DURATION_MS,
+  type ManualEntry,
+} from './manualEntries';
+import type { ManualKind } from './manualKinds';
+import { getEventSlowdowns, getSensorReadings } from './sensors';
 
 const DEFAULT_FREE_FLOW_SPEED_KMH = 90;
 /** The server's trend compares with the travel time of this long ago. */
@@ -25,19 +33,20 @@ export interface FeedSimulator {
   publishTraffic: () => Promise<void>;
   /** Uploads whichever of its last five frames each camera lacks. */
   publishFrames: () => Promise<void>;
-  /** Publishes the accident now, and keeps it in every snapshot until it ends. */
-  publishAccident: (point: RoadPoint) => Promise<void>;
+  /** Publishes `kind` at `point` now, and keeps it in every snapshot for 10 min. */
+  addEntry: (kind: ManualKind, point: RoadPoint) => Promise<void>;
+  /** Withdraws everything that `addEntry` published. */
+  clearEntries: () => Promise<void>;
 }
 
 /** Publishes through the operator API, for whichever road the server holds. */
 export function createFeedSimulator(baseUrl: string, token: string): FeedSimulator {
   const client = createClient<paths>({ baseUrl, headers: { Authorization: `Token ${token}` } });
   const api = createRoadApi(client);
-  let manualAccidents: TrafficEvent[] = [];
+  let entries: ManualEntry[] = [];
 
-  function getEvents(segments: RoadSegment[], nowMs: number): TrafficEvent[] {
-    manualAccidents = manualAccidents.filter(accident => !hasEnded(accident, nowMs));
-    return [...getRecurringEvents(segments, nowMs), ...manualAccidents];
+  function getActiveEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
+    return [...getRecurringEvents(segments, nowMs), ...getManualEvents(segments, entries)];
   }
 
   /** The API gives the free-flow speed only through travel times, which an empty server lacks. */
@@ -56,8 +65,12 @@ export function createFeedSimulator(baseUrl: string, token: string): FeedSimulat
 
   async function measureSpeeds(segments: RoadSegment[], nowMs: number): Promise<SensorReading[]> {
     const freeFlowSpeedKmh = await fetchFreeFlowSpeedKmh(segments);
-    const events = getEvents(segments, nowMs);
-    return getSensorReadings({ segments, events, freeFlowSpeedKmh, nowMs });
+    // Manual events slow no traffic, so that each raises its own warning and not a queue's.
+    const slowdowns = [
+      ...getEventSlowdowns(segments, getRecurringEvents(segments, nowMs)),
+      ...getManualSlowdowns(segments, entries, nowMs),
+    ];
+    return getSensorReadings({ segments, slowdowns, freeFlowSpeedKmh, nowMs });
   }
 
   async function sendDocument(body: FeedDocument): Promise<void> {
@@ -67,7 +80,7 @@ export function createFeedSimulator(baseUrl: string, token: string): FeedSimulat
     }
   }
 
-  async function uploadMissingFrames(camera: Camera, events: TrafficEvent[]): Promise<void> {
+  async function uploadMissingFrames(camera: Camera, events: FeedEvent[]): Promise<void> {
     const currentMinute = Math.floor(Date.now() / MINUTE_MS);
     const latestFrameMs = camera.capturedAt ? Date.parse(camera.capturedAt) : 0;
     const missingMinutes = MINUTES_BEFORE_LATEST_FRAME.map(age => currentMinute - age).filter(
@@ -88,10 +101,11 @@ export function createFeedSimulator(baseUrl: string, token: string): FeedSimulat
   async function publishTraffic(): Promise<void> {
     const { road, segments, serviceAreas } = await api.getStaticData();
     const nowMs = Date.now();
+    entries = entries.filter(entry => nowMs - entry.createdAtMs < MANUAL_ENTRY_DURATION_MS);
     await sendDocument({
       sensorReadings: await measureSpeeds(segments, nowMs),
-      events: getEvents(segments, nowMs),
-      checkpoints: [getMobileCheckpoint(segments, nowMs)],
+      events: [...getActiveEvents(segments, nowMs), ...getPlannedEvents(segments, nowMs)],
+      checkpoints: [getMobileCheckpoint(segments, nowMs), ...getManualCheckpoints(entries)],
       fuelPrices: getFuelPrices(serviceAreas, nowMs),
       forecasts: getForecasts(road.provinces, nowMs),
     });
@@ -106,15 +120,21 @@ export function createFeedSimulator(baseUrl: string, token: string): FeedSimulat
     },
     publishFrames: async () => {
       const { segments, cameras } = await api.getStaticData();
-      const events = getEvents(segments, Date.now());
+      const events = getActiveEvents(segments, Date.now());
       for (let index = 0; index < cameras.length; index += CONCURRENT_CAMERA_COUNT) {
         const batch = cameras.slice(index, index + CONCURRENT_CAMERA_COUNT);
         await Promise.all(batch.map(camera => uploadMissingFrames(camera, events)));
       }
     },
-    publishAccident: async point => {
+    addEntry: async (kind, point) => {
       const { segments } = await api.getStaticData();
-      manualAccidents.push(createManualAccident(segments, point, Date.now()));
+      // A point beyond an end of its line would make the server refuse every later snapshot.
+      const pointOnRoad = getStartPoint(getRangeAround(segments, point, { endM: 0 }));
+      entries.push({ kind, point: pointOnRoad, createdAtMs: Date.now() });
+      await publishTraffic();
+    },
+    clearEntries: async () => {
+      entries = [];
       await publishTraffic();
     },
   };

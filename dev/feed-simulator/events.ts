@@ -1,102 +1,85 @@
+/** Each value is a function of the time alone, so that a restarted simulator publishes the same. */
 import dayjs from 'dayjs';
 
-import { getDirections, getKmSign, type RoadPoint } from '../../src/domain/roadOrder';
-import type { EventType, RoadSegment, TrafficEvent } from '../../src/shared/api/types';
+import type { RoadSegment } from '../../src/shared/api/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
-import type { FeedCheckpoint } from './feedTypes';
+import type { EventTemplate, FeedCheckpoint, FeedEvent } from './feedTypes';
+import { getRangeAround, type RelativeLocation, resolveLocation } from './locations';
 
-const MANUAL_ACCIDENT_DURATION_MS = 10 * MINUTE_MS;
-const MANUAL_ACCIDENT_LENGTH_KM = 0.3;
-const MOBILE_CHECKPOINT_SITE: Site = { carriagewayIndex: 0, roadFraction: 0.72 };
+const MOBILE_CHECKPOINT_LOCATION: RelativeLocation = { directionIndex: 0, fraction: 0.72 };
+const NIGHT_CLOSURE_LOCATION: RelativeLocation = { directionIndex: 0, fraction: 0.38 };
+const NIGHT_CLOSURE_LENGTH_M = 2_000;
+const NIGHT_CLOSURE_START_HOUR = 22;
+const NIGHT_CLOSURE_DURATION_HOURS = 7;
+/** From tomorrow, so that the demo road is always open. */
+const NIGHT_CLOSURE_DAY_OFFSETS = [1, 2];
 
-/** A place on any road. Carriageway 0 is the one on which km increases. */
-interface Site {
-  carriagewayIndex: 0 | 1;
-  /** 0 at the road's lowest km, and 1 at its highest. */
-  roadFraction: number;
-}
-
-interface RecurringEvent extends Site {
-  type: EventType;
-  lengthKm: number;
+interface RecurringEvent extends EventTemplate, RelativeLocation {
   /** A new occurrence, with a new id, starts each period. */
   periodMs: number;
   /** Without it, an occurrence lasts until the next one starts. */
   durationMs?: number;
-  description: string;
 }
 
 const RECURRING_EVENTS: RecurringEvent[] = [
   {
     type: 'accident',
-    carriagewayIndex: 0,
-    roadFraction: 0.25,
-    lengthKm: 0.6,
+    directionIndex: 0,
+    fraction: 0.25,
+    lengthM: 600,
     periodMs: 2 * HOUR_MS,
     description: 'Two vehicles involved, right lane closed. Recovery is on site.',
   },
   {
     type: 'queue',
-    carriagewayIndex: 1,
-    roadFraction: 0.04,
-    lengthKm: 2.5,
+    directionIndex: 1,
+    fraction: 0.96,
+    lengthM: 2_500,
     periodMs: 90 * MINUTE_MS,
     description: 'Heavy traffic towards the end of the expressway.',
   },
   {
     type: 'roadwork',
-    carriagewayIndex: 0,
-    roadFraction: 0.57,
-    lengthKm: 2.5,
+    directionIndex: 0,
+    fraction: 0.57,
+    lengthM: 2_500,
     periodMs: 14 * DAY_MS,
     description: 'Resurfacing, one lane open.',
   },
   {
     type: 'weather',
-    carriagewayIndex: 0,
-    roadFraction: 0.83,
-    lengthKm: 6,
+    subtype: 'fog',
+    directionIndex: 0,
+    fraction: 0.83,
+    lengthM: 6_000,
     periodMs: 5 * HOUR_MS,
     description: 'Fog banks, visibility under 100 m.',
   },
   {
     type: 'other',
-    carriagewayIndex: 1,
-    roadFraction: 0.68,
-    lengthKm: 0,
+    subtype: 'stopped_vehicle',
+    directionIndex: 1,
+    fraction: 0.32,
+    lengthM: 0,
     periodMs: 45 * MINUTE_MS,
     durationMs: 20 * MINUTE_MS,
     description: 'Broken-down lorry on the hard shoulder.',
   },
+  {
+    type: 'closure',
+    scope: 'lane',
+    directionIndex: 1,
+    isOnBranch: true,
+    fraction: 0.5,
+    lengthM: 800,
+    periodMs: 8 * HOUR_MS,
+    description: 'Left lane closed for barrier repairs.',
+  },
 ];
 
-function getKmRange(segments: RoadSegment[]): { minKm: number; maxKm: number } {
-  const kms = segments.flatMap(segment => [segment.startKm, segment.endKm]);
-  return { minKm: Math.min(...kms), maxKm: Math.max(...kms) };
-}
-
-function locateSite(segments: RoadSegment[], { carriagewayIndex, roadFraction }: Site): RoadPoint {
-  const { minKm, maxKm } = getKmRange(segments);
-  const km = Number((minKm + (maxKm - minKm) * roadFraction).toFixed(1));
-  return { direction: getDirections(segments)[carriagewayIndex], km };
-}
-
-/** The stretch of `lengthKm` from `start` in the driving direction, cut off at the road's ends. */
-function getStretch(
-  segments: RoadSegment[],
-  start: RoadPoint,
-  lengthKm: number,
-): Pick<TrafficEvent, 'direction' | 'startKm' | 'endKm'> {
-  const { minKm, maxKm } = getKmRange(segments);
-  const clampKm = (km: number): number => Math.min(Math.max(km, minKm), maxKm);
-  const endKm = start.km + lengthKm * getKmSign(segments, start.direction);
-  return { direction: start.direction, startKm: clampKm(start.km), endKm: clampKm(endKm) };
-}
-
-/** A function of the time alone, so that a restarted simulator publishes the same events. */
-export function getRecurringEvents(segments: RoadSegment[], nowMs: number): TrafficEvent[] {
+export function getRecurringEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
   return RECURRING_EVENTS.flatMap(event => {
-    const { type, description, periodMs, durationMs = periodMs } = event;
+    const { type, subtype, scope, description, periodMs, durationMs = periodMs } = event;
     const occurrence = Math.floor(nowMs / periodMs);
     const startedAtMs = occurrence * periodMs;
     if (nowMs >= startedAtMs + durationMs) {
@@ -105,38 +88,32 @@ export function getRecurringEvents(segments: RoadSegment[], nowMs: number): Traf
     return {
       id: `${type}-${occurrence}`,
       type,
-      subtype: null,
-      scope: 'carriageway',
-      isHazard: type === 'accident' || type === 'queue',
+      subtype,
+      scope,
       description,
-      branch: null,
-      ...getStretch(segments, locateSite(segments, event), event.lengthKm),
+      ...getRangeAround(segments, resolveLocation(segments, event), { endM: event.lengthM }),
       startedAt: new Date(startedAtMs).toISOString(),
       endsAt: type === 'roadwork' ? new Date(startedAtMs + durationMs).toISOString() : null,
-      status: 'active',
     };
   });
 }
 
-/** An accident that the preview's simulator panel asked for. */
-export function createManualAccident(
-  segments: RoadSegment[],
-  point: RoadPoint,
-  nowMs: number,
-): TrafficEvent {
-  return {
-    id: `manual-accident-${nowMs}`,
-    type: 'accident',
-    subtype: null,
-    scope: 'carriageway',
-    isHazard: true,
-    description: 'Collision, left lane blocked.',
-    branch: null,
-    ...getStretch(segments, point, MANUAL_ACCIDENT_LENGTH_KM),
-    startedAt: new Date(nowMs).toISOString(),
-    endsAt: new Date(nowMs + MANUAL_ACCIDENT_DURATION_MS).toISOString(),
-    status: 'active',
-  };
+export function getPlannedEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
+  const start = resolveLocation(segments, NIGHT_CLOSURE_LOCATION);
+  return NIGHT_CLOSURE_DAY_OFFSETS.map(dayOffset => {
+    const startTime = dayjs(nowMs)
+      .add(dayOffset, 'day')
+      .hour(NIGHT_CLOSURE_START_HOUR)
+      .startOf('hour');
+    return {
+      id: `night-closure-${startTime.format('YYYY-MM-DD')}`,
+      type: 'closure',
+      description: 'Closed overnight for work on the viaduct. Follow the diversion.',
+      ...getRangeAround(segments, start, { endM: NIGHT_CLOSURE_LENGTH_M }),
+      startedAt: startTime.toISOString(),
+      endsAt: startTime.add(NIGHT_CLOSURE_DURATION_HOURS, 'hour').toISOString(),
+    };
+  });
 }
 
 /** Its window moves only once a day, because each change makes every phone fetch /static. */
@@ -146,7 +123,7 @@ export function getMobileCheckpoint(segments: RoadSegment[], nowMs: number): Fee
     id: 'mobile-patrol',
     kind: 'mobile',
     limitKmh: 70,
-    ...locateSite(segments, MOBILE_CHECKPOINT_SITE),
+    ...resolveLocation(segments, MOBILE_CHECKPOINT_LOCATION),
     activeFrom: today.toISOString(),
     activeTo: today.add(1, 'day').add(1, 'hour').toISOString(),
   };

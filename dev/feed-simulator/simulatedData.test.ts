@@ -1,10 +1,10 @@
-import { hasEnded } from '../../src/domain/events';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
 import { createEvent, createSegment, createServiceArea } from '../testing/factories';
 import { createTestRoadSegments } from '../testing/testRoad';
 import { getFuelPrices } from './dailyData';
 import { getMobileCheckpoint, getRecurringEvents } from './events';
-import { getSensorReadings } from './sensors';
+import { getManualEvents, getManualSlowdowns } from './manualEntries';
+import { getEventSlowdowns, getSensorReadings } from './sensors';
 
 const NOW_MS = new Date('2026-05-12T08:00:00').getTime();
 const segments = createTestRoadSegments();
@@ -16,11 +16,24 @@ describe('getRecurringEvents', () => {
     const events = getRecurringEvents(segments, nowMs);
 
     const activeEvents = events.filter(
-      event => Date.parse(event.startedAt) <= nowMs && !hasEnded(event, nowMs),
+      event =>
+        Date.parse(event.startedAt) <= nowMs && (!event.endsAt || Date.parse(event.endsAt) > nowMs),
     );
     expect(activeEvents.map(event => event.type)).toEqual(
       expect.arrayContaining(['accident', 'queue', 'roadwork']),
     );
+  });
+
+  it('has an event on the branch of a road that has one', () => {
+    const forkedRoad = [
+      ...segments,
+      createSegment({ branch: 'North', direction: 'W', startKm: 0, endKm: 5 }),
+      createSegment({ branch: 'North', direction: 'E', startKm: 5, endKm: 0 }),
+    ];
+
+    const branches = getRecurringEvents(forkedRoad, NOW_MS).map(event => event.branch);
+
+    expect(branches).toContain('North');
   });
 
   it('keeps every event on a short road that does not start at km 0', () => {
@@ -39,17 +52,20 @@ describe('getRecurringEvents', () => {
 });
 
 describe('getSensorReadings', () => {
-  const conditions = { segments, events: [], freeFlowSpeedKmh: 90, nowMs: NOW_MS };
+  const conditions = { segments, slowdowns: [], freeFlowSpeedKmh: 90, nowMs: NOW_MS };
 
   it('measures slow traffic only before an accident, and only in its direction', () => {
     const events = [createEvent({ direction: 'E', startKm: 12 })];
 
-    const readings = getSensorReadings({ ...conditions, events });
+    const readings = getSensorReadings({
+      ...conditions,
+      slowdowns: getEventSlowdowns(segments, events),
+    });
 
-    const slowSites = readings
+    const slowPoints = readings
       .filter(reading => reading.speedKmh < 80)
       .map(({ direction, km }) => `${direction} ${km}`);
-    expect(slowSites).toEqual(['E 13.75', 'E 13.25', 'E 12.75', 'E 12.25']);
+    expect(slowPoints).toEqual(['E 13.75', 'E 13.25', 'E 12.75', 'E 12.25']);
   });
 
   it('drifts over time', () => {
@@ -66,6 +82,27 @@ describe('getSensorReadings', () => {
     const readings = getSensorReadings({ ...conditions, segments: [shortSegment] });
 
     expect(readings).toMatchObject([{ km: 1.05 }]);
+  });
+});
+
+describe('manual entries', () => {
+  const point = { branch: null, direction: 'W', km: 4 } as const;
+
+  it('moves the tail of a sensor queue upstream', () => {
+    const entries = [{ kind: 'sensor_queue', point, createdAtMs: NOW_MS } as const];
+
+    const [slowdown] = getManualSlowdowns(segments, entries, NOW_MS + 2 * MINUTE_MS);
+
+    expect(slowdown?.startKm).toBeCloseTo(3, 1);
+  });
+
+  it('puts a closed exit at the next junction', () => {
+    const entries = [{ kind: 'exit_closure', point, createdAtMs: NOW_MS } as const];
+
+    const [event] = getManualEvents(segments, entries);
+
+    const segment = segments.find(({ direction, startKm }) => direction === 'W' && startKm === 0);
+    expect(event).toMatchObject({ scope: 'exit', startKm: segment?.endKm });
   });
 });
 
