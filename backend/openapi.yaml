@@ -70,8 +70,8 @@ paths:
   /cameras/{id}/image:
     get:
       operationId: getCameraImage
-      description: 'A JPEG: `low` is 480 px wide and at most 20 KB, `high` is at most
-        1280 px wide.'
+      description: '`low` is a WebP, 480 px wide and at most 20 KB. `high` is a JPEG
+        of up to 1280 px.'
       parameters:
       - in: query
         name: frame
@@ -100,6 +100,10 @@ paths:
         '200':
           content:
             image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/webp:
               schema:
                 type: string
                 format: binary
@@ -642,7 +646,8 @@ components:
       - name
     Camera:
       type: object
-      description: The frame fields are null until the camera has a frame.
+      description: The frame fields are null until the camera has a frame, and while
+        it is hidden.
       properties:
         id:
           type: string

@@ -13,7 +13,7 @@ class CameraFrameSerializer(ReadOnlyModelSerializer):
 
 
 class CameraSerializer(ReadOnlyModelSerializer):
-    """The frame fields are null until the camera has a frame."""
+    """The frame fields are null until the camera has a frame, and while it is hidden."""
 
     branch = BranchField()
     capturedAt = TimestampField(source="latest_frame.captured_at", allow_null=True)

@@ -2,10 +2,12 @@ from datetime import datetime
 from typing import Any
 
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
+from django.utils import timezone
 
 from cameras.images import EncodedPicture
-from cameras.models import Camera, Frame
+from cameras.models import Camera, CameraStatus, Frame, generate_frame_path
 from core.public_reads import clear_read_cache_on_commit
 
 LISTED_FRAME_COUNT = 5
@@ -28,15 +30,48 @@ def store_frame(
     ):
         return latest, False
 
-    frame = camera.frames.create(
-        captured_at=captured_at,
-        pixel_digest=picture.pixel_digest,
-        low_image=ContentFile(picture.low_jpeg, name="low.jpg"),
-        high_image=ContentFile(picture.high_jpeg, name="high.jpg"),
-    )
+    frame = Frame(camera=camera, captured_at=captured_at, pixel_digest=picture.pixel_digest)
+    _save_with_files(frame, picture)
     Frame.objects.filter(pk__in=camera.frames.all()[RETAINED_FRAME_COUNT:]).delete()
     clear_read_cache_on_commit()
     return frame, True
+
+
+def _save_with_files(frame: Frame, picture: EncodedPicture) -> None:
+    """Leave no file behind after a failure, such as a full disk."""
+    # Named before they are written, so that a partly written file can be deleted too.
+    low_name = generate_frame_path(frame, "low.webp")
+    high_name = generate_frame_path(frame, "high.jpg")
+    try:
+        frame.low_image = default_storage.save(low_name, ContentFile(picture.low_webp))
+        frame.high_image = default_storage.save(high_name, ContentFile(picture.high_jpeg))
+        frame.save()
+    except Exception:
+        default_storage.delete(low_name)
+        default_storage.delete(high_name)
+        raise
+
+
+def record_pull(*, camera: Camera, error: str) -> None:
+    fields = {"pull_error": error, "pulled_at": timezone.now()}
+    CameraStatus.objects.update_or_create(camera=camera, defaults=fields)
+
+
+@transaction.atomic
+def hide_camera(camera: Camera) -> None:
+    """Stop serving the camera's frames to drivers. The desk still sees new ones."""
+    CameraStatus.objects.update_or_create(camera=camera, defaults={"is_hidden": True})
+    clear_read_cache_on_commit()
+
+
+@transaction.atomic
+def unhide_camera(camera: Camera) -> None:
+    """Serve the camera's next frames. The stored ones are deleted, so they never reappear."""
+    # The lock of `store_frame`, so that a frame being stored is deleted too.
+    Camera.objects.select_for_update().get(pk=camera.pk)
+    if CameraStatus.objects.filter(camera=camera, is_hidden=True).update(is_hidden=False):
+        Frame.objects.filter(camera=camera).delete()
+        clear_read_cache_on_commit()
 
 
 def delete_frame_files(instance: Frame, **kwargs: Any) -> None:

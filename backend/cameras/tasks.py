@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from cameras.images import encode_picture
 from cameras.models import Camera
-from cameras.services import store_frame
+from cameras.services import record_pull, store_frame
 from core.downloads import DownloadError, download_bytes
 from core.images import InvalidImageError
 
@@ -32,10 +32,12 @@ def pull_snapshots() -> None:
             camera = camera_by_future[future]
             try:
                 picture = encode_picture(future.result())
-            except (DownloadError, InvalidImageError) as error:
-                logger.warning("Snapshot of camera %s failed: %s", camera.pk, error)
-            else:
                 store_frame(camera=camera, picture=picture, captured_at=timezone.now())
+            except (DownloadError, InvalidImageError, OSError) as error:
+                logger.warning("Snapshot of camera %s failed: %s", camera.pk, error)
+                record_pull(camera=camera, error=str(error))
+            else:
+                record_pull(camera=camera, error="")
 
 
 def _download_snapshot(camera: Camera) -> bytes:

@@ -14,7 +14,7 @@ CODENAMES_BY_GROUP = {
         *("view_checkpoint", "add_checkpoint", "change_checkpoint", "delete_checkpoint"),
         *("view_fuelprice", "add_fuelprice", "change_fuelprice", "delete_fuelprice"),
         *("view_forecast", "add_forecast", "change_forecast", "delete_forecast"),
-        "view_camera",
+        *("view_camera", "hide_camera"),
         "view_feedsection",
     ],
 }

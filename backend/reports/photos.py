@@ -1,7 +1,7 @@
 from django.core.files import File
 from rest_framework.exceptions import ValidationError
 
-from core.images import InvalidImageError, decode_image, encode_jpeg
+from core.images import InvalidImageError, decode_image, encode_image
 
 MAX_PHOTO_BYTES = 500 * 1024
 # The app sends at most 1280 x 1280 px. Decoding takes 4 bytes of memory per pixel.
@@ -18,4 +18,4 @@ def sanitize_photo(upload: File) -> bytes:
         image = decode_image(upload.read(), formats=["JPEG"], max_pixels=MAX_PHOTO_PIXELS)
     except InvalidImageError as error:
         raise ValidationError(str(error)) from error
-    return encode_jpeg(image, quality=JPEG_QUALITY)
+    return encode_image(image, "JPEG", quality=JPEG_QUALITY)

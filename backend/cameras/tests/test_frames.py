@@ -1,8 +1,12 @@
+import errno
+
 import pytest
+from django.core.files.base import ContentFile
+from django.core.files.storage import FileSystemStorage
 
 from cameras.tests.factories import CameraFactory, create_frame
 from core.tests.helpers import format_time, read_json
-from core.tests.images import open_image
+from core.tests.images import create_image_file, open_image
 
 pytestmark = pytest.mark.django_db
 
@@ -73,7 +77,7 @@ def test_prunes_old_frames_and_their_files(camera, media_root, run_commit_hooks)
         frames = create_frames(camera, 12)
 
     assert set(camera.frames.all()) == set(frames[2:])
-    assert len(list(media_root.rglob("*.jpg"))) == 2 * 10
+    assert len(list(media_root.glob("frames/*"))) == 2 * 10
 
 
 def test_deleting_a_camera_deletes_its_files(camera, media_root, run_commit_hooks):
@@ -82,20 +86,47 @@ def test_deleting_a_camera_deletes_its_files(camera, media_root, run_commit_hook
     with run_commit_hooks():
         camera.delete()
 
-    assert list(media_root.rglob("*.jpg")) == []
+    assert list(media_root.glob("frames/*")) == []
 
 
 @pytest.mark.parametrize(
-    ("query", "expected_width"), [("q=low", 480), ("q=high", 1280), ("", 1280)]
+    ("query", "expected_type", "expected_width"),
+    [("q=low", "image/webp", 480), ("q=high", "image/jpeg", 1280), ("", "image/jpeg", 1280)],
 )
-def test_serves_the_latest_image_in_the_requested_quality(client, camera, query, expected_width):
+def test_serves_the_latest_image_in_the_requested_quality(
+    client, camera, query, expected_type, expected_width
+):
     create_frame(camera, age_minutes=1)
     create_frame(camera, shade=1, size=(1280, 720))
 
     response = client.get(f"/cameras/camera-1/image?{query}", headers={"Accept": "image/*"})
 
-    assert response["Content-Type"] == "image/jpeg"
+    assert response["Content-Type"] == expected_type
     assert get_width(response) == expected_width
+
+
+def test_low_quality_jpeg_of_the_first_release_is_served(client, camera):
+    frame = create_frame(camera)
+    frame.low_image.save("low.jpg", ContentFile(create_image_file()))
+
+    response = client.get(frame.thumb_url)
+
+    assert (response["Content-Type"], response.content) == ("image/jpeg", create_image_file())
+
+
+def test_failed_write_leaves_no_file(camera, media_root, monkeypatch):
+    save_file = FileSystemStorage._save
+
+    def fail_after_writing(storage, name, content):
+        save_file(storage, name, content)
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(FileSystemStorage, "_save", fail_after_writing)
+
+    with pytest.raises(OSError, match="No space"):
+        create_frame(camera)
+
+    assert list(media_root.glob("frames/*")) == []
 
 
 def test_frame_url_stays_on_its_frame(client, camera):

@@ -12,7 +12,7 @@ from core.tests.images import create_exif, create_image_file, open_image, save_i
 def test_qualities_are_480_and_1280_pixels_wide():
     picture = encode_picture(create_image_file(size=(1920, 1080)))
 
-    assert open_image(picture.low_jpeg).size == (480, 270)
+    assert open_image(picture.low_webp).size == (480, 270)
     assert open_image(picture.high_jpeg).size == (1280, 720)
 
 
@@ -21,16 +21,16 @@ def test_low_quality_of_incompressible_noise_fits_20_kb(size):
     pixels = bytes(random.Random(0).choices([0, 255], k=3 * size[0] * size[1]))
     noise = save_image(Image.frombytes("RGB", size, pixels), "PNG")
 
-    assert len(encode_picture(noise).low_jpeg) <= 20_000
+    assert len(encode_picture(noise).low_webp) <= 20_000
 
 
 def test_low_quality_of_real_frames_fits_20_kb_at_full_width():
     paths = sorted(get_real_data_path("camera-frames").glob("*/0.jpg"))
 
-    jpegs = [encode_picture(path.read_bytes()).low_jpeg for path in paths]
+    images = [encode_picture(path.read_bytes()).low_webp for path in paths]
 
-    assert max(len(jpeg) for jpeg in jpegs) <= 20_000
-    assert {open_image(jpeg).width for jpeg in jpegs} == {480}
+    assert max(len(image) for image in images) <= 20_000
+    assert {open_image(image).width for image in images} == {480}
 
 
 def test_applies_the_exif_orientation():
@@ -79,3 +79,17 @@ def test_rejects_more_than_16_million_pixels():
 
     with pytest.raises(InvalidImageError, match="more than 16000000 pixels"):
         encode_picture(content)
+
+
+@pytest.mark.parametrize("size", [(1, 16000), (16000, 1)])
+def test_rejects_an_image_that_would_scale_to_no_pixels(size):
+    with pytest.raises(InvalidImageError, match="at most 20 times the other"):
+        encode_picture(save_image(Image.new("L", size), "PNG"))
+
+
+def test_16_bit_png_keeps_its_brightness():
+    content = save_image(Image.new("I;16", (64, 36), 0x4040), "PNG")
+
+    pixel = open_image(encode_picture(content).high_jpeg).getpixel((0, 0))
+
+    assert pixel == pytest.approx((0x40, 0x40, 0x40), abs=2)

@@ -3,7 +3,7 @@ import struct
 import pytest
 from PIL import ExifTags
 
-from core.images import decode_image
+from core.images import InvalidImageError, decode_image
 from core.tests.images import create_image_file
 
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -50,3 +50,17 @@ def test_orientation_is_applied_despite_another_malformed_tag(image_format):
 )
 def test_malformed_exif_is_ignored(exif, image_format):
     assert get_decoded_size(exif, image_format) == (64, 48)
+
+
+def test_progressive_jpeg_is_accepted():
+    content = create_image_file(progressive=True)
+
+    assert decode_image(content, formats=["JPEG"], max_pixels=64 * 48).size == (64, 48)
+
+
+def test_jpeg_with_too_many_scans_is_refused():
+    content = create_image_file(progressive=True)
+    last_scan = content[content.rindex(b"\xff\xda") : -2]
+
+    with pytest.raises(InvalidImageError, match="more than 40 scans"):
+        decode_image(content[:-2] + last_scan * 40, formats=["JPEG"], max_pixels=64 * 48)
