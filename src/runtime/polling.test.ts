@@ -128,25 +128,21 @@ describe('in the background', () => {
     expect(paths).toContain('/feed/version');
   });
 
-  it('polls only the feed version and events, every 180 s, on the road', async () => {
-    const phone = await startTestRuntime();
-    await phone.setForeground(false);
-    await phone.drive({ fromKm: 1, toKm: 2 });
+  it.each([
+    { isReachable: true, expected: [0, 2, 33, 542] },
+    { isReachable: false, expected: [0, 2, 182, 362, 542] },
+  ])(
+    'polls every 9 min with the socket, and every 180 s without: reachable $isReachable',
+    async ({ isReachable, expected }) => {
+      const phone = await startTestRuntime();
+      phone.fakes.socket.setReachable(isReachable);
+      await phone.setForeground(false);
 
-    const paths = await getRequestedPaths(phone, () => phone.drive({ fromKm: 2.02, toKm: 9.2 }));
+      await phone.drive({ fromKm: 1, toKm: 14 });
 
-    expect(paths.sort()).toEqual(['/events', '/events', '/feed/version', '/feed/version']);
-  });
-
-  it('renews the travel times before they are 15 min old', async () => {
-    const phone = await startTestRuntime();
-    await phone.setForeground(false);
-    await phone.drive({ fromKm: 1, toKm: 2 });
-
-    const paths = await getRequestedPaths(phone, () => phone.drive({ fromKm: 2.02, toKm: 19 }));
-
-    expect(paths.filter(path => path === '/traveltimes')).toHaveLength(1);
-  });
+      expect(getRequestTimesS(phone, '/events')).toEqual(expected);
+    },
+  );
 });
 
 describe('static data', () => {

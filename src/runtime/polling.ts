@@ -1,41 +1,32 @@
 import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 import type { Unsubscribe } from '../shared/services';
-import { isWithinAge } from '../shared/utils/isWithinAge';
 import type { AppStore } from '../store/appStore';
 import { refreshQuery } from '../store/queries';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 
 const FOREGROUND_INTERVAL_MS = 60 * SECOND_MS;
 const DRIVING_INTERVAL_MS = 180 * SECOND_MS;
-/** Travel times count for 15 min, and the socket delivers the long delays in between. */
-const MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS = 10 * MINUTE_MS;
+/** The socket delivers each change meanwhile. Travel times must be renewed within 15 min. */
+const PUSHED_BACKGROUND_INTERVAL_MS = 9 * MINUTE_MS;
 /** Doubles with each successive failure, up to the polling interval. */
 const INITIAL_RETRY_DELAY_MS = 10 * SECOND_MS;
 
 /** Null in the background off the road, where nothing is polled. */
 function getPollingIntervalMs(store: AppStore): number | null {
-  const { isForeground, isDrivingDisplayOpen } = store.session.getState();
+  const { isForeground, isDrivingDisplayOpen, isPushConnected } = store.session.getState();
   if (isForeground) {
     return isDrivingDisplayOpen ? DRIVING_INTERVAL_MS : FOREGROUND_INTERVAL_MS;
   }
-  return store.tracking.getState().position ? DRIVING_INTERVAL_MS : null;
-}
-
-function shouldPollTravelTimes({ queryClient, queries, session }: AppStore): boolean {
-  const fetchedAtMs = queryClient.getQueryState(queries.travelTimes.queryKey)?.dataUpdatedAt ?? 0;
-  return (
-    session.getState().isForeground ||
-    !isWithinAge(fetchedAtMs, Date.now(), MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS)
-  );
+  if (!store.tracking.getState().position) {
+    return null;
+  }
+  return isPushConnected ? PUSHED_BACKGROUND_INTERVAL_MS : DRIVING_INTERVAL_MS;
 }
 
 /** Resolves to false when a query that alerts depend on has failed. */
-async function refreshRoadData(store: AppStore): Promise<boolean> {
-  const { queryClient, queries } = store;
+async function refreshRoadData({ queryClient, queries }: AppStore): Promise<boolean> {
   const { feedStatus, staticData, events, travelTimes } = queries;
-  if (shouldPollTravelTimes(store)) {
-    void refreshQuery(queryClient, travelTimes);
-  }
+  void refreshQuery(queryClient, travelTimes);
   await Promise.all([
     refreshQuery(queryClient, feedStatus),
     refreshQuery(queryClient, staticData),
