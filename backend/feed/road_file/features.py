@@ -1,19 +1,13 @@
-"""Parsing of a road file into features that are each valid on their own."""
+"""The features of a road, each valid on its own, whichever file they come from."""
 
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from typing import Any
 
-from rest_framework.exceptions import ParseError, ValidationError
+from rest_framework.exceptions import ValidationError
 
-from core.parsers import parse_json
-from feed.parsing import iterate_field_errors, omit_empty_values
-from feed.road_file.geojson import parse_positions
-from feed.road_file.serializers import (
-    SERIALIZER_BY_FEATURE_TYPE,
-    FeatureTypeSerializer,
-    HeaderSerializer,
-)
+from core.input_errors import InputError, format_input_errors
+from feed.parsing import iterate_field_errors
 from road.geometry import Position
 from road.validation import FieldValues
 
@@ -30,7 +24,13 @@ class Feature:
     label: str
     type: str
     values: FieldValues
-    positions: list[Position]
+    # The vertices of each part of its geometry. A point that has only a km has no part.
+    parts: list[list[Position]]
+
+    @property
+    def positions(self) -> list[Position]:
+        [positions] = self.parts
+        return positions
 
 
 @dataclass(frozen=True)
@@ -42,29 +42,22 @@ class RoadFile:
         return [feature for feature in self.features if feature.type == feature_type]
 
 
-def parse_road_file(content: bytes, header_overrides: Mapping[str, Any]) -> RoadFile:
-    try:
-        collection = parse_json(content)
-    except ParseError as error:
-        raise RoadFileError(str(error)) from error
-    if not isinstance(collection, dict) or not isinstance(collection.get("features"), list):
-        raise RoadFileError("Expected a GeoJSON FeatureCollection.")
+def raise_input_errors(errors: list[InputError]) -> None:
+    if errors:
+        raise RoadFileError(*format_input_errors(errors))
 
-    messages = []
-    header = HeaderSerializer(data={**omit_empty_values(collection), **header_overrides})
-    if not header.is_valid():
-        messages += _format_errors("FeatureCollection", ValidationError(header.errors))
-    features = []
-    for index, item in enumerate(collection["features"]):
-        properties = _get_properties(item)
-        label = _format_label(index, properties)
-        try:
-            features.append(_parse_feature(label, properties, item))
-        except ValidationError as error:
-            messages += _format_errors(label, error)
-    if messages:
-        raise RoadFileError(*messages)
-    return RoadFile(header.validated_data, features)
+
+def list_input_errors(label: str, error: ValidationError) -> list[InputError]:
+    return [
+        InputError(label, f"{field}: {message}") for field, message in iterate_field_errors(error)
+    ]
+
+
+def format_label(location: str, properties: Mapping[str, Any]) -> str:
+    identifiers = [properties[key] for key in ("name", "id", "direction") if key in properties]
+    if not identifiers:
+        return location
+    return f"{location} ({properties.get('type', 'no type')} {identifiers[0]!r})"
 
 
 def require_unique(features: Iterable[Feature], field: str) -> None:
@@ -73,29 +66,3 @@ def require_unique(features: Iterable[Feature], field: str) -> None:
         first = feature_by_value.setdefault(feature.values[field], feature)
         if first is not feature:
             raise RoadFileError(f"{feature.label}: {field}: {first.label} has the same value.")
-
-
-def _get_properties(item: Any) -> dict[str, Any]:
-    if not isinstance(item, dict) or not isinstance(item.get("properties"), dict):
-        return {}
-    # Some exporters move the id property to the feature itself.
-    return {**omit_empty_values({"id": item.get("id")}), **omit_empty_values(item["properties"])}
-
-
-def _format_label(index: int, properties: Mapping[str, Any]) -> str:
-    identifiers = [properties[key] for key in ("name", "id", "direction") if key in properties]
-    if not identifiers:
-        return f"features[{index}]"
-    return f"features[{index}] ({properties.get('type', 'no type')} {identifiers[0]!r})"
-
-
-def _parse_feature(label: str, properties: dict[str, Any], item: Any) -> Feature:
-    feature_type = FeatureTypeSerializer().run_validation(properties)["type"]
-    values = SERIALIZER_BY_FEATURE_TYPE[feature_type]().run_validation(properties)
-    geometry_type = "LineString" if feature_type == "carriageway" else "Point"
-    positions = parse_positions(item.get("geometry"), expected_type=geometry_type)
-    return Feature(label, feature_type, values, positions)
-
-
-def _format_errors(label: str, error: ValidationError) -> list[str]:
-    return [f"{label}: {field}: {message}" for field, message in iterate_field_errors(error)]

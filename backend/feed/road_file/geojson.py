@@ -1,39 +1,67 @@
-import json
-import reprlib
+"""Reading of a GeoJSON FeatureCollection, as GIS tools export it."""
+
+from collections.abc import Mapping
 from typing import Any
 
-import shapely
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import ParseError, ValidationError
 
-from road.geometry import MAX_LATITUDE, MAX_LONGITUDE, Position
+from core.input_errors import InputError
+from core.parsers import parse_json
+from core.tables import normalize_name
+from feed.parsing import omit_empty_values
+from feed.road_file.features import Feature, RoadFileError, format_label, list_input_errors
+from feed.road_file.geometries import CONVERSION_HINT, parse_line_parts, parse_point
+from feed.road_file.serializers import PROPERTY_NAMES, validate_properties
+
+SHAPEFILE_NAME_LENGTH = 10
+NAME_BY_ALIAS = {
+    normalize_name(alias): name
+    for name in PROPERTY_NAMES
+    for alias in (name, name[:SHAPEFILE_NAME_LENGTH])
+}
 
 
-def parse_positions(geometry: Any, *, expected_type: str) -> list[Position]:
-    """Return the vertices of a GeoJSON Point or LineString, without their elevation.
-
-    GIS tools promote geometries to their Multi type; one is accepted if it forms a single part.
-    """
+def parse_collection(content: bytes, *, file_name: str) -> dict[str, Any]:
     try:
-        shape = shapely.from_geojson(json.dumps(geometry))
-    except shapely.errors.GEOSException as error:
-        raise _create_error(f"{reprlib.repr(geometry)} is not a GeoJSON geometry.") from error
-    if shape.geom_type == "MultiLineString":
-        shape = shapely.line_merge(shape, directed=True)
-
-    parts = shapely.get_parts(shape)
-    if len(parts) != 1 or parts[0].is_empty:
-        raise _create_error(f"Expected one continuous {expected_type}, found {len(parts)} parts.")
-    if parts[0].geom_type != expected_type:
-        raise _create_error(f"Expected a {expected_type}, found a {parts[0].geom_type}.")
-
-    positions = [Position(lat, lng) for lng, lat in shapely.get_coordinates(parts[0]).tolist()]
-    for lat, lng in positions:
-        if abs(lat) > MAX_LATITUDE or abs(lng) > MAX_LONGITUDE:
-            raise _create_error(
-                f"[{lng}, {lat}] is not [longitude, latitude] in degrees. Export as EPSG:4326."
-            )
-    return positions
+        collection = parse_json(content)
+    except ParseError as error:
+        raise RoadFileError(f"{file_name} is not GeoJSON. {error} {CONVERSION_HINT}") from error
+    if not isinstance(collection, dict) or not isinstance(collection.get("features"), list):
+        raise RoadFileError(f"{file_name} is not a GeoJSON FeatureCollection. {CONVERSION_HINT}")
+    return collection
 
 
-def _create_error(message: str) -> ValidationError:
-    return ValidationError({"geometry": message})
+def parse_features(
+    collection: Mapping[str, Any], *, label_prefix: str
+) -> tuple[list[Feature], list[InputError]]:
+    features = []
+    errors = []
+    for index, item in enumerate(collection["features"]):
+        properties = _get_properties(item)
+        label = format_label(f"{label_prefix}features[{index}]", properties)
+        try:
+            features.append(_parse_feature(label, properties, item))
+        except ValidationError as error:
+            errors += list_input_errors(label, error)
+    return features, errors
+
+
+def _get_properties(item: Any) -> dict[str, Any]:
+    if not isinstance(item, dict) or not isinstance(item.get("properties"), dict):
+        return {}
+    properties = omit_empty_values(item["properties"])
+    aliased = {NAME_BY_ALIAS.get(normalize_name(key), key): properties[key] for key in properties}
+    # Some exporters move the id property to the feature itself.
+    return {**omit_empty_values({"id": item.get("id")}), **aliased, **properties}
+
+
+def _parse_feature(label: str, properties: dict[str, Any], item: Any) -> Feature:
+    feature_type, values = validate_properties(properties)
+    geometry = item.get("geometry")
+    if feature_type == "carriageway":
+        parts = parse_line_parts(geometry)
+    elif geometry is None and feature_type != "junction" and "km" in values:
+        parts = []
+    else:
+        parts = [[parse_point(geometry)]]
+    return Feature(label, feature_type, values, parts)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
+from feed.road_file.pieces import join_pieces
 from road.geometry import get_cumulative_lengths_m
 from road.models import MAIN_LINE, Direction
 from road.validation import describe_line
@@ -72,14 +73,17 @@ def find_fork(branch: RoadLine, main_line: RoadLine) -> Feature:
 
 def _build_line(features: Sequence[Feature]) -> RoadLine:
     branch = features[0].values["branch"] if features else MAIN_LINE
-    carriageways = [feature for feature in features if feature.type == "carriageway"]
-    require_unique(carriageways, "direction")
+    pieces_by_direction: dict[str, list[Feature]] = {}
+    for feature in features:
+        if feature.type == "carriageway":
+            pieces_by_direction.setdefault(feature.values["direction"], []).append(feature)
     for direction in Direction.values:
-        if all(feature.values["direction"] != direction for feature in carriageways):
+        if direction not in pieces_by_direction:
             suffix = (
                 f" from the branch that {features[0].label} names, {branch!r}" if branch else ""
             )
             raise RoadFileError(f"The carriageway with direction {direction} is missing{suffix}.")
+    carriageways = [join_pieces(pieces) for pieces in pieces_by_direction.values()]
 
     junctions = [feature for feature in features if feature.type == "junction"]
     if len(junctions) < 2:

@@ -6,7 +6,8 @@ from typing import NamedTuple
 
 from django.utils.text import slugify
 
-from feed.road_file.features import Feature, RoadFileError
+from core.input_errors import InputError
+from feed.road_file.features import Feature, RoadFileError, raise_input_errors
 from feed.road_file.lines import RoadLine
 from road.geometry import (
     KM_DECIMALS,
@@ -74,12 +75,12 @@ def _check_junctions_are_near(
     if len(distant) == len(junctions):
         cause = describe_distant_position(junctions[0].positions[0], line, branch)
         raise RoadFileError(f"{carriageway.label} is near none of the junctions. {cause}")
-    if distant:
-        messages = [
-            f"{item.label}: {describe_distant_position(item.positions[0], line, branch)}"
+    raise_input_errors(
+        [
+            InputError(item.label, describe_distant_position(item.positions[0], line, branch))
             for item in distant
         ]
-        raise RoadFileError(*messages)
+    )
 
 
 def _build_segment(

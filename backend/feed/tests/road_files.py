@@ -98,7 +98,9 @@ def import_features(directory, features, *arguments, encoding="utf-8", **header)
     }
     path = directory / "road.geojson"
     path.write_text(json.dumps(collection), encoding=encoding)
-    call_command("import_road", path, *arguments, stdout=StringIO())
+    output = StringIO()
+    call_command("import_road", path, *arguments, stdout=output)
+    return output.getvalue()
 
 
 def get_vertices(feature):

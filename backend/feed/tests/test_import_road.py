@@ -46,6 +46,21 @@ class TestValidFile:
         kms = [static_data[name][0]["km"] for name in ["checkpoints", "cameras", "serviceAreas"]]
         assert kms == pytest.approx([2.5, 7, 11], abs=0.002)
 
+    def test_keeps_a_stated_km(self, run_import, features):
+        features["camera"]["properties"]["km"] = 7.25
+
+        run_import(features)
+
+        assert Camera.objects.get().km == 7.25
+
+    def test_point_may_have_a_km_instead_of_a_geometry(self, run_import, features):
+        features["camera"]["properties"]["km"] = 9
+        features["camera"]["geometry"] = None
+
+        run_import(features)
+
+        assert Camera.objects.get().lng == pytest.approx(get_position(9).lng, abs=0.00005)
+
     def test_stores_a_snapshot_url(self, run_import, features):
         features["camera"]["properties"]["snapshotUrl"] = "http://camera7/still.jpg"
 
@@ -119,6 +134,44 @@ class TestRepeatedImport:
         assert read_json("/static") == expected
 
 
+class TestOutput:
+    def test_names_what_an_import_removed(self, run_import, features):
+        run_import(features)
+        del features["camera"]
+
+        assert run_import(features).splitlines() == [
+            "Imported segments: 4, checkpoints: 1, cameras: 0, service areas: 1.",
+            "Removed cameras: camera-1.",
+        ]
+
+    def test_dry_run_names_each_change(self, run_import, features):
+        run_import(features)
+        features["checkpoint"]["properties"]["limitKmh"] = 70
+        features["area"]["properties"]["id"] = "area-2"
+
+        assert run_import(features, "--dry-run", name="Renamed").splitlines() == [
+            "Would import segments: 4, checkpoints: 1, cameras: 1, service areas: 1.",
+            "Would change the road: name.",
+            "Would change checkpoints: 12 (limit_kmh).",
+            "Would add service areas: area-2.",
+            "Would remove service areas: area-1.",
+        ]
+
+    def test_dry_run_of_the_stored_file_reports_no_change(self, run_import, features):
+        run_import(features)
+
+        assert run_import(features, "--dry-run").splitlines()[1:] == ["No change."]
+
+    def test_dry_run_changes_nothing(self, run_import, features):
+        run_import(features)
+        expected = read_json("/static")
+        del features["camera"]
+
+        run_import(features, "--dry-run", name="Renamed")
+
+        assert read_json("/static") == expected
+
+
 def add_elevations(features):
     for feature in features.values():
         for vertex in get_vertices(feature):
@@ -142,6 +195,29 @@ def split_a_carriageway_into_parts(features):
         "type": "MultiLineString",
         "coordinates": [vertices[4:], vertices[:5]],
     }
+
+
+def split_a_carriageway_into_features(features):
+    west = features.pop("west")
+    vertices = get_vertices(west)
+    for index, piece in enumerate([vertices[9:], vertices[:5], vertices[4:10], vertices[:5]]):
+        features[index] = west | {"geometry": {"type": "LineString", "coordinates": piece}}
+
+
+def write_coordinates_as_strings(features):
+    for feature in features.values():
+        for vertex in get_vertices(feature):
+            vertex[:] = map(str, vertex)
+
+
+def use_shapefile_field_names(features):
+    for feature in features.values():
+        properties = feature["properties"]
+        feature["properties"] = {name[:10].upper(): properties[name] for name in properties}
+
+
+def write_a_km_as_on_its_post(features):
+    features["Bravo"]["properties"]["km"] = "6+000"
 
 
 def repeat_a_vertex(features):
@@ -169,6 +245,10 @@ class TestFileFromGisTools:
             add_table_columns,
             promote_to_multi_geometries,
             split_a_carriageway_into_parts,
+            split_a_carriageway_into_features,
+            write_coordinates_as_strings,
+            use_shapefile_field_names,
+            write_a_km_as_on_its_post,
             repeat_a_vertex,
             reverse_the_feature_order,
             change_the_value_types,

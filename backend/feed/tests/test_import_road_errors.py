@@ -2,6 +2,8 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from feed.tests.road_files import build_point, get_coordinates, get_vertices, swap_axes
+from road.models import Source
+from road.tests.factories import CheckpointFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -71,7 +73,7 @@ def test_refuses_swapped_axes_in_the_whole_file(run_import, features):
     ("name", "geometry", "pattern"),
     [
         ("area", {"coordinates": get_coordinates(11, 305)}, "'Meadow'.* 300 m from the road"),
-        ("area", {"coordinates": [678000.0, 4848000.0]}, "'Meadow'.*EPSG:4326"),
+        ("area", {"coordinates": [678000.0, 4848000.0]}, "'Meadow'.*ogr2ogr .*EPSG:4326"),
         ("area", {"coordinates": "10,45"}, "'Meadow'.*not a GeoJSON geometry"),
         ("area", {"coordinates": []}, "'Meadow'.*geometry"),
         ("west", {"type": "Point", "coordinates": [10, 45]}, "'W'.*Expected a LineString"),
@@ -90,6 +92,8 @@ def test_refuses_wrong_geometry(run_import, features, name, geometry, pattern):
         ("Charlie", {"km": 17.5}, "'Bravo'.*'Charlie'.*9.0 km apart along the road, not 11.5"),
         ("Bravo", {"name": "Alpha"}, "name: .*'Alpha'.* has the same value"),
         ("checkpoint", {"limitKmh": None}, r"features\[5\] \(checkpoint '12'\): limitKmh"),
+        ("checkpoint", {"kind": "mobile"}, "'12'.*kind: .*through the feed or the desk"),
+        ("area", {"km": 11.6}, "'Meadow'.*km is 11.6, but lat and lng are at km 11"),
         ("camera", {"type": "webcam"}, "'Overpass'.*type: .*received 'webcam'"),
         ("camera", {"id": "a/b"}, "'Overpass'.*id: "),
         ("camera", {"snapshotUrl": "rtsp://camera7"}, "'Overpass'.*http or https URL"),
@@ -114,6 +118,56 @@ def test_refuses_repeated_id(run_import, features):
 
     with pytest.raises(CommandError, match=r"features\[8\].*id: features\[6\]"):
         run_import(features)
+
+
+@pytest.mark.parametrize("source", [Source.FEED, Source.DESK])
+def test_refuses_the_id_of_a_checkpoint_from_another_source(run_import, features, source):
+    CheckpointFactory(id="12", source=source)
+
+    with pytest.raises(CommandError, match=f"'12'.*from the {source} has this id"):
+        run_import(features)
+
+
+def split_westbound_carriageway(features, *pieces, **second_properties):
+    west = features["west"]
+    features["second piece"] = {"properties": west["properties"] | second_properties}
+    for name, piece in zip(["west", "second piece"], pieces, strict=True):
+        coordinates = [get_coordinates(km) for km in piece]
+        features[name]["geometry"] = {"type": "LineString", "coordinates": coordinates}
+
+
+@pytest.mark.parametrize(
+    ("second_piece", "properties", "pattern"),
+    [
+        ([5.04, 15], {}, r"form 2 lines.*gap of 40.0 m at \[9.93"),
+        ([15, 5], {}, r"At \[9.93.*drawn against the traffic"),
+        ([5, 15], {"destination": "Zulu"}, "destination is 'Zulu', but .* has 'Charlie'"),
+    ],
+)
+def test_refuses_pieces_that_do_not_join(run_import, features, second_piece, properties, pattern):
+    split_westbound_carriageway(features, [0, 5], second_piece, **properties)
+
+    with pytest.raises(CommandError, match=pattern):
+        run_import(features)
+
+
+def test_groups_a_repeated_error(run_import, features):
+    for index in range(500):
+        features[index] = build_point("street_lamp", 1, id=index)
+
+    with pytest.raises(CommandError, match="Likewise 499 more") as error:
+        run_import(features)
+
+    assert len(str(error.value).splitlines()) == 2
+
+
+@pytest.mark.parametrize("content", [b"<kml/>", b"SQLite format 3\x00\xff", b"[]"])
+def test_another_format_names_the_conversion_command(tmp_path, content):
+    path = tmp_path / "road.gpkg"
+    path.write_bytes(content)
+
+    with pytest.raises(CommandError, match=r"road\.gpkg is not .*ogr2ogr -f GeoJSON"):
+        call_command("import_road", path)
 
 
 def test_refuses_missing_provinces(run_import, features):
