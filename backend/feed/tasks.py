@@ -9,6 +9,9 @@ from rest_framework.exceptions import APIException, ParseError
 from core.downloads import DownloadError, download_bytes
 from core.errors import flatten_messages
 from core.parsers import parse_json
+from core.tables import TableError
+from feed.price_file.importer import PRICE_FILE_SOURCE_NAME, apply_price_file
+from feed.price_file.schedule import is_pull_due
 from feed.services import apply_feed
 from feed.source_names import JSON_PULL_SOURCE_NAME
 from feed.sources import record_pull_error
@@ -42,6 +45,23 @@ def pull_feed() -> None:
         errors = apply_feed(parse_json(content), source_name=JSON_PULL_SOURCE_NAME).errors
     if errors:
         logger.warning("The pulled feed has errors. First: %s", errors[0])
+
+
+@shared_task
+def pull_fuel_prices() -> None:
+    """Apply the file at FUEL_PRICES_URL, if that is set, once a day. Beat repeats a failure."""
+    if not settings.FUEL_PRICES_URL or not is_pull_due():
+        return
+    try:
+        content = download_bytes(
+            settings.FUEL_PRICES_URL,
+            timeout_seconds=settings.FUEL_PRICES_TIMEOUT_SECONDS,
+            max_bytes=settings.FUEL_PRICES_MAX_BYTES,
+        )
+        apply_price_file(content)
+    except (DownloadError, TableError) as error:
+        record_pull_error(PRICE_FILE_SOURCE_NAME, str(error), section_name="fuelPrices")
+        raise
 
 
 @contextmanager
