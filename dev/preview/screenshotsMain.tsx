@@ -6,6 +6,7 @@ import type { Permissions } from '../../src/shared/services';
 import type { Language } from '../../src/shared/types/language';
 import { type AppStore, createAppStore } from '../../src/store/appStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { deliverFix } from '../testing/deliverFix';
 import { createInitialState, type InitialRoute } from '../testing/initialState';
 import type { UntimedFix } from '../testing/simulatedDrive';
 import { previewMap, previewSvgMap } from './map';
@@ -54,12 +55,12 @@ async function saveStoredState(fakes: FakeServices, options: LaunchOptions): Pro
   await Promise.all([settings, commute, reports, rescue].map(store => store.waitUntilSaved()));
 }
 
-function createFixHolder(fakes: FakeServices): LaunchedPhone['holdFix'] {
+function createFixHolder(fakes: FakeServices, runtime: Runtime): LaunchedPhone['holdFix'] {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return function holdFix(fix) {
     clearTimeout(timer);
     if (fix) {
-      fakes.location.emitFix({ ...fix, timestampMs: Date.now() });
+      deliverFix(fakes.location, runtime.store, { ...fix, timestampMs: Date.now() });
       timer = setTimeout(() => holdFix(fix), SECOND_MS);
     }
   };
@@ -90,7 +91,8 @@ async function launchApp(
 
   const launcher = createLauncher(fakes);
   renderPhone(fakes, launcher, route && createInitialState(route));
-  return { fakes, runtime: await launcher.launchRuntime(), holdFix: createFixHolder(fakes) };
+  const runtime = await launcher.launchRuntime();
+  return { fakes, runtime, holdFix: createFixHolder(fakes, runtime) };
 }
 
 window.launchApp = launchApp;

@@ -1,7 +1,7 @@
 import FakeTimers from '@sinonjs/fake-timers';
 
 import type { FiredAlert } from '../../src/domain/alerts/types';
-import type { RoadPosition } from '../../src/domain/roadOrder';
+import type { RoadPosition } from '../../src/domain/road/position';
 import { startDriving } from '../../src/runtime/driving/startDriving';
 import type { Direction } from '../../src/shared/api/types';
 import type { Fix } from '../../src/shared/types/geo';

@@ -1,12 +1,11 @@
 /** Each factory returns a valid value on the test road. Times are relative to `Date.now()`. */
 import dayjs from 'dayjs';
 
-import type { RoadPosition } from '../../src/domain/roadOrder';
+import type { RoadPoint } from '../../src/domain/road/roadPoint';
 import type {
   Camera,
   CameraFrame,
   Checkpoint,
-  Direction,
   Forecast,
   FuelPrice,
   Report,
@@ -29,37 +28,31 @@ export function getIsoTime(offsetMs = 0): string {
   return new Date(Date.now() + offsetMs).toISOString();
 }
 
-interface RoadLocation extends Coordinates {
-  direction: Direction;
-  km: number;
+type RoadLocation = RoadPoint & Coordinates;
+
+function createLocation({
+  branch = null,
+  direction = 'W',
+  km = 10,
+}: Partial<RoadLocation>): RoadLocation {
+  return { branch, direction, km, ...getTestRoadCoordinates(direction, km, 0, branch) };
 }
 
-function createLocation({ direction = 'W', km = 10 }: Partial<RoadLocation>): RoadLocation {
-  return { direction, km, ...getTestRoadCoordinates(direction, km) };
-}
-
-export interface FixOptions extends Partial<Fix> {
-  direction?: Direction;
-  km?: number;
+export interface FixOptions extends Partial<Fix>, Partial<RoadPoint> {
   /** The distance from the carriageway, to the driver's right. */
   offsetM?: number;
 }
 
 export function createFix(options: FixOptions = {}): Fix {
-  const { direction = 'W', km = 10, offsetM = 0, ...overrides } = options;
+  const { branch = null, direction = 'W', km = 10, offsetM = 0, ...overrides } = options;
   return {
-    ...getTestRoadCoordinates(direction, km, offsetM),
+    ...getTestRoadCoordinates(direction, km, offsetM, branch),
     timestampMs: Date.now(),
     accuracyM: 5,
     speedKmh: 80,
     headingDeg: direction === 'W' ? 270 : 90,
     ...overrides,
   };
-}
-
-export function createRoadPosition(overrides: Partial<RoadPosition> = {}): RoadPosition {
-  const direction = overrides.direction ?? 'W';
-  return { direction, km: 10, kmSign: direction === 'W' ? 1 : -1, speedKmh: 80, ...overrides };
 }
 
 export function createSegment(overrides: Partial<RoadSegment> = {}): RoadSegment {
@@ -87,7 +80,6 @@ export function createCheckpoint(overrides: Partial<Checkpoint> = {}): Checkpoin
   return {
     id: `checkpoint-${location.direction}-${location.km}`,
     kind: 'fixed',
-    branch: null,
     limitKmh: 90,
     activeFrom: null,
     activeTo: null,
@@ -114,7 +106,7 @@ export function createCamera(overrides: Partial<Camera> = {}): Camera {
     capturedAt === null
       ? { capturedAt, imageUrl: null, thumbUrl: null }
       : createCameraFrame(id, capturedAt);
-  return { id, name: 'River Bridge', branch: null, ...location, ...frame, ...overrides };
+  return { id, name: 'River Bridge', ...location, ...frame, ...overrides };
 }
 
 export function createFuelPrice(overrides: Partial<FuelPrice> = {}): FuelPrice {
@@ -132,7 +124,6 @@ export function createServiceArea(overrides: Partial<ServiceArea> = {}): Service
   return {
     id: `service-area-${location.direction}-${location.km}`,
     name: 'Pine Grove',
-    branch: null,
     prices: [createFuelPrice(), createFuelPrice({ fuel: 'diesel', eurPerLitre: 1.699 })],
     ...location,
     ...overrides,

@@ -1,7 +1,8 @@
 import CheapRuler from 'cheap-ruler';
 
-import { getLocationAtKm, getRoadIndex } from '../../src/domain/roadGeometry';
-import type { RoadPoint } from '../../src/domain/roadOrder';
+import { findLocation } from '../../src/domain/road/geometry';
+import { getRoadNetwork } from '../../src/domain/road/network';
+import type { RoadPoint } from '../../src/domain/road/roadPoint';
 import type { RoadSegment } from '../../src/shared/api/types';
 import { HOUR_MS, SECOND_MS } from '../../src/shared/constants/units';
 import type { Fix } from '../../src/shared/types/geo';
@@ -12,7 +13,9 @@ const STEP_COUNT_TOLERANCE = 1e-6;
 
 export type UntimedFix = Omit<Fix, 'timestampMs'>;
 
-export interface VehiclePosition extends RoadPoint {
+export interface VehiclePosition extends Omit<RoadPoint, 'branch'> {
+  /** Default: the main line. */
+  branch?: string | null;
   speedKmh: number;
   /** The distance from the carriageway, to the driver's right. */
   offsetM?: number;
@@ -31,8 +34,11 @@ export function getKmEachSecond(fromKm: number, toKm: number, speedKmh: number):
 
 /** What a good receiver reports at `position`, on any road. */
 export function createRoadFix(segments: RoadSegment[], position: VehiclePosition): UntimedFix {
-  const { speedKmh, offsetM = 0 } = position;
-  const location = getLocationAtKm(getRoadIndex(segments), position);
+  const { branch = null, direction, km, speedKmh, offsetM = 0 } = position;
+  const location = findLocation(getRoadNetwork(segments), { branch, direction, km });
+  if (!location) {
+    throw new Error(`segments has no carriageway with branch ${branch} and direction ${direction}`);
+  }
   const ruler = new CheapRuler(location.lat, 'meters');
   const [lng, lat] = ruler.destination(
     [location.lng, location.lat],

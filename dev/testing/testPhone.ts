@@ -6,6 +6,7 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { createMockServer, type MockServer } from '../mock-server/createMockServer';
 import type { MockData } from '../mock-server/mockData';
 import { createFix, type FixOptions } from './factories';
+import { deliverFix } from './deliverFix';
 import { getKmEachSecond } from './simulatedDrive';
 import { createTestClock, type StepRunner, type TestClock } from './testClock';
 
@@ -36,11 +37,11 @@ export interface TestPhone extends TestClock {
   server: MockServer;
   /** Replaced by `restart`, so read it from the phone each time. */
   runtime: Runtime;
-  /** Advances one second, then delivers a fix on the test road. */
+  /** Advances one second, then puts the car at a fix on the test road, however far away. */
   emitFix: (options: FixOptions) => Promise<void>;
   /** One fix a second, from `fromKm` to exactly `toKm`, on the carriageway that leads there. */
   drive: (options: DriveOptions) => Promise<void>;
-  /** Three fixes 200 m from the road. */
+  /** Three fixes over 80 m from the road. */
   leaveRoad: () => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
   setForeground: (isForeground: boolean) => Promise<void>;
@@ -124,7 +125,9 @@ export async function startTestPhone(
 
   async function emitFix(fixOptions: FixOptions): Promise<void> {
     await clock.advanceTime(SECOND_MS);
-    await clock.perform(() => fakes.location.emitFix(createFix(fixOptions)));
+    await clock.perform(() =>
+      deliverFix(fakes.location, phone.runtime.store, createFix(fixOptions)),
+    );
   }
 
   async function emitFixes(fixes: FixOptions[]): Promise<void> {
@@ -141,8 +144,8 @@ export async function startTestPhone(
     emitFix,
     drive: driveOptions => emitFixes(getDriveFixes(driveOptions)),
     leaveRoad: () => {
-      const { direction, km } = phone.runtime.store.tracking.getState().position ?? {};
-      return emitFixes([200, 220, 240].map(offsetM => ({ direction, km, offsetM })));
+      const { branch, direction, km } = phone.runtime.store.tracking.getState().position ?? {};
+      return emitFixes([100, 120, 140].map(offsetM => ({ branch, direction, km, offsetM })));
     },
     setOnline: isOnline => clock.perform(() => fakes.network.setConnected(isOnline)),
     setForeground: isForeground => clock.perform(() => fakes.appState.setForeground(isForeground)),

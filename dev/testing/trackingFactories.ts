@@ -1,19 +1,35 @@
-import { getRoadIndex } from '../../src/domain/roadGeometry';
-import type { RoadPosition } from '../../src/domain/roadOrder';
-import type { Progress, Signal } from '../../src/domain/tracking/progress';
+import { findRoute, getRoadNetwork } from '../../src/domain/road/network';
+import { findOffsetM, getRoutesThrough } from '../../src/domain/road/offsets';
+import type { RoadPosition } from '../../src/domain/road/position';
+import type { RoadPoint } from '../../src/domain/road/roadPoint';
+import type { TrackedRoad } from '../../src/domain/tracking/routeMatch';
 import { INITIAL_TRACKER, type Tracker, trackFix } from '../../src/domain/tracking/tracker';
 import { startTrip } from '../../src/domain/tracking/trip';
+import type { Signal, VehicleState } from '../../src/domain/tracking/vehicleState';
 import { SECOND_MS } from '../../src/shared/constants/units';
-import { createFix, createRoadPosition, type FixOptions } from './factories';
-import { createTestRoadSegments, getTestRoadCoordinates } from './testRoad';
+import { createFix, type FixOptions } from './factories';
+import {
+  createForkedTestRoadSegments,
+  createTestRoadSegments,
+  getTestRoadCoordinates,
+} from './testRoad';
 
-export const TEST_ROAD_INDEX = getRoadIndex(createTestRoadSegments());
+/** Routes are compared by identity, so an index and its positions must share one network. */
+export const TEST_SEGMENTS = createTestRoadSegments();
+export const TEST_NETWORK = getRoadNetwork(TEST_SEGMENTS);
+export const FORKED_TEST_SEGMENTS = createForkedTestRoadSegments();
+export const FORKED_TEST_NETWORK = getRoadNetwork(FORKED_TEST_SEGMENTS);
 
-/** Tracks one fix a second on the test road, continuing from `initialTracker`. */
-export function trackFixes(fixes: FixOptions[], initialTracker = INITIAL_TRACKER): Tracker {
+/** Tracks one fix a second, continuing from `initialTracker`. */
+export function trackFixes(
+  fixes: FixOptions[],
+  initialTracker = INITIAL_TRACKER,
+  network = TEST_NETWORK,
+): Tracker {
+  const road: TrackedRoad = { network, preferredBranches: [] };
   return fixes.reduce((tracker, options) => {
-    const nowMs = tracker.history.lastReceivedAtMs + SECOND_MS;
-    return trackFix(tracker, TEST_ROAD_INDEX, createFix({ timestampMs: nowMs, ...options }), nowMs);
+    const nowMs = tracker.history.lastReceivedAtMs + (tracker.history.outlierCount + 1) * SECOND_MS;
+    return trackFix(tracker, road, createFix({ timestampMs: nowMs, ...options }), nowMs);
   }, initialTracker);
 }
 
@@ -22,22 +38,38 @@ export function createOnRoadTracker(options: FixOptions = {}): Tracker {
   return trackFixes([9.98, 10].map(km => ({ ...options, km })));
 }
 
-export interface ProgressOptions extends Partial<RoadPosition> {
+interface PositionOptions extends Partial<RoadPoint> {
+  speedKmh?: number;
+}
+
+/** It follows the point's own line. Default: km 10 of the main line in direction W, at 80 km/h. */
+export function createRoadPosition(
+  { branch = null, direction = 'W', km = 10, speedKmh = 80 }: PositionOptions = {},
+  network = TEST_NETWORK,
+): RoadPosition {
+  const point = { branch, direction, km };
+  const route = findRoute(network, point)!;
+  const offsetM = findOffsetM(route, point)!;
+  return { ...point, offsetM, speedKmh, route, possibleRoutes: getRoutesThrough(network, point) };
+}
+
+export interface VehicleOptions extends PositionOptions {
   signal?: Signal;
+  fixAgeMs?: number;
   timeMs?: number;
   /** The furthest km of any fix. Default: `km`. */
   furthestKm?: number;
 }
 
-export function createProgress({
-  signal = 'measured',
-  timeMs = 0,
-  furthestKm,
-  ...overrides
-}: ProgressOptions): Progress {
-  const position = createRoadPosition(overrides);
-  const { direction, km, speedKmh } = position;
-  const sample = { ...getTestRoadCoordinates(direction, km), timeMs, speedKmh };
-  const trip = { ...startTrip(position, sample, timeMs), furthestKm: furthestKm ?? km };
-  return { position, signal, timeMs, trip };
+export function createVehicleState(
+  { signal = 'measured', fixAgeMs = 0, timeMs = 0, furthestKm, ...options }: VehicleOptions,
+  network = TEST_NETWORK,
+): VehicleState {
+  const position = createRoadPosition(options, network);
+  const { branch, direction, km, speedKmh } = position;
+  const furthest = createRoadPosition({ ...options, km: furthestKm ?? km }, network);
+  const coordinates = getTestRoadCoordinates(direction, km, 0, branch);
+  const sample = { ...coordinates, timeMs, speedKmh, accuracyM: 5 };
+  const trip = { ...startTrip(position, sample, timeMs), furthestOffsetM: furthest.offsetM };
+  return { position, signal, fixAgeMs, timeMs, trip };
 }

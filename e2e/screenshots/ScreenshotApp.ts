@@ -24,6 +24,7 @@ const REQUEST_POLL_INTERVAL_MS = 50;
 const PAUSE_MARGIN_MS = 5_000;
 
 interface DriveOptions {
+  branch?: string;
   fromKm: number;
   toKm: number;
   /** Default: 84. */
@@ -88,10 +89,10 @@ export class ScreenshotApp {
   }
 
   /** One fix a second. The car then stays at `toKm`, and keeps reporting its speed. */
-  async drive({ fromKm, toKm, speedKmh = 84 }: DriveOptions): Promise<void> {
+  async drive({ branch, fromKm, toKm, speedKmh = 84 }: DriveOptions): Promise<void> {
     const direction = toKm < fromKm ? 'E' : 'W';
     const kms = getKmEachSecond(fromKm, toKm, speedKmh);
-    await this.moveThrough(kms.map(km => ({ direction, km, speedKmh })));
+    await this.moveThrough(kms.map(km => ({ branch, direction, km, speedKmh })));
   }
 
   /** Gives the phone one position, such as a stopped car's, and keeps reporting it. */
@@ -102,7 +103,7 @@ export class ScreenshotApp {
   }
 
   async leaveRoad(): Promise<void> {
-    await this.moveThrough([200, 220, 240].map(offsetM => ({ ...this.position, offsetM })));
+    await this.moveThrough([100, 120, 140].map(offsetM => ({ ...this.position, offsetM })));
   }
 
   async loseGps(): Promise<void> {

@@ -74,7 +74,7 @@ test('weak, then lost, GPS signal', async ({ app, openDisplay }) => {
   await app.loseGps();
   await app.advanceTime(5 * SECOND_MS);
   await app.capture('driving-signal-weak');
-  await app.advanceTime(MINUTE_MS);
+  await app.advanceTime(5 * MINUTE_MS);
   await app.capture('driving-signal-lost');
 });
 

@@ -1,5 +1,6 @@
 import type { EventType, TrafficEvent } from '../shared/api/types';
-import { getDistanceAheadM, type ItemAhead, type RoadPosition } from './roadOrder';
+import { findOffsetRange } from './road/offsets';
+import type { ItemAhead, RoadPosition } from './road/position';
 
 const URGENT_EVENT_DISTANCE_M = 2_000;
 
@@ -37,18 +38,18 @@ export function getMostSeriousType(
   return { type: mostSerious.type, count };
 }
 
-/** Events ahead in the driver's direction, nearest first. One around the driver is at 0 m. */
+/** Events ahead on the followed route, nearest first. One around the driver is at 0 m. */
 export function getEventsAhead(
   events: TrafficEvent[],
   position: RoadPosition,
 ): ItemAhead<TrafficEvent>[] {
   return events
-    .filter(event => event.direction === position.direction)
-    .filter(event => getDistanceAheadM(position, event.endKm) >= 0)
-    .map(event => ({
-      item: event,
-      distanceM: Math.max(0, getDistanceAheadM(position, event.startKm)),
-    }))
+    .flatMap(event => {
+      const range = findOffsetRange(position.route, event);
+      return range && range.endM >= position.offsetM
+        ? [{ item: event, distanceM: Math.max(0, range.startM - position.offsetM) }]
+        : [];
+    })
     .sort(
       (first, second) =>
         first.distanceM - second.distanceM || compareBySeverity(first.item, second.item),

@@ -1,5 +1,6 @@
 import type { Direction, RoadSegment } from '../shared/api/types';
 import { METRES_PER_KM } from '../shared/constants/units';
+import type { RoadPosition } from './road/position';
 
 /** 1 when km increases in the driving direction, -1 when it decreases. */
 export type KmSign = 1 | -1;
@@ -9,10 +10,7 @@ export interface RoadPoint {
   km: number;
 }
 
-export interface RoadPosition extends RoadPoint {
-  kmSign: KmSign;
-  speedKmh: number;
-}
+export type { RoadPosition };
 
 export function getKmSign(segments: RoadSegment[], direction: Direction): KmSign {
   const segment = segments.find(candidate => candidate.direction === direction);
@@ -56,7 +54,9 @@ export function findSegmentAt(segments: RoadSegment[], point: RoadPoint): RoadSe
 
 /** The distance along the road, which is negative when `km` is behind the driver. */
 export function getDistanceAheadM(position: RoadPosition, km: number): number {
-  return (km - position.km) * position.kmSign * METRES_PER_KM;
+  return (
+    (km - position.km) * getKmSign(position.route.segments, position.direction) * METRES_PER_KM
+  );
 }
 
 export interface ItemAhead<Item> {

@@ -9,6 +9,7 @@ import { type AlertLogState, createAlertLogStore } from './alertLogStore';
 import { type AlertsState, createAlertsStore } from './alertsStore';
 import { type CommuteState, createCommuteStore } from './commuteStore';
 import { loadDeviceId } from './deviceId';
+import { createLastRouteStore, type LastRouteState } from './lastRouteStore';
 import { createPermissionsStore, type PermissionsState } from './permissionsStore';
 import type { PersistedStore } from './persistedStore';
 import { createQueries, createQueryClient, type Queries } from './queries';
@@ -36,6 +37,7 @@ export interface AppStore {
   alertLog: PersistedStore<AlertLogState>;
   alerts: StoreApi<AlertsState>;
   commute: PersistedStore<CommuteState>;
+  lastRoute: PersistedStore<LastRouteState>;
   permissions: StoreApi<PermissionsState>;
   reports: PersistedStore<ReportsState>;
   rescue: PersistedStore<RescueState>;
@@ -57,6 +59,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     deviceId,
     alertLog,
     commute,
+    lastRoute,
     permissions,
     reports,
     rescue,
@@ -67,6 +70,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     loadDeviceId(services),
     createAlertLogStore(services),
     createCommuteStore(services),
+    createLastRouteStore(services),
     createPermissionsStore(services),
     createReportsStore(services),
     createRescueStore(services),
@@ -90,6 +94,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     alertLog,
     alerts: createAlertsStore(),
     commute,
+    lastRoute,
     permissions,
     reports,
     rescue,

@@ -6,9 +6,11 @@ import { PanelButton, PanelSection } from './controls';
 import {
   driveToCheckpoint,
   findCheckpoints,
+  findForkRoutes,
   publishAccidentAhead,
   type Simulation,
   startDriving,
+  takeBranch,
 } from './scenarios';
 import { useSimulation } from './useSimulation';
 
@@ -35,15 +37,26 @@ function ScenarioButtons({ simulation }: { simulation: Simulation }): ReactEleme
         isDisabled={zoneStarts.length === 0}
         onClick={() => driveToCheckpoint(simulation, zoneStarts)}
       />
+      {findForkRoutes(simulation).map(route => (
+        <PanelButton
+          key={route.branch}
+          icon="call-split"
+          label={`Take the ${route.branch} branch`}
+          onClick={() => takeBranch(simulation, route)}
+        />
+      ))}
     </div>
   );
 }
 
 function VehicleControls({ simulation }: { simulation: Simulation }): ReactElement {
   const { vehicle, staticData } = simulation;
-  const { direction, km, speedKmh, isMoving, isOffRoad, hasGps } = useStore(vehicle.state);
+  const { route, speedKmh, isMoving, isOffRoad, hasGps } = useStore(vehicle.state);
   const { setState } = vehicle.state;
-  const detail = `Towards ${staticData.road.destinations[direction]} · km ${km.toFixed(1)}`;
+  const { road } = staticData;
+  const { destinations } = road.branches.find(({ name }) => name === route.branch) ?? road;
+  const { km } = vehicle.getPointAhead(0);
+  const detail = `Towards ${destinations[route.direction]} · km ${km.toFixed(1)}`;
 
   return (
     <PanelSection title="Car" detail={detail}>

@@ -1,12 +1,8 @@
 import { isCheckpointActive } from '../../../src/domain/checkpoints';
-import {
-  getKmSign,
-  getPointsAhead,
-  getPointsInDrivingOrder,
-  type RoadPoint,
-} from '../../../src/domain/roadOrder';
+import type { Route } from '../../../src/domain/road/network';
+import { getRoadPointAt } from '../../../src/domain/road/offsets';
+import { getPointsOnRoute } from '../../../src/domain/road/ordering';
 import type { Checkpoint, StaticData } from '../../../src/shared/api/types';
-import { METRES_PER_KM } from '../../../src/shared/constants/units';
 import type { Permissions } from '../../../src/shared/services';
 import { GRANTED_PERMISSIONS } from '../../fakes/location';
 import type { PreviewPhone } from '../main';
@@ -14,6 +10,7 @@ import type { Vehicle } from './vehicle';
 
 /** A few seconds of driving before the alert, in which the app detects the road. */
 const RUN_UP_M = 100;
+const FORK_RUN_UP_M = 400;
 /** Just beyond the distance at which a hazard alerts. */
 const ACCIDENT_DISTANCE_M = 2_100;
 
@@ -40,22 +37,15 @@ function skipOnboarding(phone: PreviewPhone): void {
   }
 }
 
-/** A negative `distanceM` gives a point before `point`. */
-function getPointAhead(staticData: StaticData, point: RoadPoint, distanceM: number): RoadPoint {
-  const kmSign = getKmSign(staticData.segments, point.direction);
-  return { direction: point.direction, km: point.km + (distanceM / METRES_PER_KM) * kmSign };
-}
-
-/** The next one ahead; otherwise the first of this direction; otherwise any. */
+/** The next one ahead; otherwise the first of this route; otherwise any. */
 function selectCheckpoint(
-  { staticData, vehicle }: Simulation,
+  { vehicle }: Simulation,
   candidates: Checkpoint[],
 ): Checkpoint | undefined {
-  const state = vehicle.state.getState();
-  const kmSign = getKmSign(staticData.segments, state.direction);
-  const [next] = getPointsAhead(candidates, { ...state, kmSign });
-  const [first] = getPointsInDrivingOrder(candidates, staticData.segments, state.direction);
-  return next?.item ?? first ?? candidates[0];
+  const { route, offsetM } = vehicle.state.getState();
+  const onRoute = getPointsOnRoute(candidates, route);
+  const next = onRoute.find(point => point.offsetM >= offsetM) ?? onRoute[0];
+  return next?.item ?? candidates[0];
 }
 
 export function findCheckpoints(staticData: StaticData, kinds: Checkpoint['kind'][]): Checkpoint[] {
@@ -70,7 +60,7 @@ export function startDriving({ phone, vehicle }: Simulation): void {
 }
 
 export function driveToCheckpoint(simulation: Simulation, candidates: Checkpoint[]): void {
-  const { phone, staticData, vehicle } = simulation;
+  const { phone, vehicle } = simulation;
   const checkpoint = selectCheckpoint(simulation, candidates);
   if (!checkpoint) {
     return;
@@ -80,13 +70,27 @@ export function driveToCheckpoint(simulation: Simulation, candidates: Checkpoint
   // Otherwise the app stays silent at a checkpoint that it announced in the last 10 minutes.
   alertLog.setState({ entries: [] });
   const distanceM = settings.getState().alertDistanceM + RUN_UP_M;
-  vehicle.driveFrom(getPointAhead(staticData, checkpoint, -distanceM));
+  vehicle.driveTowards(checkpoint, distanceM);
+}
+
+/** The routes on which a branch leaves the main line. */
+export function findForkRoutes({ vehicle }: Simulation): Route[] {
+  return vehicle.network.routes.filter(({ branch, segments }) => branch && !segments[0]?.branch);
+}
+
+/** Starts just before the fork of `route`, and takes its branch. */
+export function takeBranch({ phone, vehicle }: Simulation, route: Route): void {
+  const firstBranchSpan = route.spans.find(({ segment }) => segment.branch !== null);
+  if (firstBranchSpan) {
+    skipOnboarding(phone);
+    vehicle.driveTowards(getRoadPointAt(route, firstBranchSpan.startM), FORK_RUN_UP_M);
+  }
 }
 
 export async function publishAccidentAhead(simulation: Simulation): Promise<void> {
-  const { phone, staticData, vehicle } = simulation;
+  const { phone, vehicle } = simulation;
   startDriving(simulation);
-  const point = getPointAhead(staticData, vehicle.state.getState(), ACCIDENT_DISTANCE_M);
+  const point = vehicle.getPointAhead(ACCIDENT_DISTANCE_M);
   const request = { method: 'POST', body: JSON.stringify(point) };
   const outcome = await fetch('/feed-simulator/accidents', request).then(
     response => (response.ok ? 'published' : `refused with HTTP status ${response.status}`),

@@ -1,21 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
-  getDirections,
-  getKmSign,
-  getSegmentsInDrivingOrder,
-  type RoadPoint,
-} from '../../../src/domain/roadOrder';
-import type { Direction, RoadSegment } from '../../../src/shared/api/types';
-import { SECOND_MS } from '../../../src/shared/constants/units';
+  findRoute,
+  getRoadNetwork,
+  type RoadNetwork,
+  type Route,
+} from '../../../src/domain/road/network';
+import { findOffsetM, getRoadPointAt, getRoutesThrough } from '../../../src/domain/road/offsets';
+import { getOppositeDirection, type RoadPoint } from '../../../src/domain/road/roadPoint';
+import { MAX_OUTLIER_COUNT } from '../../../src/domain/tracking/fixHistory';
+import type { RoadSegment } from '../../../src/shared/api/types';
+import { KMH_PER_MPS, SECOND_MS } from '../../../src/shared/constants/units';
 import type { FakeLocation } from '../../fakes/location';
-import { createRoadFix, getKmPerSecond } from '../../testing/simulatedDrive';
+import { createRoadFix } from '../../testing/simulatedDrive';
 
-const OFF_ROAD_OFFSET_M = 400;
-const FIX_COUNT_TO_LEAVE_ROAD = 3;
+const OFF_ROAD_OFFSET_M = 120;
 const INITIAL_SPEED_KMH = 85;
 
-export interface VehicleState extends RoadPoint {
+export interface CarState {
+  route: Route;
+  offsetM: number;
   /** The speed while `isMoving`. */
   speedKmh: number;
   isMoving: boolean;
@@ -23,26 +27,25 @@ export interface VehicleState extends RoadPoint {
   hasGps: boolean;
 }
 
-/** A car that drives along the road and gives the phone one fix a second. */
+/** A car that drives along a route and gives the phone one fix a second. */
 export interface Vehicle {
-  state: StoreApi<VehicleState>;
-  /** Puts the car at `point`, moving, on the road and with GPS. */
-  driveFrom: (point: RoadPoint) => void;
+  state: StoreApi<CarState>;
+  network: RoadNetwork;
+  /** The point `distanceM` ahead of the car on its route. */
+  getPointAhead: (distanceM: number) => RoadPoint;
+  /** Puts the car `distanceM` before `point`, moving, on the road and with GPS. */
+  driveTowards: (point: RoadPoint, distanceM: number) => void;
   reverseDirection: () => void;
   /** Starts the fixes, and returns the function that stops them. */
   start: () => () => void;
 }
 
-function getCarriagewayEnds(segments: RoadSegment[], direction: Direction): [number, number] {
-  const orderedSegments = getSegmentsInDrivingOrder(segments, direction);
-  return [orderedSegments[0]?.startKm ?? 0, orderedSegments.at(-1)?.endKm ?? 0];
-}
-
 export function createVehicle(segments: RoadSegment[], location: FakeLocation): Vehicle {
-  const [initialDirection] = getDirections(segments);
-  const state = createStore<VehicleState>(() => ({
-    direction: initialDirection,
-    km: getCarriagewayEnds(segments, initialDirection)[0],
+  const network = getRoadNetwork(segments);
+  const initialRoute = findRoute(network, { branch: null, direction: network.directions[0] })!;
+  const state = createStore<CarState>(() => ({
+    route: initialRoute,
+    offsetM: initialRoute.startM,
     speedKmh: INITIAL_SPEED_KMH,
     isMoving: false,
     isOffRoad: false,
@@ -50,45 +53,61 @@ export function createVehicle(segments: RoadSegment[], location: FakeLocation): 
   }));
   let lastTimestampMs = 0;
 
-  function emitFix({ isMoving, isOffRoad, speedKmh, ...point }: VehicleState): void {
-    const offsetM = isOffRoad ? OFF_ROAD_OFFSET_M : 0;
-    const fix = createRoadFix(segments, { ...point, offsetM, speedKmh: isMoving ? speedKmh : 0 });
+  function getPointAhead(distanceM: number): RoadPoint {
+    const { route, offsetM } = state.getState();
+    return getRoadPointAt(route, offsetM + distanceM);
+  }
+
+  function emitFix({ isMoving, isOffRoad, speedKmh }: CarState): void {
+    const fix = createRoadFix(segments, {
+      ...getPointAhead(0),
+      offsetM: isOffRoad ? OFF_ROAD_OFFSET_M : 0,
+      speedKmh: isMoving ? speedKmh : 0,
+    });
     // The app ignores a fix whose timestamp does not increase.
     lastTimestampMs = Math.max(Date.now(), lastTimestampMs + 1);
     location.emitFix({ ...fix, timestampMs: lastTimestampMs });
   }
 
   function advanceOneSecond(): void {
-    const { direction, km, speedKmh, isMoving, hasGps } = state.getState();
+    const { route, offsetM, speedKmh, isMoving, hasGps } = state.getState();
     if (isMoving) {
-      const kmSign = getKmSign(segments, direction);
-      const [, endKm] = getCarriagewayEnds(segments, direction);
-      const nextKm = km + getKmPerSecond(speedKmh) * kmSign;
-      const hasReachedEnd = (nextKm - endKm) * kmSign >= 0;
-      state.setState(hasReachedEnd ? { km: endKm, isMoving: false } : { km: nextKm });
+      const nextOffsetM = Math.min(offsetM + speedKmh / KMH_PER_MPS, route.endM);
+      state.setState({ offsetM: nextOffsetM, isMoving: nextOffsetM < route.endM });
     }
     if (hasGps) {
       emitFix(state.getState());
     }
   }
 
-  function driveFrom({ direction, km }: RoadPoint): void {
+  function driveTowards(point: RoadPoint, distanceM: number): void {
     const current = state.getState();
-    const isAhead = (km - current.km) * getKmSign(segments, direction) >= 0;
-    // The app would take a jump backwards for a U-turn, so the car first leaves the road.
-    if (direction !== current.direction || !isAhead) {
-      for (let count = 0; count < FIX_COUNT_TO_LEAVE_ROAD; count += 1) {
-        emitFix({ ...current, isOffRoad: true });
-      }
+    const routes = getRoutesThrough(network, point);
+    const route = routes.includes(current.route) ? current.route : routes[0]!;
+    const offsetM = Math.max(route.startM, findOffsetM(route, point)! - distanceM);
+    const isAhead = route.direction === current.route.direction && offsetM >= current.offsetM;
+    state.setState({ route, offsetM, isMoving: true, isOffRoad: false, hasGps: true });
+    // The app discards the first fixes after a jump. It would take a jump backwards for a U-turn,
+    // so those fixes then leave the road.
+    for (let count = 0; count < MAX_OUTLIER_COUNT; count += 1) {
+      emitFix({ ...state.getState(), isOffRoad: !isAhead });
     }
-    state.setState({ direction, km, isMoving: true, isOffRoad: false, hasGps: true });
+  }
+
+  function reverseDirection(): void {
+    const { branch, direction } = state.getState().route;
+    const opposite = getOppositeDirection(direction);
+    const route = findRoute(network, { branch, direction: opposite })!;
+    const offsetM = findOffsetM(route, { ...getPointAhead(0), direction: opposite });
+    state.setState({ route, offsetM: offsetM ?? route.startM });
   }
 
   return {
     state,
-    driveFrom,
-    reverseDirection: () =>
-      state.setState(({ direction }) => ({ direction: direction === 'E' ? 'W' : 'E' })),
+    network,
+    getPointAhead,
+    driveTowards,
+    reverseDirection,
     start: () => {
       const timer = setInterval(advanceOneSecond, SECOND_MS);
       return () => clearInterval(timer);

@@ -24,14 +24,20 @@ export function wasAlertedRecently(
   return getRecentEntries(log, nowMs).some(entry => entry.checkpointId === checkpointId);
 }
 
-/** Also drops the entries that no longer suppress anything. */
-export function appendToAlertLog(
+/** Returns `log` itself when it has no entry for `checkpointId`. */
+export function removeFromAlertLog(log: AlertLogEntry[], checkpointId: string): AlertLogEntry[] {
+  const otherEntries = log.filter(entry => entry.checkpointId !== checkpointId);
+  return otherEntries.length < log.length ? otherEntries : log;
+}
+
+/** Replaces the checkpoint's entry, and drops the entries that no longer suppress anything. */
+export function writeToAlertLog(
   log: AlertLogEntry[],
   checkpointId: string,
   nowMs: number,
 ): AlertLogEntry[] {
   return [
-    ...getRecentEntries(log, nowMs),
+    ...removeFromAlertLog(getRecentEntries(log, nowMs), checkpointId),
     { checkpointId, firedAt: new Date(nowMs).toISOString() },
   ];
 }

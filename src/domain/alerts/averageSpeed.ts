@@ -1,10 +1,14 @@
-import type { Checkpoint, Direction, RoadSegment } from '../../shared/api/types';
+import type { Checkpoint } from '../../shared/api/types';
 import { KMH_PER_MPS, SECOND_MS } from '../../shared/constants/units';
 import { findPartitionPoint } from '../../shared/utils/findPartitionPoint';
 import { isCheckpointActive } from '../checkpoints';
-import { getDistanceAheadM, getPointsInDrivingOrder } from '../roadOrder';
-import { hasPassed, type Progress } from '../tracking/progress';
+import type { RoadNetwork, Route } from '../road/network';
 import type { Trip } from '../tracking/trip';
+import { isAboveLimit, type VehicleState } from '../tracking/vehicleState';
+import { getZones, type Zone } from './zones';
+
+/** Over a shorter time, a few metres of position error move the average by several km/h. */
+const MIN_WARNING_ELAPSED_MS = 15 * SECOND_MS;
 
 export interface AverageSpeedZone {
   limitKmh: number;
@@ -13,113 +17,107 @@ export interface AverageSpeedZone {
   remainingM: number;
 }
 
-interface ZoneBounds {
-  start: Checkpoint;
-  end: Checkpoint;
-}
-
-/** Each direction's zones, in driving order. */
-export type ZoneIndex = Record<Direction, ZoneBounds[]>;
+/** Each route's zones, in driving order. */
+export type ZoneIndex = Map<Route, Zone[]>;
 
 /** What is needed to time a zone. It holds measurements only, never an estimate. */
 export interface ZoneTimer {
   previousTrip: Trip | null;
-  entry: { startId: string; timeMs: number } | null;
+  entry: { startId: string; timeMs: number; hasWarned: boolean } | null;
 }
 
 export const IDLE_ZONE_TIMER: ZoneTimer = { previousTrip: null, entry: null };
 
 interface ZoneInput {
-  progress: Progress;
+  vehicle: VehicleState;
   zones: ZoneIndex;
   nowMs: number;
 }
 
-function getZonesInDirection(
-  checkpoints: Checkpoint[],
-  segments: RoadSegment[],
-  direction: Direction,
-): ZoneBounds[] {
-  // The sort is stable, so where two zones meet, the first one's end precedes the second's start.
-  const ends = checkpoints.filter(({ kind }) => kind === 'average_end');
-  const starts = checkpoints.filter(({ kind }) => kind === 'average_start');
-  const bounds = getPointsInDrivingOrder([...ends, ...starts], segments, direction);
-  return bounds.flatMap((start, index) => {
-    const end = bounds[index + 1];
-    return start.kind === 'average_start' && end?.kind === 'average_end' ? [{ start, end }] : [];
-  });
+interface ZoneResult {
+  timer: ZoneTimer;
+  zone: AverageSpeedZone | null;
+  /** True in the one evaluation of a pass that first finds the average above the limit. */
+  isWarningDue: boolean;
 }
 
-/** Pairs each `average_start` with the `average_end` that follows it. */
-export function createZoneIndex(checkpoints: Checkpoint[], segments: RoadSegment[]): ZoneIndex {
-  return {
-    E: getZonesInDirection(checkpoints, segments, 'E'),
-    W: getZonesInDirection(checkpoints, segments, 'W'),
-  };
+export function createZoneIndex(network: RoadNetwork, checkpoints: Checkpoint[]): ZoneIndex {
+  return new Map(network.routes.map(route => [route, getZones(checkpoints, route)]));
 }
 
-function hasReached(progress: Progress, km: number): boolean {
-  return getDistanceAheadM(progress.position, km) <= 0 || hasPassed(progress, km);
+function findCurrentZone({ vehicle, zones, nowMs }: ZoneInput): Zone | undefined {
+  const reachedM = Math.max(vehicle.position.offsetM, vehicle.trip.furthestOffsetM);
+  const routeZones = zones.get(vehicle.position.route) ?? [];
+  const zone = routeZones[findPartitionPoint(routeZones, ({ endM }) => endM <= reachedM)];
+  return zone && zone.startM <= reachedM && isCheckpointActive(zone.start, nowMs)
+    ? zone
+    : undefined;
 }
 
-function findCurrentZone({ progress, zones, nowMs }: ZoneInput): ZoneBounds | undefined {
-  const ownZones = zones[progress.position.direction];
-  const zone = ownZones[findPartitionPoint(ownZones, ({ end }) => hasReached(progress, end.km))];
-  const isInside =
-    zone && hasReached(progress, zone.start.km) && isCheckpointActive(zone.start, nowMs);
-  return isInside ? zone : undefined;
-}
-
-/** Interpolates between the last fix before `start` and the position after it. */
-function getEntryTimeMs(
+/** A new entry's time is interpolated between the last fix before the zone and `vehicle`. */
+function getEntry(
   { previousTrip, entry }: ZoneTimer,
-  start: Checkpoint,
-  progress: Progress,
-): number | null {
+  { start, startM }: Zone,
+  vehicle: VehicleState,
+): ZoneTimer['entry'] {
   if (entry?.startId === start.id) {
-    return entry.timeMs;
+    return entry;
   }
   if (previousTrip?.position.direction !== start.direction) {
     return null;
   }
-  const beforeStartM = getDistanceAheadM(previousTrip.position, start.km);
-  const stepM = getDistanceAheadM(previousTrip.position, progress.position.km);
-  if (beforeStartM <= 0 || stepM < beforeStartM) {
+  const beforeStartM = startM - previousTrip.position.offsetM;
+  const stepM = vehicle.position.offsetM - previousTrip.position.offsetM;
+  if (beforeStartM <= 0 || stepM <= 0) {
     return null;
   }
-  const { timeMs } = previousTrip.sample;
-  return timeMs + (progress.timeMs - timeMs) * (beforeStartM / stepM);
+  const previousTimeMs = previousTrip.sample.timeMs;
+  const timeMs = previousTimeMs + (vehicle.timeMs - previousTimeMs) * (beforeStartM / stepM);
+  return { startId: start.id, timeMs, hasWarned: false };
 }
 
-function getAverageKmh(
-  { position, timeMs }: Progress,
-  start: Checkpoint,
-  entryTimeMs: number,
-): number {
-  const travelledM = Math.max(0, -getDistanceAheadM(position, start.km));
-  const elapsedSeconds = (timeMs - entryTimeMs) / SECOND_MS;
+function getAverageKmh({ position }: VehicleState, zone: Zone, elapsedMs: number): number {
+  const travelledM = Math.max(0, position.offsetM - zone.startM);
   // Over less than a second, the quotient is mostly rounding error.
-  return elapsedSeconds < 1 ? position.speedKmh : (travelledM / elapsedSeconds) * KMH_PER_MPS;
+  return elapsedMs < SECOND_MS
+    ? position.speedKmh
+    : (travelledM / (elapsedMs / SECOND_MS)) * KMH_PER_MPS;
 }
 
-export function evaluateZone(
-  timer: ZoneTimer,
-  input: ZoneInput,
-): { timer: ZoneTimer; zone: AverageSpeedZone | null } {
-  const { progress } = input;
-  const bounds = findCurrentZone(input);
-  let entry: ZoneTimer['entry'] = null;
-  let zone: AverageSpeedZone | null = null;
-  if (bounds) {
-    const { start, end } = bounds;
-    const timeMs = getEntryTimeMs(timer, start, progress);
-    entry = timeMs === null ? null : { startId: start.id, timeMs };
-    zone = {
-      limitKmh: start.limitKmh,
-      averageKmh: entry && getAverageKmh(progress, start, entry.timeMs),
-      remainingM: getDistanceAheadM(progress.position, end.km),
+function measureZone(timer: ZoneTimer, zone: Zone, vehicle: VehicleState): ZoneResult {
+  const { limitKmh } = zone.start;
+  const remainingM = zone.endM - vehicle.position.offsetM;
+  const entry = getEntry(timer, zone, vehicle);
+  if (!entry) {
+    return {
+      timer: { previousTrip: vehicle.trip, entry },
+      zone: { limitKmh, averageKmh: null, remainingM },
+      isWarningDue: false,
     };
   }
-  const isMeasured = progress.signal === 'measured';
-  return { timer: isMeasured ? { previousTrip: progress.trip, entry } : timer, zone };
+
+  const elapsedMs = vehicle.timeMs - entry.timeMs;
+  const averageKmh = getAverageKmh(vehicle, zone, elapsedMs);
+  const isWarningDue =
+    vehicle.signal === 'measured' &&
+    !entry.hasWarned &&
+    elapsedMs >= MIN_WARNING_ELAPSED_MS &&
+    isAboveLimit(averageKmh, limitKmh);
+  return {
+    timer: {
+      previousTrip: vehicle.trip,
+      entry: { ...entry, hasWarned: entry.hasWarned || isWarningDue },
+    },
+    zone: { limitKmh, averageKmh, remainingM },
+    isWarningDue,
+  };
+}
+
+export function evaluateZone(timer: ZoneTimer, input: ZoneInput): ZoneResult {
+  const { vehicle } = input;
+  const zone = findCurrentZone(input);
+  const result = zone
+    ? measureZone(timer, zone, vehicle)
+    : { timer: { previousTrip: vehicle.trip, entry: null }, zone: null, isWarningDue: false };
+  return vehicle.signal === 'measured' ? result : { ...result, timer };
 }

@@ -1,24 +1,39 @@
 import type { Checkpoint } from '../../shared/api/types';
+import { MINUTE_MS } from '../../shared/constants/units';
 import { isCheckpointActive } from '../checkpoints';
-import { getDistanceAheadM } from '../roadOrder';
-import { hasPassed, type Progress } from '../tracking/progress';
-import { type AlertLogEntry, appendToAlertLog, wasAlertedRecently } from './alertLog';
-import { createPointIndex, findPointsWithin, type PointIndex } from './pointIndex';
+import { findPointsWithin } from '../road/pointIndex';
+import { findDistanceAheadM } from '../road/position';
+import {
+  hasRecentFix,
+  isAboveLimit,
+  isStillAhead,
+  type VehicleState,
+} from '../tracking/vehicleState';
+import {
+  type AlertLogEntry,
+  removeFromAlertLog,
+  wasAlertedRecently,
+  writeToAlertLog,
+} from './alertLog';
+import { type CheckpointIndex, mergeColocated } from './checkpointIndex';
 import type { AlertSettings, CheckpointAlert, FiredAlert } from './types';
 
 const OVERSPEED_DISTANCE_M = 150;
-/** A fix further back than this from where an alert fired shows that an estimate ran ahead. */
-const MAX_OVERLAY_RETREAT_M = 100;
-
-export interface CheckpointIndex {
-  byId: Map<string, Checkpoint>;
-  byKm: PointIndex<Checkpoint>;
-}
+/** A fix that is further back than this from where an alert fired shows that it fired too early. */
+const POSITION_TOLERANCE_M = 100;
+/** A long pass renews its log entry, so that a restart in a queue does not repeat the alert. */
+const LOG_RENEWAL_INTERVAL_MS = MINUTE_MS;
 
 /** One approach to a checkpoint, from the alert distance until a fix is beyond it. */
 export interface CheckpointPass {
+  /** With the lowest limit at its location. */
   checkpoint: Checkpoint;
+  /** Negative when an estimate is beyond the checkpoint. */
+  distanceM: number;
   initialDistanceM: number;
+  loggedAtMs: number;
+  /** `distanceM` is from a long estimate, which the next fix may contradict. */
+  isUnconfirmed: boolean;
   /** The alert log suppressed this pass: it has no tone and no overlay. */
   isSuppressed: boolean;
   isDismissed: boolean;
@@ -26,7 +41,7 @@ export interface CheckpointPass {
 }
 
 interface CheckpointInput {
-  progress: Progress;
+  vehicle: VehicleState;
   checkpoints: CheckpointIndex;
   settings: AlertSettings;
   alertLog: AlertLogEntry[];
@@ -36,70 +51,103 @@ interface CheckpointInput {
 interface CheckpointResult {
   passes: CheckpointPass[];
   firedAlerts: FiredAlert[];
-  /** The same array as the input's when no alert fired. */
+  /** The same array as the input's when it did not change. */
   alertLog: AlertLogEntry[];
 }
 
-export function createCheckpointIndex(checkpoints: Checkpoint[]): CheckpointIndex {
-  return {
-    byId: new Map(checkpoints.map(checkpoint => [checkpoint.id, checkpoint])),
-    byKm: createPointIndex(checkpoints),
-  };
-}
-
-function isEligible(
-  checkpoint: Checkpoint,
-  { progress, settings, nowMs }: CheckpointInput,
-): boolean {
+function isEnabled(checkpoint: Checkpoint, { settings, nowMs }: CheckpointInput): boolean {
   return (
-    checkpoint.direction === progress.position.direction &&
-    !hasPassed(progress, checkpoint.km) &&
-    (checkpoint.kind !== 'mobile' || settings.mobileAlerts) &&
-    isCheckpointActive(checkpoint, nowMs)
+    (checkpoint.kind !== 'mobile' || settings.mobileAlerts) && isCheckpointActive(checkpoint, nowMs)
   );
 }
 
-/** True when the feed has moved `checkpoint` beyond the alert distance, which ends its pass. */
-function hasMovedOutOfRange(
+/** The checkpoint as it is announced, or undefined when it does not alert now. */
+function findAlertingCheckpoint(id: string, input: CheckpointInput): Checkpoint | undefined {
+  const checkpoint = input.checkpoints.byId.get(id);
+  if (!checkpoint || !isEnabled(checkpoint, input) || !isStillAhead(input.vehicle, checkpoint)) {
+    return undefined;
+  }
+  const merged = mergeColocated(input.checkpoints, checkpoint, other => isEnabled(other, input));
+  return merged.id === id ? merged : undefined;
+}
+
+/** True when the alert that the driver got does not describe `current`, so it must fire again. */
+function isAlertOutdated(
   pass: CheckpointPass,
-  checkpoint: Checkpoint,
-  { progress, settings }: CheckpointInput,
+  current: CheckpointPass,
+  { settings }: CheckpointInput,
 ): boolean {
-  return (
-    checkpoint.km !== pass.checkpoint.km &&
-    getDistanceAheadM(progress.position, checkpoint.km) > settings.alertDistanceM
-  );
+  const isLimitLower = current.checkpoint.limitKmh < pass.checkpoint.limitKmh;
+  const hasMovedOutOfRange =
+    current.checkpoint.km !== pass.checkpoint.km && current.distanceM > settings.alertDistanceM;
+  const hasEstimateRunAhead =
+    pass.isUnconfirmed &&
+    !current.isUnconfirmed &&
+    (pass.distanceM < 0 || current.distanceM > settings.alertDistanceM + POSITION_TOLERANCE_M);
+  return isLimitLower || hasMovedOutOfRange || hasEstimateRunAhead;
 }
 
-/** Each pass follows the feed's current copy of its checkpoint, which may have moved or gone. */
-function getOngoingPasses(passes: CheckpointPass[], input: CheckpointInput): CheckpointPass[] {
-  return passes.flatMap(pass => {
-    const checkpoint = input.checkpoints.byId.get(pass.checkpoint.id);
-    const isOngoing =
-      checkpoint && isEligible(checkpoint, input) && !hasMovedOutOfRange(pass, checkpoint, input);
-    return isOngoing ? [{ ...pass, checkpoint }] : [];
-  });
+/** Each pass follows the feed's current copy of its checkpoint, which may have changed or gone. */
+function continuePasses(passes: CheckpointPass[], input: CheckpointInput): CheckpointResult {
+  const { vehicle, nowMs } = input;
+  const result: CheckpointResult = { passes: [], firedAlerts: [], alertLog: input.alertLog };
+  for (const pass of passes) {
+    const checkpoint = findAlertingCheckpoint(pass.checkpoint.id, input);
+    const distanceM = checkpoint && findDistanceAheadM(vehicle.position, checkpoint);
+    if (!checkpoint || distanceM === undefined) {
+      continue;
+    }
+    const current = { ...pass, checkpoint, distanceM, isUnconfirmed: !hasRecentFix(vehicle) };
+    const isOutdated = isAlertOutdated(pass, current, input);
+    // A trip can end during an estimate, so the entry goes as soon as the estimate overruns.
+    if (isOutdated || (current.isUnconfirmed && distanceM < 0)) {
+      result.alertLog = removeFromAlertLog(result.alertLog, checkpoint.id);
+    } else if (nowMs - pass.loggedAtMs >= LOG_RENEWAL_INTERVAL_MS) {
+      result.alertLog = writeToAlertLog(result.alertLog, checkpoint.id, nowMs);
+      current.loggedAtMs = nowMs;
+    }
+    if (!isOutdated) {
+      result.passes.push(current);
+    }
+  }
+  return result;
 }
 
-function getNewPasses(ongoingPasses: CheckpointPass[], input: CheckpointInput): CheckpointPass[] {
-  const { progress, checkpoints, settings, alertLog, nowMs } = input;
-  return findPointsWithin(checkpoints.byKm, progress.position, settings.alertDistanceM)
-    .filter(({ item }) => !ongoingPasses.some(pass => pass.checkpoint.id === item.id))
-    .filter(({ item }) => isEligible(item, input))
-    .map(({ item, distanceM }) => ({
-      checkpoint: item,
+function startPasses(ongoing: CheckpointResult, input: CheckpointInput): CheckpointResult {
+  const { vehicle, checkpoints, settings, nowMs } = input;
+  const result = { ...ongoing, passes: [...ongoing.passes], firedAlerts: [...ongoing.firedAlerts] };
+  const inRange = findPointsWithin(checkpoints.byRoute, vehicle.position, settings.alertDistanceM);
+  for (const { item, distanceM } of inRange) {
+    const isNew = !ongoing.passes.some(pass => pass.checkpoint.id === item.id);
+    const checkpoint = isNew ? findAlertingCheckpoint(item.id, input) : undefined;
+    if (!checkpoint) {
+      continue;
+    }
+    const isSuppressed = wasAlertedRecently(result.alertLog, checkpoint.id, nowMs);
+    result.passes.push({
+      checkpoint,
+      distanceM,
       initialDistanceM: distanceM,
-      isSuppressed: wasAlertedRecently(alertLog, item.id, nowMs),
+      loggedAtMs: nowMs,
+      isUnconfirmed: !hasRecentFix(vehicle),
+      isSuppressed,
       isDismissed: false,
       hasOverspeedFired: false,
-    }));
+    });
+    if (!isSuppressed) {
+      result.firedAlerts.push({ type: 'checkpoint', checkpoint, distanceM });
+      result.alertLog = writeToAlertLog(result.alertLog, checkpoint.id, nowMs);
+    }
+  }
+  return result;
 }
 
-function isOverspeedDue(pass: CheckpointPass, distanceM: number, speedKmh: number): boolean {
-  const isInRange = distanceM >= 0 && distanceM <= OVERSPEED_DISTANCE_M;
+function isOverspeedDue(pass: CheckpointPass, { position }: VehicleState): boolean {
+  const isInRange = pass.distanceM >= 0 && pass.distanceM <= OVERSPEED_DISTANCE_M;
   return (
     isInRange &&
-    speedKmh > pass.checkpoint.limitKmh &&
+    isAboveLimit(position.speedKmh, pass.checkpoint.limitKmh) &&
+    !pass.isUnconfirmed &&
     !pass.isSuppressed &&
     !pass.hasOverspeedFired
   );
@@ -109,49 +157,37 @@ export function evaluateCheckpoints(
   previousPasses: CheckpointPass[],
   input: CheckpointInput,
 ): CheckpointResult {
-  const { position, signal } = input.progress;
-  const ongoingPasses = getOngoingPasses(previousPasses, input);
-  const result: CheckpointResult = { passes: [], firedAlerts: [], alertLog: input.alertLog };
-  if (signal === 'lost') {
-    return { ...result, passes: ongoingPasses };
+  const ongoing = continuePasses(previousPasses, input);
+  if (input.vehicle.signal === 'lost') {
+    return ongoing;
   }
 
-  const newPasses = getNewPasses(ongoingPasses, input);
-  for (const { checkpoint, initialDistanceM, isSuppressed } of newPasses) {
-    if (!isSuppressed) {
-      result.firedAlerts.push({ type: 'checkpoint', checkpoint, distanceM: initialDistanceM });
-      result.alertLog = appendToAlertLog(result.alertLog, checkpoint.id, input.nowMs);
-    }
+  const { passes, firedAlerts, alertLog } = startPasses(ongoing, input);
+  const speedingPasses = passes.filter(pass => isOverspeedDue(pass, input.vehicle));
+  for (const { checkpoint, distanceM } of speedingPasses) {
+    firedAlerts.push({ type: 'overspeed', checkpoint, distanceM });
   }
-
-  for (const pass of [...ongoingPasses, ...newPasses]) {
-    const distanceM = getDistanceAheadM(position, pass.checkpoint.km);
-    if (isOverspeedDue(pass, distanceM, position.speedKmh)) {
-      result.firedAlerts.push({ type: 'overspeed', checkpoint: pass.checkpoint, distanceM });
-      result.passes.push({ ...pass, hasOverspeedFired: true });
-    } else {
-      result.passes.push(pass);
-    }
-  }
-  return result;
+  return {
+    passes: passes.map(pass =>
+      speedingPasses.includes(pass) ? { ...pass, hasOverspeedFired: true } : pass,
+    ),
+    firedAlerts,
+    alertLog,
+  };
 }
 
 /** The nearest checkpoint ahead whose alert has fired and has not been dismissed. */
-export function getVisibleCheckpointAlert(
-  passes: CheckpointPass[],
-  { position }: Progress,
-): CheckpointAlert | null {
+export function getVisibleCheckpointAlert(passes: CheckpointPass[]): CheckpointAlert | null {
   const [nearest] = passes
     .filter(pass => !pass.isSuppressed && !pass.isDismissed)
-    .map(({ checkpoint, initialDistanceM }) => ({
-      checkpoint,
-      initialDistanceM,
-      distanceM: getDistanceAheadM(position, checkpoint.km),
-    }))
     .filter(
       ({ distanceM, initialDistanceM }) =>
-        distanceM >= 0 && distanceM <= initialDistanceM + MAX_OVERLAY_RETREAT_M,
+        distanceM >= 0 && distanceM <= initialDistanceM + POSITION_TOLERANCE_M,
     )
     .sort((first, second) => first.distanceM - second.distanceM);
-  return nearest ?? null;
+  if (!nearest) {
+    return null;
+  }
+  const { checkpoint, distanceM, initialDistanceM } = nearest;
+  return { checkpoint, distanceM, initialDistanceM };
 }

@@ -1,17 +1,20 @@
 import fc from 'fast-check';
 
 import { createCheckpoint, createEvent, type FixOptions } from '../../../dev/testing/factories';
-import { createTestRoadSegments } from '../../../dev/testing/testRoad';
-import { createOnRoadTracker, trackFixes } from '../../../dev/testing/trackingFactories';
+import {
+  createOnRoadTracker,
+  TEST_SEGMENTS,
+  trackFixes,
+} from '../../../dev/testing/trackingFactories';
 import type { Checkpoint, Direction, TrafficEvent } from '../../shared/api/types';
-import { getProgress } from '../tracking/progress';
+import { getVehicleState } from '../tracking/vehicleState';
 import { INITIAL_TRACKER } from '../tracking/tracker';
 import type { AlertLogEntry } from './alertLog';
-import { EMPTY_ALERT_MEMORY, evaluateAlerts } from './evaluateAlerts';
+import { INITIAL_RULE_STATE, evaluateAlerts } from './evaluateAlerts';
 import { indexRoadData } from './roadData';
 import type { FiredAlert } from './types';
 
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 40 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 40, endOnFailure: true };
 const SETTINGS = { alertDistanceM: 500, mobileAlerts: true, hazardAlerts: true };
 const SECONDS_PER_HOUR = 3_600;
 const START_KM = 15;
@@ -59,33 +62,36 @@ function collectAlerts(
 ): FiredAlert[] {
   const datedEvents = events.map(event => ({ event, receivedAtMs: 0 }));
   const roadData = indexRoadData({
-    segments: createTestRoadSegments(),
+    segments: TEST_SEGMENTS,
     checkpoints,
     events: datedEvents,
   });
   let tracker = INITIAL_TRACKER;
-  let memory = EMPTY_ALERT_MEMORY;
+  let ruleState = INITIAL_RULE_STATE;
   let alertLog: AlertLogEntry[] = [];
   return fixes.flatMap(fix => {
     tracker = trackFixes([fix], tracker);
     const nowMs = tracker.history.lastReceivedAtMs;
-    const progress = tracker.trip && getProgress(tracker.trip, roadData.roadIndex, nowMs);
-    const evaluation = evaluateAlerts(memory, {
-      progress,
+    const vehicle = tracker.trip && getVehicleState(tracker.trip, nowMs);
+    const evaluation = evaluateAlerts(ruleState, {
+      vehicle,
       roadData,
       settings: SETTINGS,
       alertLog,
       nowMs,
     });
-    ({ memory, alertLog } = evaluation);
+    ({ ruleState, alertLog } = evaluation);
     return evaluation.firedAlerts;
   });
 }
 
 it("alerts once and in time for each checkpoint of the driver's direction, and for no other", () => {
-  const distancesArbitrary = fc.uniqueArray(fc.integer({ min: 1_500, max: 3_900 }), {
-    maxLength: 6,
-  });
+  const distancesArbitrary = fc.uniqueArray(
+    fc.integer({ min: 50, max: 130 }).map(step => step * 30),
+    {
+      maxLength: 6,
+    },
+  );
 
   fc.assert(
     fc.property(driveArbitrary, distancesArbitrary, ({ direction, fixes }, distancesM) => {

@@ -1,4 +1,4 @@
-import type { Progress } from '../tracking/progress';
+import type { VehicleState } from '../tracking/vehicleState';
 import type { AlertLogEntry } from './alertLog';
 import {
   type AverageSpeedZone,
@@ -15,14 +15,14 @@ import { evaluateHazards, getOpenHazardAlerts, type HazardPass } from './hazardA
 import type { RoadData } from './roadData';
 import type { AlertSettings, CheckpointAlert, FiredAlert, HazardAlert } from './types';
 
-/** What the rules remember between two evaluations. */
-export interface AlertMemory {
+/** The state that one evaluation passes to the next. */
+export interface AlertRuleState {
   checkpointPasses: CheckpointPass[];
   hazardPasses: HazardPass[];
   zoneTimer: ZoneTimer;
 }
 
-export const EMPTY_ALERT_MEMORY: AlertMemory = {
+export const INITIAL_RULE_STATE: AlertRuleState = {
   checkpointPasses: [],
   hazardPasses: [],
   zoneTimer: IDLE_ZONE_TIMER,
@@ -30,7 +30,7 @@ export const EMPTY_ALERT_MEMORY: AlertMemory = {
 
 interface AlertInput {
   /** Null while the driver is off the road. */
-  progress: Progress | null;
+  vehicle: VehicleState | null;
   roadData: RoadData;
   settings: AlertSettings;
   alertLog: AlertLogEntry[];
@@ -39,8 +39,8 @@ interface AlertInput {
 }
 
 export interface AlertEvaluation {
-  memory: AlertMemory;
-  /** The same array as the input's when no checkpoint alert fired. */
+  ruleState: AlertRuleState;
+  /** The same array as the input's when it did not change. */
   alertLog: AlertLogEntry[];
   /** In delivery order: checkpoints before hazards. */
   firedAlerts: FiredAlert[];
@@ -50,13 +50,13 @@ export interface AlertEvaluation {
   zone: AverageSpeedZone | null;
 }
 
-export function evaluateAlerts(memory: AlertMemory, input: AlertInput): AlertEvaluation {
-  const { progress, roadData, settings, alertLog, nowMs } = input;
-  const hazardInput = { progress, hazards: roadData.hazards, settings, nowMs };
-  const hazards = evaluateHazards(memory.hazardPasses, hazardInput);
-  if (!progress) {
+export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): AlertEvaluation {
+  const { vehicle, roadData, settings, alertLog, nowMs } = input;
+  const hazardInput = { vehicle, hazards: roadData.hazards, settings, nowMs };
+  const hazards = evaluateHazards(ruleState.hazardPasses, hazardInput);
+  if (!vehicle) {
     return {
-      memory: { ...EMPTY_ALERT_MEMORY, hazardPasses: hazards.passes },
+      ruleState: { ...INITIAL_RULE_STATE, hazardPasses: hazards.passes },
       alertLog,
       firedAlerts: [],
       checkpointAlert: null,
@@ -66,42 +66,42 @@ export function evaluateAlerts(memory: AlertMemory, input: AlertInput): AlertEva
   }
 
   const checkpointInput = {
-    progress,
+    vehicle,
     checkpoints: roadData.checkpoints,
     settings,
     alertLog,
     nowMs,
   };
-  const checkpoints = evaluateCheckpoints(memory.checkpointPasses, checkpointInput);
-  const { timer, zone } = evaluateZone(memory.zoneTimer, {
-    progress,
+  const checkpoints = evaluateCheckpoints(ruleState.checkpointPasses, checkpointInput);
+  const { timer, zone } = evaluateZone(ruleState.zoneTimer, {
+    vehicle,
     zones: roadData.zones,
     nowMs,
   });
   return {
-    memory: {
+    ruleState: {
       checkpointPasses: checkpoints.passes,
       hazardPasses: hazards.passes,
       zoneTimer: timer,
     },
     alertLog: checkpoints.alertLog,
     firedAlerts: [...checkpoints.firedAlerts, ...hazards.firedAlerts],
-    checkpointAlert: getVisibleCheckpointAlert(checkpoints.passes, progress),
+    checkpointAlert: getVisibleCheckpointAlert(checkpoints.passes),
     hazardAlerts: getOpenHazardAlerts(hazards.passes, hazardInput),
     zone,
   };
 }
 
-export function dismissCheckpoint(memory: AlertMemory, checkpointId: string): AlertMemory {
-  const checkpointPasses = memory.checkpointPasses.map(pass =>
+export function dismissCheckpoint(ruleState: AlertRuleState, checkpointId: string): AlertRuleState {
+  const checkpointPasses = ruleState.checkpointPasses.map(pass =>
     pass.checkpoint.id === checkpointId ? { ...pass, isDismissed: true } : pass,
   );
-  return { ...memory, checkpointPasses };
+  return { ...ruleState, checkpointPasses };
 }
 
-export function dismissHazard(memory: AlertMemory, eventId: string): AlertMemory {
-  const hazardPasses = memory.hazardPasses.map(pass =>
+export function dismissHazard(ruleState: AlertRuleState, eventId: string): AlertRuleState {
+  const hazardPasses = ruleState.hazardPasses.map(pass =>
     pass.eventId === eventId ? { ...pass, isDismissed: true } : pass,
   );
-  return { ...memory, hazardPasses };
+  return { ...ruleState, hazardPasses };
 }

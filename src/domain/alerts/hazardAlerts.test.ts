@@ -1,6 +1,9 @@
 import { createEvent, getIsoTime } from '../../../dev/testing/factories';
-import { createTestRoadSegments } from '../../../dev/testing/testRoad';
-import { createProgress, type ProgressOptions } from '../../../dev/testing/trackingFactories';
+import {
+  createVehicleState,
+  TEST_NETWORK,
+  type VehicleOptions,
+} from '../../../dev/testing/trackingFactories';
 import type { TrafficEvent } from '../../shared/api/types';
 import { MINUTE_MS } from '../../shared/constants/units';
 import { evaluateHazards, getOpenHazardAlerts, type HazardPass } from './hazardAlerts';
@@ -8,7 +11,7 @@ import { createHazardIndex } from './hazardIndex';
 import type { HazardAlert } from './types';
 
 /** A step without `km` is off the road. Its `timeMs` is the time since the events were fetched. */
-interface Step extends ProgressOptions {
+interface Step extends VehicleOptions {
   /** Replaces the events from this step on. */
   events?: TrafficEvent[];
   hazardAlerts?: boolean;
@@ -28,8 +31,8 @@ function evaluateSteps(initialEvents: TrafficEvent[], steps: Step[]): Outcome {
     currentEvents = events ?? currentEvents;
     const datedEvents = currentEvents.map(event => ({ event, receivedAtMs }));
     const input = {
-      progress: step.km === undefined ? null : createProgress(step),
-      hazards: createHazardIndex(datedEvents, createTestRoadSegments()),
+      vehicle: step.km === undefined ? null : createVehicleState(step),
+      hazards: createHazardIndex(TEST_NETWORK, datedEvents),
       settings: { alertDistanceM: 500, mobileAlerts: true, hazardAlerts },
       nowMs: receivedAtMs + (step.timeMs ?? 0),
     };

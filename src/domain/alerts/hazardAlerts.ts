@@ -2,11 +2,12 @@ import type { Direction } from '../../shared/api/types';
 import { MINUTE_MS } from '../../shared/constants/units';
 import { isWithinAge } from '../../shared/utils/isWithinAge';
 import { hasEnded } from '../events';
-import { getDistanceAheadM } from '../roadOrder';
-import { hasPassed, type Progress } from '../tracking/progress';
+import { findPointsWithin } from '../road/pointIndex';
+import { findDistanceAheadM } from '../road/position';
+import { getStartPoint } from '../road/roadPoint';
+import { isStillAhead, type VehicleState } from '../tracking/vehicleState';
 import { isTooRecentToRepeat } from './alertLog';
 import type { HazardIndex, HazardTarget } from './hazardIndex';
-import { findPointsWithin } from './pointIndex';
 import type { AlertSettings, FiredAlert, HazardAlert } from './types';
 
 const HAZARD_DISTANCE_M = 2_000;
@@ -25,7 +26,7 @@ export interface HazardPass {
 
 interface HazardInput {
   /** Null while the driver is off the road. */
-  progress: Progress | null;
+  vehicle: VehicleState | null;
   hazards: HazardIndex;
   settings: AlertSettings;
   nowMs: number;
@@ -45,44 +46,44 @@ function findTarget(pass: HazardPass, hazards: HazardIndex): HazardTarget | unde
 /** An unfinished pass outlives a short GPS excursion from the road, which would repeat its alert. */
 function getOngoingPasses(
   passes: HazardPass[],
-  { progress, hazards, nowMs }: HazardInput,
+  { vehicle, hazards, nowMs }: HazardInput,
 ): HazardPass[] {
   return passes.flatMap(pass => {
-    if (progress?.position.direction !== pass.direction) {
+    if (vehicle?.position.direction !== pass.direction) {
       return !pass.isReached && isTooRecentToRepeat(pass.firedAtMs, nowMs) ? [pass] : [];
     }
     const target = pass.isReached ? undefined : findTarget(pass, hazards);
-    return target && hasPassed(progress, target.km) ? [{ ...pass, isReached: true }] : [pass];
+    return target && !isStillAhead(vehicle, target) ? [{ ...pass, isReached: true }] : [pass];
   });
 }
 
 function isEligible(
   target: HazardTarget,
-  progress: Progress,
+  vehicle: VehicleState,
   { hazards, nowMs }: HazardInput,
 ): boolean {
   const { event, receivedAtMs } = target;
-  const nextTarget = hazards.byEventId.get(event.id)?.find(({ km }) => !hasPassed(progress, km));
+  const nextTarget = hazards.byEventId.get(event.id)?.find(other => isStillAhead(vehicle, other));
   return (
     target === nextTarget &&
-    !hasPassed(progress, event.startKm) &&
+    isStillAhead(vehicle, getStartPoint(event)) &&
     !hasEnded(event, nowMs) &&
     isWithinAge(receivedAtMs, nowMs, MAX_EVENT_AGE_MS)
   );
 }
 
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
-  const { progress, hazards, settings, nowMs } = input;
+  const { vehicle, hazards, settings, nowMs } = input;
   const passes = getOngoingPasses(previousPasses, input);
   const firedAlerts: FiredAlert[] = [];
-  if (!progress || progress.signal === 'lost' || !settings.hazardAlerts) {
+  if (!vehicle || vehicle.signal === 'lost' || !settings.hazardAlerts) {
     return { passes, firedAlerts };
   }
 
-  const targetsInRange = findPointsWithin(hazards.byKm, progress.position, HAZARD_DISTANCE_M);
+  const targetsInRange = findPointsWithin(hazards.byRoute, vehicle.position, HAZARD_DISTANCE_M);
   for (const { item, distanceM } of targetsInRange) {
     const hasFired = passes.some(pass => pass.eventId === item.event.id);
-    if (!hasFired && isEligible(item, progress, input)) {
+    if (!hasFired && isEligible(item, vehicle, input)) {
       const { event, direction, exitName } = item;
       firedAlerts.push({ type: 'hazard', event, distanceM, exitName });
       passes.push({
@@ -101,16 +102,16 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
 
 /** The alerts that have fired and still apply, nearest first. */
 export function getOpenHazardAlerts(passes: HazardPass[], input: HazardInput): HazardAlert[] {
-  const { progress, hazards, settings, nowMs } = input;
-  if (!progress || !settings.hazardAlerts) {
+  const { vehicle, hazards, settings, nowMs } = input;
+  if (!vehicle || !settings.hazardAlerts) {
     return [];
   }
   const alerts: HazardAlert[] = [];
   for (const pass of passes) {
     const target = pass.isReached || pass.isDismissed ? undefined : findTarget(pass, hazards);
-    if (target?.direction === progress.position.direction && !hasEnded(target.event, nowMs)) {
-      const { event, exitName, km } = target;
-      const distanceM = Math.max(0, getDistanceAheadM(progress.position, km));
+    if (target?.direction === vehicle.position.direction && !hasEnded(target.event, nowMs)) {
+      const { event, exitName } = target;
+      const distanceM = Math.max(0, findDistanceAheadM(vehicle.position, target) ?? 0);
       alerts.push({ event, exitName, distanceM, initialDistanceM: pass.initialDistanceM });
     }
   }

@@ -1,10 +1,9 @@
-import type { RoadSegment, TrafficEvent } from '../../shared/api/types';
+import type { TrafficEvent } from '../../shared/api/types';
 import { isHazard } from '../events';
-import { findSegmentAt, getKmSign, type RoadPoint } from '../roadOrder';
-import { createPointIndex, type PointIndex } from './pointIndex';
-
-/** Operators give km to one decimal, so a closure from a junction can start just before it. */
-const JUNCTION_TOLERANCE_KM = 0.05;
+import { findCarriageway, type RoadNetwork } from '../road/network';
+import { findNetworkOffsetM, getSpanAt, JUNCTION_TOLERANCE_M } from '../road/offsets';
+import { createPointIndex, type PointIndex } from '../road/pointIndex';
+import { getStartPoint, type RoadPoint } from '../road/roadPoint';
 
 export interface DatedEvent {
   event: TrafficEvent;
@@ -20,25 +19,23 @@ export interface HazardTarget extends RoadPoint, DatedEvent {
 export interface HazardIndex {
   /** An event's targets in driving order. */
   byEventId: Map<string, HazardTarget[]>;
-  byKm: PointIndex<HazardTarget>;
+  byRoute: PointIndex<HazardTarget>;
 }
 
 /** A closure keeps its own start as a second target, for a driver who is beyond the exit. */
-function getTargets({ event, receivedAtMs }: DatedEvent, segments: RoadSegment[]): HazardTarget[] {
-  const { direction, startKm } = event;
-  const start: HazardTarget = { event, receivedAtMs, direction, km: startKm, exitName: null };
-  if (event.type !== 'closure') {
+function getTargets({ event, receivedAtMs }: DatedEvent, network: RoadNetwork): HazardTarget[] {
+  const start: HazardTarget = { event, receivedAtMs, ...getStartPoint(event), exitName: null };
+  const carriageway = findCarriageway(network, event);
+  const offsetM = findNetworkOffsetM(network, start);
+  if (event.type !== 'closure' || !carriageway || offsetM === undefined) {
     return [start];
   }
-  const km = startKm + JUNCTION_TOLERANCE_KM * getKmSign(segments, direction);
-  const segment = findSegmentAt(segments, { direction, km });
-  return segment
-    ? [{ ...start, km: segment.startKm, exitName: segment.fromJunction }, start]
-    : [start];
+  const { segment } = getSpanAt(carriageway, offsetM + JUNCTION_TOLERANCE_M);
+  return [{ ...start, km: segment.startKm, exitName: segment.fromJunction }, start];
 }
 
-export function createHazardIndex(events: DatedEvent[], segments: RoadSegment[]): HazardIndex {
+export function createHazardIndex(network: RoadNetwork, events: DatedEvent[]): HazardIndex {
   const hazards = events.filter(({ event }) => isHazard(event));
-  const byEventId = new Map(hazards.map(hazard => [hazard.event.id, getTargets(hazard, segments)]));
-  return { byEventId, byKm: createPointIndex([...byEventId.values()].flat()) };
+  const byEventId = new Map(hazards.map(hazard => [hazard.event.id, getTargets(hazard, network)]));
+  return { byEventId, byRoute: createPointIndex(network, [...byEventId.values()].flat()) };
 }

@@ -1,12 +1,13 @@
 import type { Checkpoint, RoadSegment } from '../../shared/api/types';
-import { getRoadIndex, type RoadIndex } from '../roadGeometry';
+import { locateCheckpoint } from '../checkpoints';
+import { getRoadNetwork, type RoadNetwork } from '../road/network';
 import { createZoneIndex, type ZoneIndex } from './averageSpeed';
-import { type CheckpointIndex, createCheckpointIndex } from './checkpointAlerts';
+import { type CheckpointIndex, createCheckpointIndex } from './checkpointIndex';
 import { createHazardIndex, type DatedEvent, type HazardIndex } from './hazardIndex';
 
 /** The server's data, indexed so that a fix costs about the same on a road of any length. */
 export interface RoadData {
-  roadIndex: RoadIndex;
+  network: RoadNetwork;
   checkpoints: CheckpointIndex;
   hazards: HazardIndex;
   zones: ZoneIndex;
@@ -19,10 +20,12 @@ interface RoadSources {
 }
 
 export function indexRoadData({ segments, checkpoints, events }: RoadSources): RoadData {
+  const network = getRoadNetwork(segments);
+  const locatedCheckpoints = checkpoints.map(checkpoint => locateCheckpoint(network, checkpoint));
   return {
-    roadIndex: getRoadIndex(segments),
-    checkpoints: createCheckpointIndex(checkpoints),
-    hazards: createHazardIndex(events, segments),
-    zones: createZoneIndex(checkpoints, segments),
+    network,
+    checkpoints: createCheckpointIndex(network, locatedCheckpoints),
+    hazards: createHazardIndex(network, events),
+    zones: createZoneIndex(network, locatedCheckpoints),
   };
 }

@@ -1,38 +1,40 @@
-import { METRES_PER_KM } from '../../shared/constants/units';
 import {
-  findDirection,
+  findCarriagewayMatch,
   findNearestRoadPoint,
   getDistanceBetweenM,
-  type RoadIndex,
   type RoadMatch,
-} from '../roadGeometry';
-import type { RoadPosition } from '../roadOrder';
+} from '../road/geometry';
+import type { RoadNetwork } from '../road/network';
+import type { RoadPosition } from '../road/position';
+import { getOppositeDirection } from '../road/roadPoint';
 import { isDrivingSpeed, type Sample } from './fixHistory';
+import { findPosition, type TrackedRoad } from './routeMatch';
 
-const MAX_ENTRY_DISTANCE_M = 40;
+export const MAX_ENTRY_DISTANCE_M = 40;
 /** The least share of the distance moved that must be along the road. */
 const MIN_ALONG_ROAD_RATIO = 0.7;
 /** Reaches an earlier fix that was on the other carriageway, or still on the ramp. */
 const COMPARISON_DISTANCE_M = 200;
 
 /** The road point of a sample that passes the on-road test. */
-export function findEntryMatch(index: RoadIndex, sample: Sample): RoadMatch | undefined {
+export function findEntryMatch(network: RoadNetwork, sample: Sample): RoadMatch | undefined {
   return isDrivingSpeed(sample.speedKmh)
-    ? findNearestRoadPoint(index, sample, MAX_ENTRY_DISTANCE_M)
+    ? findNearestRoadPoint(network, sample, MAX_ENTRY_DISTANCE_M)
     : undefined;
 }
 
 /** False for a car that crosses the road, on a bridge or a loop ramp, and for a stationary one. */
-export function isAlongRoad(from: Sample, to: Sample, kmChangeM: number): boolean {
+export function isAlongRoad(from: Sample, to: Sample, offsetChangeM: number): boolean {
   return (
-    kmChangeM !== 0 && Math.abs(kmChangeM) >= MIN_ALONG_ROAD_RATIO * getDistanceBetweenM(from, to)
+    offsetChangeM !== 0 &&
+    Math.abs(offsetChangeM) >= MIN_ALONG_ROAD_RATIO * getDistanceBetweenM(from, to)
   );
 }
 
-/** Both km values come from one carriageway, because the two can disagree at the same coordinates. */
-function getKmChangeM(index: RoadIndex, from: Sample, to: RoadMatch): number {
-  const origin = findNearestRoadPoint(index, from, COMPARISON_DISTANCE_M, to.direction);
-  return origin ? (to.km - origin.km) * METRES_PER_KM : 0;
+/** Both offsets are on the carriageway of `to`. It is negative against that one's direction. */
+function getOffsetChangeM(from: Sample, to: RoadMatch): number {
+  const origin = findCarriagewayMatch(to.carriageway, from, COMPARISON_DISTANCE_M);
+  return origin ? to.offsetM - origin.offsetM : 0;
 }
 
 interface EntrySamples {
@@ -47,22 +49,16 @@ interface EntrySamples {
  * movement gives no direction. `match` is the road point of `current`.
  */
 export function findEntryPosition(
-  index: RoadIndex,
+  road: TrackedRoad,
   { oldest, previous, current }: EntrySamples,
   match: RoadMatch,
 ): RoadPosition | undefined {
-  const changeM = getKmChangeM(index, previous, match);
+  const changeM = getOffsetChangeM(previous, match);
   // At low speed, noise can exceed one second of travel and point the wrong way.
-  const contradictsTrend = changeM * getKmChangeM(index, oldest, match) < 0;
+  const contradictsTrend = changeM * getOffsetChangeM(oldest, match) < 0;
   if (!isAlongRoad(previous, current, changeM) || contradictsTrend) {
     return undefined;
   }
-
-  const kmSign = changeM > 0 ? 1 : -1;
-  const direction = findDirection(index, kmSign);
-  if (!direction) {
-    return undefined;
-  }
-  const { km } = findNearestRoadPoint(index, current, COMPARISON_DISTANCE_M, direction) ?? match;
-  return { direction, kmSign, km, speedKmh: current.speedKmh };
+  const direction = changeM > 0 ? match.direction : getOppositeDirection(match.direction);
+  return findPosition(road, current, { direction, maxDistanceM: COMPARISON_DISTANCE_M });
 }

@@ -1,7 +1,13 @@
 import type { FixOptions } from '../../../dev/testing/factories';
-import { createOnRoadTracker, trackFixes } from '../../../dev/testing/trackingFactories';
+import {
+  createOnRoadTracker,
+  TEST_NETWORK,
+  trackFixes,
+} from '../../../dev/testing/trackingFactories';
 import { MINUTE_MS } from '../../shared/constants/units';
-import { expireTrip } from './tracker';
+import { refreshTracker } from './tracker';
+
+const ROAD = { network: TEST_NETWORK, preferredBranches: [] };
 
 function createFixes(kms: number[], options: FixOptions = {}): FixOptions[] {
   return kms.map(km => ({ ...options, km }));
@@ -66,8 +72,11 @@ describe('entering the road', () => {
     expect(trackFixes(createFixes(kms, { speedKmh: null })).trip).toBeNull();
   });
 
-  it('happens on the third fix of a receiver that reports no speed', () => {
-    expect(trackFixes(createFixes([10, 10.02, 10.04], { speedKmh: null })).trip).not.toBeNull();
+  it.each([
+    { kms: [10, 10.02, 10.04, 10.06, 10.08], expected: false },
+    { kms: [10, 10.03, 10.06, 10.09, 10.12, 10.15], expected: true },
+  ])('needs 100 m of travel on a receiver that reports no speed: $kms', ({ kms, expected }) => {
+    expect(trackFixes(createFixes(kms, { speedKmh: null })).trip !== null).toBe(expected);
   });
 
   it('does not take a direction from a step against the last seconds of travel', () => {
@@ -107,16 +116,16 @@ describe('on the road', () => {
     expect(trackFixes([{ lat: NaN }], tracker)).toEqual(tracker);
   });
 
-  it('keeps the furthest km through jitter', () => {
+  it('keeps the furthest offset through jitter', () => {
     const fixes = createFixes([10.01, 9.99, 10], { speedKmh: 0 });
 
-    expect(trackFixes(fixes, createOnRoadTracker()).trip?.furthestKm).toBeCloseTo(10.01, 3);
+    expect(trackFixes(fixes, createOnRoadTracker()).trip?.furthestOffsetM).toBeCloseTo(10_010, 0);
   });
 
-  it('discards a furthest km that an outlier set', () => {
-    const tracker = trackFixes(createFixes([10.6, 10.04, 10.06]), createOnRoadTracker());
+  it('discards a furthest offset that an outlier set', () => {
+    const tracker = trackFixes(createFixes([10.13, 10.04, 10.06]), createOnRoadTracker());
 
-    expect(tracker.trip?.furthestKm).toBeCloseTo(10.06, 3);
+    expect(tracker.trip?.furthestOffsetM).toBeCloseTo(10_060, 0);
   });
 });
 
@@ -149,7 +158,7 @@ describe('leaving the road', () => {
   ])('happens after 10 min without a fix: $ageMs ms', ({ ageMs, expected }) => {
     const tracker = createOnRoadTracker();
 
-    const { trip } = expireTrip(tracker, tracker.history.lastReceivedAtMs + ageMs);
+    const { trip } = refreshTracker(tracker, ROAD, tracker.history.lastReceivedAtMs + ageMs);
 
     expect(trip === null).toBe(expected);
   });
@@ -159,7 +168,7 @@ describe('reversing', () => {
   it('happens after 60 m backwards above 20 km/h', () => {
     const tracker = trackFixes(createFixes([9.98, 9.96, 9.939]), createOnRoadTracker());
 
-    expect(tracker.trip?.position).toMatchObject({ direction: 'E', kmSign: -1 });
+    expect(tracker.trip?.position).toMatchObject({ direction: 'E', route: { direction: 'E' } });
   });
 
   it.each<[string, FixOptions[]]>([

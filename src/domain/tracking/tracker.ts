@@ -1,67 +1,109 @@
-import { MINUTE_MS } from '../../shared/constants/units';
+import { HOUR_MS, MINUTE_MS } from '../../shared/constants/units';
 import type { Fix } from '../../shared/types/geo';
-import type { RoadIndex } from '../roadGeometry';
 import {
   EMPTY_FIX_HISTORY,
   type FixHistory,
-  isAccurate,
+  isDrivingSpeed,
+  isNearAveragePosition,
   isTrackStraight,
   recordFix,
   type Sample,
 } from './fixHistory';
 import { findEntryMatch, findEntryPosition } from './roadEntry';
-import { applyInaccurateFix, applySample, startTrip, type Trip } from './trip';
+import type { TrackedRoad } from './routeMatch';
+import { canResumeTrip, isParked } from './standstill';
+import { applySample, applyUnusableFix, startTrip, transferTrip, type Trip } from './trip';
 
-const TRIP_TIMEOUT_MS = 10 * MINUTE_MS;
+const FIX_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Ends the trip of a car that is parked too near to the carriageway to be told from a queue. */
+const STANDSTILL_TIMEOUT_MS = HOUR_MS;
 
 export interface Tracker {
   history: FixHistory;
   /** Off the road: the previous fix, if it passed the on-road test. */
   entryCandidate: Sample | null;
-  /** Null while the driver is off the road. */
+  /** Null while the driver is off the road, which includes being parked beside it. */
   trip: Trip | null;
+  /** Off the road: the trip, if it ended at a standstill, where multipath can be the cause. */
+  suspendedTrip: Trip | null;
 }
 
 export const INITIAL_TRACKER: Tracker = {
   history: EMPTY_FIX_HISTORY,
   entryCandidate: null,
   trip: null,
+  suspendedTrip: null,
 };
 
-/** Leaves the road when no usable fix has arrived for too long. */
-export function expireTrip(tracker: Tracker, nowMs: number): Tracker {
-  const hasExpired = tracker.trip && nowMs - tracker.trip.receivedAtMs >= TRIP_TIMEOUT_MS;
-  return hasExpired ? { ...tracker, trip: null } : tracker;
+function refreshTrip(trip: Trip | null, road: TrackedRoad, nowMs: number): Trip | null {
+  const isCurrent =
+    trip &&
+    nowMs - trip.receivedAtMs < FIX_TIMEOUT_MS &&
+    nowMs - trip.lastAdvance.atMs < STANDSTILL_TIMEOUT_MS;
+  return isCurrent ? transferTrip(trip, road) : null;
 }
 
-function trackOffRoad(tracker: Tracker, index: RoadIndex, current: Sample, nowMs: number): Tracker {
-  const { history, entryCandidate: previous } = tracker;
-  const match = findEntryMatch(index, current);
-  const isSpeedFromNoise = history.lastFix?.speedKmh === null && !isTrackStraight(history.samples);
-  if (!match || isSpeedFromNoise) {
-    return { history, entryCandidate: null, trip: null };
+/** Applies what changes without a fix: the timeouts, and a new version of the road. */
+export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: number): Tracker {
+  return {
+    ...tracker,
+    trip: refreshTrip(tracker.trip, road, nowMs),
+    suspendedTrip: refreshTrip(tracker.suspendedTrip, road, nowMs),
+  };
+}
+
+/** A null `trip` leaves the road. */
+function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): Tracker {
+  const isSuspended = !trip && previous && !isDrivingSpeed(previous.position.speedKmh);
+  return { history, entryCandidate: null, trip, suspendedTrip: isSuspended ? previous : null };
+}
+
+/** Drift and multipath around a stationary receiver can imply a driving speed. */
+function isSpeedUnreliable(history: FixHistory, sample: Sample): boolean {
+  const isDerived = history.lastFix?.speedKmh === null;
+  return isDerived && (isNearAveragePosition(history, sample) || !isTrackStraight(history.samples));
+}
+
+function trackOffRoad(
+  tracker: Tracker,
+  road: TrackedRoad,
+  current: Sample,
+  nowMs: number,
+): Tracker {
+  const { history, entryCandidate: previous, suspendedTrip } = tracker;
+  if (suspendedTrip && canResumeTrip(suspendedTrip, road.network, history, current)) {
+    return replaceTrip(tracker, applySample(suspendedTrip, road, current, nowMs));
+  }
+
+  const match = findEntryMatch(road.network, current);
+  if (!match || isSpeedUnreliable(history, current)) {
+    return { ...tracker, entryCandidate: null };
   }
   const oldest = history.samples[0] ?? current;
-  const position = previous && findEntryPosition(index, { oldest, previous, current }, match);
+  const position = previous && findEntryPosition(road, { oldest, previous, current }, match);
   return position
-    ? { history, entryCandidate: null, trip: startTrip(position, current, nowMs) }
-    : { history, entryCandidate: current, trip: null };
+    ? replaceTrip(tracker, startTrip(position, current, nowMs))
+    : { ...tracker, entryCandidate: current };
 }
 
 /** `nowMs` is the phone's time, which need not agree with the fix's timestamp. */
-export function trackFix(tracker: Tracker, index: RoadIndex, fix: Fix, nowMs: number): Tracker {
-  const history = recordFix(tracker.history, fix, nowMs);
-  const next = { ...expireTrip(tracker, nowMs), history };
-  if (history.lastFix === tracker.history.lastFix) {
+export function trackFix(tracker: Tracker, road: TrackedRoad, fix: Fix, nowMs: number): Tracker {
+  const record = recordFix(tracker.history, fix, nowMs);
+  const next = { ...refreshTracker(tracker, road, nowMs), history: record.history };
+  const { trip, history } = next;
+  if (record.status === 'ignored') {
     return next;
   }
-
-  const { trip } = next;
-  const sample = isAccurate(fix) ? history.samples[history.samples.length - 1] : undefined;
-  if (!sample) {
-    return { history, entryCandidate: null, trip: trip && applyInaccurateFix(trip, index, fix) };
+  if (record.status !== 'usable') {
+    return trip
+      ? replaceTrip(next, applyUnusableFix(trip, road.network, fix))
+      : { ...next, entryCandidate: null };
   }
-  return trip
-    ? { ...next, trip: applySample(trip, index, sample, nowMs) }
-    : trackOffRoad(next, index, sample, nowMs);
+
+  const { sample } = record;
+  if (!trip) {
+    return trackOffRoad(next, road, sample, nowMs);
+  }
+  const hasParked = isParked(road.network, history, sample);
+  return replaceTrip(next, hasParked ? null : applySample(trip, road, sample, nowMs));
 }

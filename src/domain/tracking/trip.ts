@@ -1,19 +1,19 @@
-import type { Coordinates, Fix } from '../../shared/types/geo';
-import {
-  findDirection,
-  findNearestRoadPoint,
-  type RoadIndex,
-  type RoadMatch,
-} from '../roadGeometry';
-import { getDistanceAheadM, type RoadPosition } from '../roadOrder';
+import type { Fix } from '../../shared/types/geo';
+import { findNearestRoadPoint } from '../road/geometry';
+import type { RoadNetwork } from '../road/network';
+import type { RoadPosition } from '../road/position';
+import { getOppositeDirection } from '../road/roadPoint';
 import { isDrivingSpeed, type Sample } from './fixHistory';
 import { findEntryMatch, isAlongRoad } from './roadEntry';
+import { findPosition, type TrackedRoad } from './routeMatch';
 
 const MAX_ON_ROAD_DISTANCE_M = 80;
 const EXIT_FIX_COUNT = 3;
 const REVERSAL_DISTANCE_M = 60;
 /** An outlier, and the return from one, also cover the reversal distance, but in fewer steps. */
 const MIN_REVERSAL_STEP_COUNT = 3;
+/** Further than drift, or a walk around the car, reaches. */
+const MIN_ADVANCE_M = 200;
 
 /** The steps backwards along the road, at driving speed, since the last step forwards. */
 interface BackwardRun {
@@ -30,7 +30,9 @@ export interface Trip {
   sample: Sample;
   /** The phone's time when that sample arrived. */
   receivedAtMs: number;
-  furthestKm: number;
+  furthestOffsetM: number;
+  /** Where and when, on the phone's clock, the vehicle last completed another `MIN_ADVANCE_M`. */
+  lastAdvance: { offsetM: number; atMs: number };
   backwardRun: BackwardRun;
   offRoadFixCount: number;
 }
@@ -40,22 +42,11 @@ export function startTrip(position: RoadPosition, sample: Sample, nowMs: number)
     position,
     sample,
     receivedAtMs: nowMs,
-    furthestKm: position.km,
+    furthestOffsetM: position.offsetM,
+    lastAdvance: { offsetM: position.offsetM, atMs: nowMs },
     backwardRun: NO_BACKWARD_RUN,
     offRoadFixCount: 0,
   };
-}
-
-/** Prefers the driver's own carriageway, even when the other is nearer. */
-function findMatch(
-  index: RoadIndex,
-  point: Coordinates,
-  { direction }: RoadPosition,
-): RoadMatch | undefined {
-  return (
-    findNearestRoadPoint(index, point, MAX_ON_ROAD_DISTANCE_M, direction) ??
-    findNearestRoadPoint(index, point, MAX_ON_ROAD_DISTANCE_M)
-  );
 }
 
 function countOffRoadFix(trip: Trip): Trip | null {
@@ -65,12 +56,12 @@ function countOffRoadFix(trip: Trip): Trip | null {
 
 function extendBackwardRun(
   trip: Trip,
-  index: RoadIndex,
+  network: RoadNetwork,
   sample: Sample,
   stepM: number,
 ): BackwardRun {
   const { backwardRun: run } = trip;
-  if (stepM > 0 || !findEntryMatch(index, sample)) {
+  if (stepM > 0 || !findEntryMatch(network, sample)) {
     return NO_BACKWARD_RUN;
   }
   return isAlongRoad(trip.sample, sample, stepM)
@@ -78,63 +69,75 @@ function extendBackwardRun(
     : run;
 }
 
-function getFurthestKm(trip: Trip, position: RoadPosition, stepM: number): number {
-  const behindFurthestM = getDistanceAheadM(position, trip.furthestKm);
-  // Driving forwards this far behind the furthest km shows that an outlier set it.
-  const wasOutlier =
-    behindFurthestM > REVERSAL_DISTANCE_M && stepM > 0 && isDrivingSpeed(position.speedKmh);
-  return behindFurthestM <= 0 || wasOutlier ? position.km : trip.furthestKm;
+function getFurthestOffsetM(
+  trip: Trip,
+  { offsetM, speedKmh }: RoadPosition,
+  stepM: number,
+): number {
+  const behindFurthestM = trip.furthestOffsetM - offsetM;
+  // Driving forwards this far behind the furthest offset shows that an outlier set it.
+  const wasOutlier = behindFurthestM > REVERSAL_DISTANCE_M && stepM > 0 && isDrivingSpeed(speedKmh);
+  return behindFurthestM <= 0 || wasOutlier ? offsetM : trip.furthestOffsetM;
 }
 
-function reverseTrip(
-  index: RoadIndex,
-  position: RoadPosition,
-  sample: Sample,
-  nowMs: number,
-): Trip | null {
-  const kmSign = position.kmSign === 1 ? -1 : 1;
-  const direction = findDirection(index, kmSign);
-  if (!direction) {
-    return null;
-  }
-  const reversed: RoadPosition = { ...position, direction, kmSign };
-  const { km } = findMatch(index, sample, reversed) ?? position;
-  return startTrip({ ...reversed, km }, sample, nowMs);
+function reverseTrip(trip: Trip, road: TrackedRoad, sample: Sample, nowMs: number): Trip | null {
+  const direction = getOppositeDirection(trip.position.direction);
+  const position = findPosition(road, sample, { direction, maxDistanceM: MAX_ON_ROAD_DISTANCE_M });
+  return position ? startTrip(position, sample, nowMs) : null;
 }
 
 /** Returns null when the driver has left the road. */
 export function applySample(
   trip: Trip,
-  index: RoadIndex,
+  road: TrackedRoad,
   sample: Sample,
   nowMs: number,
 ): Trip | null {
-  const match = findMatch(index, sample, trip.position);
-  if (!match) {
+  const position = findPosition(road, sample, {
+    direction: trip.position.direction,
+    maxDistanceM: MAX_ON_ROAD_DISTANCE_M,
+    previousRoutes: trip.position.possibleRoutes,
+  });
+  if (!position) {
     return countOffRoadFix(trip);
   }
 
-  const position = { ...trip.position, km: match.km, speedKmh: sample.speedKmh };
-  const stepM = getDistanceAheadM(trip.position, match.km);
-  const backwardRun = extendBackwardRun(trip, index, sample, stepM);
+  const { offsetM } = position;
+  const stepM = offsetM - trip.position.offsetM;
+  const backwardRun = extendBackwardRun(trip, road.network, sample, stepM);
   if (
     backwardRun.distanceM >= REVERSAL_DISTANCE_M &&
     backwardRun.stepCount >= MIN_REVERSAL_STEP_COUNT
   ) {
-    return reverseTrip(index, position, sample, nowMs);
+    return reverseTrip(trip, road, sample, nowMs);
   }
+  const hasAdvanced = Math.abs(offsetM - trip.lastAdvance.offsetM) >= MIN_ADVANCE_M;
   return {
     position,
     sample,
     receivedAtMs: nowMs,
-    furthestKm: getFurthestKm(trip, position, stepM),
+    furthestOffsetM: getFurthestOffsetM(trip, position, stepM),
+    lastAdvance: hasAdvanced ? { offsetM, atMs: nowMs } : trip.lastAdvance,
     backwardRun,
     offRoadFixCount: 0,
   };
 }
 
-/** An inaccurate fix moves nothing, and counts as off the road only when it cannot be on it. */
-export function applyInaccurateFix(trip: Trip, index: RoadIndex, fix: Fix): Trip | null {
-  const mayBeOnRoad = findNearestRoadPoint(index, fix, MAX_ON_ROAD_DISTANCE_M + fix.accuracyM);
+/** Such a fix moves nothing, and counts as off the road only when it cannot be on it. */
+export function applyUnusableFix(trip: Trip, network: RoadNetwork, fix: Fix): Trip | null {
+  const mayBeOnRoad = findNearestRoadPoint(network, fix, MAX_ON_ROAD_DISTANCE_M + fix.accuracyM);
   return mayBeOnRoad ? trip : countOffRoadFix(trip);
+}
+
+/** Moves the trip to `road` after the operator has published another one, with other offsets. */
+export function transferTrip(trip: Trip, road: TrackedRoad): Trip | null {
+  if (road.network.routes.includes(trip.position.route)) {
+    return trip;
+  }
+  const { direction } = trip.position;
+  const position = findPosition(road, trip.sample, {
+    direction,
+    maxDistanceM: MAX_ON_ROAD_DISTANCE_M,
+  });
+  return position ? startTrip(position, trip.sample, trip.receivedAtMs) : null;
 }

@@ -46,9 +46,9 @@ describe('in a tunnel', () => {
   });
 
   it('hides the overlay once the estimate expires', async () => {
-    const phone = await startAt(8.2);
+    const phone = await startAt(2.2);
 
-    await phone.advanceTime(61 * SECOND_MS);
+    await phone.advanceTime(301 * SECOND_MS);
 
     expect(getTones(phone)).toEqual(['checkpoint']);
     expect(getTracking(phone).signal).toBe('lost');

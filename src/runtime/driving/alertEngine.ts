@@ -2,16 +2,22 @@ import {
   type AlertEvaluation,
   dismissCheckpoint,
   dismissHazard,
-  EMPTY_ALERT_MEMORY,
+  INITIAL_RULE_STATE,
   evaluateAlerts,
 } from '../../domain/alerts/evaluateAlerts';
-import { getProgress, getProgressDelayMs, type Progress } from '../../domain/tracking/progress';
-import { expireTrip, INITIAL_TRACKER, trackFix } from '../../domain/tracking/tracker';
+import type { TrackedRoad } from '../../domain/tracking/routeMatch';
+import { INITIAL_TRACKER, refreshTracker, trackFix } from '../../domain/tracking/tracker';
+import {
+  getNextEstimateDelayMs,
+  getVehicleState,
+  type VehicleState,
+} from '../../domain/tracking/vehicleState';
 import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, getHazardAlertId } from './alertDelivery';
 import { getRoadData, subscribeToRoadData } from './cachedRoadData';
+import { getPreferredBranches, startRouteRecording } from './routePreference';
 
 export interface AlertEngine {
   handleFix: (fix: Fix) => void;
@@ -22,9 +28,9 @@ export interface AlertEngine {
   stop: () => void;
 }
 
-function getOpenAlertIds({ memory, hazardAlerts }: AlertEvaluation): string[] {
+function getOpenAlertIds({ ruleState, hazardAlerts }: AlertEvaluation): string[] {
   return [
-    ...memory.checkpointPasses.map(pass => getCheckpointAlertId(pass.checkpoint.id)),
+    ...ruleState.checkpointPasses.map(pass => getCheckpointAlertId(pass.checkpoint.id)),
     ...hazardAlerts.map(alert => getHazardAlertId(alert.event.id)),
   ];
 }
@@ -33,19 +39,24 @@ function getOpenAlertIds({ memory, hazardAlerts }: AlertEvaluation): string[] {
 export function startAlertEngine(store: AppStore, delivery: AlertDelivery): AlertEngine {
   let roadData = getRoadData(store);
   let tracker = INITIAL_TRACKER;
-  let memory = EMPTY_ALERT_MEMORY;
+  let ruleState = INITIAL_RULE_STATE;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function publishState(progress: Progress | null, evaluation: AlertEvaluation): void {
+  function getTrackedRoad(): TrackedRoad {
+    const { network } = roadData;
+    return { network, preferredBranches: getPreferredBranches(store, network) };
+  }
+
+  function publishState(vehicle: VehicleState | null, evaluation: AlertEvaluation): void {
     const { lastFix, lastReceivedAtMs } = tracker.history;
     store.tracking.setState({
       // The last fix outlives a reset of the tracker.
       ...(lastFix && { lastFix, lastFixReceivedAtMs: lastReceivedAtMs }),
-      position: progress?.position ?? null,
-      signal: progress?.signal ?? 'measured',
+      position: vehicle?.position ?? null,
+      signal: vehicle?.signal ?? 'measured',
       averageSpeedZone: evaluation.zone,
     });
-    const hasOverlay = store.session.getState().isForeground && progress?.signal !== 'lost';
+    const hasOverlay = store.session.getState().isForeground && vehicle?.signal !== 'lost';
     store.alerts.setState({
       checkpointAlert: hasOverlay ? evaluation.checkpointAlert : null,
       hazardAlert: hasOverlay ? (evaluation.hazardAlerts[0] ?? null) : null,
@@ -54,34 +65,34 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
 
   function runRules(): void {
     const nowMs = Date.now();
-    tracker = expireTrip(tracker, nowMs);
+    tracker = refreshTracker(tracker, getTrackedRoad(), nowMs);
     const { trip } = tracker;
     clearTimeout(timer);
-    timer = trip ? setTimeout(runRules, getProgressDelayMs(trip, nowMs)) : undefined;
+    timer = trip ? setTimeout(runRules, getNextEstimateDelayMs(trip, nowMs)) : undefined;
 
-    const progress = trip && getProgress(trip, roadData.roadIndex, nowMs);
+    const vehicle = trip && getVehicleState(trip, nowMs);
     const settings = store.settings.getState();
     const alertLog = store.alertLog.getState().entries;
-    const evaluation = evaluateAlerts(memory, {
+    const evaluation = evaluateAlerts(ruleState, {
       roadData,
-      progress,
+      vehicle,
       settings,
       alertLog,
       nowMs: nowMs + store.serverClock.getState().offsetMs,
     });
-    memory = evaluation.memory;
+    ruleState = evaluation.ruleState;
 
     if (evaluation.alertLog !== alertLog) {
       store.alertLog.setState({ entries: evaluation.alertLog });
     }
-    publishState(progress, evaluation);
+    publishState(vehicle, evaluation);
     evaluation.firedAlerts.forEach(alert => delivery.deliverAlert(alert));
     delivery.closeAlertsExcept(getOpenAlertIds(evaluation));
   }
 
   return {
     handleFix: fix => {
-      tracker = trackFix(tracker, roadData.roadIndex, fix, Date.now());
+      tracker = trackFix(tracker, getTrackedRoad(), fix, Date.now());
       runRules();
     },
     resetTracking: () => {
@@ -91,7 +102,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     dismissCheckpointAlert: () => {
       const { checkpointAlert } = store.alerts.getState();
       if (checkpointAlert) {
-        memory = dismissCheckpoint(memory, checkpointAlert.checkpoint.id);
+        ruleState = dismissCheckpoint(ruleState, checkpointAlert.checkpoint.id);
         delivery.closeAlert(getCheckpointAlertId(checkpointAlert.checkpoint.id));
         runRules();
       }
@@ -99,7 +110,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     dismissHazardAlert: () => {
       const { hazardAlert } = store.alerts.getState();
       if (hazardAlert) {
-        memory = dismissHazard(memory, hazardAlert.event.id);
+        ruleState = dismissHazard(ruleState, hazardAlert.event.id);
         runRules();
       }
     },
@@ -108,6 +119,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
         roadData = getRoadData(store);
         runRules();
       }),
+      startRouteRecording(store),
       store.settings.subscribe(runRules),
       store.session.subscribe((session, previous) => {
         if (session.isForeground !== previous.isForeground) {

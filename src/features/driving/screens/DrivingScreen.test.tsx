@@ -161,7 +161,7 @@ describe('without GPS', () => {
       },
     });
 
-    await app.skipTime(65 * SECOND_MS);
+    await app.skipTime(301 * SECOND_MS);
 
     expect(screen.queryByText(/\d km$/)).not.toBeOnTheScreen();
   });

@@ -2,10 +2,10 @@ import {
   createCamera,
   createCheckpoint,
   createEvent,
-  createRoadPosition,
   createStaticData,
   getIsoTime,
 } from '../../../../dev/testing/factories';
+import { createRoadPosition } from '../../../../dev/testing/trackingFactories';
 import { getSections } from '../../../domain/travelTimes';
 import { getUpcomingItems, getUpcomingSections } from './upcoming';
 

@@ -151,7 +151,7 @@ describe('on the road', () => {
     const app = await renderEvents();
     await app.drive({ fromKm: 0.9, toKm: 1 });
 
-    await app.skipTime(2 * MINUTE_MS);
+    await app.skipTime(6 * MINUTE_MS);
 
     expect(screen.getByText('Ahead of you')).toBeOnTheScreen();
     expect(screen.queryByText(/^[\d.]+ km$/)).toBeNull();

@@ -1,0 +1,88 @@
+import type { FixOptions } from '../../../dev/testing/factories';
+import {
+  createOnRoadTracker,
+  FORKED_TEST_NETWORK,
+  trackFixes,
+} from '../../../dev/testing/trackingFactories';
+import type { Tracker } from './tracker';
+
+function repeatFix(count: number, options: FixOptions): FixOptions[] {
+  return Array.from({ length: count }, () => options);
+}
+
+function stopAt(offsetM: number, secondCount: number): Tracker {
+  return trackFixes(repeatFix(secondCount, { offsetM, speedKmh: 0 }), createOnRoadTracker());
+}
+
+describe('a fix that implies an impossible speed', () => {
+  it.each([
+    { km: 10.13, expectedKm: 10.13 },
+    { km: 10.15, expectedKm: 10 },
+  ])('is one above 500 km/h: km $km after 1 s', ({ km, expectedKm }) => {
+    const tracker = trackFixes([{ km }], createOnRoadTracker());
+
+    expect(tracker.trip?.position.km).toBeCloseTo(expectedKm, 3);
+  });
+
+  it('does not become the last fix, which a rescue request sends', () => {
+    const tracker = createOnRoadTracker();
+
+    expect(trackFixes([{ km: 25 }], tracker).history.lastFix).toBe(tracker.history.lastFix);
+  });
+
+  it('does not affect the derived speed', () => {
+    const fixes = [10.02, 25, 10.06].map(km => ({ km, speedKmh: null }));
+
+    expect(trackFixes(fixes, createOnRoadTracker()).trip?.position.speedKmh).toBeCloseTo(72, 0);
+  });
+
+  it('is accepted as the fourth in a row', () => {
+    const fixes = [20, 20.02, 20.04, 20.06].map(km => ({ km }));
+
+    expect(trackFixes(fixes, createOnRoadTracker()).trip?.position.km).toBeCloseTo(20.06, 3);
+  });
+});
+
+describe('a standstill', () => {
+  it('on the carriageway is a queue, which stays on the road', () => {
+    expect(stopAt(10, 1_800).trip).not.toBeNull();
+  });
+
+  it('beside the carriageway is parking, which leaves the road', () => {
+    expect(stopAt(35, 60).trip).toBeNull();
+  });
+
+  it('leaves the road after an hour, even on the carriageway', () => {
+    expect(stopAt(10, 3_600).trip).toBeNull();
+  });
+
+  it('returns to the road after four seconds of multipath', () => {
+    const multipath = repeatFix(4, { offsetM: 110, speedKmh: 0 });
+
+    const tracker = trackFixes([...multipath, ...repeatFix(5, { speedKmh: 0 })], stopAt(0, 60));
+
+    expect(tracker.trip?.position.direction).toBe('W');
+  });
+
+  it('stays parked during a walk along the road', () => {
+    const walk = Array.from({ length: 200 }, (_, index) => ({
+      km: 10 + index / 1_000,
+      offsetM: 22,
+      speedKmh: 4,
+    }));
+
+    expect(trackFixes(walk, stopAt(35, 60)).trip).toBeNull();
+  });
+
+  it('ends when the car drives on', () => {
+    const fixes = [10.02, 10.04].map(km => ({ km, offsetM: 20 }));
+
+    expect(trackFixes(fixes, stopAt(35, 60)).trip).not.toBeNull();
+  });
+});
+
+it('keeps the position when the operator publishes another version of the road', () => {
+  const { trip } = trackFixes([{ km: 10.02 }], createOnRoadTracker(), FORKED_TEST_NETWORK);
+
+  expect(FORKED_TEST_NETWORK.routes).toContain(trip?.position.route);
+});
