@@ -472,8 +472,11 @@ paths:
   /rescue:
     post:
       operationId: requestRescue
-      description: Store a rescue request. A repeat of the same `id` gives 200, and
-        updates it if open.
+      description: |-
+        Store a rescue request. A repeat of the same `id` gives 200, and updates it if open.
+
+        A device has one current request. While it is open and under 5 hours old, a new `id`
+        continues it: the reply is 200, and the request goes by that `id` from then on.
       tags:
       - rescue
       requestBody:
@@ -493,6 +496,42 @@ paths:
                 $ref: '#/components/schemas/Rescue'
           description: ''
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rescue'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rescue/{id}/cancel:
+    post:
+      operationId: cancelRescue
+      description: Cancel this device's request. It can be repeated; a closed request
+        stays closed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rescue
+      security:
+      - deviceId: []
+      - {}
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -1315,14 +1354,35 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         status:
-          $ref: '#/components/schemas/ReportStatus'
+          allOf:
+          - $ref: '#/components/schemas/ReportStatus'
+          readOnly: true
         statusUpdatedAt:
           type: string
           format: date-time
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
         category:
-          $ref: '#/components/schemas/ReportCategory'
+          allOf:
+          - $ref: '#/components/schemas/ReportCategory'
+          readOnly: true
+        subtype:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/EventSubtype'
+          - $ref: '#/components/schemas/Null'
+        branch:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          maxLength: 100
         direction:
+          readOnly: true
           oneOf:
           - $ref: '#/components/schemas/Direction'
           - $ref: '#/components/schemas/Null'
@@ -1331,29 +1391,38 @@ components:
           - number
           - 'null'
           format: double
+          readOnly: true
         text:
           type: string
-        photoUrls:
-          type: array
-          items:
-            type: string
+          readOnly: true
         contactPhone:
           type:
           - string
           - 'null'
+          readOnly: true
         createdAt:
           type: string
           format: date-time
+          readOnly: true
+          title: Written at
+        photoUrls:
+          type: array
+          items:
+            type: string
+          readOnly: true
       required:
+      - branch
       - category
       - contactPhone
       - createdAt
       - direction
       - id
       - km
+      - number
       - photoUrls
       - status
       - statusUpdatedAt
+      - subtype
       - text
     ReportCategory:
       enum:
@@ -1371,6 +1440,15 @@ components:
           format: uuid
         category:
           $ref: '#/components/schemas/ReportCategory'
+        subtype:
+          oneOf:
+          - $ref: '#/components/schemas/EventSubtype'
+          - $ref: '#/components/schemas/Null'
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           oneOf:
           - $ref: '#/components/schemas/Direction'
@@ -1393,6 +1471,11 @@ components:
         createdAt:
           type: string
           format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          description: The phone's clock at this upload, which corrects `createdAt`
+            if it is wrong.
         photos:
           type: array
           items:
@@ -1417,11 +1500,15 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         status:
-          $ref: '#/components/schemas/ReportStatus'
+          allOf:
+          - $ref: '#/components/schemas/ReportStatus'
+          readOnly: true
         statusUpdatedAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - id
       - status
@@ -1434,29 +1521,49 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         status:
-          $ref: '#/components/schemas/RescueStatus'
+          allOf:
+          - $ref: '#/components/schemas/RescueStatus'
+          readOnly: true
         statusUpdatedAt:
           type: string
           format: date-time
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
         kind:
-          $ref: '#/components/schemas/RescueKind'
+          allOf:
+          - $ref: '#/components/schemas/RescueKind'
+          readOnly: true
+          title: Type
         lat:
           type:
           - number
           - 'null'
           format: double
+          readOnly: true
         lng:
           type:
           - number
           - 'null'
           format: double
+          readOnly: true
         accuracyM:
           type:
           - number
           - 'null'
           format: double
+          readOnly: true
+        branch:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          maxLength: 100
         direction:
+          readOnly: true
           oneOf:
           - $ref: '#/components/schemas/Direction'
           - $ref: '#/components/schemas/Null'
@@ -1465,15 +1572,19 @@ components:
           - number
           - 'null'
           format: double
+          readOnly: true
         phone:
           type:
           - string
           - 'null'
+          readOnly: true
         createdAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - accuracyM
+      - branch
       - createdAt
       - direction
       - id
@@ -1481,6 +1592,7 @@ components:
       - km
       - lat
       - lng
+      - number
       - phone
       - status
       - statusUpdatedAt
@@ -1498,7 +1610,9 @@ components:
           type: string
           format: uuid
         kind:
-          $ref: '#/components/schemas/RescueKind'
+          allOf:
+          - $ref: '#/components/schemas/RescueKind'
+          title: Type
         lat:
           type: number
           format: double
@@ -1515,6 +1629,11 @@ components:
           - 'null'
           format: double
           minimum: 0
+        branch:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
         direction:
           oneOf:
           - $ref: '#/components/schemas/Direction'
@@ -1541,6 +1660,7 @@ components:
       - acknowledged
       - dispatched
       - closed
+      - cancelled
       type: string
     RescueStatusUpdate:
       type: object
@@ -1548,11 +1668,15 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         status:
-          $ref: '#/components/schemas/RescueStatus'
+          allOf:
+          - $ref: '#/components/schemas/RescueStatus'
+          readOnly: true
         statusUpdatedAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - id
       - status

@@ -54,7 +54,8 @@ def flatten_messages(errors: object) -> list[str]:
         ]
     if isinstance(errors, list):
         return [message for item in errors for message in flatten_messages(item)]
-    return [str(errors)]
+    # A message can quote a lone surrogate from the input, which UTF-8 cannot encode.
+    return [str(errors).encode(errors="backslashreplace").decode()]
 
 
 def create_error_response(status: HTTPStatus, detail: str) -> JsonResponse:

@@ -29,6 +29,8 @@ class SubmissionAdmin(ReadOnlyAdmin):
 
     # The badge variant of each status.
     status_variants: ClassVar[Mapping[str, str]]
+    # The label of the button that sets each status.
+    button_labels: ClassVar[Mapping[str, str]]
 
     actions = None
     change_form_template = "desk/submission_detail.html"
@@ -97,8 +99,11 @@ class SubmissionAdmin(ReadOnlyAdmin):
     def show_buttons(self, submission: Submission) -> str:
         url_name = f"admin:{self.opts.model_name}_status"
         buttons = [
-            (reverse(url_name, args=[submission.pk, submission.status, status]), label)
-            for status, label in submission.get_desk_transitions().items()
+            (
+                reverse(url_name, args=[submission.pk, submission.status, status]),
+                self.button_labels[status],
+            )
+            for status in submission.get_desk_transitions()
         ]
         markup = format_html_join("", '<button formaction="{}">{}</button>', buttons)
         return format_html('<span class="status-buttons">{}</span>', markup)

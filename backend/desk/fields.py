@@ -10,7 +10,7 @@ from core.fields import NumberField
 MAX_KM = 2000
 
 # Includes the typographic dashes and invisible direction marks of a number pasted from Contacts.
-PHONE_SEPARATOR_PATTERN = re.compile(r"[\s.()\[\]\-\u2010-\u2015\u200e\u200f\u202a-\u202e]")
+PHONE_SEPARATOR_PATTERN = re.compile(r"[\s./()\[\]\-\u2010-\u2015\u200e\u200f\u202a-\u202e]")
 PHONE_NUMBER_PATTERN = re.compile(r"\+?[0-9]{6,15}")
 
 

@@ -1,33 +1,46 @@
+from datetime import timedelta
+
 from celery import current_app
 from django.conf import settings
 from django.db import transaction
 from django.template.loader import render_to_string
-from django.urls import reverse
+from django.utils import timezone, translation
+from django.utils.functional import Promise
 
-from desk.models import QueuedMail, Submission
+from desk.locations import LocationFormatter
+from desk.models import MailPriority, QueuedMail, Submission
 from desk.tasks import send_queued_mail
-from road.models import get_direction_choices
 
 
-def queue_desk_mail(submission: Submission, *, subject: str) -> None:
-    """Store a mail about `submission` in the current transaction, and send it after the commit.
+def queue_desk_mail(
+    submission: Submission,
+    *,
+    subject_format: Promise,
+    priority: MailPriority,
+    delay: timedelta = timedelta(),
+) -> None:
+    """Store a mail about `submission` in the current transaction, and send it after `delay`.
 
-    The body is the template `<app>/desk_mail.txt`. `subject` must contain no driver's text.
+    The body is the template `<app>/desk_mail.txt`. `subject_format` takes `number` and `title`.
     """
     if not settings.DESK_EMAILS:
         return
 
-    options = submission._meta
-    desk_path = reverse(
-        f"admin:{options.app_label}_{options.model_name}_change", args=[submission.pk]
-    )
-    context = {
-        "submission": submission,
-        "direction": dict(get_direction_choices()).get(submission.direction or ""),
-        "desk_url": settings.PUBLIC_URL + desk_path,
-    }
-    body = render_to_string(f"{options.app_label}/desk_mail.txt", context)
-    QueuedMail.objects.create(subject=subject, body=body)
+    with translation.override(settings.DESK_MAIL_LANGUAGE):
+        formatter = LocationFormatter()
+        context = {
+            "submission": submission,
+            "location": formatter.format_location(submission),
+            "section": formatter.format_section(submission),
+            "desk_url": settings.PUBLIC_URL + submission.get_absolute_url(),
+        }
+        QueuedMail.objects.create(
+            submission_id=submission.id,
+            subject=str(subject_format) % {"number": submission.number, "title": submission.title},
+            body=render_to_string(f"{submission._meta.app_label}/desk_mail.txt", context),
+            priority=priority,
+            due_at=timezone.now() + delay,
+        )
     transaction.on_commit(enqueue_mail_task, robust=True)
 
 

@@ -10,7 +10,7 @@ from rest_framework.exceptions import Throttled
 
 from core.errors import Conflict
 from desk.models import Submission
-from desk.serializers import StatusUpdateSerializer
+from desk.serializers import StatusEventSerializer
 from devices.realtime import emit_on_commit
 
 SubmissionT = TypeVar("SubmissionT", bound=Submission)
@@ -51,12 +51,17 @@ def get_or_create_submission(
     return submission, is_created
 
 
+def lock_submission(submission: Submission) -> None:
+    """Reload `submission`, and lock its row until the transaction ends."""
+    submission.refresh_from_db(from_queryset=type(submission)._default_manager.select_for_update())
+
+
 @transaction.atomic
 def change_status_from_desk(
     submission: Submission, *, expected_status: str, status: str, user: User
 ) -> None:
     """Set `status`, unless the submission has left `expected_status`, which `user` saw."""
-    submission.refresh_from_db(from_queryset=type(submission)._default_manager.select_for_update())
+    lock_submission(submission)
     if submission.status != expected_status or status not in submission.get_desk_transitions():
         raise StatusChangeError(f"Cannot change status from {submission.status} to {status}.")
     save_status(submission, status=status, user=user)
@@ -74,6 +79,6 @@ def save_status(submission: Submission, *, status: str, user: User | None) -> No
     )
     emit_on_commit(
         submission.STATUS_EVENT,
-        StatusUpdateSerializer(submission).data,
+        StatusEventSerializer(submission).data,
         room=str(submission.device_id),
     )

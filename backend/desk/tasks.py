@@ -1,38 +1,53 @@
+import logging
 from datetime import timedelta
+from uuid import UUID
 
 from celery import shared_task
 from django.conf import settings
-from django.core.mail import send_mail
+from django.core.mail import get_connection, send_mail
 from django.db import transaction
-from django.db.models import F
 from django.utils import timezone
 
+from core.locks import try_acquire_lock
 from desk.models import QueuedMail, Submission
+
+logger = logging.getLogger(__name__)
 
 
 @shared_task
 def send_queued_mail() -> None:
-    """Send the queued mail, and stop at the first failure; Celery beat runs the task again.
+    """Send the mail that is due, by priority and then by age. Celery beat repeats the task.
 
-    Mail that has failed least goes first, so that a rejected message blocks no other.
+    An unreachable mail server ends the run. A rejected message is left for the next run.
     """
-    queue = QueuedMail.objects.order_by("failure_count", "id")
-    for mail_id in queue.values_list("id", flat=True):
-        try:
-            send_and_delete_mail(mail_id)
-        except Exception:
-            queue.filter(id=mail_id).update(failure_count=F("failure_count") + 1)
-            raise
+    rejected_submission_ids: set[UUID] = set()
+    while send_next_mail(rejected_submission_ids):
+        pass
 
 
 @transaction.atomic
-def send_and_delete_mail(mail_id: int) -> None:
-    mail = QueuedMail.objects.select_for_update(skip_locked=True).filter(id=mail_id).first()
-    if mail is None:
-        # Another worker has it.
-        return
-    send_mail(mail.subject, mail.body, from_email=None, recipient_list=settings.DESK_EMAILS)
-    mail.delete()
+def send_next_mail(rejected_submission_ids: set[UUID]) -> bool:
+    """Return whether there was a mail to send. A rejection adds to `rejected_submission_ids`."""
+    # One sender at a time, so that mail leaves in order.
+    if not try_acquire_lock("desk-mail"):
+        return False
+    queue = QueuedMail.objects.exclude(submission_id__in=rejected_submission_ids)
+    due_mail = queue.filter(due_at__lte=timezone.now()).order_by("priority", "id").first()
+    if due_mail is None:
+        return False
+
+    submission_mail = queue.filter(submission_id=due_mail.submission_id)
+    mail = submission_mail.latest("id")
+    with get_connection() as connection:
+        try:
+            send_mail(mail.subject, mail.body, None, settings.DESK_EMAILS, connection=connection)
+        except Exception:
+            # Each mail backend has its own exception types.
+            logger.exception("The mail server did not accept queued mail %s", mail.id)
+            rejected_submission_ids.add(mail.submission_id)
+        else:
+            submission_mail.filter(id__lte=mail.id).delete()
+    return True
 
 
 @shared_task

@@ -41,6 +41,11 @@ class ReportAdmin(SubmissionAdmin):
         ReportStatus.CLOSED: "muted",
         ReportStatus.WITHDRAWN: "muted",
     }
+    button_labels = {
+        ReportStatus.RECEIVED: "Mark received",
+        ReportStatus.IN_PROGRESS: "Start work",
+        ReportStatus.CLOSED: "Close",
+    }
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).prefetch_related("photos")

@@ -1,64 +1,87 @@
 from django.db import models
 from django.urls import reverse
+from django.utils import timezone
+from django.utils.translation import gettext, pgettext_lazy
+from django.utils.translation import gettext_lazy as _
 
-from desk.models import StatusChange, Submission
+from desk.models import Note, StatusChange, Submission, build_next_number
+from reports.storage import delete_photo_file
+from traffic.models import EventSubtype
+
+PHOTO_DIRECTORY = "reports"
 
 
 class ReportCategory(models.TextChoices):
-    HAZARD = "hazard"
-    DAMAGE = "damage"
-    DEBRIS = "debris"
-    SIGNAGE = "signage"
-    OTHER = "other"
+    HAZARD = "hazard", _("Hazard")
+    DAMAGE = "damage", _("Damage")
+    DEBRIS = "debris", _("Debris")
+    SIGNAGE = "signage", _("Signage")
+    OTHER = "other", _("Other")
 
 
 class ReportStatus(models.TextChoices):
-    PENDING = "pending"
-    RECEIVED = "received"
-    IN_PROGRESS = "in_progress", "In progress"
-    CLOSED = "closed"
-    WITHDRAWN = "withdrawn"
+    PENDING = "pending", pgettext_lazy("submission", "New")
+    RECEIVED = "received", pgettext_lazy("submission", "Received")
+    IN_PROGRESS = "in_progress", pgettext_lazy("submission", "In progress")
+    CLOSED = "closed", pgettext_lazy("submission", "Closed")
+    WITHDRAWN = "withdrawn", pgettext_lazy("submission", "Withdrawn")
 
 
 class Report(Submission):
     STATUS_EVENT = "report:status"
     DESK_TRANSITIONS = {
-        ReportStatus.PENDING: {
-            ReportStatus.RECEIVED: "Mark received",
-            ReportStatus.IN_PROGRESS: "Start work",
-            ReportStatus.CLOSED: "Close",
-        },
-        ReportStatus.RECEIVED: {
-            ReportStatus.IN_PROGRESS: "Start work",
-            ReportStatus.CLOSED: "Close",
-        },
-        ReportStatus.IN_PROGRESS: {ReportStatus.CLOSED: "Close"},
+        ReportStatus.PENDING: [
+            ReportStatus.RECEIVED,
+            ReportStatus.IN_PROGRESS,
+            ReportStatus.CLOSED,
+        ],
+        ReportStatus.RECEIVED: [ReportStatus.IN_PROGRESS, ReportStatus.CLOSED],
+        ReportStatus.IN_PROGRESS: [ReportStatus.CLOSED],
     }
     CLOSED_STATUSES = [ReportStatus.CLOSED, ReportStatus.WITHDRAWN]
 
-    category = models.CharField(max_length=16, choices=ReportCategory)
-    text = models.TextField()
+    number = models.PositiveIntegerField(
+        db_default=build_next_number("report_number"), db_index=True
+    )
+    category = models.CharField(_("category"), max_length=16, choices=ReportCategory)
+    subtype = models.CharField(max_length=20, choices=EventSubtype, null=True, blank=True)
+    text = models.TextField(_("text"))
     contact_phone = models.CharField(max_length=16, null=True, blank=True)
     # When the driver wrote it, which is before `received_at` if the phone was offline.
-    created_at = models.DateTimeField("written at")
-    status = models.CharField(max_length=16, choices=ReportStatus, default=ReportStatus.PENDING)
+    created_at = models.DateTimeField(_("written at"))
+    status = models.CharField(
+        max_length=16, choices=ReportStatus, default=ReportStatus.PENDING, db_index=True
+    )
+
+    class Meta:
+        verbose_name = _("report")
+        verbose_name_plural = _("reports")
 
     def __str__(self) -> str:
-        return f"{self.get_category_display()} report"
+        return gettext("Report #%(number)s") % {"number": self.number}
+
+    @property
+    def title(self) -> str:
+        return self.get_subtype_display() or self.get_category_display()
+
+    @property
+    def is_wrong_way_driver(self) -> bool:
+        return self.subtype == EventSubtype.WRONG_WAY_DRIVER
 
     def get_photo_urls(self) -> list[str]:
         return [photo.get_absolute_url() for photo in self.photos.all()]
 
     def erase_personal_data(self) -> None:
         for photo in self.photos.all():
-            photo.file.delete(save=False)
+            delete_photo_file(photo.file.name)
             photo.delete()
         self.contact_phone = None
+        self.text = ""
         super().erase_personal_data()
 
 
 def get_photo_path(photo: "ReportPhoto", filename: str) -> str:
-    return f"reports/{photo.report_id}-{photo.index}.jpg"
+    return f"{PHOTO_DIRECTORY}/{photo.report_id}-{photo.index}.jpg"
 
 
 class ReportPhoto(models.Model):
@@ -82,3 +105,20 @@ class ReportPhoto(models.Model):
 
 class ReportStatusChange(StatusChange):
     report = models.ForeignKey(Report, on_delete=models.CASCADE, related_name="status_changes")
+
+
+class ReportNote(Note):
+    report = models.ForeignKey(Report, on_delete=models.CASCADE, related_name="notes")
+
+
+class AddressUsage(models.Model):
+    """One report from a network address, kept for the rate limit's window only."""
+
+    address_digest = models.CharField(max_length=64, db_index=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return self.address_digest

@@ -7,16 +7,28 @@ from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 from core.fields import PreciseTimestampField
+from core.serializers import CamelCaseModelSerializer
 from desk.fields import KmField, PhoneNumberField
-from desk.serializers import StatusUpdateSerializer
-from reports.models import Report, ReportCategory, ReportStatus
+from desk.serializers import STATUS_FIELDS, SubmissionSerializer
+from reports.models import Report
 from reports.photos import sanitize_photo
-from road.models import Direction
+from road.fields import BranchField
 
 MIN_TEXT_LENGTH = 10
 MAX_TEXT_LENGTH = 1000
 MAX_PHOTO_COUNT = 3
 MAX_REPORT_AGE = timedelta(days=365)
+
+DETAIL_FIELDS = [
+    "category",
+    "subtype",
+    "branch",
+    "direction",
+    "km",
+    "text",
+    "contactPhone",
+    "createdAt",
+]
 
 
 class MultilineTextField(serializers.CharField):
@@ -28,48 +40,63 @@ class MultilineTextField(serializers.CharField):
 
 # drf-spectacular appends "Request" to the component name.
 @extend_schema_serializer(component_name="Report")
-class ReportRequestSerializer(serializers.Serializer[Report]):
+class ReportRequestSerializer(CamelCaseModelSerializer):
+    # Declared without the model's uniqueness validator: a repeated id is a retry.
     id = serializers.UUIDField()
-    category = serializers.ChoiceField(ReportCategory.choices)
-    direction = serializers.ChoiceField(Direction.choices, required=False, allow_null=True)
+    branch = BranchField(required=False)
     km = KmField(required=False, allow_null=True)
     text = MultilineTextField(min_length=MIN_TEXT_LENGTH, max_length=MAX_TEXT_LENGTH)
     contactPhone = PhoneNumberField(
         source="contact_phone", required=False, allow_null=True, allow_blank=True
     )
     createdAt = PreciseTimestampField(source="created_at", required=False)
+    sentAt = PreciseTimestampField(
+        source="sent_at",
+        required=False,
+        help_text="The phone's clock at this upload, which corrects `createdAt` if it is wrong.",
+    )
     photos = serializers.ListField(
         child=serializers.FileField(), max_length=MAX_PHOTO_COUNT, required=False
     )
+
+    class Meta:
+        model = Report
+        fields = ["id", *DETAIL_FIELDS, "sentAt", "photos"]
+        extra_kwargs = {"direction": {"allow_blank": False}, "subtype": {"allow_blank": False}}
 
     def validate_photos(self, uploads: list[File]) -> list[bytes]:
         return [sanitize_photo(upload) for upload in uploads]
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        sent_at = attrs.pop("sent_at", None)
         return {
             **attrs,
             "contact_phone": attrs.get("contact_phone") or None,
-            "created_at": get_plausible_time(attrs.get("created_at")),
+            "created_at": get_written_time(attrs.get("created_at"), sent_at),
         }
 
 
-def get_plausible_time(phone_time: datetime | None) -> datetime:
-    """Return `phone_time`, or the current time if it is absent or the phone's clock is wrong."""
+def get_written_time(created_at: datetime | None, sent_at: datetime | None) -> datetime:
+    """Convert `created_at` from the phone's clock. An absent or implausible time becomes now."""
     now = timezone.now()
-    if phone_time and now - MAX_REPORT_AGE <= phone_time <= now:
-        return phone_time
-    return now
+    if created_at is None:
+        return now
+    age = (sent_at or now) - created_at
+    return now - age if timedelta() <= age <= MAX_REPORT_AGE else now
 
 
-class ReportStatusUpdateSerializer(StatusUpdateSerializer):
-    status = serializers.ChoiceField(ReportStatus.choices)
+class ReportStatusUpdateSerializer(SubmissionSerializer):
+    class Meta:
+        model = Report
+        fields = STATUS_FIELDS
 
 
-class ReportSerializer(ReportStatusUpdateSerializer):
-    category = serializers.ChoiceField(ReportCategory.choices)
-    direction = serializers.ChoiceField(Direction.choices, allow_null=True)
-    km = serializers.FloatField(allow_null=True)
-    text = serializers.CharField()
-    photoUrls = serializers.ListField(source="get_photo_urls", child=serializers.CharField())
-    contactPhone = serializers.CharField(source="contact_phone", allow_null=True)
-    createdAt = PreciseTimestampField(source="created_at")
+class ReportSerializer(SubmissionSerializer):
+    branch = BranchField(read_only=True)
+    photoUrls = serializers.ListField(
+        source="get_photo_urls", child=serializers.CharField(), read_only=True
+    )
+
+    class Meta:
+        model = Report
+        fields = [*STATUS_FIELDS, "number", *DETAIL_FIELDS, "photoUrls"]

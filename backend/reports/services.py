@@ -1,20 +1,40 @@
+import logging
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
+from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
 from django.conf import settings
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
+from django.utils.translation import gettext_lazy as _
+from rest_framework.exceptions import APIException
 
 from desk.mail import queue_desk_mail
-from desk.services import get_or_create_submission, save_status
-from reports.models import Report, ReportPhoto, ReportStatus
+from desk.models import MailPriority
+from desk.services import get_or_create_submission, lock_submission, save_status
+from reports.address_limit import count_report_from
+from reports.models import Report, ReportPhoto, ReportStatus, get_photo_path
+from reports.storage import delete_photo_file, has_space_for_photos
+
+logger = logging.getLogger(__name__)
+
+
+class StorageUnavailable(APIException):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    default_detail = "Photos cannot be stored. Retry later."
 
 
 @transaction.atomic
 def create_report(
-    *, report_id: UUID, device_id: UUID, fields: Mapping[str, Any], photos: Sequence[bytes]
+    *,
+    report_id: UUID,
+    device_id: UUID,
+    address: str,
+    fields: Mapping[str, Any],
+    photos: Sequence[bytes],
 ) -> tuple[Report, bool]:
     """Return the report and whether it is new. A repeat of `report_id` changes nothing."""
     report, is_created = get_or_create_submission(
@@ -24,19 +44,33 @@ def create_report(
         fields=fields,
         max_per_hour=settings.MAX_REPORTS_PER_HOUR,
     )
-    if is_created:
-        queue_desk_mail(report, subject=f"New report: {report.get_category_display()}")
+    if not is_created:
+        return report, False
+
+    count_report_from(address)
+    queue_desk_mail(
+        report,
+        subject_format=_("New report #%(number)s: %(title)s"),
+        priority=MailPriority.URGENT if report.is_wrong_way_driver else MailPriority.NORMAL,
+    )
+    try:
         save_photos(report, photos)
-    return report, is_created
+    except OSError as error:
+        logger.error("Cannot store the photos of report %s: %s", report.number, error)
+        raise StorageUnavailable from error
+    return report, True
 
 
 def save_photos(report: Report, photos: Sequence[bytes]) -> None:
-    """Save every photo, or leave no file: storage does not roll back with the transaction."""
+    """Save every photo, or raise OSError and leave no file, not even a partial one."""
+    if photos and not has_space_for_photos():
+        raise OSError(f"Less than MIN_FREE_DISK_MB ({settings.MIN_FREE_DISK_MB}) is free.")
     with ExitStack() as cleanup:
         for index, content in enumerate(photos):
             photo = ReportPhoto(report=report, index=index)
-            photo.file.save("photo.jpg", ContentFile(content), save=False)
-            cleanup.callback(photo.file.delete, save=False)
+            name = default_storage.get_available_name(get_photo_path(photo, "photo.jpg"))
+            cleanup.callback(delete_photo_file, name)
+            photo.file = default_storage.save(name, ContentFile(content))
             photo.save()
         cleanup.pop_all()
 
@@ -44,6 +78,6 @@ def save_photos(report: Report, photos: Sequence[bytes]) -> None:
 @transaction.atomic
 def withdraw_report(report: Report) -> None:
     """Reload `report`, and withdraw it if it is still pending."""
-    report.refresh_from_db(from_queryset=Report.objects.select_for_update())
+    lock_submission(report)
     if report.status == ReportStatus.PENDING:
         save_status(report, status=ReportStatus.WITHDRAWN, user=None)

@@ -1,9 +1,12 @@
 from django.urls import path
 
-from reports.views import ReportCreateView, ReportPhotoView, ReportWithdrawView
+from core.routers import ApiRouter
+from reports.views import ReportPhotoView, ReportViewSet
+
+router = ApiRouter()
+router.register("reports", ReportViewSet)
 
 urlpatterns = [
-    path("reports", ReportCreateView.as_view()),
-    path("reports/<uuid:pk>/withdraw", ReportWithdrawView.as_view()),
+    *router.urls,
     path("reports/<uuid:pk>/photos/<int:index>", ReportPhotoView.as_view(), name="report-photo"),
 ]

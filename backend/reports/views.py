@@ -6,13 +6,15 @@ from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.authentication import SessionAuthentication
+from rest_framework.decorators import action
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
+from rest_framework.viewsets import GenericViewSet
 
 from core.negotiation import IgnoreAcceptNegotiation
-from devices.authentication import DeviceAuthentication, DeviceView, get_device_id
+from devices.authentication import DeviceAuthentication, get_device_id
 from reports.models import Report, ReportPhoto, ReportStatus
 from reports.serializers import (
     ReportRequestSerializer,
@@ -22,15 +24,19 @@ from reports.serializers import (
 from reports.services import create_report, withdraw_report
 
 
-class ReportCreateView(DeviceView):
+class ReportViewSet(GenericViewSet):
+    authentication_classes = [DeviceAuthentication]
+    lookup_value_converter = "uuid"
     parser_classes = [MultiPartParser]
+    queryset = Report.objects.all()
+    serializer_class = ReportSerializer
 
     @extend_schema(
         operation_id="createReport",
         request=ReportRequestSerializer,
         responses={200: ReportSerializer, 201: ReportSerializer},
     )
-    def post(self, request: Request) -> Response:
+    def create(self, request: Request) -> Response:
         """Store a report. A repeat of the same `id` by the same device gives 200."""
         serializer = ReportRequestSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
@@ -39,25 +45,28 @@ class ReportCreateView(DeviceView):
         photos = fields.pop("photos", [])
 
         report, is_created = create_report(
-            report_id=report_id, device_id=get_device_id(request), fields=fields, photos=photos
+            report_id=report_id,
+            device_id=get_device_id(request),
+            address=request.META.get("REMOTE_ADDR", ""),
+            fields=fields,
+            photos=photos,
         )
         status = HTTPStatus.CREATED if is_created else HTTPStatus.OK
-        return Response(ReportSerializer(report).data, status=status)
+        return Response(self.get_serializer(report).data, status=status)
 
-
-class ReportWithdrawView(DeviceView):
     @extend_schema(
         operation_id="withdrawReport",
         request=None,
         responses={200: ReportSerializer, 409: ReportStatusUpdateSerializer},
     )
-    def post(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"])
+    def withdraw(self, request: Request, pk: UUID) -> Response:
         """Withdraw a pending report. Once the desk has taken it, 409 gives its current status."""
         report = get_object_or_404(Report, pk=pk, device_id=get_device_id(request))
         withdraw_report(report)
         if report.status != ReportStatus.WITHDRAWN:
             return Response(ReportStatusUpdateSerializer(report).data, status=HTTPStatus.CONFLICT)
-        return Response(ReportSerializer(report).data)
+        return Response(self.get_serializer(report).data)
 
 
 class ReportPhotoView(APIView):

@@ -26,6 +26,12 @@ class RescueAdmin(SubmissionAdmin):
         RescueStatus.ACKNOWLEDGED: "warning",
         RescueStatus.DISPATCHED: "success",
         RescueStatus.CLOSED: "muted",
+        RescueStatus.CANCELLED: "muted",
+    }
+    button_labels = {
+        RescueStatus.ACKNOWLEDGED: "Acknowledge",
+        RescueStatus.DISPATCHED: "Dispatch",
+        RescueStatus.CLOSED: "Close",
     }
 
     def get_ordering(self, request: HttpRequest) -> list[Any]:

@@ -1,39 +1,52 @@
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from core.fields import NumberField, PreciseTimestampField
+from core.serializers import CamelCaseModelSerializer
 from desk.fields import KmField, PhoneNumberField
-from desk.serializers import StatusUpdateSerializer
-from rescue.models import Rescue, RescueKind, RescueStatus
+from desk.serializers import STATUS_FIELDS, SubmissionSerializer
+from rescue.models import Rescue
+from road.fields import BranchField
 from road.geometry import MAX_LATITUDE, MAX_LONGITUDE
-from road.models import Direction
+
+DETAIL_FIELDS = ["kind", "lat", "lng", "accuracyM", "branch", "direction", "km", "phone"]
+
+
+def build_coordinate_options(limit: int) -> dict[str, object]:
+    return {"required": True, "allow_null": False, "min_value": -limit, "max_value": limit}
 
 
 # drf-spectacular appends "Request" to the component name.
 @extend_schema_serializer(component_name="Rescue")
-class RescueRequestSerializer(serializers.Serializer[Rescue]):
+class RescueRequestSerializer(CamelCaseModelSerializer):
+    # Declared without the model's uniqueness validator: a repeated id is a retry or a correction.
     id = serializers.UUIDField()
-    kind = serializers.ChoiceField(RescueKind.choices)
-    lat = NumberField(min_value=-MAX_LATITUDE, max_value=MAX_LATITUDE)
-    lng = NumberField(min_value=-MAX_LONGITUDE, max_value=MAX_LONGITUDE)
-    accuracyM = NumberField(source="accuracy_m", min_value=0, required=False, allow_null=True)
-    direction = serializers.ChoiceField(Direction.choices, required=False, allow_null=True)
+    branch = BranchField(required=False)
     km = KmField(required=False, allow_null=True)
     phone = PhoneNumberField()
 
+    class Meta:
+        model = Rescue
+        fields = ["id", *DETAIL_FIELDS]
+        extra_kwargs = {
+            "lat": build_coordinate_options(MAX_LATITUDE),
+            "lng": build_coordinate_options(MAX_LONGITUDE),
+            "accuracyM": {"min_value": 0},
+            "direction": {"allow_blank": False},
+        }
 
-class RescueStatusUpdateSerializer(StatusUpdateSerializer):
-    status = serializers.ChoiceField(RescueStatus.choices)
+
+class RescueStatusUpdateSerializer(SubmissionSerializer):
+    class Meta:
+        model = Rescue
+        fields = STATUS_FIELDS
 
 
-class RescueSerializer(RescueStatusUpdateSerializer):
+class RescueSerializer(SubmissionSerializer):
     """`lat`, `lng` and `phone` are null only after the retention period has erased them."""
 
-    kind = serializers.ChoiceField(RescueKind.choices)
-    lat = serializers.FloatField(allow_null=True)
-    lng = serializers.FloatField(allow_null=True)
-    accuracyM = serializers.FloatField(source="accuracy_m", allow_null=True)
-    direction = serializers.ChoiceField(Direction.choices, allow_null=True)
-    km = serializers.FloatField(allow_null=True)
-    phone = serializers.CharField(allow_null=True)
-    createdAt = PreciseTimestampField(source="received_at")
+    branch = BranchField(read_only=True)
+
+    class Meta:
+        model = Rescue
+        fields = [*STATUS_FIELDS, "number", *DETAIL_FIELDS, "createdAt"]
+        extra_kwargs = {"createdAt": {"source": "received_at"}}

@@ -1,5 +1,7 @@
-from django.urls import path
+from core.routers import ApiRouter
+from rescue.views import RescueViewSet
 
-from rescue.views import RescueView
+router = ApiRouter()
+router.register("rescue", RescueViewSet)
 
-urlpatterns = [path("rescue", RescueView.as_view())]
+urlpatterns = router.urls

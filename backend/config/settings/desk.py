@@ -16,3 +16,10 @@ AXES_RESET_ON_SUCCESS = True
 
 # Days after closing until a report's or rescue request's personal data is erased. None disables it.
 RETENTION_DAYS = env.int("RETENTION_DAYS", default=None)
+
+DESK_MAIL_LANGUAGE = env.str("DESK_MAIL_LANGUAGE", default="en-gb")
+
+# Room for several hundred drivers behind one mobile carrier's address.
+MAX_REPORTS_PER_ADDRESS_PER_DAY = env.int("MAX_REPORTS_PER_ADDRESS_PER_DAY", default=1000)
+# Below this much free space in MEDIA_ROOT, a report with photos gets 503.
+MIN_FREE_DISK_MB = env.int("MIN_FREE_DISK_MB", default=500)

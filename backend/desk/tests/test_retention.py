@@ -1,6 +1,9 @@
 from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
+from django.core.files.storage import FileSystemStorage
 from django.utils import timezone
 from pytest_django.asserts import assertContains
 
@@ -8,8 +11,9 @@ from desk.models import QueuedMail
 from desk.tasks import erase_expired_data
 from reports.models import Report
 from reports.tests.factories import ReportFactory, ReportPhotoFactory
-from rescue.models import Rescue
+from rescue.models import Rescue, RescueCorrection
 from rescue.tests.factories import RescueFactory
+from rescue.tests.helpers import post_rescue
 
 pytestmark = pytest.mark.django_db
 
@@ -56,6 +60,43 @@ def test_closed_report_loses_its_phone_number_position_and_photos(
     assert list(media_root.rglob("*.jpg")) == []
 
 
+def test_report_text_is_erased(run_retention):
+    ReportFactory(status="closed", text="Call Anna on 000 0000000.")
+
+    run_retention(elapsed_days=30.1)
+
+    assert Report.objects.get().text == ""
+
+
+@pytest.mark.parametrize("factory", [RescueFactory, ReportFactory])
+def test_notes_are_erased(run_retention, desk_user, factory):
+    submission = factory(status="closed")
+    submission.notes.create(text="The driver is called Anna.", author=desk_user)
+
+    run_retention(elapsed_days=30.1)
+
+    assert not submission.notes.exists()
+
+
+def test_values_that_a_correction_replaced_are_erased(run_retention, device_client):
+    rescue_id = post_rescue(device_client).json()["id"]
+    post_rescue(device_client, id=rescue_id, phone="+390000000009")
+    device_client.post(f"/rescue/{rescue_id}/cancel")
+
+    run_retention(elapsed_days=30.1)
+
+    assert not RescueCorrection.objects.exists()
+
+
+def test_undeletable_photo_does_not_stop_retention(run_retention):
+    ReportPhotoFactory.create_batch(2, report__status="closed")
+
+    with patch.object(FileSystemStorage, "delete", side_effect=PermissionError):
+        run_retention(elapsed_days=30.1)
+
+    assert not Report.objects.filter(erased_at=None).exists()
+
+
 def test_data_is_kept_within_the_period(run_retention):
     RescueFactory(status="closed")
 
@@ -75,7 +116,9 @@ def test_open_submissions_are_kept(run_retention):
 
 
 def test_unsent_mail_expires_too(run_retention):
-    QueuedMail.objects.create(subject="RESCUE REQUEST: Breakdown", body="Phone: +390000000002")
+    QueuedMail.objects.create(
+        submission_id=uuid4(), subject="RESCUE REQUEST: Breakdown", body="Phone: +390000000002"
+    )
 
     run_retention(elapsed_days=30.1)
 
