@@ -1355,6 +1355,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        number:
+          type: integer
+          readOnly: true
         status:
           allOf:
           - $ref: '#/components/schemas/ReportStatus'
@@ -1362,9 +1365,6 @@ components:
         statusUpdatedAt:
           type: string
           format: date-time
-          readOnly: true
-        number:
-          type: integer
           readOnly: true
         category:
           allOf:
@@ -1501,6 +1501,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        number:
+          type: integer
+          readOnly: true
         status:
           allOf:
           - $ref: '#/components/schemas/ReportStatus'
@@ -1511,6 +1514,7 @@ components:
           readOnly: true
       required:
       - id
+      - number
       - status
       - statusUpdatedAt
     Rescue:
@@ -1522,6 +1526,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        number:
+          type: integer
+          readOnly: true
         status:
           allOf:
           - $ref: '#/components/schemas/RescueStatus'
@@ -1529,9 +1536,6 @@ components:
         statusUpdatedAt:
           type: string
           format: date-time
-          readOnly: true
-        number:
-          type: integer
           readOnly: true
         kind:
           allOf:
@@ -1669,6 +1673,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        number:
+          type: integer
+          readOnly: true
         status:
           allOf:
           - $ref: '#/components/schemas/RescueStatus'
@@ -1679,6 +1686,7 @@ components:
           readOnly: true
       required:
       - id
+      - number
       - status
       - statusUpdatedAt
     Road:

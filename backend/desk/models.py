@@ -136,6 +136,7 @@ class QueuedMail(models.Model):
     priority = models.PositiveSmallIntegerField(choices=MailPriority, default=MailPriority.NORMAL)
     created_at = models.DateTimeField(default=timezone.now)
     due_at = models.DateTimeField(default=timezone.now)
+    failure_count = models.PositiveIntegerField(default=0)
 
     def __str__(self) -> str:
         return self.subject

@@ -5,13 +5,14 @@ from core.fields import PreciseTimestampField
 from core.serializers import ReadOnlyModelSerializer
 from desk.models import Submission
 
-STATUS_FIELDS = ["id", "status", "statusUpdatedAt"]
+STATUS_FIELDS = ["id", "number", "status", "statusUpdatedAt"]
 
 
 class StatusEventSerializer(serializers.Serializer[Submission]):
     """The payload of `report:status` and `rescue:status`."""
 
     id = serializers.UUIDField(source="client_id")
+    number = serializers.IntegerField()
     status = serializers.CharField()
     statusUpdatedAt = PreciseTimestampField(source="status_updated_at")
 

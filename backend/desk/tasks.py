@@ -43,7 +43,9 @@ def send_next_mail(rejected_submission_ids: set[UUID]) -> bool:
             send_mail(mail.subject, mail.body, None, settings.DESK_EMAILS, connection=connection)
         except Exception:
             # Each mail backend has its own exception types.
-            logger.exception("The mail server did not accept queued mail %s", mail.id)
+            mail.failure_count += 1
+            mail.save(update_fields=["failure_count"])
+            logger.exception("Attempt %s to send mail %s failed", mail.failure_count, mail.id)
             rejected_submission_ids.add(mail.submission_id)
         else:
             submission_mail.filter(id__lte=mail.id).delete()

@@ -7,7 +7,7 @@ from django.utils.html import format_html, format_html_join
 from django.utils.text import Truncator
 
 from core.formatting import format_phone_link
-from desk.admin import SubmissionAdmin
+from desk.submission_admin import SubmissionAdmin
 from reports.models import Report, ReportStatus
 
 EXCERPT_LENGTH = 90

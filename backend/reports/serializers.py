@@ -99,4 +99,4 @@ class ReportSerializer(SubmissionSerializer):
 
     class Meta:
         model = Report
-        fields = [*STATUS_FIELDS, "number", *DETAIL_FIELDS, "photoUrls"]
+        fields = [*STATUS_FIELDS, *DETAIL_FIELDS, "photoUrls"]

@@ -9,7 +9,7 @@ from django.utils import timezone
 from django.utils.html import format_html
 
 from core.formatting import format_phone_link
-from desk.admin import SubmissionAdmin
+from desk.submission_admin import SubmissionAdmin
 from rescue.models import Rescue, RescueStatus
 
 COLUMNS = ("show_status", "kind", "show_age", "show_location", "show_position", "show_phone")

@@ -48,5 +48,5 @@ class RescueSerializer(SubmissionSerializer):
 
     class Meta:
         model = Rescue
-        fields = [*STATUS_FIELDS, "number", *DETAIL_FIELDS, "createdAt"]
+        fields = [*STATUS_FIELDS, *DETAIL_FIELDS, "createdAt"]
         extra_kwargs = {"createdAt": {"source": "received_at"}}

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from decimal import Decimal
 from typing import Any
 
 from django import forms
@@ -7,16 +8,20 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
+from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_age_badge, format_time_window_badge
-from road.admin_base import DirectionAdmin, DirectionFilter, RoadDataAdmin
+from road.admin_base import DirectionAdmin, DirectionFilter, RoadDataAdmin, get_past_end_warnings
 from road.forms import MobileCheckpointForm
 from road.models import Checkpoint, CheckpointKind, FuelPrice, Source, generate_desk_id, lock_road
 from road.signals import road_changed
 
 # The age at which the app notes that a price may be outdated.
 FUEL_PRICE_STALE_AFTER = timedelta(days=7)
+# A price outside this range is more likely a misplaced comma.
+USUAL_FUEL_PRICE_MIN_EUR = Decimal("0.5")
+USUAL_FUEL_PRICE_MAX_EUR = Decimal("3.5")
 
 
 @admin.register(Checkpoint)
@@ -41,6 +46,9 @@ class CheckpointAdmin(DirectionAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
         return _is_desk_owned(obj) and super().has_delete_permission(request, obj)
+
+    def get_warnings(self, form: forms.ModelForm) -> dict[str, str]:
+        return get_past_end_warnings(form, "active_to")
 
     def get_changeform_initial_data(self, request: HttpRequest) -> dict[str, Any]:
         return {"active_from": timezone.now()}
@@ -83,6 +91,11 @@ class FuelPriceAdmin(RoadDataAdmin):
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
     ordering = ["service_area__branch", "service_area__km", "service_area", "fuel"]
+
+    def get_warnings(self, form: forms.ModelForm) -> dict[str, str]:
+        if USUAL_FUEL_PRICE_MIN_EUR <= form.instance.eur_per_litre <= USUAL_FUEL_PRICE_MAX_EUR:
+            return {}
+        return {"eur_per_litre": gettext("This price is far from the usual ones.")}
 
     def save_model(
         self, request: HttpRequest, obj: FuelPrice, form: forms.ModelForm, change: bool

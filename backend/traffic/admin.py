@@ -7,7 +7,7 @@ from django.http import HttpRequest
 from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_badge, format_time_window_badge
-from road.admin_base import DirectionAdmin, DirectionFilter
+from road.admin_base import DirectionAdmin, DirectionFilter, get_past_end_warnings
 from road.models import Source, generate_desk_id
 from traffic import services
 from traffic.forms import NewTrafficEventForm, TrafficEventForm
@@ -36,6 +36,9 @@ class TrafficEventAdmin(DirectionAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: TrafficEvent | None = None) -> bool:
         """Events are cleared instead: the next snapshot would restore a deleted one."""
         return False
+
+    def get_warnings(self, form: forms.ModelForm) -> dict[str, str]:
+        return get_past_end_warnings(form, "ends_at")
 
     def get_form(
         self,

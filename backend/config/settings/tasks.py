@@ -30,7 +30,6 @@ _INTERVAL_SECONDS_BY_TASK = {
     "traffic.tasks.purge_past_events": RETENTION_INTERVAL_SECONDS,
     "reports.tasks.delete_expired_address_usage": RETENTION_INTERVAL_SECONDS,
     "reports.tasks.delete_orphan_photos": RETENTION_INTERVAL_SECONDS,
-    "traffic.tasks.broadcast_scheduled_alerts": ROAD_ALERT_INTERVAL_SECONDS,
 }
 
 # Each run expires when the next is due, so that a worker outage leaves no backlog.

@@ -181,5 +181,5 @@ def test_released_token_still_removes_its_checkpoints(publish):
     assert "mobile-1" not in [item["id"] for item in read_json("/static")["checkpoints"]]
 
 
-def test_new_rescue_request_is_accepted(phone):
-    assert phone.post("/rescue", create_rescue_body(), format="json").status_code == 201
+def test_new_rescue_request_is_accepted(device_client):
+    assert device_client.post("/rescue", create_rescue_body(), format="json").status_code == 201

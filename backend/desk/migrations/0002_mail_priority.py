@@ -12,10 +12,6 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
-        migrations.RemoveField(
-            model_name="queuedmail",
-            name="failure_count",
-        ),
         migrations.AddField(
             model_name="queuedmail",
             name="due_at",

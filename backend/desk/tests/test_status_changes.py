@@ -38,7 +38,12 @@ def test_change_is_emitted_to_the_devices_room(
     updated_at = submission.status_updated_at.isoformat().replace("+00:00", "Z")
     emit.assert_called_once_with(
         event,
-        {"id": str(submission.id), "status": status, "statusUpdatedAt": updated_at},
+        {
+            "id": str(submission.id),
+            "number": submission.number,
+            "status": status,
+            "statusUpdatedAt": updated_at,
+        },
         room=str(submission.device_id),
     )
 

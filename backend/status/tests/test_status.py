@@ -14,10 +14,20 @@ def test_status_lists_the_devices_submissions(device_client, device_id):
 
     assert response.json() == {
         "reports": [
-            {"id": str(report.id), "status": "received", "statusUpdatedAt": "2027-01-10T12:00:00Z"}
+            {
+                "id": str(report.id),
+                "number": report.number,
+                "status": "received",
+                "statusUpdatedAt": "2027-01-10T12:00:00Z",
+            }
         ],
         "rescues": [
-            {"id": str(rescue.id), "status": "closed", "statusUpdatedAt": "2027-01-10T12:00:00Z"}
+            {
+                "id": str(rescue.id),
+                "number": rescue.number,
+                "status": "closed",
+                "statusUpdatedAt": "2027-01-10T12:00:00Z",
+            }
         ],
     }
 

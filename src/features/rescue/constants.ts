@@ -23,5 +23,6 @@ export const PHASE_APPEARANCES: Record<RescuePhase, { icon: IconName; color: str
   acknowledged: { icon: 'headset', color: colors.success },
   dispatched: { icon: 'tow-truck', color: colors.success },
   unknown: { icon: 'help-circle-outline', color: colors.warning },
+  cancelled: { icon: 'close-circle-outline', color: colors.textSecondary },
   closed: { icon: 'check-circle-outline', color: colors.textSecondary },
 };

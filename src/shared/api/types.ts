@@ -29,14 +29,23 @@ export type SpeedState = Schemas['SpeedState'];
 export type Trend = Schemas['Trend'];
 export type Forecast = WithUnknown<Schemas['Forecast'], 'icon'>;
 export type ForecastIcon = Schemas['ForecastIcon'];
-export type Report = Schemas['Report'];
+/** A server of release 1.0.0 omits `Keys`. */
+type WithOptional<Reply, Keys extends keyof Reply> = Omit<Reply, Keys> & Partial<Pick<Reply, Keys>>;
+
+export type Report = WithOptional<Schemas['Report'], 'number' | 'branch' | 'subtype'>;
 export type ReportRequest = Schemas['ReportRequest'];
 export type ReportCategory = Schemas['ReportCategory'];
 export type ReportStatus = Schemas['ReportStatus'];
-export type ReportStatusUpdate = WithUnknown<Schemas['ReportStatusUpdate'], 'status'>;
-export type Rescue = Schemas['Rescue'];
+export type ReportStatusUpdate = WithUnknown<
+  WithOptional<Schemas['ReportStatusUpdate'], 'number'>,
+  'status'
+>;
+export type Rescue = WithOptional<Schemas['Rescue'], 'number' | 'branch'>;
 export type RescueRequest = Schemas['RescueRequest'];
 export type RescueKind = Schemas['RescueKind'];
 export type RescueStatus = Schemas['RescueStatus'];
-export type RescueStatusUpdate = WithUnknown<Schemas['RescueStatusUpdate'], 'status'>;
+export type RescueStatusUpdate = WithUnknown<
+  WithOptional<Schemas['RescueStatusUpdate'], 'number'>,
+  'status'
+>;
 export type DeviceStatus = { reports: ReportStatusUpdate[]; rescues: RescueStatusUpdate[] };

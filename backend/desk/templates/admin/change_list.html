@@ -2,3 +2,8 @@
 
 {% block title %}{{ opts.verbose_name_plural|capfirst }} | {{ site_title }}{% endblock %}
 {% block content_title %}<h1>{{ opts.verbose_name_plural|capfirst }}</h1>{% endblock %}
+
+{% block result_list %}
+  {{ block.super }}
+  {% for form in cl.formset %}{{ form.render_state }}{% endfor %}
+{% endblock %}

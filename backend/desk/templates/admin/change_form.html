@@ -1,0 +1,3 @@
+{% extends "admin/change_form.html" %}
+
+{% block form_top %}{{ adminform.form.render_state }}{% endblock %}
