@@ -8,7 +8,9 @@ from django.core.asgi import get_asgi_application
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from config.file_limit import raise_file_limit
 from config.startup import load_lazy_modules, shorten_garbage_collections, shorten_thread_switches
+from devices.admission import SocketLimitMiddleware
 from devices.sockets import create_socket_server
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -26,7 +28,10 @@ async def limit_request_body(scope: Scope, receive: Receive, send: Send) -> None
     await RequestBodyLimitMiddleware(django_application, max_bytes)(scope, receive, send)
 
 
-application = socketio.ASGIApp(create_socket_server(), limit_request_body)
+# Sockets may take half of the open files. The rest is for requests and database connections.
+application = SocketLimitMiddleware(
+    socketio.ASGIApp(create_socket_server(), limit_request_body), max_count=raise_file_limit() // 2
+)
 
 load_lazy_modules()
 shorten_garbage_collections()

@@ -6,8 +6,7 @@ DATABASE_TIMEOUT_SECONDS = env.int("DATABASE_TIMEOUT_SECONDS", default=5)
 DATABASES = {
     "default": {
         **env.db_url("DATABASE_URL"),
-        # Makes the pool replace connections that broke while PostgreSQL was unreachable.
-        "CONN_HEALTH_CHECKS": True,
+        "ENGINE": "core.postgresql",
     }
 }
 DATABASES["default"]["OPTIONS"] = {

@@ -57,41 +57,43 @@ def run_process(command, **options):
 
 
 @contextmanager
-def run_procfile_entry(name, log_path, **environment):
-    lines = (DEPLOY_DIRECTORY / "Procfile").read_text().splitlines()
-    command = dict(line.split(": ", 1) for line in lines)[name]
+def run_procfile_entry(name, log_path, *, arguments="", shell_prefix="", **environment):
+    """`shell_prefix` is a shell command that runs first, such as `ulimit -n 64;`."""
+    command = f"{shell_prefix} exec '{DEPLOY_DIRECTORY}/start' {name} {arguments}"
     environment = create_environment(MEDIA_ROOT=str(log_path.parent / "media"), **environment)
-    options = {"cwd": BACKEND_DIRECTORY, "env": environment, "stderr": subprocess.STDOUT}
-    with (
-        log_path.open("w") as log,
-        run_process(["sh", "-c", f"exec {command}"], stdout=log, **options),
-    ):
+    options = {"env": environment, "stderr": subprocess.STDOUT}
+    with log_path.open("w") as log, run_process(["sh", "-c", command], stdout=log, **options):
         yield
 
 
 @contextmanager
-def run_web_process(log_path, *, worker_count=1, **environment):
-    """Run uvicorn, and yield its URL."""
+def run_web_process(log_path, *, name="web", worker_count=1, **options):
+    """Run the Procfile's `web` or `rescue`, and yield its URL."""
     port = find_free_port()
-    environment = {"PORT": str(port), "WEB_CONCURRENCY": str(worker_count), **environment}
-    with run_procfile_entry("web", log_path, **environment):
+    arguments = f"--port {port} --workers {worker_count} --log-level info"
+    with run_procfile_entry(name, log_path, arguments=arguments, **options):
         wait_until(lambda: log_path.read_text().count("startup complete") == worker_count)
         wait_until(lambda: is_listening(port))
         yield f"http://127.0.0.1:{port}"
 
 
 @contextmanager
-def run_nginx(upstream_url, *, access_log_path=os.devnull):
-    """Run deploy/nginx/nginx.conf in front of `upstream_url`, and yield its URL."""
+def run_nginx(web_url, *, rescue_url=None, log_directory=None):
+    """Run deploy/nginx/, without TLS, and yield its URL. Without `rescue_url`, `rescue` is down."""
     port = find_free_port()
+    rescue_port = urlsplit(rescue_url).port if rescue_url else find_free_port()
     with TemporaryDirectory() as directory_name:
         directory = Path(directory_name)
         # Started by root, nginx runs its workers as another user.
         directory.chmod(0o755)
-        (directory / "access.log").symlink_to(access_log_path)
-        config_path = shutil.copy(DEPLOY_DIRECTORY / "nginx/nginx.conf", directory)
+        for path in (DEPLOY_DIRECTORY / "nginx").iterdir():
+            text = path.read_text().replace(":8000", f":{urlsplit(web_url).port}")
+            (directory / path.name).write_text(text.replace(":8001", f":{rescue_port}"))
         (directory / "listen.conf").write_text(f"listen 127.0.0.1:{port};")
-        (directory / "upstream.conf").write_text(f"server {urlsplit(upstream_url).netloc};")
-        with run_process([NGINX_PATH, "-p", directory, "-c", config_path, "-g", "daemon off;"]):
+        command = [NGINX_PATH, "-p", directory, "-c", directory / "nginx.conf", "-g", "daemon off;"]
+        with run_process(command):
             wait_until(lambda: is_listening(port))
             yield f"http://127.0.0.1:{port}"
+        if log_directory:
+            for path in directory.glob("*.log"):
+                shutil.copy(path, log_directory)

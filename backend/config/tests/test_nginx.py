@@ -3,11 +3,14 @@ from uuid import uuid4
 
 import pytest
 
+from cameras.services import hide_camera
+from cameras.tests.factories import CameraFactory, create_frame
 from config.tests.processes import requires_nginx, run_nginx
 from config.tests.sockets import connect_device, get_statuses
 from core.tests.helpers import wait_until
 from core.tests.images import create_image_file
 from reports.tests.factories import ReportFactory, create_report_body
+from rescue.tests.factories import create_rescue_body
 
 pytestmark = [requires_nginx, pytest.mark.xdist_group("deployment")]
 
@@ -30,7 +33,7 @@ def test_status_change_reaches_sockets_on_every_worker(nginx_url, http_client, d
 
 
 def test_public_read_is_served_from_the_cache(server_url, http_client, tmp_path):
-    with run_nginx(server_url, access_log_path=tmp_path / "access.log") as nginx_url:
+    with run_nginx(server_url, log_directory=tmp_path) as nginx_url:
         for _ in range(20):
             http_client.get(f"{nginx_url}/events")
 
@@ -63,6 +66,20 @@ def test_photo_is_not_shared_between_devices(nginx_url, http_client):
     other_response = http_client.get(photo_url, headers={"X-Device-Id": str(uuid4())})
 
     assert (own_response.status_code, other_response.status_code) == (200, 404)
+
+
+def test_hidden_camera_leaves_the_cache(nginx_url, http_client, settings, server_log_path):
+    settings.MEDIA_ROOT = server_log_path.parent / "media"
+    frame = create_frame(CameraFactory())
+    http_client.get(nginx_url + frame.thumb_url).raise_for_status()
+
+    hide_camera(frame.camera)
+
+    wait_until(lambda: http_client.get(nginx_url + frame.thumb_url).status_code == 404)
+
+
+def test_web_process_stores_a_rescue_request_while_rescue_is_down(nginx_url, http_client):
+    assert http_client.post(f"{nginx_url}/rescue", json=create_rescue_body()).status_code == 201
 
 
 def test_body_over_2_mb_gives_a_json_413(nginx_url, http_client):

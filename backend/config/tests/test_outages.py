@@ -1,5 +1,6 @@
 """PostgreSQL and Redis fail behind loopback proxies, under one server that never restarts."""
 
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from urllib.parse import urlsplit
 
@@ -18,6 +19,7 @@ from rescue.tests.factories import create_rescue_body
 
 pytestmark = pytest.mark.xdist_group("outages")
 
+POOL_SIZE = 4
 OUTAGES = [TcpProxy.drop_connections, TcpProxy.suspend_forwarding]
 
 
@@ -47,6 +49,7 @@ def redis_proxy():
 @pytest.fixture(scope="module")
 def proxied_environment(django_db_setup, database_proxy, redis_proxy):
     return {
+        "DATABASE_POOL_SIZE": str(POOL_SIZE),
         "DATABASE_TIMEOUT_SECONDS": "2",
         "DATABASE_URL": get_proxied_url("DATABASE_URL", database_proxy),
         "REDIS_URL": get_proxied_url("REDIS_URL", redis_proxy),
@@ -151,6 +154,20 @@ def test_retry_after_a_database_outage_is_stored_once(client, database_proxy, st
     wait_until(lambda: client.post("/rescue", json=body).is_success)
 
     assert Rescue.objects.count() == 1
+
+
+def test_first_request_after_a_database_restart_succeeds(client, database_proxy):
+    def fill_pool():
+        with ThreadPoolExecutor(POOL_SIZE * 2) as executor:
+            list(executor.map(client.get, ["/status"] * POOL_SIZE * 2))
+        # The proxy lists both ends of each connection.
+        return len(database_proxy.connections) >= POOL_SIZE * 2
+
+    wait_until(fill_pool)
+    database_proxy.drop_connections()
+    database_proxy.restore_service()
+
+    assert client.post("/rescue", json=create_rescue_body()).status_code == 201
 
 
 def test_mail_worker_resumes_after_both_outages(
