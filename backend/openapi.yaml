@@ -239,8 +239,8 @@ paths:
   /health:
     get:
       operationId: getHealth
-      description: 503 without the database. Without Redis the API still works, so
-        the status is 200.
+      description: 503 without the database. After any other failure the API still
+        works, so it is 200.
       tags:
       - health
       security:
@@ -1334,18 +1334,38 @@ components:
     Health:
       type: object
       properties:
+        ok:
+          type: boolean
+          description: Whether every check passes. Alert on this field.
         database:
           type: boolean
         redis:
           type: boolean
+        worker:
+          type: boolean
+          description: Periodic tasks ran within 90 s.
+        mail:
+          type: boolean
+          description: Its worker runs, and no mail is 3 min overdue.
+        storage:
+          type: boolean
+          description: MEDIA_ROOT is writable and has free space.
+        feed:
+          type: boolean
+          description: No source of a feed section is stale.
         feedAgeSeconds:
           type:
           - integer
           - 'null'
       required:
       - database
+      - feed
       - feedAgeSeconds
+      - mail
+      - ok
       - redis
+      - storage
+      - worker
     'Null':
       type: 'null'
     Report:

@@ -3,6 +3,7 @@ from typing import NamedTuple
 from PIL import Image, ImageOps
 
 from core.digests import compute_digest
+from core.image_slots import reserve_image_slot
 from core.images import InvalidImageError, decode_image, encode_image
 
 SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -27,6 +28,7 @@ class EncodedPicture(NamedTuple):
     high_jpeg: bytes
 
 
+@reserve_image_slot()
 def encode_picture(content: bytes) -> EncodedPicture:
     """Encode an image file in both qualities, or raise InvalidImageError."""
     image = decode_image(content, formats=SOURCE_FORMATS, max_pixels=SOURCE_MAX_PIXELS)

@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("rescue.urls")),
     path("", include("status.urls")),
     path("", include("feed.urls")),
+    path("", include("health.urls")),
 ]
 
 handler400 = "core.errors.handle_bad_request"

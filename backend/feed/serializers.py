@@ -25,9 +25,3 @@ class StaticDataSerializer(serializers.Serializer):
     checkpoints = CheckpointSerializer(many=True)
     cameras = CameraSerializer(many=True)
     serviceAreas = ServiceAreaSerializer(many=True)
-
-
-class HealthSerializer(serializers.Serializer):
-    database = serializers.BooleanField()
-    redis = serializers.BooleanField()
-    feedAgeSeconds = serializers.IntegerField(allow_null=True)

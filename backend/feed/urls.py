@@ -12,6 +12,5 @@ router.register(
 urlpatterns = [
     path("feed/version", views.FeedVersionView.as_view()),
     path("static", views.StaticDataView.as_view()),
-    path("health", views.HealthView.as_view()),
     *router.urls,
 ]

@@ -1,17 +1,13 @@
-from http import HTTPStatus
-
 from django.http import HttpResponseBase
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.digests import compute_json_digest
 from core.public_reads import get_cached_response
 from feed.freshness import list_stale_sections
-from feed.health import check_health
-from feed.serializers import FeedVersionSerializer, HealthSerializer, StaticDataSerializer
+from feed.serializers import FeedVersionSerializer, StaticDataSerializer
 from feed.static_data import build_static_data
 from traffic.models import TrafficEvent
 from traffic.serializers import TrafficEventSerializer
@@ -40,16 +36,3 @@ class StaticDataView(APIView):
     def get(self, request: Request) -> HttpResponseBase:
         """The data that a phone caches until the feed version changes."""
         return get_cached_response(request, build_static_data)
-
-
-class HealthView(APIView):
-    @extend_schema(
-        operation_id="getHealth", responses={200: HealthSerializer, 503: HealthSerializer}
-    )
-    def get(self, request: Request) -> Response:
-        """503 without the database. Without Redis the API still works, so the status is 200."""
-        health = check_health()
-        status_code = HTTPStatus.OK if health["database"] else HTTPStatus.SERVICE_UNAVAILABLE
-        return Response(
-            HealthSerializer(health).data, status_code, headers={"Cache-Control": "no-store"}
-        )

@@ -11,7 +11,7 @@ from core.serializers import CamelCaseModelSerializer
 from desk.fields import KmField, PhoneNumberField
 from desk.serializers import STATUS_FIELDS, SubmissionSerializer
 from reports.models import Report
-from reports.photos import sanitize_photo
+from reports.photos import sanitize_photos
 from road.fields import BranchField
 
 MIN_TEXT_LENGTH = 10
@@ -65,7 +65,7 @@ class ReportRequestSerializer(CamelCaseModelSerializer):
         extra_kwargs = {"direction": {"allow_blank": False}, "subtype": {"allow_blank": False}}
 
     def validate_photos(self, uploads: list[File]) -> list[bytes]:
-        return [sanitize_photo(upload) for upload in uploads]
+        return sanitize_photos(uploads)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         sent_at = attrs.pop("sent_at", None)

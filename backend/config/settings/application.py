@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "reports",
     "rescue",
     "feed",
+    "health",
 ]
 
 MIDDLEWARE = [

@@ -1,6 +1,7 @@
 from config.settings.feed import CAMERA_SNAPSHOT_INTERVAL_SECONDS, OPERATOR_FEED_INTERVAL_SECONDS
 from config.settings.redis import REDIS_URL
 
+HEARTBEAT_INTERVAL_SECONDS = 15
 MAIL_RETRY_INTERVAL_SECONDS = 30
 RETENTION_INTERVAL_SECONDS = 60 * 60
 # Half of the 1 s within which an event's start or end reaches the phones.
@@ -16,7 +17,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"ack_emulation": False}
 CELERY_TASK_IGNORE_RESULT = True
 # Mail has its own queue, so that a worker for it never waits behind slow cameras.
 CELERY_TASK_QUEUES = {"celery": {"routing_key": "celery"}, "mail": {"routing_key": "mail"}}
-CELERY_TASK_ROUTES = {"desk.tasks.send_queued_mail": {"queue": "mail"}}
+CELERY_TASK_ROUTES = {
+    "desk.tasks.send_queued_mail": {"queue": "mail"},
+    "health.tasks.store_mail_heartbeat": {"queue": "mail"},
+}
+# The soft limit raises an exception in the task. The hard one replaces its process.
+CELERY_TASK_SOFT_TIME_LIMIT = 50
+CELERY_TASK_TIME_LIMIT = 60
 # Keeps the redacting formatter of LOGGING.
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
@@ -25,6 +32,8 @@ _INTERVAL_SECONDS_BY_TASK = {
     "desk.tasks.erase_expired_data": RETENTION_INTERVAL_SECONDS,
     "desk.tasks.send_queued_mail": MAIL_RETRY_INTERVAL_SECONDS,
     "feed.tasks.pull_feed": OPERATOR_FEED_INTERVAL_SECONDS,
+    "health.tasks.store_mail_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
+    "health.tasks.store_worker_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
     "traffic.tasks.broadcast_due_changes": DUE_EVENT_INTERVAL_SECONDS,
     "traffic.tasks.expire_queues": TRAFFIC_EXPIRY_INTERVAL_SECONDS,
     "traffic.tasks.purge_past_events": RETENTION_INTERVAL_SECONDS,

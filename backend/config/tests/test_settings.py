@@ -87,3 +87,11 @@ def test_migrations_match_the_models(capsys):
     call_command("makemigrations", "--check", "--dry-run")
 
     assert capsys.readouterr().out == "No changes detected\n"
+
+
+def test_every_task_has_a_time_limit():
+    celery_app.loader.import_default_modules()
+
+    tasks = celery_app.tasks.values()
+
+    assert all(task.time_limit or celery_app.conf.task_time_limit for task in tasks)

@@ -11,7 +11,7 @@ pytestmark = pytest.mark.usefixtures("road")
 def test_camera_list_shows_the_last_frame(desk_client):
     frame = create_frame(CameraFactory())
 
-    assert f"frame={frame.pk}" in desk_client.get(paths.CAMERAS_PATH).text
+    assert f"/frames/{frame.pk}/low/" in desk_client.get(paths.CAMERAS_PATH).text
 
 
 @pytest.mark.parametrize(("age_minutes", "is_stale"), [(9.5, False), (10.5, True)])
