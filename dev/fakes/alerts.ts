@@ -17,6 +17,8 @@ interface FakeSound extends SoundService, Failable {
   playedTones: { tone: Tone; volume: number; isCallActive: boolean }[];
   /** The time until `playTone` resolves. */
   toneDurationMs: number;
+  /** The phone's media volume, 0 to 1. A tone outside a call fails at 0. */
+  mediaVolume: number;
 }
 
 export function createFakeSound(): FakeSound {
@@ -24,7 +26,11 @@ export function createFakeSound(): FakeSound {
     shouldFail: false,
     playedTones: [],
     toneDurationMs: 0,
+    mediaVolume: 0.5,
     playTone: async (tone, options) => {
+      if (sound.mediaVolume === 0 && !options.isCallActive) {
+        throw new Error('The media volume is 0');
+      }
       await runUnlessFailing(sound, 'playTone', () => sound.playedTones.push({ tone, ...options }));
       await new Promise(resolve => setTimeout(resolve, sound.toneDurationMs));
     },
@@ -34,16 +40,19 @@ export function createFakeSound(): FakeSound {
 
 interface FakeSpeech extends SpeechService, Failable {
   utterances: { text: string; language: Language; volume: number }[];
+  /** The time until `speak` resolves. */
+  durationMs: number;
 }
 
 export function createFakeSpeech(): FakeSpeech {
   const speech: FakeSpeech = {
     shouldFail: false,
     utterances: [],
-    speak: (text, options) =>
-      runUnlessFailing(speech, 'speak', () => {
-        speech.utterances.push({ text, ...options });
-      }),
+    durationMs: 0,
+    speak: async (text, options) => {
+      await runUnlessFailing(speech, 'speak', () => speech.utterances.push({ text, ...options }));
+      await new Promise(resolve => setTimeout(resolve, speech.durationMs));
+    },
   };
   return speech;
 }

@@ -15,8 +15,11 @@ import {
   createFakeNetwork,
   createFakeStorage,
 } from './device';
-import { createFakeForegroundService, createFakeLocation, createFakePermissions } from './location';
+import { createFakeForegroundService } from './foregroundService';
+import { createFakeGeofences } from './geofences';
+import { createFakeLocation, createFakePermissions } from './location';
 import { createFakePhotos } from './photos';
+import { createFakePower } from './power';
 import { createFakeSocketServices } from './socket';
 
 interface FakeServicesOptions extends Pick<Services, 'apiBaseUrl' | 'fetch'> {
@@ -27,11 +30,22 @@ interface FakeServicesOptions extends Pick<Services, 'apiBaseUrl' | 'fetch'> {
 const EMPTY_MAP: MapComponents = { MapView: () => null, Polyline: () => null, Marker: () => null };
 
 /**
- * A phone in the foreground, online and in English, with every permission granted.
+ * An Android phone with the app in the foreground, online and in English, with every permission granted.
  * The return type is inferred, so that each service keeps its fake's controls.
  */
 export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptions) {
   const network = createFakeNetwork();
+  const appState = createFakeAppState();
+  const foregroundService = createFakeForegroundService(appState);
+  const notifications = createFakeNotifications();
+  const geofences = createFakeGeofences(foregroundService, notifications);
+  const power = createFakePower();
+
+  /** With the screen off, Android delivers fixes only to a foreground service. */
+  function canDeliverFix(): boolean {
+    const { isBatterySaverOn } = power.state.getState();
+    return appState.isForeground() || (foregroundService.isRunning && !isBatterySaverOn);
+  }
 
   function fetchWhenConnected(request: Request): Promise<Response> {
     return network.isConnected()
@@ -44,17 +58,19 @@ export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptio
     fetch: fetchWhenConnected,
     map: map ?? EMPTY_MAP,
     network,
-    appState: createFakeAppState(),
+    appState,
     callState: createFakeCallState(),
-    foregroundService: createFakeForegroundService(),
+    foregroundService,
+    geofences,
     keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(),
     locale: createFakeLocale(),
-    location: createFakeLocation(),
+    location: createFakeLocation({ canDeliverFix, onMove: geofences.movePhone }),
     logger: createFakeLogger(),
-    notifications: createFakeNotifications(),
+    notifications,
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
+    power,
     sound: createFakeSound(),
     speech: createFakeSpeech(),
     storage: createFakeStorage(),

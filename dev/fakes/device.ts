@@ -34,14 +34,22 @@ export function createFakeStorage(): FakeStorage {
 interface FakeAppState extends AppStateService {
   state: StoreApi<boolean>;
   setForeground: (isForeground: boolean) => void;
+  /** Makes the next launch one that the system causes, without showing the app. */
+  setLaunchedBySystem: () => void;
 }
 
 export function createFakeAppState(): FakeAppState {
   const state = createStore<boolean>(() => true);
+  let wasOpenedByUser = true;
   return {
     state,
     isForeground: state.getState,
+    wasOpenedByUser: () => wasOpenedByUser || state.getState(),
     setForeground: isForeground => state.setState(isForeground),
+    setLaunchedBySystem: () => {
+      wasOpenedByUser = false;
+      state.setState(false);
+    },
     subscribe: listener => state.subscribe(isForeground => listener(isForeground)),
   };
 }

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type {
-  ForegroundService,
   LocationListener,
   LocationService,
   PermissionName,
@@ -9,7 +8,6 @@ import type {
   PermissionService,
 } from '../../src/shared/services';
 import type { Fix } from '../../src/shared/types/geo';
-import { type Failable, runUnlessFailing } from './failure';
 
 export const GRANTED_PERMISSIONS: Permissions = {
   location: 'granted',
@@ -25,13 +23,18 @@ export const DENIED_PERMISSIONS: Permissions = {
 
 export interface FakeLocation extends LocationService {
   isWatching: () => boolean;
-  /** The fix is lost when no watch is active or location is switched off. */
+  /** Moves the phone. The fix is lost without a watch, or when the phone withholds it. */
   emitFix: (fix: Fix) => void;
   /** The phone's location switch. */
   setSwitchedOn: (isSwitchedOn: boolean) => void;
 }
 
-export function createFakeLocation(): FakeLocation {
+interface FakeLocationOptions {
+  canDeliverFix: () => boolean;
+  onMove: (fix: Fix) => void;
+}
+
+export function createFakeLocation({ canDeliverFix, onMove }: FakeLocationOptions): FakeLocation {
   let activeListener: LocationListener | null = null;
   let isSwitchedOn = true;
 
@@ -45,6 +48,9 @@ export function createFakeLocation(): FakeLocation {
     isWatching: () => activeListener !== null,
     emitFix: fix => {
       if (isSwitchedOn) {
+        onMove(fix);
+      }
+      if (isSwitchedOn && canDeliverFix()) {
         activeListener?.onFix(fix);
       }
     },
@@ -99,28 +105,4 @@ export function createFakePermissions(): FakePermissions {
     },
   };
   return permissions;
-}
-
-interface FakeForegroundService extends ForegroundService, Failable {
-  isRunning: boolean;
-  notification: { title: string; body: string } | null;
-}
-
-export function createFakeForegroundService(): FakeForegroundService {
-  const service: FakeForegroundService = {
-    shouldFail: false,
-    isRunning: false,
-    notification: null,
-    start: notification =>
-      runUnlessFailing(service, 'start', () => {
-        service.isRunning = true;
-        service.notification = notification;
-      }),
-    stop: () => {
-      service.isRunning = false;
-      service.notification = null;
-      return Promise.resolve();
-    },
-  };
-  return service;
 }

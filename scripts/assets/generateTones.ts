@@ -19,8 +19,8 @@ const SAMPLE_RATE_HZ = 22_050;
 const BYTES_PER_SAMPLE = 2;
 const WAV_HEADER_BYTES = 44;
 const PEAK_SAMPLE = 0.9 * 0x7fff;
-/** Car Bluetooth drops the first samples while its audio link wakes up. */
-const LEADING_SILENCE_S = 0.12;
+/** Car Bluetooth drops about the first 0.5 s while its audio link resumes. */
+const LEADING_SILENCE_S = 0.8;
 /** A note that starts or ends at full amplitude clicks. */
 const FADE_S = 0.012;
 /** The overtones carry the tone over road noise on a small speaker. */

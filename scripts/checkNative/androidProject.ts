@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { basename, dirname, parse } from 'node:path';
 
-import { NOTIFICATION_ICON_NAME } from '../../src/native/androidResources';
+import { NOTIFICATION_ICON_NAME, WAKE_UP_TASK_NAME } from '../../src/native/androidResources';
 import {
   APP_ID,
   assertFileContains,
@@ -26,6 +26,7 @@ const BACKGROUND_ALERT_PERMISSIONS = [
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
   'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
   'WAKE_LOCK',
 ];
@@ -64,6 +65,9 @@ function checkManifest(): void {
     assertFileContains(MANIFEST_FILE, `"android.permission.${permission}" />`);
   }
   assertFileContains(MANIFEST_FILE, 'android:foregroundServiceType="location"');
+  for (const action of ['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED']) {
+    assertFileContains(MANIFEST_FILE, `<action android:name="android.intent.action.${action}" />`);
+  }
 }
 
 export function checkAndroidProject(): void {
@@ -71,5 +75,6 @@ export function checkAndroidProject(): void {
   checkManifest();
   assertFileContains(BUILD_FILE, `applicationId "${APP_ID}"`);
   assertFileContains(`${SOURCE_DIRECTORY}/MainActivity.kt`, `= "${getComponentName()}"`);
-  assertFileContains(`${SOURCE_DIRECTORY}/MainApplication.kt`, 'add(CallStatePackage())');
+  assertFileContains(`${SOURCE_DIRECTORY}/LocationService.kt`, `= "${WAKE_UP_TASK_NAME}"`);
+  assertFileContains(`${SOURCE_DIRECTORY}/MainApplication.kt`, 'add(CorsiaPackage())');
 }

@@ -12,6 +12,14 @@ export type Platform = (typeof PLATFORMS)[number];
 
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 
+export function getBundlePath(platform: Platform): string {
+  return `${OUTPUT_DIRECTORY}/${platform}.js`;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 export function readText(path: string): string {
   return readFileSync(path, 'utf8');
 }

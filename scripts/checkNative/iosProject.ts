@@ -37,7 +37,7 @@ function readPlist<Content>(path: string): Content {
 
 function checkTarget({ sourceFiles, resourceFiles, buildSettings }: XcodeProject): void {
   const appFiles = listFiles(APP_DIRECTORY);
-  for (const path of appFiles.filter(file => /\.(swift|mm)$/.test(file))) {
+  for (const path of appFiles.filter(file => /\.(swift|mm?)$/.test(file))) {
     assert(sourceFiles.includes(path), `The Xcode target does not compile ${path}`);
   }
   for (const path of [
@@ -103,6 +103,7 @@ export function checkIosProject(): void {
   checkInfoPlist(project);
   checkPermissionTexts();
   checkImages();
+  assertFileContains('ios/Podfile', '    raise_deployment_targets(installer)');
   readPlist(`${APP_DIRECTORY}/Corsia.entitlements`);
   readPlist(`${APP_DIRECTORY}/PrivacyInfo.xcprivacy`);
   readXml('ios/Corsia.xcodeproj/xcshareddata/xcschemes/Corsia.xcscheme');

@@ -43,11 +43,13 @@ export function checkCodegen(): void {
   runReactNative(['codegen', '--platform', 'all', '--outputPath', outputDirectory]);
   const generatedFiles = listFiles(outputDirectory);
 
-  // What the call-state module's Kotlin and Objective-C++ sources are written against.
+  // What the app's Kotlin and Objective-C++ modules are written against.
   const expectedTexts = {
-    'NativeCallStateSpec.java': 'void isCallActive(Promise promise)',
-    'CorsiaSpecs-generated.mm': '@selector(isCallActive:reject:)',
-    'RCTModuleProviders.mm': '@"CallState": @"CallStateModule"',
+    'NativeAudioAndroidSpec.java': 'void requestFocus(Promise promise)',
+    'NativeBackgroundStatusAndroidSpec.java': 'boolean wasActivityCreated()',
+    'NativeGeofencingSpec.java': 'setRegions(ReadableArray regions, ReadableMap options,',
+    'CorsiaSpecs-generated.mm': '@selector(setRegions:options:resolve:reject:)',
+    'RCTModuleProviders.mm': '@"Geofencing": @"GeofencingModule"',
   };
   for (const [fileName, expectedText] of Object.entries(expectedTexts)) {
     const path = generatedFiles.find(file => basename(file) === fileName);

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { relative } from 'node:path';
 
-import { OUTPUT_DIRECTORY, type Platform, readJson, runCommand, runReactNative } from './common';
+import {
+  getBundlePath,
+  OUTPUT_DIRECTORY,
+  type Platform,
+  readJson,
+  runCommand,
+  runReactNative,
+} from './common';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 6;
@@ -30,7 +37,7 @@ function checkBundledModules(sourceMapPath: string): void {
 
 /** Builds with the options of Gradle's and Xcode's release builds, and returns the sizes. */
 export function checkReleaseBundle(platform: Platform): string {
-  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
+  const bundlePath = getBundlePath(platform);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
 

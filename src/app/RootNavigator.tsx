@@ -17,6 +17,7 @@ import { HomeScreen } from '../features/map/screens/HomeScreen';
 import { AboutScreen } from '../features/more/screens/AboutScreen';
 import { LicencesScreen } from '../features/more/screens/LicencesScreen';
 import { MoreScreen } from '../features/more/screens/MoreScreen';
+import { LocationDisclosureSheet } from '../features/onboarding/components/LocationDisclosureSheet';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen';
 import { MyReportsScreen } from '../features/reports/screens/MyReportsScreen';
 import { ReportScreen } from '../features/reports/screens/ReportScreen';
@@ -80,6 +81,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             )}
           </Stack.Navigator>
         </NavigationContainer>
+        <LocationDisclosureSheet />
       </SheetHost>
       <ToastHost />
       <AlertOverlay />

@@ -5,6 +5,9 @@ const UNLIMITED: AlertConditions = {
   permissions: GRANTED_PERMISSIONS,
   isLocationSwitchedOff: false,
   hasBackgroundServiceFailed: false,
+  hasAutomaticStartFailed: false,
+  isBatterySaverOn: false,
+  isBackgroundRestricted: false,
   hasRoadData: true,
   backgroundAlerts: true,
 };
@@ -13,6 +16,9 @@ const FULLY_LIMITED: AlertConditions = {
   permissions: DENIED_PERMISSIONS,
   isLocationSwitchedOff: true,
   hasBackgroundServiceFailed: true,
+  hasAutomaticStartFailed: true,
+  isBatterySaverOn: true,
+  isBackgroundRestricted: true,
   hasRoadData: false,
   backgroundAlerts: true,
 };
@@ -27,8 +33,11 @@ it('lists the most serious limitation first', () => {
     'location_switched_off',
     'no_road_data',
     'background_location_denied',
+    'background_restricted',
+    'battery_saver_on',
     'notifications_denied',
     'background_service_failed',
+    'automatic_start_failed',
   ]);
 });
 

@@ -1,10 +1,11 @@
-import type { Permissions } from '../shared/services';
+import type { Permissions, PowerRestrictions } from '../shared/services';
 import type { AlertLimitation } from '../shared/types/alertLimitation';
 
-export interface AlertConditions {
+export interface AlertConditions extends PowerRestrictions {
   permissions: Permissions;
   isLocationSwitchedOff: boolean;
   hasBackgroundServiceFailed: boolean;
+  hasAutomaticStartFailed: boolean;
   hasRoadData: boolean;
   backgroundAlerts: boolean;
 }
@@ -19,8 +20,11 @@ export function getAlertLimitations(conditions: AlertConditions): AlertLimitatio
     ['location_switched_off', conditions.isLocationSwitchedOff],
     ['no_road_data', !conditions.hasRoadData],
     ['background_location_denied', backgroundAlerts && backgroundLocation !== 'granted'],
+    ['background_restricted', backgroundAlerts && conditions.isBackgroundRestricted],
+    ['battery_saver_on', backgroundAlerts && conditions.isBatterySaverOn],
     ['notifications_denied', backgroundAlerts && notifications !== 'granted'],
     ['background_service_failed', backgroundAlerts && conditions.hasBackgroundServiceFailed],
+    ['automatic_start_failed', backgroundAlerts && conditions.hasAutomaticStartFailed],
   ];
   return checks.filter(([, applies]) => applies).map(([limitation]) => limitation);
 }

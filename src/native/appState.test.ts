@@ -2,6 +2,8 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { appState } from './appState';
 
+jest.mock('./specs/NativeGeofencing', () => ({}));
+
 const addEventListener = jest.spyOn(AppState, 'addEventListener');
 
 function recordChanges(states: AppStateStatus[]): boolean[] {

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
 import type { AppStateService } from '../shared/services';
+import NativeBackgroundStatusAndroid from './specs/NativeBackgroundStatusAndroid';
+import NativeGeofencing from './specs/NativeGeofencing';
 
 /** iOS is `inactive` under a system dialog or a call banner, while the app is still visible. */
 function isForeground(): boolean {
@@ -9,6 +11,9 @@ function isForeground(): boolean {
 
 export const appState: AppStateService = {
   isForeground,
+  // On iOS, only a scene or a region event starts JavaScript.
+  wasOpenedByUser: () =>
+    NativeBackgroundStatusAndroid?.wasActivityCreated() ?? !NativeGeofencing.hasPendingWakeUp(),
   subscribe: listener => {
     let wasForeground = isForeground();
     const subscription = AppState.addEventListener('change', () => {

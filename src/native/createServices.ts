@@ -1,9 +1,11 @@
 import { createSocketServices } from '../shared/api/socketServices';
 import type { Services } from '../shared/services';
 import { appState } from './appState';
+import { createAudioSession } from './audioSession';
 import { callState } from './callState';
 import { getApiBaseUrl, hasMapsKey } from './config';
 import { createForegroundService } from './foregroundService';
+import { createGeofenceService } from './geofences';
 import { keepAwake } from './keepAwake';
 import { linking } from './linking';
 import { locale } from './locale';
@@ -14,20 +16,25 @@ import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { permissions } from './permissions';
 import { photos } from './photos';
+import { power } from './power';
 import { createSoundService } from './sound';
-import { speech } from './speech';
+import { createSpeechService } from './speech';
 import { storage } from './storage';
 import { vibration } from './vibration';
+import { registerWakeUpTask } from './wakeUpTask';
 
 export function createServices(): Services {
   const apiBaseUrl = getApiBaseUrl();
+  const audioSession = createAudioSession();
+  const wakeUpTask = registerWakeUpTask();
   return {
     ...createSocketServices(apiBaseUrl),
     apiBaseUrl,
     fetch: request => fetch(request),
     appState,
     callState,
-    foregroundService: createForegroundService(),
+    foregroundService: createForegroundService(wakeUpTask),
+    geofences: createGeofenceService(wakeUpTask),
     keepAwake,
     linking,
     locale,
@@ -38,8 +45,9 @@ export function createServices(): Services {
     notifications: createNotificationService(),
     permissions,
     photos,
-    sound: createSoundService(),
-    speech,
+    power,
+    sound: createSoundService(audioSession),
+    speech: createSpeechService(audioSession),
     storage,
     vibration,
   };

@@ -7,6 +7,7 @@ const CHANNEL_NAMES = {
   checkpoint: 'Checkpoints',
   overspeed: 'Speeding',
   hazard: 'Hazards',
+  notice: 'Notices',
   silent: 'Silent alerts',
   status: 'Status',
 };
@@ -66,6 +67,12 @@ describe('on Android', () => {
     const channel = await getPostedChannel(name);
 
     expect(channel).not.toHaveProperty('sound');
+  });
+
+  it("gives a notice the phone's own sound", async () => {
+    const channel = await getPostedChannel('notice');
+
+    expect(channel).toMatchObject({ sound: 'default', importance: ANDROID_IMPORTANCE_HIGH });
   });
 
   it('does not vibrate for a status', async () => {

@@ -10,12 +10,21 @@ import type {
   NotificationChannel,
   NotificationService,
 } from '../shared/services';
+import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
 import { NOTIFICATION_ICON_NAME } from './androidResources';
 import { getToneResourceName } from './toneFiles';
 
+const CALL_TIMEOUT_MS = 2_000;
 /** Android never changes the sound or importance of an existing channel: that needs a new id. */
 const CHANNEL_VERSION = 1;
-const CHANNELS: NotificationChannel[] = ['checkpoint', 'overspeed', 'hazard', 'silent', 'status'];
+const CHANNELS: NotificationChannel[] = [
+  'checkpoint',
+  'overspeed',
+  'hazard',
+  'notice',
+  'silent',
+  'status',
+];
 /** Pauses and vibrations in turn. Notifee accepts only an even count of positive values. */
 const VIBRATION_PATTERN_MS = [1, 400, 150, 400];
 
@@ -25,14 +34,16 @@ interface ChannelBehavior {
   vibrationPattern?: number[];
 }
 
-function getChannelId(channel: NotificationChannel): string {
+export function getChannelId(channel: NotificationChannel): string {
   return `${channel}_v${CHANNEL_VERSION}`;
 }
 
 /** Notifee rejects an undefined `sound`, so a silent channel omits the key. */
 function getSoundOption(channel: NotificationChannel): { sound?: string } {
-  const isSilent = channel === 'silent' || channel === 'status';
-  return isSilent ? {} : { sound: getToneResourceName(channel) };
+  if (channel === 'silent' || channel === 'status') {
+    return {};
+  }
+  return { sound: channel === 'notice' ? 'default' : getToneResourceName(channel) };
 }
 
 function getChannelBehavior(channel: NotificationChannel): ChannelBehavior {
@@ -82,8 +93,11 @@ export function createNotificationService(): NotificationService {
   notifee.onBackgroundEvent(() => Promise.resolve());
 
   return {
-    createChannels,
-    showNotification,
-    cancelNotification: id => notifee.cancelNotification(id),
+    createChannels: names =>
+      rejectAfterTimeout(createChannels(names), CALL_TIMEOUT_MS, 'Channel creation'),
+    showNotification: notification =>
+      rejectAfterTimeout(showNotification(notification), CALL_TIMEOUT_MS, 'Notification'),
+    cancelNotification: id =>
+      rejectAfterTimeout(notifee.cancelNotification(id), CALL_TIMEOUT_MS, 'Cancellation'),
   };
 }

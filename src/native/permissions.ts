@@ -20,6 +20,12 @@ type LocationStatus = Permissions['location'];
 /** A key of NSLocationTemporaryUsageDescriptionDictionary in Info.plist. */
 const FULL_ACCURACY_PURPOSE_KEY = 'CheckpointAlerts';
 
+/** iOS has no public link to these pages. */
+const ANDROID_SETTINGS_ACTIONS: Record<string, string | undefined> = {
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  batterySaver: 'android.settings.BATTERY_SAVER_SETTINGS',
+};
+
 const STATUSES: Record<LibraryStatus, PermissionStatus> = {
   granted: 'granted',
   limited: 'granted',
@@ -95,9 +101,9 @@ export const permissions: PermissionService = {
   }),
   requestPermission: name => REQUESTS[name](),
   openSettings: page => {
-    // iOS has no public link to its location switch.
-    if (page === 'location' && Platform.OS === 'android') {
-      return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    const androidAction = ANDROID_SETTINGS_ACTIONS[page];
+    if (androidAction && Platform.OS === 'android') {
+      return Linking.sendIntent(androidAction);
     }
     return openAppSettings(page === 'notifications' ? 'notifications' : 'application');
   },

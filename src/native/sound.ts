@@ -3,14 +3,18 @@ import Sound from 'react-native-sound';
 
 import type { SoundService, Tone } from '../shared/services';
 import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
+import type { AudioSession } from './audioSession';
 import { getToneResourceName } from './toneFiles';
 
 /** Above the longest tone. iOS never calls back when it refuses to play. */
-const PLAYBACK_TIMEOUT_MS = 3_000;
+const PLAYBACK_TIMEOUT_MS = 4_000;
+
+/** The library implements this method, but its types omit it. */
+type Player = Sound & { getSystemVolume: (callback: (mediaVolume: number) => void) => void };
 
 type Category = Parameters<typeof Sound.setCategory>[0];
 
-/** Mixing leaves the audio focus alone. Without it, the tone would stop the driver's music. */
+/** Without the mixing flag, the library takes permanent audio focus, which stops music. */
 function selectAndroidStream(isCallActive: boolean): void {
   // The library implements "Voice", but its types omit it.
   const category: string = isCallActive ? 'Voice' : 'Playback';
@@ -41,36 +45,40 @@ function playToEnd(player: Sound, tone: Tone): Promise<void> {
   });
 }
 
+/** A player reports success at a media volume of 0, and while Android mutes the app. */
+async function assertAudible(player: Sound, hasFocus: boolean): Promise<void> {
+  if (!hasFocus) {
+    throw new Error('Audio focus was refused outside a call');
+  }
+  const mediaVolume = await new Promise(resolve => (player as Player).getSystemVolume(resolve));
+  if (mediaVolume === 0) {
+    throw new Error('The media volume is 0');
+  }
+}
+
 /**
  * On iOS, AppDelegate sets the session's category. `Sound.setCategory` must not be called there:
  * it adds an option that is invalid for playback.
  */
-export function createSoundService(): SoundService {
-  let playerCount = 0;
-
-  // Each tone has its own player: iOS replays a retained one on every change of audio route.
-  function releasePlayer(player: Sound): void {
-    player.release();
-    playerCount -= 1;
-    // iOS keeps other audio lowered until the session is deactivated.
-    if (Platform.OS === 'ios' && playerCount === 0) {
-      Sound.setActive(false);
-    }
-  }
-
+export function createSoundService(session: AudioSession): SoundService {
   return {
-    playTone: async (tone, { volume, isCallActive }) => {
-      if (Platform.OS === 'android') {
-        selectAndroidStream(isCallActive);
-      }
-      const player = await rejectAfterTimeout(loadPlayer(tone), PLAYBACK_TIMEOUT_MS, 'Tone load');
-      playerCount += 1;
-      try {
-        player.setVolume(volume);
-        await rejectAfterTimeout(playToEnd(player, tone), PLAYBACK_TIMEOUT_MS, 'Tone playback');
-      } finally {
-        releasePlayer(player);
-      }
-    },
+    playTone: (tone, { volume, isCallActive }) =>
+      session.runWhileActive(async hasFocus => {
+        if (Platform.OS === 'android') {
+          selectAndroidStream(isCallActive);
+        }
+        // Each tone has its own player: iOS replays a retained one on every change of audio route.
+        const player = await rejectAfterTimeout(loadPlayer(tone), PLAYBACK_TIMEOUT_MS, 'Tone load');
+        try {
+          // A call holds the focus, and has a volume of its own.
+          if (!isCallActive) {
+            await assertAudible(player, hasFocus);
+          }
+          player.setVolume(volume);
+          await rejectAfterTimeout(playToEnd(player, tone), PLAYBACK_TIMEOUT_MS, 'Tone playback');
+        } finally {
+          player.release();
+        }
+      }),
   };
 }

@@ -4,6 +4,7 @@ import { type EventSubscription, Platform } from 'react-native';
 import type { SpeechService } from '../shared/services';
 import type { Language } from '../shared/types/language';
 import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
+import type { AudioSession } from './audioSession';
 
 /** Above the longest phrase, with the start of the speech engine. */
 export const SPEECH_TIMEOUT_MS = 12_000;
@@ -20,9 +21,9 @@ async function speakToEnd(text: string): Promise<void> {
   const utteranceId = Speech.speak(text);
   const completion = new Promise<void>((resolve, reject) => {
     // An event can arrive before `utteranceId` resolves.
-    function createListener(settle: () => void): (event: EventProps) => void {
+    function createListener(onEnd: () => void): (event: EventProps) => void {
       return event => {
-        utteranceId.then(id => id === event.id && settle(), reject);
+        utteranceId.then(id => id === event.id && onEnd(), reject);
       };
     }
 
@@ -36,7 +37,6 @@ async function speakToEnd(text: string): Promise<void> {
   try {
     await rejectAfterTimeout(completion, SPEECH_TIMEOUT_MS, 'Speech');
   } catch (error) {
-    // Stopping also restores the volume of other audio.
     await Speech.stop();
     throw error;
   } finally {
@@ -44,23 +44,26 @@ async function speakToEnd(text: string): Promise<void> {
   }
 }
 
-export const speech: SpeechService = {
-  speak: async (text, { language, volume }) => {
-    const voices = await rejectAfterTimeout(
-      Speech.getAvailableVoices(language),
-      SPEECH_TIMEOUT_MS,
-      'Voice lookup',
-    );
-    if (voices.length === 0) {
-      throw new Error(`No voice is installed for language "${language}"`);
-    }
-    // Android ignores a volume that is passed to `speak`.
-    Speech.configure({
-      language: LANGUAGE_TAGS[language],
-      volume,
-      rate: getNormalRate(),
-      ducking: true,
-    });
-    await speakToEnd(text);
-  },
-};
+export function createSpeechService(session: AudioSession): SpeechService {
+  return {
+    speak: async (text, { language, volume }) => {
+      const voices = await rejectAfterTimeout(
+        Speech.getAvailableVoices(language),
+        SPEECH_TIMEOUT_MS,
+        'Voice lookup',
+      );
+      if (voices.length === 0) {
+        throw new Error(`No voice is installed for language "${language}"`);
+      }
+      // Android ignores a volume that is passed to `speak`.
+      Speech.configure({
+        language: LANGUAGE_TAGS[language],
+        volume,
+        rate: getNormalRate(),
+        // With ducking, the library deactivates the session after each phrase, even during a tone.
+        ducking: false,
+      });
+      await session.runWhileActive(() => speakToEnd(text));
+    },
+  };
+}

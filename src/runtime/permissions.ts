@@ -2,20 +2,24 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { PermissionName, Permissions } from '../shared/services';
 import type { AlertLimitation } from '../shared/types/alertLimitation';
-import { loadPermissions } from '../store/permissionsStore';
+import { loadPermissions, refreshPowerRestrictions } from '../store/permissionsStore';
 import { refreshQuery } from '../store/queries';
 import type { RuntimeContext } from './context';
+import { attemptCall } from './driving/serviceCalls';
 
 /** A request that ends sooner than this was answered by the phone, without showing a dialog. */
 const MIN_DIALOG_DURATION_MS = 500;
 
 type Status = Permissions[PermissionName];
 
-/** Neither promise rejects: a failure is logged, and the store keeps the known state. */
+/** No promise rejects: a failure is logged, and the store keeps the known state. */
 export interface PermissionsController {
   requestPermission: (name: PermissionName) => Promise<Status>;
-  /** Asks for the permission, opens the phone's settings, or retries what failed. */
+  /** Asks for the permission, opens the disclosure or the phone's settings, or retries what failed. */
   resolveLimitation: (limitation: AlertLimitation) => Promise<void>;
+  /** Asks for background location. Google Play requires a disclosure directly before that. */
+  acceptDisclosure: () => Promise<void>;
+  declineDisclosure: () => void;
   stop: () => void;
 }
 
@@ -69,25 +73,40 @@ export function startPermissions({ services, store }: RuntimeContext): Permissio
     location_approximate: () => obtainPermission('location'),
     location_switched_off: () => services.permissions.openSettings('location'),
     no_road_data: () => refreshQuery(store.queryClient, store.queries.staticData),
-    background_location_denied: obtainBackgroundLocation,
+    background_location_denied: () => store.permissions.setState({ isDisclosureOpen: true }),
+    background_restricted: () => services.permissions.openSettings('app'),
+    battery_saver_on: () => services.permissions.openSettings('batterySaver'),
     notifications_denied: () => obtainPermission('notifications'),
     background_service_failed: () =>
       store.permissions.setState({ hasBackgroundServiceFailed: false }),
+    automatic_start_failed: () => store.permissions.setState({ hasAutomaticStartFailed: false }),
   };
 
   async function resolveLimitation(limitation: AlertLimitation): Promise<void> {
-    try {
-      await resolvers[limitation]();
-    } catch (error) {
-      services.logger.warn(`Cannot resolve limitation "${limitation}"`, error);
-    }
+    await attemptCall(services.logger, `resolve limitation "${limitation}"`, resolvers[limitation]);
+  }
+
+  function closeDisclosure(): void {
+    store.permissions.setState({ isDisclosureOpen: false });
+  }
+
+  async function acceptDisclosure(): Promise<void> {
+    closeDisclosure();
+    await attemptCall(services.logger, 'obtain background location', obtainBackgroundLocation);
   }
 
   const stop = store.session.subscribe((session, previous) => {
     if (session.isForeground && !previous.isForeground) {
       void refreshPermissions();
+      void refreshPowerRestrictions(services, store.permissions);
     }
   });
 
-  return { requestPermission, resolveLimitation, stop };
+  return {
+    requestPermission,
+    resolveLimitation,
+    acceptDisclosure,
+    declineDisclosure: closeDisclosure,
+    stop,
+  };
 }

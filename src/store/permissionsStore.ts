@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Permissions, Services } from '../shared/services';
+import type { Permissions, PowerRestrictions, Services } from '../shared/services';
 
 const NO_PERMISSIONS: Permissions = {
   location: 'denied',
@@ -9,14 +9,18 @@ const NO_PERMISSIONS: Permissions = {
 };
 
 /** What the phone allows. It is never persisted, because it can change while the app is closed. */
-export interface PermissionsState {
+export interface PermissionsState extends PowerRestrictions {
   permissions: Permissions;
   isLocationSwitchedOff: boolean;
   /** The foreground service did not start. Resetting this to false retries it. */
   hasBackgroundServiceFailed: boolean;
+  /** The geofences could not be registered. Resetting this to false retries it. */
+  hasAutomaticStartFailed: boolean;
+  /** The disclosure that precedes a request for background location is waiting for an answer. */
+  isDisclosureOpen: boolean;
 }
 
-type PermissionServices = Pick<Services, 'permissions' | 'logger'>;
+type PermissionServices = Pick<Services, 'permissions' | 'power' | 'logger'>;
 
 /** Resolves to `fallback` when the phone cannot be asked. */
 export async function loadPermissions(
@@ -31,13 +35,31 @@ export async function loadPermissions(
   }
 }
 
+/** Keeps the known restrictions when the phone cannot be asked. */
+export async function refreshPowerRestrictions(
+  { power, logger }: PermissionServices,
+  store: StoreApi<PermissionsState>,
+): Promise<void> {
+  try {
+    store.setState(await power.checkRestrictions());
+  } catch (error) {
+    logger.warn('Cannot check power restrictions', error);
+  }
+}
+
 export async function createPermissionsStore(
   services: PermissionServices,
 ): Promise<StoreApi<PermissionsState>> {
   const permissions = await loadPermissions(services, NO_PERMISSIONS);
-  return createStore<PermissionsState>(() => ({
+  const store = createStore<PermissionsState>(() => ({
     permissions,
     isLocationSwitchedOff: false,
+    isBatterySaverOn: false,
+    isBackgroundRestricted: false,
     hasBackgroundServiceFailed: false,
+    hasAutomaticStartFailed: false,
+    isDisclosureOpen: false,
   }));
+  await refreshPowerRestrictions(services, store);
+  return store;
 }

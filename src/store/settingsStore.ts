@@ -16,10 +16,14 @@ const settingsSchema = z.object({
   alertDistanceM: z.literal(ALERT_DISTANCES_M).catch(500),
   mobileAlerts: z.boolean().catch(true),
   backgroundAlerts: z.boolean().catch(true),
+  /** Takes effect only with `backgroundAlerts`. */
+  automaticStart: z.boolean().catch(true),
   hazardAlerts: z.boolean().catch(true),
   spokenAlerts: z.boolean().catch(false),
   dataSaver: z.boolean().catch(false),
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
+  /** When the driver pressed the ongoing notification's Stop during a trip. */
+  alertsStoppedAtMs: z.number().nullable().catch(null),
   hasCompletedOnboarding: z.boolean().catch(false),
 });
 

@@ -1,5 +1,6 @@
 import about from './about.json';
 import alerts from './alerts.json';
+import alertStatus from './alertStatus.json';
 import cameras from './cameras.json';
 import common from './common.json';
 import commute from './commute.json';
@@ -22,6 +23,7 @@ import weather from './weather.json';
 export const en = {
   about,
   alerts,
+  alertStatus,
   cameras,
   common,
   commute,

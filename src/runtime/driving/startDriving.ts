@@ -1,8 +1,8 @@
 import type { FiredAlert } from '../../domain/alerts/types';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
+import { startLocationLifecycle } from '../location/locationLifecycle';
 import { createAlertDelivery } from './alertDelivery';
 import { startAlertEngine } from './alertEngine';
-import { startLocationLifecycle } from './locationLifecycle';
 import { startNotifier } from './notifier';
 import { startRoadChangePush } from './roadChangePush';
 

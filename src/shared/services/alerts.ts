@@ -3,7 +3,7 @@ import type { Language } from '../types/language';
 export type Tone = 'checkpoint' | 'overspeed' | 'hazard';
 
 export interface SoundService {
-  /** Resolves when the tone has ended, and rejects when it cannot be played. `volume` is 0 to 1. */
+  /** Resolves when the tone has ended, and rejects when it cannot be heard. `volume` is 0 to 1. */
   playTone: (tone: Tone, options: { volume: number; isCallActive: boolean }) => Promise<void>;
 }
 
@@ -16,8 +16,11 @@ export interface VibrationService {
   vibrate: () => void;
 }
 
-/** A tone's channel plays that tone. Every channel but `status` vibrates and shows a banner. */
-export type NotificationChannel = Tone | 'silent' | 'status';
+/**
+ * A tone's channel plays that tone, and `notice` the phone's notification sound.
+ * Every channel but `status` vibrates and shows a banner.
+ */
+export type NotificationChannel = Tone | 'notice' | 'silent' | 'status';
 
 export interface LocalNotification {
   /** Showing an `id` again replaces the notification, and alerts again. */
@@ -35,5 +38,6 @@ export interface NotificationService {
 }
 
 export interface CallStateService {
+  /** Includes a call that is ringing or being screened. */
   isCallActive: () => Promise<boolean>;
 }

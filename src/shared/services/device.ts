@@ -11,6 +11,8 @@ export interface StorageService {
 
 export interface AppStateService {
   isForeground: () => boolean;
+  /** False while the process runs only because the system launched it in the background. */
+  wasOpenedByUser: () => boolean;
   /** Calls `listener` on each change, not on subscription. */
   subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }

@@ -14,7 +14,13 @@ import type {
   NetworkService,
   StorageService,
 } from './device';
-import type { ForegroundService, LocationService, PermissionService } from './location';
+import type { GeofenceService } from './geofences';
+import type {
+  ForegroundService,
+  LocationService,
+  PermissionService,
+  PowerService,
+} from './location';
 import type { MapComponents } from './map';
 import type { PhotoService } from './photos';
 import type { PushGateway } from './pushGateway';
@@ -22,6 +28,7 @@ import type { StatusChannel } from './statusChannel';
 
 export type * from './alerts';
 export type * from './device';
+export type * from './geofences';
 export type * from './location';
 export type * from './map';
 export type * from './photos';
@@ -36,6 +43,7 @@ export interface Services {
   appState: AppStateService;
   callState: CallStateService;
   foregroundService: ForegroundService;
+  geofences: GeofenceService;
   keepAwake: KeepAwakeService;
   linking: LinkingService;
   locale: LocaleService;
@@ -46,6 +54,7 @@ export interface Services {
   notifications: NotificationService;
   permissions: PermissionService;
   photos: PhotoService;
+  power: PowerService;
   pushGateway: PushGateway;
   sound: SoundService;
   speech: SpeechService;

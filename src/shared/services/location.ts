@@ -27,16 +27,44 @@ export interface PermissionService {
   /** Android never reports `blocked` here: only `requestPermission` reveals it. */
   checkPermissions: () => Promise<Permissions>;
   requestPermission: (name: PermissionName) => Promise<Permissions[PermissionName]>;
-  /** Opens the phone's settings for the app, its notifications, or the location switch. */
-  openSettings: (page: 'app' | 'notifications' | 'location') => Promise<void>;
+  /** Opens the phone's settings for the app, its notifications, location or Battery Saver. */
+  openSettings: (page: 'app' | 'notifications' | 'location' | 'batterySaver') => Promise<void>;
 }
 
+export interface PowerRestrictions {
+  /** Battery Saver is on, in a mode that stops GPS while the screen is off. */
+  isBatterySaverOn: boolean;
+  /** The user has restricted the app's battery use, so Android stops its foreground service. */
+  isBackgroundRestricted: boolean;
+}
+
+export interface PowerService {
+  checkRestrictions: () => Promise<PowerRestrictions>;
+}
+
+export interface OngoingNotification {
+  title: string;
+  body: string;
+  stopLabel: string;
+}
+
+export interface ForegroundServiceListener {
+  /** The service has ended, whether the app or the system stopped it. */
+  onDestroyed: () => void;
+  /** The user pressed the notification's Stop action. The service is still running. */
+  onStopPressed: () => void;
+}
+
+/**
+ * Keeps location updates and timers running in the background on Android. iOS needs no service.
+ * Calls of `start` and `stop` must not overlap.
+ */
 export interface ForegroundService {
   /**
-   * Keeps location updates and timers running in the background, with an ongoing notification.
-   * Call it only while the app is visible. Rejects when the service cannot start.
-   * Both methods are idempotent, and do nothing on iOS, which needs no service.
+   * Starts the service, or updates its notification if it is running. Rejects when Android refuses,
+   * as it does in the background except just after the app was visible, or after a geofence event.
    */
-  start: (notification: { title: string; body: string }) => Promise<void>;
+  start: (notification: OngoingNotification) => Promise<void>;
   stop: () => Promise<void>;
+  subscribe: (listener: ForegroundServiceListener) => Unsubscribe;
 }

@@ -12,7 +12,7 @@ import { colors, fonts, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/con
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
 import { bannerStyles } from './bannerStyles';
 
-type Action = 'turnOn' | 'allow' | 'retry';
+type Action = 'turnOn' | 'turnOff' | 'allow' | 'retry';
 
 const APPEARANCES: Record<AlertLimitation, { icon: IconName; action: Action }> = {
   location_denied: { icon: 'map-marker-off', action: 'turnOn' },
@@ -20,8 +20,11 @@ const APPEARANCES: Record<AlertLimitation, { icon: IconName; action: Action }> =
   location_switched_off: { icon: 'map-marker-off', action: 'turnOn' },
   no_road_data: { icon: 'bell-off', action: 'retry' },
   background_location_denied: { icon: 'map-marker-alert', action: 'allow' },
+  background_restricted: { icon: 'battery-lock', action: 'allow' },
+  battery_saver_on: { icon: 'battery-alert-variant-outline', action: 'turnOff' },
   notifications_denied: { icon: 'bell-off', action: 'turnOn' },
   background_service_failed: { icon: 'bell-alert', action: 'retry' },
+  automatic_start_failed: { icon: 'bell-alert', action: 'retry' },
 };
 
 /** Names the most serious thing that prevents alerts. Resolving it reveals the next. */

@@ -3,16 +3,9 @@ import { useState } from 'react';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { PermissionName, Permissions } from '../../../shared/services';
-import type { AlertLimitation } from '../../../shared/types/alertLimitation';
 
 /** One card for each permission, in the order in which they are requested. */
 export const STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
-
-const LIMITATIONS: Record<PermissionName, AlertLimitation> = {
-  location: 'location_denied',
-  backgroundLocation: 'background_location_denied',
-  notifications: 'notifications_denied',
-};
 
 export interface Onboarding {
   step: PermissionName;
@@ -72,12 +65,19 @@ export function useOnboarding(): Onboarding {
     }
   }
 
+  function resolveStatus(): Promise<void> {
+    // That card already shows the disclosure.
+    return step === 'backgroundLocation'
+      ? runtime.permissions.acceptDisclosure()
+      : runtime.permissions.resolveLimitation(`${step}_denied`);
+  }
+
   return {
     step,
     status: permissions[step] === 'granted' ? 'granted' : result,
     isRequesting,
     requestPermission,
-    resolveStatus: () => runtime.permissions.resolveLimitation(LIMITATIONS[step]),
+    resolveStatus,
     goForward,
     goBack: previousStep && (() => openStep(previousStep)),
   };

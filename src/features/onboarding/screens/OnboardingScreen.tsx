@@ -21,6 +21,13 @@ const SCENES: Record<PermissionName, ComponentType> = {
   notifications: CallScene,
 };
 
+/** The second card is the disclosure that Google Play requires before its request. */
+const MESSAGE_KEYS = {
+  location: 'onboarding.location.message',
+  backgroundLocation: 'onboarding.disclosure.message',
+  notifications: 'onboarding.notifications.message',
+} as const;
+
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const onboarding = useOnboarding();
@@ -41,7 +48,7 @@ export function OnboardingScreen(): ReactElement {
             {t(`onboarding.${step}.title`)}
           </Text>
           <Text color={colors.textSecondary} style={styles.message}>
-            {t(`onboarding.${step}.message`)}
+            {t(MESSAGE_KEYS[step])}
           </Text>
         </View>
         <StepActions onboarding={onboarding} />

@@ -26,7 +26,13 @@ function Toggle({ isOn }: { isOn: boolean }): ReactElement {
 
 interface SettingSwitchProps {
   name:
-    'soundOn' | 'spokenAlerts' | 'mobileAlerts' | 'hazardAlerts' | 'backgroundAlerts' | 'dataSaver';
+    | 'soundOn'
+    | 'spokenAlerts'
+    | 'mobileAlerts'
+    | 'hazardAlerts'
+    | 'backgroundAlerts'
+    | 'automaticStart'
+    | 'dataSaver';
 }
 
 /** A row that toggles one setting. The whole row is the touch target. */

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Notice } from '../../../shared/components/Notice';
+import { useSettings } from '../../../hooks/useAppStore';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
-import { colors } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { LANGUAGES } from '../../../shared/types/language';
 import { ALERT_DISTANCES_M } from '../../../store/settingsStore';
+import { AutomaticStartNote } from '../components/AutomaticStartNote';
 import { LimitationNotices } from '../components/LimitationNotices';
 import { SettingChoice } from '../components/SettingChoice';
 import { SettingSwitch } from '../components/SettingSwitch';
@@ -20,6 +20,7 @@ const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const backgroundAlerts = useSettings(settings => settings.backgroundAlerts);
 
   return (
     <Screen title={t('settings.title')}>
@@ -43,8 +44,9 @@ export function SettingsScreen(): ReactElement {
           <SettingSwitch name="mobileAlerts" />
           <SettingSwitch name="hazardAlerts" />
           <SettingSwitch name="backgroundAlerts" />
+          {backgroundAlerts && <SettingSwitch name="automaticStart" />}
         </RowGroup>
-        <Notice icon="steering" color={colors.accent} message={t('settings.openBeforeTrip')} />
+        <AutomaticStartNote />
 
         <SectionLabel>{t('settings.section.general')}</SectionLabel>
         <RowGroup>

@@ -20,7 +20,7 @@ function getPermissionsState(phone: TestPhone): PermissionsState {
 }
 
 async function startInBackground(): Promise<TestPhone> {
-  const phone = await startTestRuntime();
+  const phone = await startTestRuntime({ settings: { automaticStart: false } });
   await phone.setForeground(false);
   return phone;
 }
@@ -149,12 +149,42 @@ describe('the foreground service', () => {
     },
   );
 
-  it('is never started from the background', async () => {
+  it('starts when the phone is locked while the app is starting', async () => {
     const phone = await startTestRuntime({
       beforeLaunch: ({ fakes }) => fakes.appState.setForeground(false),
     });
 
-    expect(phone.fakes.foregroundService.isRunning).toBe(false);
+    expect(getActivity(phone)).toEqual(ACTIVE);
+  });
+
+  it('is left alone when the system launches the process for another reason', async () => {
+    const phone = await startTestRuntime({
+      beforeLaunch: ({ fakes }) => fakes.appState.setLaunchedBySystem(),
+    });
+
+    expect(getActivity(phone)).toEqual(STOPPED);
+    expect(phone.fakes.notifications.history).toEqual([]);
+  });
+
+  it('is restarted when the system stops it', async () => {
+    const phone = await startInBackground();
+    phone.fakes.foregroundService.canStartFromBackground = true;
+    await phone.advanceTime(MINUTE_MS);
+
+    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+
+    expect(getActivity(phone)).toEqual(ACTIVE);
+  });
+
+  it('is restarted on foregrounding after a refused restart', async () => {
+    const phone = await startInBackground();
+    await phone.advanceTime(MINUTE_MS);
+    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+
+    await phone.setForeground(true);
+
+    expect(getActivity(phone)).toEqual(ACTIVE);
+    expect(getPermissionsState(phone).hasBackgroundServiceFailed).toBe(false);
   });
 
   it('takes a new language for its notification', async () => {
@@ -190,7 +220,7 @@ describe('the foreground service', () => {
   });
 });
 
-describe('the pause', () => {
+describe('the pause without automatic start', () => {
   it('begins after 60 min in the background and off the road', async () => {
     const phone = await startInBackground();
 
