@@ -3,6 +3,8 @@ import CheapRuler from 'cheap-ruler';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findDeviations, readExpectedAlerts } from '../dev/replay/expectedAlerts';
+import { readTraceFile } from '../dev/replay/inputFiles';
 import { replayDrive } from '../dev/replay/replayDrive';
 import { startIsolatedServer } from '../dev/server/startIsolatedServer';
 import type { Direction, StaticData } from '../src/shared/api/types';
@@ -32,6 +34,15 @@ function createDriveFixes({ geometry }: RoadFeature): Fix[] {
   });
 }
 
+async function importRoad(roadFile: string): Promise<StaticData> {
+  const server = await startIsolatedServer({ redisIndex: REDIS_INDEX, roadFile });
+  try {
+    return (await (await fetch(`${server.baseUrl}/static`)).json()) as StaticData;
+  } finally {
+    await server.stop();
+  }
+}
+
 test.describe('the real road, imported by the real server', () => {
   test.skip(!dataDirectory, 'REAL_DATA_DIRECTORY is not set');
 
@@ -41,12 +52,7 @@ test.describe('the real road, imported by the real server', () => {
   test.beforeAll(async () => {
     const roadFile = path.resolve(dataDirectory!, 'fi-pi-li/road.geojson');
     ({ features } = JSON.parse(readFileSync(roadFile, 'utf8')) as { features: RoadFeature[] });
-    const server = await startIsolatedServer({ redisIndex: REDIS_INDEX, roadFile });
-    try {
-      staticData = (await (await fetch(`${server.baseUrl}/static`)).json()) as StaticData;
-    } finally {
-      await server.stop();
-    }
+    staticData = await importRoad(roadFile);
   });
 
   for (const { destination, checkpointCount } of [
@@ -72,6 +78,35 @@ test.describe('the real road, imported by the real server', () => {
       );
       expect(alertedIds).toHaveLength(checkpointCount);
       expect(alertedIds.sort()).toEqual(expectedIds.sort());
+    });
+  }
+});
+
+test.describe('the real fork, imported by the real server', () => {
+  test.skip(!dataDirectory, 'REAL_DATA_DIRECTORY is not set');
+
+  let staticData: StaticData;
+
+  test.beforeAll(async () => {
+    staticData = await importRoad(path.resolve(dataDirectory!, 'fork-drives/road.geojson'));
+  });
+
+  for (const name of [
+    'firenze-to-livorno',
+    'firenze-to-pisa',
+    'livorno-to-firenze',
+    'pisa-to-firenze',
+  ]) {
+    test(`the drive ${name} stays on the road and gives the expected alerts`, async () => {
+      const directory = path.resolve(dataDirectory!, 'fork-drives', name);
+      const expected = readExpectedAlerts(path.join(directory, 'expected.json'));
+
+      const events = await replayDrive(
+        staticData,
+        readTraceFile(path.join(directory, 'trace.csv')),
+      );
+
+      expect(findDeviations(events, expected)).toEqual([]);
     });
   }
 });

@@ -2,7 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createSegment } from '../testing/factories';
+import { createSegment, createStaticData } from '../testing/factories';
+import { createForkedTestRoadSegments } from '../testing/testRoad';
 import { readRoadFile, readTraceFile } from './inputFiles';
 
 const HEADER = 'timestamp_ms,lat,lng,accuracy_m,speed_mps,heading_deg';
@@ -36,9 +37,17 @@ describe('readTraceFile', () => {
   });
 
   it.each([
+    ['semicolons and decimal commas', 'timestamp_ms;lat;lng\n1000;45,5;10\n;;\n'],
+    ['tabs', 'timestamp_ms\tlat\tlng\n1000\t45.5\t10\n'],
+    ['another header case', 'Timestamp ms,LAT,Lng\n1000,45.5,10\n'],
+  ])('accepts %s', (_name, content) => {
+    expect(readTraceFile(writeInputFile(content))).toMatchObject([{ lat: 45.5, lng: 10 }]);
+  });
+
+  it.each([
     [`${HEADER}\n1000,45,10,,,\n2000,north,10,,,`, 'line 3, field "lat"'],
     [`${HEADER}\n1000,45,,,,`, 'line 2, field "lng"'],
-    ['time,lat,lng\n1000,45,10', 'line 2, field "timestamp_ms"'],
+    ['time,lat,lng\n1000,45,10', 'the first line lacks the columns timestamp_ms'],
     [`${HEADER}\n1000,45`, 'line 2'],
     [HEADER, 'the trace has no fixes'],
   ])('rejects %j with "%s"', (content, message) => {
@@ -47,6 +56,14 @@ describe('readTraceFile', () => {
 });
 
 describe('readRoadFile', () => {
+  it('accepts a whole GET /static body', () => {
+    const staticData = createStaticData({ segments: createForkedTestRoadSegments() });
+
+    const road = readRoadFile(writeInputFile(JSON.stringify(staticData)));
+
+    expect(road).toEqual({ segments: staticData.segments, checkpoints: staticData.checkpoints });
+  });
+
   it('names a file that does not exist', () => {
     expect(() => readRoadFile(join(directory, 'missing.json'))).toThrow('missing.json');
   });

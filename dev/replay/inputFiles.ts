@@ -57,6 +57,9 @@ const traceRowSchema = z.object({
   heading_deg: z.number().optional(),
 });
 
+const REQUIRED_TRACE_COLUMNS = ['timestamp_ms', 'lat', 'lng'];
+const TRACE_COLUMNS = Object.keys(traceRowSchema.shape);
+
 function validate<Value>(schema: z.ZodType<Value>, input: unknown, location: string): Value {
   const result = schema.safeParse(input);
   if (!result.success) {
@@ -93,24 +96,37 @@ function convertToFix(row: z.infer<typeof traceRowSchema>): Fix {
   };
 }
 
+/** Accepts a decimal comma, as a spreadsheet writes it beside semicolons. */
+function parseCell(value: string): number | undefined {
+  return value === '' ? undefined : Number(value.replace(',', '.'));
+}
+
+function normalizeHeader(names: string[]): string[] {
+  const columns = names.map(name => name.toLowerCase().replace(/[\s-]+/g, '_'));
+  const missingColumns = REQUIRED_TRACE_COLUMNS.filter(column => !columns.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(`the first line lacks the columns ${missingColumns.join(', ')}`);
+  }
+  return columns;
+}
+
 function parseTrace(text: string): Fix[] {
   const rows = parse(text, {
-    columns: true,
+    columns: normalizeHeader,
+    // No column name contains a separator, so the first one in the file is the file's.
+    delimiter: /[,;\t|]/.exec(text)?.[0],
     info: true,
     skip_empty_lines: true,
+    skip_records_with_empty_values: true,
     trim: true,
-    cast: (value, { header }) => (header ? value : parseCell(value)),
-  }) as { record: unknown; info: { lines: number } }[];
+  }) as { record: Record<string, string>; info: { lines: number } }[];
   if (rows.length === 0) {
     throw new Error('the trace has no fixes');
   }
-  return rows.map(({ record, info }) =>
-    convertToFix(validate(traceRowSchema, record, `line ${info.lines}`)),
-  );
-}
-
-function parseCell(value: string): number | undefined {
-  return value === '' ? undefined : Number(value);
+  return rows.map(({ record, info }) => {
+    const cells = TRACE_COLUMNS.map(column => [column, parseCell(record[column] ?? '')]);
+    return convertToFix(validate(traceRowSchema, Object.fromEntries(cells), `line ${info.lines}`));
+  });
 }
 
 /** Throws an error that names the file and the field at fault. */

@@ -57,10 +57,22 @@ export function isDrivingSpeed(speedKmh: number): boolean {
   return speedKmh > MIN_DRIVING_SPEED_KMH;
 }
 
-/** False for noise around a stationary receiver, from which a driving speed can be derived. */
-export function isTrackStraight(samples: Sample[]): boolean {
+function deriveSpeedKmh(origin: Sample | undefined, to: Coordinates, timeMs: number): number {
+  if (!origin) {
+    return 0;
+  }
+  const elapsedSeconds = (timeMs - origin.timeMs) / SECOND_MS;
+  return (getDistanceBetweenM(origin, to) / elapsedSeconds) * KMH_PER_MPS;
+}
+
+/**
+ * True when the speed window is a straight track whose last step is at driving speed. It is false
+ * for noise around a stationary receiver, and after one multipath jump.
+ */
+export function isDrivingTrack(samples: Sample[]): boolean {
   const [first] = samples;
-  if (!first) {
+  const [previous, current] = samples.slice(-2);
+  if (!first || !current || !isDrivingSpeed(deriveSpeedKmh(previous, current, current.timeMs))) {
     return false;
   }
   let pathLengthM = 0;
@@ -85,14 +97,6 @@ function isDuplicate(fix: Fix, lastFix: Fix | null): boolean {
   return (
     fix.timestampMs === lastFix?.timestampMs && fix.lat === lastFix.lat && fix.lng === lastFix.lng
   );
-}
-
-function deriveSpeedKmh(origin: Sample | undefined, fix: Fix, timeMs: number): number {
-  if (!origin) {
-    return 0;
-  }
-  const elapsedSeconds = (timeMs - origin.timeMs) / SECOND_MS;
-  return (getDistanceBetweenM(origin, fix) / elapsedSeconds) * KMH_PER_MPS;
 }
 
 function isOutlier(previous: Sample | undefined, fix: Fix, timeMs: number): boolean {

@@ -64,6 +64,21 @@ describe('a standstill', () => {
     expect(tracker.trip?.position.direction).toBe('W');
   });
 
+  it('returns to the road after multipath on a receiver that reports no speed', () => {
+    const fixes = [60, 110, 110, 110, 0, 0, 0, 0, 0, 0, 0].map(offsetM => ({
+      offsetM,
+      speedKmh: null,
+    }));
+
+    expect(trackFixes(fixes, stopAt(0, 60)).trip?.position.direction).toBe('W');
+  });
+
+  it('stays parked when multipath moves the fixes along the road', () => {
+    const fixes = [10.11, 10.112, 10.114].map(km => ({ km, offsetM: 30, speedKmh: null }));
+
+    expect(trackFixes(fixes, stopAt(35, 120)).trip).toBeNull();
+  });
+
   it('stays parked during a walk along the road', () => {
     const walk = Array.from({ length: 200 }, (_, index) => ({
       km: 10 + index / 1_000,

@@ -3,9 +3,8 @@ import type { Fix } from '../../shared/types/geo';
 import {
   EMPTY_FIX_HISTORY,
   type FixHistory,
-  isDrivingSpeed,
   isNearAveragePosition,
-  isTrackStraight,
+  isDrivingTrack,
   recordFix,
   type Sample,
 } from './fixHistory';
@@ -54,14 +53,14 @@ export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: numbe
 
 /** A null `trip` leaves the road. */
 function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): Tracker {
-  const isSuspended = !trip && previous && !isDrivingSpeed(previous.position.speedKmh);
+  const isSuspended = !trip && previous && isNearAveragePosition(history, previous.sample);
   return { history, entryCandidate: null, trip, suspendedTrip: isSuspended ? previous : null };
 }
 
 /** Drift and multipath around a stationary receiver can imply a driving speed. */
 function isSpeedUnreliable(history: FixHistory, sample: Sample): boolean {
   const isDerived = history.lastFix?.speedKmh === null;
-  return isDerived && (isNearAveragePosition(history, sample) || !isTrackStraight(history.samples));
+  return isDerived && (isNearAveragePosition(history, sample) || !isDrivingTrack(history.samples));
 }
 
 function trackOffRoad(
