@@ -2,6 +2,7 @@ import { findRoute, getRoadNetwork } from '../../src/domain/road/network';
 import { findOffsetM, getRoutesThrough } from '../../src/domain/road/offsets';
 import type { RoadPosition } from '../../src/domain/road/position';
 import type { RoadPoint } from '../../src/domain/road/roadPoint';
+import { isDrivingSpeed } from '../../src/domain/tracking/fixHistory';
 import type { TrackedRoad } from '../../src/domain/tracking/routeMatch';
 import { INITIAL_TRACKER, type Tracker, trackFix } from '../../src/domain/tracking/tracker';
 import { startTrip } from '../../src/domain/tracking/trip';
@@ -69,7 +70,13 @@ export function createVehicleState(
   const { branch, direction, km, speedKmh } = position;
   const furthest = createRoadPosition({ ...options, km: furthestKm ?? km }, network);
   const coordinates = getTestRoadCoordinates(direction, km, 0, branch);
-  const sample = { ...coordinates, timeMs, speedKmh, accuracyM: 5 };
+  const sample = {
+    ...coordinates,
+    timeMs,
+    speedKmh,
+    accuracyM: 5,
+    isDriving: isDrivingSpeed(speedKmh),
+  };
   const trip = { ...startTrip(position, sample, timeMs), furthestOffsetM: furthest.offsetM };
   return { position, signal, fixAgeMs, timeMs, trip };
 }

@@ -24,6 +24,8 @@ export interface Sample extends Coordinates {
   /** Reported or derived. Zero for a first fix without a speed. */
   speedKmh: number;
   accuracyM: number;
+  /** Above 20 km/h, by a speed that drift or multipath at a standstill cannot have given. */
+  isDriving: boolean;
 }
 
 export interface FixHistory {
@@ -66,27 +68,29 @@ function deriveSpeedKmh(origin: Sample | undefined, to: Coordinates, timeMs: num
 }
 
 /**
- * True when the speed window is a straight track whose last step is at driving speed. It is false
- * for noise around a stationary receiver, and after one multipath jump.
+ * True when `samples` and `fix` form a straight track whose last step is at driving speed. It is
+ * false for noise around a stationary receiver, and after one multipath jump.
  */
-export function isDrivingTrack(samples: Sample[]): boolean {
+function isDrivingTrack(samples: Sample[], fix: Fix, timeMs: number): boolean {
   const [first] = samples;
-  const [previous, current] = samples.slice(-2);
-  if (!first || !current || !isDrivingSpeed(deriveSpeedKmh(previous, current, current.timeMs))) {
+  if (!first || !isDrivingSpeed(deriveSpeedKmh(samples[samples.length - 1], fix, timeMs))) {
     return false;
   }
   let pathLengthM = 0;
-  let last = first;
-  for (const sample of samples) {
-    pathLengthM += getDistanceBetweenM(last, sample);
-    last = sample;
+  let previous: Coordinates = first;
+  for (const point of [...samples, fix]) {
+    pathLengthM += getDistanceBetweenM(previous, point);
+    previous = point;
   }
-  return getDistanceBetweenM(first, last) >= MIN_STRAIGHTNESS_RATIO * pathLengthM;
+  return getDistanceBetweenM(first, fix) >= MIN_STRAIGHTNESS_RATIO * pathLengthM;
 }
 
 /** True for a vehicle that stands or crawls, for a walk, and for the first 100 m of fixes. */
-export function isNearAveragePosition({ averagePosition }: FixHistory, sample: Sample): boolean {
-  return !averagePosition || getDistanceBetweenM(averagePosition, sample) <= STATIONARY_RADIUS_M;
+export function isNearAveragePosition(
+  { averagePosition }: FixHistory,
+  point: Coordinates,
+): boolean {
+  return !averagePosition || getDistanceBetweenM(averagePosition, point) <= STATIONARY_RADIUS_M;
 }
 
 function hasFiniteValues({ lat, lng, timestampMs, accuracyM }: Fix): boolean {
@@ -123,7 +127,12 @@ function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord 
   // After a gap, the last sample before it is the only origin.
   const origin = recentSamples[0] ?? samples[samples.length - 1];
   const speedKmh = fix.speedKmh ?? deriveSpeedKmh(origin, fix, timeMs);
-  const sample = { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, timeMs, speedKmh };
+  const { lat, lng, accuracyM } = fix;
+  const isSpeedReliable =
+    fix.speedKmh !== null ||
+    (!isNearAveragePosition(history, fix) && isDrivingTrack(recentSamples, fix, timeMs));
+  const isDriving = isSpeedReliable && isDrivingSpeed(speedKmh);
+  const sample = { lat, lng, accuracyM, timeMs, speedKmh, isDriving };
   return {
     status: 'usable',
     sample,

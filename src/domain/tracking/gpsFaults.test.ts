@@ -79,6 +79,12 @@ describe('a standstill', () => {
     expect(trackFixes(fixes, stopAt(35, 120)).trip).toBeNull();
   });
 
+  it('keeps the direction when multipath moves the fixes backwards', () => {
+    const fixes = [9.975, 9.95, 9.925].map(km => ({ km, speedKmh: null }));
+
+    expect(trackFixes(fixes, stopAt(0, 120)).trip?.position.direction).toBe('W');
+  });
+
   it('stays parked during a walk along the road', () => {
     const walk = Array.from({ length: 200 }, (_, index) => ({
       km: 10 + index / 1_000,

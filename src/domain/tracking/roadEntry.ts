@@ -7,7 +7,7 @@ import {
 import type { RoadNetwork } from '../road/network';
 import type { RoadPosition } from '../road/position';
 import { getOppositeDirection } from '../road/roadPoint';
-import { isDrivingSpeed, type Sample } from './fixHistory';
+import type { Sample } from './fixHistory';
 import { findPosition, type TrackedRoad } from './routeMatch';
 
 export const MAX_ENTRY_DISTANCE_M = 40;
@@ -18,9 +18,7 @@ const COMPARISON_DISTANCE_M = 200;
 
 /** The road point of a sample that passes the on-road test. */
 export function findEntryMatch(network: RoadNetwork, sample: Sample): RoadMatch | undefined {
-  return isDrivingSpeed(sample.speedKmh)
-    ? findNearestRoadPoint(network, sample, MAX_ENTRY_DISTANCE_M)
-    : undefined;
+  return sample.isDriving ? findNearestRoadPoint(network, sample, MAX_ENTRY_DISTANCE_M) : undefined;
 }
 
 /** False for a car that crosses the road, on a bridge or a loop ramp, and for a stationary one. */

@@ -1,7 +1,7 @@
 /** Tells a car that is parked beside the road from one that stands in a queue on it. */
 import { findNearestRoadPoint, getDistanceBetweenM } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
-import { type FixHistory, isDrivingSpeed, isNearAveragePosition, type Sample } from './fixHistory';
+import { type FixHistory, isNearAveragePosition, type Sample } from './fixHistory';
 import { MAX_ENTRY_DISTANCE_M } from './roadEntry';
 import type { Trip } from './trip';
 
@@ -11,7 +11,7 @@ const MAX_QUEUED_DISTANCE_M = 15;
 const MAX_RESUME_DISTANCE_M = 200;
 
 function isStationary(history: FixHistory, sample: Sample): boolean {
-  return !isDrivingSpeed(sample.speedKmh) && isNearAveragePosition(history, sample);
+  return !sample.isDriving && isNearAveragePosition(history, sample);
 }
 
 function isAverageWithin(network: RoadNetwork, history: FixHistory, distanceM: number): boolean {

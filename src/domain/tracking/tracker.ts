@@ -4,7 +4,6 @@ import {
   EMPTY_FIX_HISTORY,
   type FixHistory,
   isNearAveragePosition,
-  isDrivingTrack,
   recordFix,
   type Sample,
 } from './fixHistory';
@@ -57,12 +56,6 @@ function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): T
   return { history, entryCandidate: null, trip, suspendedTrip: isSuspended ? previous : null };
 }
 
-/** Drift and multipath around a stationary receiver can imply a driving speed. */
-function isSpeedUnreliable(history: FixHistory, sample: Sample): boolean {
-  const isDerived = history.lastFix?.speedKmh === null;
-  return isDerived && (isNearAveragePosition(history, sample) || !isDrivingTrack(history.samples));
-}
-
 function trackOffRoad(
   tracker: Tracker,
   road: TrackedRoad,
@@ -75,7 +68,7 @@ function trackOffRoad(
   }
 
   const match = findEntryMatch(road.network, current);
-  if (!match || isSpeedUnreliable(history, current)) {
+  if (!match) {
     return { ...tracker, entryCandidate: null };
   }
   const oldest = history.samples[0] ?? current;
