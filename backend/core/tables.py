@@ -13,6 +13,7 @@ DELIMITERS = ",;\t|"
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Title lines may precede the header.
 MAX_HEADER_LINE_NUMBER = 20
+ZERO_FRACTION_PATTERN = re.compile(r"(\d+)[.,]0+")
 
 
 class TableError(Exception):
@@ -71,6 +72,12 @@ def normalize_name(name: str) -> str:
 def normalize_decimal(text: str) -> str:
     """Return a number's text with a decimal point in place of a decimal comma."""
     return text.replace(",", ".")
+
+
+def remove_zero_fraction(text: str) -> str:
+    """A spreadsheet column with a decimal format writes the whole number 12 as 12.0 or 12,00."""
+    match = ZERO_FRACTION_PATTERN.fullmatch(text)
+    return match[1] if match else text
 
 
 def _read_header(lines: Iterator[str], required: Sequence[str]) -> Header:

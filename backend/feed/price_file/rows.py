@@ -10,7 +10,7 @@ from django.conf import settings
 
 from core.compression import DecompressionError, decompress_gzip
 from core.input_errors import InputError, format_input_errors
-from core.tables import TableError, normalize_decimal, read_table
+from core.tables import TableError, normalize_decimal, read_table, remove_zero_fraction
 from road.models import Fuel
 
 COLUMNS = ["idImpianto", "descCarburante", "prezzo", "isSelf", "dtComu"]
@@ -44,13 +44,13 @@ def read_price_rows(
     rows = []
     errors = []
     for line_number, cells in read_table(_decompress(content), required=COLUMNS):
-        area_ids = area_ids_by_station_id.get(cells.get("idImpianto", ""))
+        area_ids = area_ids_by_station_id.get(remove_zero_fraction(cells.get("idImpianto", "")))
         fuel = FUEL_BY_NAME.get(cells.get("descCarburante", "").casefold())
         if not area_ids or not fuel:
             continue
         try:
             price = _parse_price(cells.get("prezzo", ""))
-            is_attended = _parse_is_attended(cells.get("isSelf", ""))
+            is_attended = _parse_is_attended(remove_zero_fraction(cells.get("isSelf", "")))
             updated_at = _parse_time(cells.get("dtComu", ""))
         except ValueError as error:
             errors.append(InputError(f"line {line_number}", str(error)))

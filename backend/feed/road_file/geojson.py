@@ -50,6 +50,9 @@ def _get_properties(item: Any) -> dict[str, Any]:
     if not isinstance(item, dict) or not isinstance(item.get("properties"), dict):
         return {}
     properties = omit_empty_values(item["properties"])
+    # In a converted KML file, `id` is the Placemark's own, and GDAL renames the data field.
+    if "tessellate" in properties and "id2" in properties:
+        properties["id"] = properties["id2"]
     aliased = {NAME_BY_ALIAS.get(normalize_name(key), key): properties[key] for key in properties}
     # Some exporters move the id property to the feature itself.
     return {**omit_empty_values({"id": item.get("id")}), **aliased, **properties}

@@ -1,11 +1,9 @@
 """Reading of a CSV of checkpoints, cameras and service areas."""
 
-import re
-
 from rest_framework.exceptions import ValidationError
 
 from core.input_errors import InputError
-from core.tables import TableError, read_table
+from core.tables import TableError, read_table, remove_zero_fraction
 from feed.road_file.features import Feature, format_label, list_input_errors
 from feed.road_file.serializers import (
     POINT_TYPES,
@@ -18,8 +16,6 @@ from road.geometry import Position
 REQUIRED_COLUMNS = ["type", "id", "direction"]
 COLUMN_BY_ALIAS = {"latitude": "lat", "longitude": "lng", "lon": "lng"}
 OPTIONAL_COLUMNS = [*PROPERTY_NAMES, "lat", "lng", *COLUMN_BY_ALIAS]
-# A spreadsheet column with a decimal format writes the whole number 12 as 12.0 or 12,00.
-ZERO_FRACTION_PATTERN = re.compile(r"^(\d+)[.,]0+$")
 
 
 def parse_points_table(content: bytes, *, file_name: str) -> tuple[list[Feature], list[InputError]]:
@@ -31,7 +27,7 @@ def parse_points_table(content: bytes, *, file_name: str) -> tuple[list[Feature]
     errors = []
     for line_number, cells in rows:
         properties = {
-            COLUMN_BY_ALIAS.get(column, column): ZERO_FRACTION_PATTERN.sub(r"\1", text)
+            COLUMN_BY_ALIAS.get(column, column): remove_zero_fraction(text)
             for column, text in cells.items()
         }
         label = format_label(f"{file_name} line {line_number}", properties)

@@ -21,6 +21,7 @@ from road.models import RoadSegment
 from road.validation import describe_distant_position, is_near_line
 
 MIN_SEGMENT_LENGTH_M = 10
+MINUTES_DECIMALS = 3
 # A segment's length may differ from the difference of its km posts by the larger of these.
 LENGTH_TOLERANCE_KM = 0.5
 LENGTH_TOLERANCE_RATIO = 0.2
@@ -95,6 +96,7 @@ def _build_segment(
     direction = carriageway.values["direction"]
     from_junction, to_junction = start.junction.values, end.junction.values
     length_km = (end.measure_m - start.measure_m) / METERS_PER_KM
+    minutes = MINUTES_PER_HOUR * length_km / carriageway.values["free_flow_speed_kmh"]
     return RoadSegment(
         id=slugify(f"{direction} {from_junction['name']} {to_junction['name']}"),
         branch=branch,
@@ -105,7 +107,7 @@ def _build_segment(
         end_km=round(to_junction["km"], KM_DECIMALS),
         # groupby drops the consecutive duplicates that rounding creates.
         polyline=[list(vertex) for vertex, _ in groupby(map(Position.round, positions))],
-        free_flow_minutes=MINUTES_PER_HOUR * length_km / carriageway.values["free_flow_speed_kmh"],
+        free_flow_minutes=round(minutes, MINUTES_DECIMALS),
     )
 
 

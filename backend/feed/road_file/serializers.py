@@ -1,6 +1,7 @@
 """Validation of a road file's header and of each feature type's properties."""
 
 import re
+import unicodedata
 from collections.abc import Mapping, Sequence
 from typing import Any
 
@@ -24,6 +25,16 @@ from road.validation import FieldValues
 
 # As on km posts: 12+300 is km 12.3.
 KM_POST_PATTERN = re.compile(r"\s*(?:km\s*)?(\d{1,4})\s*\+\s*(\d{1,3})\s*", re.IGNORECASE)
+
+
+class NameField(serializers.CharField):
+    """Composes accents, so that a fork's name is equal on both of its lines."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=NAME_MAX_LENGTH, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return unicodedata.normalize("NFC", super().to_internal_value(data))
 
 
 class DecimalCommaField(NumberField):
@@ -65,14 +76,14 @@ class FeatureSerializer(serializers.Serializer):
 
 class CarriagewaySerializer(FeatureSerializer):
     direction = CaseInsensitiveChoiceField(Direction.choices)
-    destination = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    destination = NameField()
     freeFlowSpeedKmh = DecimalCommaField(
         source="free_flow_speed_kmh", min_value=SPEED_LIMIT_MIN_KMH, max_value=SPEED_LIMIT_MAX_KMH
     )
 
 
 class JunctionSerializer(FeatureSerializer):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     km = KmField()
 
 
@@ -95,14 +106,14 @@ class CheckpointSerializer(PointSerializer):
 
 
 class ServiceAreaSerializer(PointSerializer):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     stationId = IdField(source="station_id", required=False)
 
 
 class CameraSerializer(PointSerializer):
     # A camera's id is part of its URLs.
     id = IdField(validators=[validate_slug])
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     # Not a URLField, which rejects the single-label host names of a private network.
     snapshotUrl = serializers.RegexField(
         r"^https?://\S+$",

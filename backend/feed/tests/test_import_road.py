@@ -216,6 +216,11 @@ def use_shapefile_field_names(features):
         feature["properties"] = {name[:10].upper(): properties[name] for name in properties}
 
 
+def convert_from_kml(features):
+    properties = features["camera"]["properties"]
+    properties.update(Name=properties.pop("name"), id="Road.7", id2=properties["id"], tessellate=-1)
+
+
 def write_a_km_as_on_its_post(features):
     features["Bravo"]["properties"]["km"] = "6+000"
 
@@ -248,6 +253,7 @@ class TestFileFromGisTools:
             split_a_carriageway_into_features,
             write_coordinates_as_strings,
             use_shapefile_field_names,
+            convert_from_kml,
             write_a_km_as_on_its_post,
             repeat_a_vertex,
             reverse_the_feature_order,

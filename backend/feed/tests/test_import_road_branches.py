@@ -76,6 +76,15 @@ def test_main_line_is_the_same_as_without_the_branch(run_import, features):
     assert [item for item in read_json("/static")["segments"] if not item["branch"]] == expected
 
 
+def test_fork_name_may_have_decomposed_accents(run_import, features):
+    features["Bravo"]["properties"]["name"] = "Citt\u00e0"
+    features["branch Bravo"]["properties"]["name"] = "Citta\u0300"
+
+    run_import(features)
+
+    assert RoadSegment.objects.get(id="w-citta-delta").from_junction == "Citt\u00e0"
+
+
 @pytest.mark.parametrize("branch", [BRANCH, " north ", None])
 def test_point_gets_the_km_of_its_branch(run_import, features, branch):
     features["branch checkpoint"]["properties"]["branch"] = branch

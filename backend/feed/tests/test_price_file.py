@@ -56,8 +56,9 @@ def read_prices():
         gzip.compress(build_file(DIESEL_ROW)),
         build_file(DIESEL_ROW).replace(b"|", b";"),
         build_file(DIESEL_ROW).replace(b"1.789", b"1,789"),
+        build_file(f"71.0|Gasolio|1.789|1.0|{TIME}"),
     ],
-    ids=["as published", "gzipped", "semicolons", "decimal comma"],
+    ids=["as published", "gzipped", "semicolons", "decimal comma", "decimal format"],
 )
 def test_row_becomes_a_price_with_its_italian_time(run_import, content):
     run_import(content)
