@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-import { getLocationAtKm, getRoadIndex } from '../../src/domain/roadGeometry';
+import { findLocation } from '../../src/domain/road/geometry';
+import { getRoadNetwork } from '../../src/domain/road/network';
 import type {
   Camera,
   Checkpoint,
@@ -20,7 +21,7 @@ import {
   createTravelTime,
   getIsoTime,
 } from '../testing/factories';
-import { DEMO_ROAD, DEMO_SEGMENTS, getDemoSites } from './demoRoad';
+import { DEMO_ROAD, DEMO_SEGMENTS, getDemoPoints } from './demoRoad';
 import { createDemoUsualTravelTimes } from './usualTravelTimes';
 
 const FREE_FLOW_KM_PER_MINUTE = 1.5;
@@ -45,6 +46,7 @@ const PRICE_LISTS: { ageMs: number; prices: Partial<Record<Fuel, number>> }[] = 
   { ageMs: 12 * DAY_MS, prices: { petrol: 1.879, diesel: 2.139, lpg: 0.859, methane: 2.199 } },
   { ageMs: HOUR_MS, prices: { petrol: 1.874, diesel: 2.144, methane: 2.179 } },
   { ageMs: HOUR_MS, prices: { petrol: 1.899, diesel: 2.149 } },
+  { ageMs: HOUR_MS, prices: { petrol: 1.859, diesel: 2.114, lpg: 0.819 } },
 ];
 
 /** Three days for each of the three provinces. */
@@ -81,7 +83,7 @@ function createDemoEvents(): TrafficEvent[] {
       id: 'accident',
       startKm: 19.2,
       endKm: 19.8,
-      description: 'Two vehicles involved, right lane closed. Recovery is on site.',
+      description: 'Two vehicles involved, right lane closed. Recovery is on point.',
       startedAt: getIsoTime(-24 * MINUTE_MS),
     }),
     createEvent({
@@ -105,8 +107,8 @@ function createDemoEvents(): TrafficEvent[] {
 }
 
 function createDemoCheckpoints(): Checkpoint[] {
-  const mobilePoint = { direction: 'W', km: 56 } as const;
-  const { lat, lng } = getLocationAtKm(getRoadIndex(DEMO_SEGMENTS), mobilePoint);
+  const mobilePoint = { branch: null, direction: 'W', km: 56 } as const;
+  const { lat, lng } = findLocation(getRoadNetwork(DEMO_SEGMENTS), mobilePoint)!;
   const mobileCheckpoint = createCheckpoint({
     id: 'mobile',
     kind: 'mobile',
@@ -117,23 +119,23 @@ function createDemoCheckpoints(): Checkpoint[] {
     lat,
     lng,
   });
-  return [...getDemoSites('checkpoint').map(site => createCheckpoint(site)), mobileCheckpoint];
+  return [...getDemoPoints('checkpoint').map(point => createCheckpoint(point)), mobileCheckpoint];
 }
 
 function createDemoCameras(): Camera[] {
-  return getDemoSites('camera').map(site => {
-    const ageMinutes = site.id === STALE_CAMERA_ID ? 12 : 1;
-    return createCamera({ ...site, capturedAt: getIsoTime(-ageMinutes * MINUTE_MS) });
+  return getDemoPoints('camera').map(point => {
+    const ageMinutes = point.id === STALE_CAMERA_ID ? 12 : 1;
+    return createCamera({ ...point, capturedAt: getIsoTime(-ageMinutes * MINUTE_MS) });
   });
 }
 
 function createDemoServiceAreas(): ServiceArea[] {
-  return getDemoSites('service_area').map((site, index) => {
+  return getDemoPoints('service_area').map((point, index) => {
     const { ageMs = 0, prices = {} } = PRICE_LISTS[index] ?? {};
     const entries = Object.entries(prices) as [Fuel, number][];
     const updatedAt = getIsoTime(-ageMs);
     return {
-      ...site,
+      ...point,
       prices: entries.map(([fuel, eurPerLitre]) => ({
         fuel,
         eurPerLitre,
