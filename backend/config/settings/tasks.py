@@ -2,6 +2,8 @@ from config.settings.feed import CAMERA_SNAPSHOT_INTERVAL_SECONDS, OPERATOR_FEED
 from config.settings.redis import REDIS_URL
 
 HEARTBEAT_INTERVAL_SECONDS = 15
+FUEL_PRICES_CHECK_INTERVAL_SECONDS = 15 * 60
+HISTORY_INTERVAL_SECONDS = 5 * 60
 MAIL_RETRY_INTERVAL_SECONDS = 30
 RETENTION_INTERVAL_SECONDS = 60 * 60
 # Half of the 1 s within which an event's start or end reaches the phones.
@@ -34,6 +36,8 @@ _INTERVAL_SECONDS_BY_TASK = {
     "feed.tasks.pull_feed": OPERATOR_FEED_INTERVAL_SECONDS,
     "health.tasks.store_mail_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
     "health.tasks.store_worker_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
+    "feed.tasks.pull_fuel_prices": FUEL_PRICES_CHECK_INTERVAL_SECONDS,
+    "history.tasks.record_travel_times": HISTORY_INTERVAL_SECONDS,
     "traffic.tasks.broadcast_due_changes": DUE_EVENT_INTERVAL_SECONDS,
     "traffic.tasks.expire_queues": TRAFFIC_EXPIRY_INTERVAL_SECONDS,
     "traffic.tasks.purge_past_events": RETENTION_INTERVAL_SECONDS,
