@@ -1,24 +1,23 @@
 import { Resvg } from '@resvg/resvg-js';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
-import type { EventType } from '../../src/shared/api/types';
+import { EVENT_APPEARANCES } from '../../src/shared/constants/eventAppearance';
 import {
   getMarkerImageSizeDp,
   type ItemImageName,
   type LimitedCheckpointKind,
+  MARKER_COUNTS,
   MARKER_DIAMETERS_DP,
   MARKER_LIMITS_KMH,
   type MarkerImageName,
 } from '../../src/shared/constants/markerImages';
 import { colors } from '../../src/shared/constants/theme';
-import {
-  CAMERA_ICON,
-  EVENT_APPEARANCES,
-  SERVICE_AREA_ICON,
-} from '../../src/shared/constants/trafficAppearance';
+import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../src/shared/constants/trafficAppearance';
+import type { EventKind } from '../../src/shared/utils/eventKind';
 import {
   DISC_RADIUS,
   drawCheckpointSign,
+  drawCountBadge,
   drawDriverArrow,
   drawDriverDot,
   drawHalo,
@@ -57,10 +56,17 @@ function createItemImages(
   ];
 }
 
-function createEventImages(type: EventType): MarkerImage[] {
-  const { icon, color } = EVENT_APPEARANCES[type];
-  const shape = drawIconDisc(icon, color, colors.onAccent);
-  return createItemImages(`event_${type}`, shape, color, MARKER_DIAMETERS_DP.event);
+function createEventImages(kind: EventKind): MarkerImage[] {
+  const { icon, color } = EVENT_APPEARANCES[kind];
+
+  function createImages(name: ItemImageName, fill: string): MarkerImage[] {
+    const shape = drawIconDisc(icon, fill, colors.onAccent);
+    return createItemImages(name, shape, fill, MARKER_DIAMETERS_DP.event);
+  }
+  return [
+    ...createImages(`event_${kind}`, color),
+    ...createImages(`event_${kind}_outdated`, colors.textMuted),
+  ];
 }
 
 function createCheckpointImages(kind: LimitedCheckpointKind): MarkerImage[] {
@@ -74,15 +80,20 @@ function createCheckpointImages(kind: LimitedCheckpointKind): MarkerImage[] {
 }
 
 function createMarkerImages(): MarkerImage[] {
-  const eventTypes = Object.keys(EVENT_APPEARANCES) as EventType[];
+  const eventKinds = Object.keys(EVENT_APPEARANCES) as EventKind[];
   const cameraShape = drawIconDisc(CAMERA_ICON, colors.surfaceRaised, colors.white);
   const serviceAreaShape = drawIconDisc(SERVICE_AREA_ICON, colors.surfaceRaised, colors.white);
   return [
-    ...eventTypes.flatMap(createEventImages),
+    ...eventKinds.flatMap(createEventImages),
     ...LIMITED_CHECKPOINT_KINDS.flatMap(createCheckpointImages),
     ...createItemImages('checkpoint_average_end', drawZoneEndSign(), colors.accent),
     ...createItemImages('camera', cameraShape, colors.accent),
     ...createItemImages('service_area', serviceAreaShape, colors.accent),
+    ...MARKER_COUNTS.map(count => ({
+      name: `count_${count}` as const,
+      shape: drawCountBadge(`${count}`),
+    })),
+    { name: 'count_many', shape: drawCountBadge('9+') },
     { name: 'driver_arrow', shape: drawDriverArrow() },
     { name: 'driver_dot', shape: drawDriverDot() },
   ];

@@ -67,6 +67,13 @@ export function drawZoneEndSign(): string {
     </g>${drawCheckpointBadge('average_end')}`;
 }
 
+export function drawCountBadge(text: string): string {
+  return `<g transform="translate(14 -14)">
+    <circle r="8.5" fill="${colors.white}" stroke="${colors.background}" stroke-width="1.5"/>
+    <text y="${12 * NUMBER_BASELINE_RATIO}" font-family="${NUMBER_FONT_FAMILY}" font-weight="bold"
+      font-size="12" text-anchor="middle" fill="${colors.background}">${text}</text></g>`;
+}
+
 export function drawHalo(color: string): string {
   return `<circle r="${DISC_RADIUS * 1.5}" fill="${color}" opacity="0.14"/>
     <circle r="${DISC_RADIUS * 1.27}" fill="${color}" opacity="0.24"/>`;

@@ -11,6 +11,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AlertOverlay } from '../features/alerts/components/AlertOverlay';
 import { CameraScreen } from '../features/cameras/screens/CameraScreen';
 import { CamerasScreen } from '../features/cameras/screens/CamerasScreen';
+import { CommutePickerScreen } from '../features/commute/screens/CommutePickerScreen';
+import { CommuteScreen } from '../features/commute/screens/CommuteScreen';
 import { DrivingScreen } from '../features/driving/screens/DrivingScreen';
 import { EventsScreen } from '../features/events/screens/EventsScreen';
 import { HomeScreen } from '../features/map/screens/HomeScreen';
@@ -25,7 +27,6 @@ import { RescueScreen } from '../features/rescue/screens/RescueScreen';
 import { ServiceAreaScreen } from '../features/serviceAreas/screens/ServiceAreaScreen';
 import { ServiceAreasScreen } from '../features/serviceAreas/screens/ServiceAreasScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { CommutePickerScreen } from '../features/commute/screens/CommutePickerScreen';
 import { TravelTimesScreen } from '../features/travelTimes/screens/TravelTimesScreen';
 import { WeatherScreen } from '../features/weather/screens/WeatherScreen';
 import { useSettings } from '../hooks/useAppStore';
@@ -62,6 +63,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
                 />
                 <Stack.Screen name="Events" component={EventsScreen} />
                 <Stack.Screen name="TravelTimes" component={TravelTimesScreen} />
+                <Stack.Screen name="Commute" component={CommuteScreen} />
                 <Stack.Screen name="CommutePicker" component={CommutePickerScreen} />
                 <Stack.Screen name="Cameras" component={CamerasScreen} />
                 <Stack.Screen name="Camera" component={CameraScreen} />

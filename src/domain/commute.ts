@@ -1,5 +1,7 @@
-import type { TrafficEvent } from '../shared/api/types';
+import type { Checkpoint, EventScope, TrafficEvent } from '../shared/api/types';
 import type { RoadSection, TravelTotal } from '../shared/types/traffic';
+import { getZones } from './alerts/zones';
+import { isCheckpointActive } from './checkpoints';
 import type { OffsetRange, SegmentSpan } from './road/carriageway';
 import type { RoadNetwork, Route } from './road/network';
 import { findOffsetM, findOffsetRange, getSpanAt, isOverlapping } from './road/offsets';
@@ -19,6 +21,8 @@ export interface CommuteTrip extends CommuteJunctions, OffsetRange {
   /** In driving order. */
   spans: SegmentSpan[];
 }
+
+type BlockingClosure = TrafficEvent & { scope: Exclude<EventScope, 'lane'> };
 
 /** Undefined when no route passes the entry and then the exit. */
 export function findCommuteTrip(
@@ -65,6 +69,11 @@ export function getEventsOnTrip(events: TrafficEvent[], trip: CommuteTrip): Traf
     .map(({ event }) => event);
 }
 
+/** True for a closure that makes a trip impossible, as opposed to that of one lane. */
+export function isBlockingClosure(event: TrafficEvent): event is BlockingClosure {
+  return event.type === 'closure' && event.scope !== 'lane';
+}
+
 /** The points that `trip` passes, in driving order. */
 export function getPointsOnTrip<Point extends RoadPoint>(
   points: Point[],
@@ -73,6 +82,22 @@ export function getPointsOnTrip<Point extends RoadPoint>(
   return getPointsOnRoute(points, trip.route)
     .filter(({ offsetM }) => offsetM >= trip.startM && offsetM <= trip.endM)
     .map(({ item }) => item);
+}
+
+/** An average-speed zone counts once, even if both of its ends are outside the trip. */
+export function countCheckpointsOnTrip(
+  checkpoints: Checkpoint[],
+  trip: CommuteTrip,
+  nowMs: number,
+): number {
+  const activeCheckpoints = checkpoints.filter(checkpoint => isCheckpointActive(checkpoint, nowMs));
+  const zones = getZones(activeCheckpoints, trip.route);
+  const zoneEnds = new Set(zones.flatMap(({ start, end }) => [start, end]));
+  const singleCheckpoints = activeCheckpoints.filter(checkpoint => !zoneEnds.has(checkpoint));
+  return (
+    getPointsOnTrip(singleCheckpoints, trip).length +
+    zones.filter(zone => isOverlapping(zone, trip)).length
+  );
 }
 
 /** What is left of `trip` at `point`. Undefined when `point` is not on the trip. */

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MAX_LIVE_AGE_MS } from '../domain/freshness';
+import { getFailureKind } from '../shared/api/apiError';
 import { useNowMs } from '../shared/hooks/useNowMs';
 import type { QueryStatus } from '../shared/types/queryStatus';
 import { isWithinAge } from '../shared/utils/isWithinAge';
@@ -32,12 +33,13 @@ export function useQueryStatus(
 
   const phase = getPhase(queries);
   const updatedAtMs = Math.min(...queries.map(query => query.dataUpdatedAt));
-  const hasError = queries.some(query => query.isError);
+  const error = queries.find(query => query.isError)?.error;
   const isRecent = isWithinAge(updatedAtMs, nowMs, maxLiveAgeMs);
   return {
     phase,
-    isLive: phase === 'ready' && isConnected && !hasError && isRecent,
+    isLive: phase === 'ready' && isConnected && !error && isRecent,
     updatedAtMs,
+    failureKind: getFailureKind(error, isConnected),
     isRefreshing,
     refresh: () => void refreshQueries(),
   };

@@ -3,6 +3,7 @@ import { createAppStore } from '../store/appStore';
 import { type CommuteCommands, createCommuteCommands } from './commands/commuteCommands';
 import { createSessionCommands, type SessionCommands } from './commands/sessionCommands';
 import { createSettingsCommands, type SettingsCommands } from './commands/settingsCommands';
+import { startCommuteReversal } from './commuteReversal';
 import type { RuntimeContext } from './context';
 import { type DrivingController, startDriving } from './driving/startDriving';
 import { type PermissionsController, startPermissions } from './permissions';
@@ -35,10 +36,12 @@ function startParts(context: RuntimeContext): Runtime {
     stopFunctions.push(driving.stop);
     const submissions = startSubmissions(context);
     stopFunctions.push(submissions.stop);
+    const commute = createCommuteCommands(context);
+    stopFunctions.push(startCommuteReversal(context, commute));
 
     return {
       ...context,
-      commute: createCommuteCommands(context),
+      commute,
       driving,
       permissions,
       session: createSessionCommands(context),

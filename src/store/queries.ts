@@ -2,9 +2,10 @@ import { type FetchQueryOptions, QueryClient, queryOptions } from '@tanstack/rea
 
 import type { RoadApi } from '../shared/api/roadApi';
 import type { StaticData } from '../shared/api/types';
-import { MINUTE_MS } from '../shared/constants/units';
+import { DAY_MS, MINUTE_MS } from '../shared/constants/units';
 
 const CAMERAS_STALE_TIME_MS = MINUTE_MS;
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const FORECASTS_STALE_TIME_MS = 30 * MINUTE_MS;
 
 export function createQueryClient(): QueryClient {
@@ -61,6 +62,25 @@ export function createQueries(api: RoadApi) {
     }),
     events: queryOptions({ queryKey: ['events'], queryFn: api.getEvents }),
     travelTimes: queryOptions({ queryKey: ['travelTimes'], queryFn: api.getTravelTimes }),
+    plannedEvents: queryOptions({
+      queryKey: ['plannedEvents'],
+      queryFn: async ({ client }) => {
+        // Read before the request, so that a change during it leaves the stored version behind.
+        const version = client.getQueryData(feedStatus.queryKey)?.plannedVersion ?? '';
+        return { version, events: await api.getPlannedEvents() };
+      },
+      enabled: false,
+    }),
+    /** One for each weekday, from Monday. */
+    usualTravelTimes: WEEKDAYS.map(weekday =>
+      queryOptions({
+        queryKey: ['usualTravelTimes', String(weekday)],
+        queryFn: () => api.getUsualTravelTimes(weekday),
+        staleTime: DAY_MS,
+        refetchInterval: ({ state }) => state.status === 'error' && MINUTE_MS,
+        retryOnMount: true,
+      }),
+    ),
     forecasts: queryOptions({
       queryKey: ['forecasts'],
       queryFn: api.getForecasts,

@@ -7,6 +7,7 @@ import {
   forecastsSchema,
   staticDataSchema,
   travelTimesSchema,
+  usualTravelTimesSchema,
 } from '../shared/api/roadSchemas';
 import type { VersionedFormat } from './migrations';
 import type { Queries } from './queries';
@@ -26,6 +27,8 @@ export const QUERY_FORMATS: Record<keyof Queries, QueryFormat> = {
   events: { version: 2, schema: eventsSchema },
   feedStatus: { version: 1, schema: feedVersionSchema },
   forecasts: { version: 1, schema: forecastsSchema },
+  plannedEvents: { version: 1, schema: z.object({ version: z.string(), events: eventsSchema }) },
   staticData: { version: 2, schema: staticDataSchema, migrations: { 2: clearFeedVersion } },
   travelTimes: { version: 1, schema: travelTimesSchema },
+  usualTravelTimes: { version: 1, schema: usualTravelTimesSchema },
 };

@@ -66,8 +66,10 @@ export async function persistQueries(
 ): Promise<void> {
   const names = Object.keys(queries) as (keyof Queries)[];
   await Promise.all(
-    names.map(name =>
-      persistQuery(services, queryClient, queries[name].queryKey, QUERY_FORMATS[name]),
+    names.flatMap(name =>
+      [queries[name]]
+        .flat()
+        .map(({ queryKey }) => persistQuery(services, queryClient, queryKey, QUERY_FORMATS[name])),
     ),
   );
 }

@@ -1,11 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { EventFilter } from '../shared/types/listFilters';
+
 export interface SessionState {
   isForeground: boolean;
   isConnected: boolean;
   /** The socket is open, so that road changes arrive without a poll. */
   isPushConnected: boolean;
   isDrivingDisplayOpen: boolean;
+  /** The filter that Events had when it closed to show an event on the map, until it reopens. */
+  savedEventFilter: EventFilter | null;
 }
 
 export function createSessionStore(isForeground: boolean): StoreApi<SessionState> {
@@ -14,5 +18,6 @@ export function createSessionStore(isForeground: boolean): StoreApi<SessionState
     isConnected: true,
     isPushConnected: false,
     isDrivingDisplayOpen: false,
+    savedEventFilter: null,
   }));
 }

@@ -10,6 +10,7 @@ import {
   forecastsSchema,
   staticDataSchema,
   travelTimesSchema,
+  usualTravelTimesSchema,
 } from './roadSchemas';
 import { runWithTimeout } from './runWithTimeout';
 import type { paths } from './schema';
@@ -21,13 +22,17 @@ import type {
   StaticData,
   TrafficEvent,
   TravelTime,
+  UsualTravelTimes,
 } from './types';
 
 export interface RoadApi {
   getFeedVersion: () => Promise<FeedVersion>;
   getStaticData: () => Promise<StaticData>;
   getEvents: () => Promise<TrafficEvent[]>;
+  getPlannedEvents: () => Promise<TrafficEvent[]>;
   getTravelTimes: () => Promise<TravelTime[]>;
+  /** `weekday` is 1 for Monday to 7 for Sunday, in the road's time zone. */
+  getUsualTravelTimes: (weekday: number) => Promise<UsualTravelTimes>;
   getForecasts: () => Promise<Forecast[]>;
   getCameras: () => Promise<Camera[]>;
   getCameraFrames: (cameraId: string) => Promise<CameraFrame[]>;
@@ -42,9 +47,18 @@ export function createRoadApi(client: Client<paths>): RoadApi {
       client.GET('/static', options),
     ),
     getEvents: createConditionalRead(eventsSchema, options => client.GET('/events', options)),
+    getPlannedEvents: createConditionalRead(eventsSchema, options =>
+      client.GET('/events/planned', options),
+    ),
     getTravelTimes: createConditionalRead(travelTimesSchema, options =>
       client.GET('/traveltimes', options),
     ),
+    getUsualTravelTimes: async weekday => {
+      const result = await runWithTimeout(READ_TIMEOUT_MS, signal =>
+        client.GET('/traveltimes/usual/{weekday}', { params: { path: { weekday } }, signal }),
+      );
+      return parseReply(usualTravelTimesSchema, result);
+    },
     getForecasts: createConditionalRead(forecastsSchema, options =>
       client.GET('/forecasts', options),
     ),

@@ -31,6 +31,7 @@ import type {
   StaticData,
   TrafficEvent,
   TravelTime,
+  UsualTravelTimes,
 } from './types';
 
 /** The hazards among events that have no `isHazard`. */
@@ -163,6 +164,11 @@ export const feedVersionSchema: ZodType<FeedVersion> = z.object({
   version: z.string(),
   plannedVersion: z.string().default(''),
   staleSections: z.array(z.string()).default([]),
+});
+
+export const usualTravelTimesSchema: ZodType<UsualTravelTimes> = z.object({
+  weekday: z.number(),
+  sections: z.array(z.object({ segmentId: z.string(), minutes: z.array(z.number().nullable()) })),
 });
 
 export const travelTimesSchema: ZodType<TravelTime[]> = z.array(

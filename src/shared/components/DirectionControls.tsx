@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Direction, Road } from '../api/types';
+import type { DirectionChoice } from '../types/listFilters';
 import { SegmentedControl } from './SegmentedControl';
-
-export type DirectionChoice = Direction | 'both';
 
 interface DirectionControlProps<Value> {
   /** In display order. */

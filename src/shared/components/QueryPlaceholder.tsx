@@ -21,10 +21,10 @@ export function QueryPlaceholder({ status, skeleton }: QueryPlaceholderProps): R
     return (
       <ScrollView contentContainerStyle={screenContentStyle}>
         <EmptyState
-          icon="cloud-off-outline"
+          icon={status.failureKind === 'server' ? 'server-off' : 'cloud-off-outline'}
           color={colors.warning}
           title={t('common.loadFailed.title')}
-          message={t('common.loadFailed.message')}
+          message={t(`common.loadFailed.${status.failureKind}`)}
         >
           <Button icon="refresh" label={t('common.retry')} onPress={status.refresh} />
         </EmptyState>

@@ -1,5 +1,4 @@
 import { type ComponentType, Fragment, type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Image,
   type ImageResizeMode,
@@ -9,34 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors, MIN_TOUCH_TARGET_DP, radii, spacing } from '../constants/theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-function ImageFailure({ onRetry }: { onRetry?: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const icon = <Icon name="image-off-outline" size={28} color={colors.textMuted} />;
-
-  if (!onRetry) {
-    return (
-      <View accessible role="img" aria-label={t('common.imageUnavailable')}>
-        {icon}
-      </View>
-    );
-  }
-  return (
-    <>
-      {icon}
-      <Text color={colors.textSecondary}>{t('common.imageUnavailable')}</Text>
-      <Touchable onPress={onRetry} style={styles.retry}>
-        <Text variant="button" color={colors.accent}>
-          {t('common.retry')}
-        </Text>
-      </Touchable>
-    </>
-  );
-}
+import { colors, radii } from '../constants/theme';
+import { ImageFailure, ImagePlaceholder } from './ImageStates';
 
 interface RemoteImageProps {
   /** Null shows the placeholder and downloads nothing. */
@@ -44,6 +17,8 @@ interface RemoteImageProps {
   /** A smaller copy, shown until the first `uri` has loaded and whenever `uri` fails. */
   previewUri?: string | null;
   label: string;
+  /** Explains a null `uri`. */
+  emptyMessage?: string;
   /** A failed image is requested again each time this value changes. */
   retryKey?: number;
   /** Needs a large image that is not itself inside a button. */
@@ -53,6 +28,8 @@ interface RemoteImageProps {
   ImageWrapper?: ComponentType<{ children: ReactNode }>;
   /** Gives the size. The default aspect ratio is 16:9. */
   style?: StyleProp<ViewStyle>;
+  /** Called when `uri`, or `previewUri` in its place, has replaced the previous image. */
+  onLoad?: () => void;
   /** Drawn over the image. */
   children?: ReactNode;
 }
@@ -65,16 +42,28 @@ export function RemoteImage({
   uri,
   previewUri = null,
   label,
+  emptyMessage,
   retryKey,
   hasRetryButton = false,
   resizeMode = 'cover',
   ImageWrapper = Fragment,
   style,
+  onLoad,
   children,
 }: RemoteImageProps): ReactElement {
   const [backdropUri, setBackdropUri] = useState(previewUri);
   const [failures, setFailures] = useState({ retryKey, uris: new Array<string>() });
   const failedUris = failures.retryKey === retryKey ? failures.uris : [];
+
+  // An image that was withdrawn must not return as the backdrop of a later one.
+  if (uri === null && backdropUri !== null) {
+    setBackdropUri(null);
+  }
+
+  function handleLoad(loadedUri: string): void {
+    setBackdropUri(loadedUri);
+    onLoad?.();
+  }
 
   function isUsable(candidate: string | null): candidate is string {
     return candidate !== null && !failedUris.includes(candidate);
@@ -104,7 +93,7 @@ export function RemoteImage({
       resizeMode={resizeMode}
       // Android's fade-in would show the placeholder once the backdrop is removed.
       fadeDuration={0}
-      onLoad={layerUri === activeUri ? () => setBackdropUri(layerUri) : undefined}
+      onLoad={layerUri === activeUri ? () => handleLoad(layerUri) : undefined}
       onError={() => recordFailure(layerUri)}
       style={StyleSheet.absoluteFill}
     />
@@ -115,7 +104,7 @@ export function RemoteImage({
       {hasFailed ? (
         <ImageFailure onRetry={hasRetryButton ? clearFailures : undefined} />
       ) : (
-        <Icon name="image-outline" size={28} color={colors.border} />
+        <ImagePlaceholder message={uri === null ? emptyMessage : undefined} />
       )}
       {layers.length > 0 && <ImageWrapper>{layers}</ImageWrapper>}
       {children}
@@ -131,10 +120,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,
-  },
-  retry: {
-    minHeight: MIN_TOUCH_TARGET_DP,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
   },
 });

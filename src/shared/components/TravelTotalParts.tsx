@@ -1,11 +1,14 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import type { TravelTotal } from '../types/traffic';
 import { NumberText } from './NumberText';
 import { Pill } from './Pill';
+import { Text } from './Text';
 
 /** True when `total` counts a stale or closed section at its free-flow time. */
 export function isTotalEstimated(total: TravelTotal): boolean {
@@ -39,26 +42,34 @@ export function TotalDelayPill({ total }: { total: TravelTotal }): ReactElement 
   ) : null;
 }
 
-/** Says why the total is estimated, or nothing when it is not. */
-export function TotalEstimatePill({ total }: { total: TravelTotal }): ReactElement | null {
-  const { t } = useTranslation();
+/** Why `total` is estimated. Undefined when it is not. */
+function getEstimateNote(
+  total: TravelTotal,
+  t: TFunction,
+): { label: string; color: string } | undefined {
   if (total.hasClosedSection) {
-    return <Pill label={t('common.total.includesClosed')} color={colors.closed} />;
+    return { label: t('common.total.includesClosed'), color: colors.closed };
   }
   if (total.hasStaleSection) {
     const label = t(
       total.minutes === null ? 'common.total.allStale' : 'common.total.includesStale',
     );
-    return <Pill label={label} color={colors.textSecondary} />;
+    return { label, color: colors.textSecondary };
   }
-  return null;
+  return undefined;
 }
 
-export function TotalPills({ total }: { total: TravelTotal }): ReactElement {
-  return (
-    <>
-      <TotalEstimatePill total={total} />
-      <TotalDelayPill total={total} />
-    </>
-  );
+/** Says why the total is estimated, or nothing when it is not. */
+export function TotalEstimateText({ total }: { total: TravelTotal }): ReactElement | null {
+  const { t } = useTranslation();
+  const note = getEstimateNote(total, t);
+  return note ? (
+    <Text variant="footnote" color={note.color} style={styles.note}>
+      {note.label}
+    </Text>
+  ) : null;
 }
+
+const styles = StyleSheet.create({
+  note: { flexShrink: 1 },
+});

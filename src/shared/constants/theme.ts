@@ -3,6 +3,7 @@ export const colors = {
   surface: '#131C31',
   surfaceRaised: '#1C2743',
   border: '#27345A',
+  chartBar: '#33446F',
   text: '#F4F7FF',
   textSecondary: '#A9B6D3',
   textMuted: '#8896B9',

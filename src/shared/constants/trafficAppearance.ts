@@ -20,5 +20,6 @@ export const EVENT_APPEARANCES: Record<EventType, { icon: IconName; color: strin
   other: { icon: 'information', color: colors.accent },
 };
 
+export const PLANNED_EVENT_ICON: IconName = 'calendar-clock';
 export const CAMERA_ICON: IconName = 'cctv';
 export const SERVICE_AREA_ICON: IconName = 'gas-station';

@@ -1,6 +1,10 @@
+import type { Direction } from '../api/types';
+
 export interface MapSelection {
   kind: 'event' | 'checkpoint' | 'camera' | 'serviceArea';
   id: string;
+  /** The other events of a shared marker, which the sheet lists. */
+  groupedEventIds?: string[];
 }
 
 export type RootStackParamList = {
@@ -9,7 +13,8 @@ export type RootStackParamList = {
   Home: { selection?: MapSelection } | undefined;
   Driving: undefined;
   Events: undefined;
-  TravelTimes: undefined;
+  TravelTimes: { direction: Direction } | undefined;
+  Commute: undefined;
   CommutePicker: undefined;
   Cameras: undefined;
   Camera: { cameraId: string };

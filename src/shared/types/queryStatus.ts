@@ -1,3 +1,5 @@
+import type { FailureKind } from '../api/apiError';
+
 export interface Freshness {
   /** `failed` only when there is no cached data to show. */
   phase: 'loading' | 'failed' | 'ready';
@@ -8,6 +10,8 @@ export interface Freshness {
 }
 
 export interface QueryStatus extends Freshness {
+  /** Meaningful when `phase` is `failed`. */
+  failureKind: FailureKind;
   /** True during a refresh that the driver asked for, not during a poll. */
   isRefreshing: boolean;
   refresh: () => void;

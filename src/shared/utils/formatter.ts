@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS, METRES_PER_KM, MINUTE_MS } from '../constants/units';
 import type { Language } from '../types/language';
 
 const DISTANCE_STEP_M = 10;
+const MAX_YEARLESS_DISTANCE_MS = 180 * DAY_MS;
 const MAX_FRACTIONAL_DISTANCE_KM = 10;
 
 /** An ISO 8601 string or epoch milliseconds. */
@@ -32,6 +33,8 @@ export interface Formatter {
   formatTime: (timestamp: Timestamp) => string;
   /** "4 Jan", or any other Day.js `pattern`. */
   formatDate: (timestamp: Timestamp, pattern?: string) => string;
+  /** "4 Jan", with the year when it is over half a year from `nowMs`. */
+  formatDay: (timestamp: Timestamp, nowMs: number) => string;
   /** The time for today, and the date for any other day. */
   formatTimeOrDate: (timestamp: Timestamp, nowMs: number) => string;
   /** The time for today, and "4 Jan, 07:48" for any other day. */
@@ -93,17 +96,26 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
     return dayjs(timestamp).locale(language).format(pattern);
   }
 
+  function formatDay(timestamp: Timestamp, nowMs: number): string {
+    const needsYear = Math.abs(dayjs(timestamp).diff(nowMs)) > MAX_YEARLESS_DISTANCE_MS;
+    return formatDate(timestamp, needsYear ? 'D MMM YYYY' : 'D MMM');
+  }
+
   function formatTime(timestamp: Timestamp): string {
     return formatDate(timestamp, 'HH:mm');
   }
 
   function formatTimeOrDate(timestamp: Timestamp, nowMs: number): string {
-    return dayjs(timestamp).isSame(nowMs, 'day') ? formatTime(timestamp) : formatDate(timestamp);
+    return dayjs(timestamp).isSame(nowMs, 'day')
+      ? formatTime(timestamp)
+      : formatDay(timestamp, nowMs);
   }
 
   function formatDateTime(timestamp: Timestamp, nowMs: number): string {
     const isToday = dayjs(timestamp).isSame(nowMs, 'day');
-    return isToday ? formatTime(timestamp) : formatDate(timestamp, 'D MMM, HH:mm');
+    return isToday
+      ? formatTime(timestamp)
+      : `${formatDay(timestamp, nowMs)}, ${formatTime(timestamp)}`;
   }
 
   function formatAge(timestamp: Timestamp, nowMs: number): string {
@@ -129,6 +141,7 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
     formatDistance,
     formatTime,
     formatDate,
+    formatDay,
     formatTimeOrDate,
     formatDateTime,
     formatAge,

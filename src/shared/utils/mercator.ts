@@ -3,7 +3,7 @@ import type { Coordinates } from '../types/geo';
 const WORLD_SIZE_AT_ZOOM_0_DP = 256;
 const FULL_CIRCLE_DEG = 360;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const EQUATOR_LENGTH_KM = 40_075;
+const EQUATOR_LENGTH_M = 40_075_000;
 
 /** A position on the Web Mercator plane at some zoom, in dp. `y` grows southwards. */
 export interface MapPoint {
@@ -33,8 +33,8 @@ export function unprojectPoint({ x, y }: MapPoint, zoom: number): Coordinates {
   };
 }
 
-export function getKmPerDp(lat: number, zoom: number): number {
-  return (EQUATOR_LENGTH_KM * Math.cos(lat * RADIANS_PER_DEGREE)) / getWorldSizeDp(zoom);
+export function getMetresPerDp(lat: number, zoom: number): number {
+  return (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE)) / getWorldSizeDp(zoom);
 }
 
 /** The zoom at which `longitudeSpanDeg` fills `widthDp`. */

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { findSegmentAt } from '../../../domain/roadOrder';
+import { getRoadNetwork } from '../../../domain/road/network';
+import { findSegmentAt } from '../../../domain/road/offsets';
 import { useSections } from '../../../hooks/useRoadData';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Camera } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
@@ -18,7 +20,6 @@ import { Text } from '../../../shared/components/Text';
 import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
 import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { CameraFeed } from '../hooks/useCameraFeed';
@@ -38,23 +39,31 @@ function CaptureTime({ capturedAt }: Pick<Camera, 'capturedAt'>): ReactElement {
 
 interface CameraDetailsProps {
   camera: Camera;
+  /** Of the picture on screen. */
+  capturedAt: string | null;
   feed: CameraFeed;
   status: QueryStatus;
 }
 
 /** Everything below the image: its time, the traffic there, and the neighbouring cameras. */
-export function CameraDetails({ camera, feed, status }: CameraDetailsProps): ReactElement {
+export function CameraDetails({
+  camera,
+  capturedAt,
+  feed,
+  status,
+}: CameraDetailsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList, 'Camera'>>();
-  const { road, segments } = feed.staticData;
-  const locationLabel = useLocationLabel(road, camera);
-  const segment = findSegmentAt(segments, camera);
+  const network = getRoadNetwork(feed.staticData.segments);
+  const locationLabel = useRoadLabels().formatLocation(camera);
+  const segment = findSegmentAt(network, camera);
   const section = useSections().find(candidate => candidate.segment.id === segment?.id);
-  const { previous, next } = getNeighbours(camera, feed.cameras, segments);
+  const { previous, next } = getNeighbours(camera, feed.cameras, network);
 
   function renderNeighbour(neighbour: Camera, title: string): ReactElement {
     return (
       <CameraTile
+        key={neighbour.id}
         camera={neighbour}
         title={title}
         retryKey={feed.refreshedAtMs}
@@ -70,7 +79,7 @@ export function CameraDetails({ camera, feed, status }: CameraDetailsProps): Rea
     >
       <View style={styles.summary}>
         <View style={styles.texts}>
-          <CaptureTime capturedAt={camera.capturedAt} />
+          <CaptureTime capturedAt={capturedAt} />
           <Text variant="caption" color={colors.textMuted}>
             {locationLabel}
           </Text>

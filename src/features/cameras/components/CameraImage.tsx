@@ -7,16 +7,18 @@ import { useResolveUrl } from '../../../hooks/useResolveUrl';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { Camera } from '../../../shared/api/types';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
+import type { ShownFrame } from '../hooks/useShownFrame';
 import { StalePill } from './StalePill';
 import { ZoomableView } from './ZoomableView';
 
 interface CameraImageProps {
   camera: Camera;
+  shownFrame: ShownFrame;
   retryKey: number;
 }
 
 /** The latest frame at full width: high quality, or low quality with data saver on. */
-export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElement {
+export function CameraImage({ camera, shownFrame, retryKey }: CameraImageProps): ReactElement {
   const { t } = useTranslation();
   const dataSaver = useSettings(settings => settings.dataSaver);
   const resolveUrl = useResolveUrl();
@@ -27,13 +29,15 @@ export function CameraImage({ camera, retryKey }: CameraImageProps): ReactElemen
       uri={resolveUrl(dataSaver ? camera.thumbUrl : camera.imageUrl)}
       previewUri={resolveUrl(camera.thumbUrl)}
       label={t('cameras.imageLabel', { name: camera.name })}
+      emptyMessage={t('cameras.noImageShort')}
       retryKey={retryKey}
+      onLoad={shownFrame.onLoad}
       hasRetryButton
       resizeMode="contain"
       ImageWrapper={ZoomableView}
       style={styles.image}
     >
-      <StalePill capturedAt={camera.capturedAt} nowMs={nowMs} />
+      <StalePill capturedAt={shownFrame.capturedAt} nowMs={nowMs} />
     </RemoteImage>
   );
 }

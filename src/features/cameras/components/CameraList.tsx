@@ -3,8 +3,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { getRoadNetwork } from '../../../domain/road/network';
 import { useSettings } from '../../../hooks/useAppStore';
-import type { Camera } from '../../../shared/api/types';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Notice } from '../../../shared/components/Notice';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
@@ -14,8 +15,7 @@ import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { CameraFeed } from '../hooks/useCameraFeed';
 import { type CameraRow, type CameraSection, getCameraSections } from '../utils/cameraOrder';
-import { CameraTile } from './CameraTile';
-import { TileRow } from './TileRow';
+import { CameraTileRow } from './CameraTileRow';
 
 // Every mounted row downloads its thumbnails, so the list mounts little beyond the viewport.
 const INITIAL_ROW_COUNT = 5;
@@ -31,19 +31,9 @@ export function CameraList({ feed, status }: CameraListProps): ReactElement {
   const navigation = useNavigation();
   const dataSaver = useSettings(settings => settings.dataSaver);
   const { cameras, refreshedAtMs } = feed;
-  const { road, segments } = feed.staticData;
-  const sections = useMemo(() => getCameraSections(cameras, segments), [cameras, segments]);
-
-  function renderTile(camera: Camera): ReactElement {
-    return (
-      <CameraTile
-        key={camera.id}
-        camera={camera}
-        retryKey={refreshedAtMs}
-        onPress={cameraId => navigation.navigate('Camera', { cameraId })}
-      />
-    );
-  }
+  const { formatDirection } = useRoadLabels();
+  const network = getRoadNetwork(feed.staticData.segments);
+  const sections = useMemo(() => getCameraSections(cameras, network), [cameras, network]);
 
   return (
     <SectionList<CameraRow, CameraSection>
@@ -58,7 +48,7 @@ export function CameraList({ feed, status }: CameraListProps): ReactElement {
           <Notice icon="leaf" color={colors.info} message={t('cameras.dataSaver')} />
         ) : null
       }
-      ListHeaderComponentStyle={styles.row}
+      ListHeaderComponentStyle={styles.notice}
       ListEmptyComponent={
         <EmptyState
           icon={CAMERA_ICON}
@@ -68,23 +58,22 @@ export function CameraList({ feed, status }: CameraListProps): ReactElement {
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.heading}>
-          <SectionLabel>
-            {t('common.towards', { destination: road.destinations[section.key] })}
-          </SectionLabel>
+          <SectionLabel>{formatDirection(section)}</SectionLabel>
         </View>
       )}
       renderItem={({ item }) => (
-        <View style={styles.row}>
-          <TileRow left={renderTile(item.first)} right={item.second && renderTile(item.second)} />
-        </View>
+        <CameraTileRow
+          row={item}
+          retryKey={refreshedAtMs}
+          onPress={cameraId => navigation.navigate('Camera', { cameraId })}
+        />
       )}
     />
   );
 }
 
-// Padding instead of `gap`, which the list leaves out when it measures unmounted rows.
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   heading: { paddingBottom: spacing.sm, backgroundColor: colors.background },
-  row: { paddingBottom: spacing.md },
+  notice: { paddingBottom: spacing.md },
 });

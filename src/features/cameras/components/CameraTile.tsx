@@ -10,6 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useShownFrame } from '../hooks/useShownFrame';
 import { StalePill } from './StalePill';
 
 interface CameraTileProps {
@@ -30,23 +31,26 @@ export function CameraTile({
   const { formatAge, formatKm } = useFormatter();
   const resolveUrl = useResolveUrl();
   const nowMs = useServerNowMs();
-  const age = camera.capturedAt ? formatAge(camera.capturedAt, nowMs) : t('cameras.noImageShort');
+  const { capturedAt, onLoad } = useShownFrame(camera.capturedAt);
+  const age = capturedAt && formatAge(capturedAt, nowMs);
 
   return (
     <Touchable onPress={() => onPress(camera.id)}>
       <RemoteImage
         uri={resolveUrl(camera.thumbUrl)}
         label={t('cameras.thumbnailLabel', { name: camera.name })}
+        emptyMessage={t('cameras.noImageShort')}
         retryKey={retryKey}
+        onLoad={onLoad}
         style={styles.image}
       >
-        <StalePill capturedAt={camera.capturedAt} nowMs={nowMs} />
+        <StalePill capturedAt={capturedAt} nowMs={nowMs} />
       </RemoteImage>
       <Text variant="rowTitle" numberOfLines={2}>
         {title}
       </Text>
       <Text variant="caption" color={colors.textMuted}>
-        {`${t('common.km', { km: formatKm(camera.km) })} · ${age}`}
+        {[t('common.km', { km: formatKm(camera.km) }), age].filter(Boolean).join(' · ')}
       </Text>
     </Touchable>
   );

@@ -40,10 +40,15 @@ export function useCameraFeed({ autoRefresh }: { autoRefresh: boolean }): {
   const staticDataQuery = useStaticDataQuery();
   const camerasQuery = useQuery({
     ...queries.cameras,
-    enabled: autoRefresh && isVisible,
+    // Without `autoRefresh`, only a failed load is repeated.
+    enabled: ({ state }) => isVisible && (autoRefresh || state.status === 'error'),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  const status = useQueryStatus([staticDataQuery, camerasQuery]);
+  // A list that is not refreshed on purpose is not offline. Each picture shows its own age.
+  const status = useQueryStatus(
+    [staticDataQuery, camerasQuery],
+    autoRefresh ? undefined : Infinity,
+  );
   const latestCameras = useVisibleValue(camerasQuery.data, isVisible);
   const refreshedAtMs = useVisibleValue(camerasQuery.dataUpdatedAt, isVisible);
 

@@ -91,7 +91,7 @@ describe('the camera image', () => {
   it('says so when the camera has none', async () => {
     await renderCamera(createCamera({ capturedAt: null }));
 
-    expect(screen.getByText('No image from this camera yet')).toBeOnTheScreen();
+    expect(screen.getByText('No image from this camera')).toBeOnTheScreen();
   });
 
   it('zooms in on a double tap', async () => {
@@ -135,6 +135,37 @@ describe('refreshing the camera view', () => {
     await app.press('Refresh image');
 
     expectImage(updatedCamera.imageUrl);
+  });
+
+  it("keeps the old picture's time while the new picture stalls", async () => {
+    const app = await renderCamera(createCamera({ capturedAt: getIsoTime(-12 * MINUTE_MS) }));
+    fireEvent(screen.getByLabelText(IMAGE_LABEL), 'load');
+    app.server.data.cameras = [createCamera()];
+
+    await app.press('Refresh image');
+
+    expect(screen.getByText('Taken at 07:48 · 12 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('Stale')).toBeOnTheScreen();
+  });
+
+  it("shows the new picture's time once it has loaded", async () => {
+    const app = await renderCamera(createCamera({ capturedAt: getIsoTime(-12 * MINUTE_MS) }));
+    app.server.data.cameras = [createCamera()];
+    await app.press('Refresh image');
+
+    fireEvent(screen.getByLabelText(IMAGE_LABEL), 'load');
+
+    expect(screen.getByText('Taken at 08:00 · just now')).toBeOnTheScreen();
+  });
+
+  it('removes the picture of a camera that the operator has hidden', async () => {
+    const app = await renderCamera(createCamera());
+    fireEvent(screen.getByLabelText(IMAGE_LABEL), 'load');
+    app.server.data.cameras = [createCamera({ capturedAt: null })];
+
+    await app.press('Refresh image');
+
+    expect(screen.queryByLabelText(IMAGE_LABEL, { includeHiddenElements: true })).toBeNull();
   });
 
   it('keeps the image mounted when the frame is unchanged', async () => {

@@ -2,14 +2,38 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Camera } from '../../../shared/api/types';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
 import type { RootStackParamList } from '../../../shared/types/navigation';
+import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { CameraDetails } from '../components/CameraDetails';
 import { CameraImage } from '../components/CameraImage';
 import { CameraViewSkeleton } from '../components/CameraSkeletons';
-import { useCameraFeed } from '../hooks/useCameraFeed';
+import { type CameraFeed, useCameraFeed } from '../hooks/useCameraFeed';
+import { useShownFrame } from '../hooks/useShownFrame';
+
+interface CameraViewProps {
+  camera: Camera;
+  feed: CameraFeed;
+  status: QueryStatus;
+}
+
+function CameraView({ camera, feed, status }: CameraViewProps): ReactElement {
+  const shownFrame = useShownFrame(camera.capturedAt);
+  return (
+    <>
+      <CameraImage camera={camera} shownFrame={shownFrame} retryKey={feed.refreshedAtMs} />
+      <CameraDetails
+        camera={camera}
+        capturedAt={shownFrame.capturedAt}
+        feed={feed}
+        status={status}
+      />
+    </>
+  );
+}
 
 type CameraScreenProps = NativeStackScreenProps<RootStackParamList, 'Camera'>;
 
@@ -42,8 +66,7 @@ export function CameraScreen({ route }: CameraScreenProps): ReactElement {
 
   return (
     <Screen key={camera.id} title={camera.name} status={status}>
-      <CameraImage camera={camera} retryKey={feed.refreshedAtMs} />
-      <CameraDetails camera={camera} feed={feed} status={status} />
+      <CameraView camera={camera} feed={feed} status={status} />
     </Screen>
   );
 }

@@ -90,6 +90,20 @@ describe('CamerasScreen', () => {
     expect(app.server.getRequests('/cameras')).toHaveLength(1);
   });
 
+  it('is not marked offline after reconnecting with data saver on', async () => {
+    const app = await renderApp({
+      route: 'Cameras',
+      data: { cameras: [createCamera()] },
+      settings: { dataSaver: true },
+    });
+    await app.setOnline(false);
+    await app.restart({ afterMs: 5 * MINUTE_MS });
+
+    await app.setOnline(true);
+
+    expect(screen.queryByText(/Last updated/)).toBeNull();
+  });
+
   it('does not refresh on foregrounding with data saver on', async () => {
     const app = await renderApp({ route: 'Cameras', settings: { dataSaver: true } });
     await app.setForeground(false);

@@ -1,5 +1,7 @@
-import { getDirections, getPointsInDrivingOrder } from '../../../domain/roadOrder';
-import type { Camera, Direction, RoadSegment } from '../../../shared/api/types';
+import { findRoute, type RoadNetwork } from '../../../domain/road/network';
+import { getPointsOnRoute } from '../../../domain/road/ordering';
+import { type CarriagewayKey, isSameCarriageway } from '../../../domain/road/roadPoint';
+import type { Camera } from '../../../shared/api/types';
 
 export interface CameraRow {
   key: string;
@@ -7,12 +9,12 @@ export interface CameraRow {
   second: Camera | undefined;
 }
 
-export interface CameraSection {
-  key: Direction;
+export interface CameraSection extends CarriagewayKey {
+  key: string;
   data: CameraRow[];
 }
 
-function groupIntoRows(cameras: Camera[]): CameraRow[] {
+export function groupIntoRows(cameras: Camera[]): CameraRow[] {
   const rows: CameraRow[] = [];
   cameras.forEach((camera, index) => {
     if (index % 2 === 0) {
@@ -22,13 +24,21 @@ function groupIntoRows(cameras: Camera[]): CameraRow[] {
   return rows;
 }
 
-/** One section for each direction that has cameras, in driving order, two cameras a row. */
-export function getCameraSections(cameras: Camera[], segments: RoadSegment[]): CameraSection[] {
-  return getDirections(segments)
-    .map(direction => ({
-      key: direction,
-      data: groupIntoRows(getPointsInDrivingOrder(cameras, segments, direction)),
-    }))
+/** The cameras that the route over `key` passes, in driving order. */
+function getCamerasOnRoute(cameras: Camera[], network: RoadNetwork, key: CarriagewayKey): Camera[] {
+  const route = findRoute(network, key);
+  return route ? getPointsOnRoute(cameras, route).map(({ item }) => item) : [];
+}
+
+/** One section for each carriageway that has cameras, in driving order, two cameras a row. */
+export function getCameraSections(cameras: Camera[], network: RoadNetwork): CameraSection[] {
+  return network.directions
+    .flatMap(direction => [null, ...network.branches].map(branch => ({ branch, direction })))
+    .map(key => {
+      const ownCameras = cameras.filter(camera => isSameCarriageway(camera, key));
+      const data = groupIntoRows(getCamerasOnRoute(ownCameras, network, key));
+      return { ...key, key: `${key.direction}:${key.branch}`, data };
+    })
     .filter(section => section.data.length > 0);
 }
 
@@ -36,14 +46,10 @@ export function getCameraSections(cameras: Camera[], segments: RoadSegment[]): C
 export function getNeighbours(
   camera: Camera,
   cameras: Camera[],
-  segments: RoadSegment[],
+  network: RoadNetwork,
 ): { previous: Camera | undefined; next: Camera | undefined } {
   const otherCameras = cameras.filter(({ id }) => id !== camera.id);
-  const orderedCameras = getPointsInDrivingOrder(
-    [...otherCameras, camera],
-    segments,
-    camera.direction,
-  );
+  const orderedCameras = getCamerasOnRoute([...otherCameras, camera], network, camera);
   const index = orderedCameras.indexOf(camera);
   return { previous: orderedCameras[index - 1], next: orderedCameras[index + 1] };
 }

@@ -20,6 +20,8 @@ import { spacing } from '../../../shared/constants/theme';
 import type { CommuteState } from '../../../store/commuteStore';
 import { JunctionRow } from './JunctionRow';
 
+/** Fills a tall screen. */
+const INITIAL_ROW_COUNT = 16;
 const ENDS = ['entry', 'exit'] as const;
 
 type End = (typeof ENDS)[number];
@@ -99,6 +101,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
       </View>
       <SectionList
         sections={lines}
+        initialNumToRender={INITIAL_ROW_COUNT}
         stickySectionHeadersEnabled={false}
         renderSectionHeader={({ section: { carriageway } }) =>
           carriageway.branch === null ? null : (

@@ -1,16 +1,23 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { isCheckpointActive } from '../../../domain/checkpoints';
-import { type CommuteTrip, getEventsOnTrip, getPointsOnTrip } from '../../../domain/commute';
+import {
+  type CommuteTrip,
+  countCheckpointsOnTrip,
+  isBlockingClosure,
+} from '../../../domain/commute';
 import { countMostSeriousKind } from '../../../domain/eventCounts';
 import { useFreshness } from '../../../hooks/useFreshness';
-import { useActiveEvents, useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
+import type { TrafficEvent } from '../../../shared/api/types';
+import { DAY_MS } from '../../../shared/constants/units';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useEventTimeLabels } from '../../events/hooks/useEventTimeLabels';
+import { useTripEvents } from './useTripEvents';
 
-/** Empty without events. Events of several kinds are counted together. */
-function useEventCountText(trip: CommuteTrip): string | undefined {
-  const { t } = useTranslation();
-  const events = getEventsOnTrip(useActiveEvents(), trip);
+/** Undefined without events. Events of several kinds are counted together. */
+function formatEventCount(events: TrafficEvent[], t: TFunction): string | undefined {
   const mostSerious = countMostSeriousKind(events);
   if (!mostSerious) {
     return undefined;
@@ -21,19 +28,33 @@ function useEventCountText(trip: CommuteTrip): string | undefined {
     : t('commute.eventCount', { count });
 }
 
-/** "1 accident" and "2 checkpoints". */
-export function useCommuteDetails(trip: CommuteTrip): string[] {
+/** "1 accident · 2 checkpoints". A closure within a day, or old data, replaces the checkpoints. */
+export function useCommuteDetails(trip: CommuteTrip): string {
   const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { formatStartDay } = useEventTimeLabels();
   const { canReportNoEvents } = useFreshness();
-  const eventCountText = useEventCountText(trip);
-  const nowMs = useServerNowMs();
+  const { activeEvents, planned } = useTripEvents(trip);
   const checkpoints = useStaticDataQuery().data?.checkpoints ?? [];
-  const count = getPointsOnTrip(checkpoints, trip).filter(checkpoint =>
-    isCheckpointActive(checkpoint, nowMs),
-  ).length;
+  const nowMs = useServerNowMs();
+
+  const closure = planned.events
+    .filter(isBlockingClosure)
+    .find(event => Date.parse(event.startedAt) - nowMs <= DAY_MS);
+  const closureText =
+    closure &&
+    t(`commute.plannedClosure.${closure.scope}`, {
+      day: formatStartDay(closure),
+      time: formatTime(closure.startedAt),
+    });
+  const eventCountText = formatEventCount(activeEvents, t);
 
   if (!canReportNoEvents) {
-    return [eventCountText, t('commute.eventsUnknown')].filter(text => text !== undefined);
+    return [eventCountText, t('commute.eventsUnknown'), closureText].filter(Boolean).join(' · ');
   }
-  return [eventCountText ?? t('commute.noEvents'), t('commute.checkpointCount', { count })];
+  const count = countCheckpointsOnTrip(checkpoints, trip, nowMs);
+  return [
+    eventCountText ?? t('commute.noEvents'),
+    closureText ?? t('commute.checkpointCount', { count }),
+  ].join(' · ');
 }

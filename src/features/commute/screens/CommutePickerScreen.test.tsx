@@ -6,7 +6,10 @@ import {
   createTravelTimes,
 } from '../../../../dev/testing/factories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { createForkedTestRoadSegments, FORKED_TEST_ROAD } from '../../../../dev/testing/testRoad';
 import { MINUTE_MS } from '../../../shared/constants/units';
+
+const FORKED_ROAD = { road: FORKED_TEST_ROAD, segments: createForkedTestRoadSegments() };
 
 async function chooseCommute(app: RenderedApp, entry: string, exit: string) {
   await app.press(/Set up My commute/);
@@ -54,15 +57,22 @@ it('shows the commute with its length on Travel times', async () => {
   expect(screen.getByText('10 km · no events · 0 checkpoints')).toBeOnTheScreen();
 });
 
-it("reverses with one tap, to the other direction's times", async () => {
-  const app = await renderApp({
-    data: { travelTimes: createTravelTimes({ 'e-delta-charlie': { minutes: 20 } }) },
-  });
-  await chooseCommute(app, 'Bravo', 'Delta');
+it('offers the junctions of a branch', async () => {
+  const app = await renderApp({ data: FORKED_ROAD });
 
-  await app.press('Reverse my commute');
+  await chooseCommute(app, 'Charlie', 'Hotel');
 
-  expect(screen.getByRole('button', { name: /Delta › Bravo/ })).toHaveTextContent(/23 min/);
+  expect(screen.getByText('Charlie › Hotel')).toBeOnTheScreen();
+});
+
+it('explains that no trip joins the two arms of a fork', async () => {
+  const app = await renderApp({ route: 'CommutePicker', data: FORKED_ROAD });
+
+  await app.press(/Echo/);
+  await app.press(/Hotel/);
+
+  expect(screen.getByText(/No trip leads from Echo to Hotel/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save commute' })).toBeDisabled();
 });
 
 it('cannot be saved with one junction as both entry and exit', async () => {
@@ -108,6 +118,7 @@ it('does not prompt again on Home after "Not now"', async () => {
 it('can be removed', async () => {
   const app = await renderApp({ route: 'TravelTimes' });
   await chooseCommute(app, 'Bravo', 'Delta');
+  await app.press(/Bravo › Delta/);
   await app.press('Edit my commute');
 
   await app.press('Remove commute');

@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { TrafficEvent } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
 import { IconCircle } from '../../../shared/components/IconCircle';
+import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
+import { getEventAppearance } from '../../../shared/constants/eventAppearance';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { PLANNED_EVENT_ICON } from '../../../shared/constants/trafficAppearance';
+import { getEventName } from '../../../shared/utils/eventTexts';
+import type { EventGroup } from '../utils/eventList';
 import { EventDistance } from './EventDistance';
 
 /** The event's sheet shows the whole description. */
@@ -16,24 +19,27 @@ const MAX_DESCRIPTION_LINE_COUNT = 4;
 
 interface EventCardProps {
   event: TrafficEvent;
-  destination: string;
-  /** The start time for today's event, or the date for an older one. */
+  group: EventGroup['key'];
+  locationText: string;
   startText: string;
-  isAhead: boolean;
+  /** Precedes the description. */
+  periodText: string | undefined;
+  isOutdated: boolean;
   onPress: (eventId: string) => void;
 }
 
 function EventCard({
   event,
-  destination,
+  group,
+  locationText,
   startText,
-  isAhead,
+  periodText,
+  isOutdated,
   onPress,
 }: EventCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatKmRange } = useFormatter();
-  const { icon, color } = EVENT_APPEARANCES[event.type];
-  const kmText = t('common.km', { km: formatKmRange(event.startKm, event.endKm) });
+  const { icon, color } = getEventAppearance(event, isOutdated);
+  const description = [periodText, event.description].filter(Boolean).join('. ');
 
   return (
     <Card
@@ -41,27 +47,28 @@ function EventCard({
       onPress={() => onPress(event.id)}
       style={styles.card}
     >
-      <IconCircle name={icon} color={color} />
+      <IconCircle name={group === 'planned' ? PLANNED_EVENT_ICON : icon} color={color} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <View style={styles.title}>
-            <Text variant="button">{t(`common.eventType.${event.type}`)}</Text>
-            {isAhead && <EventDistance event={event} />}
+            <Text variant="button">{getEventName(event, t)}</Text>
+            {isOutdated && <Pill label={t('events.outdated')} color={colors.textSecondary} />}
+            {group === 'ahead' && !isOutdated && <EventDistance event={event} />}
           </View>
-          <Text variant="caption" color={colors.textMuted}>
-            {t('events.since', { time: startText })}
+          <Text variant="caption" color={colors.textMuted} style={styles.start}>
+            {startText}
           </Text>
         </View>
         <Text variant="captionStrong" color={color}>
-          {`${t('common.towards', { destination })} · ${kmText}`}
+          {locationText}
         </Text>
-        {event.description !== '' && (
+        {description !== '' && (
           <Text
+            variant="note"
             color={colors.textSecondary}
             numberOfLines={MAX_DESCRIPTION_LINE_COUNT}
-            style={styles.description}
           >
-            {event.description}
+            {description}
           </Text>
         )}
       </View>
@@ -72,9 +79,10 @@ function EventCard({
 export const MemoizedEventCard = memo(EventCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, padding: 14 },
-  texts: { flex: 1, gap: 3 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  card: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  start: { marginTop: spacing.xxs },
   title: {
     flex: 1,
     flexDirection: 'row',
@@ -82,5 +90,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  description: { fontSize: 15, lineHeight: 20 },
 });

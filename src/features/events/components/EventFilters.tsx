@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getDirections } from '../../../domain/roadOrder';
+import { getRoadNetwork } from '../../../domain/road/network';
 import type { EventType, StaticData } from '../../../shared/api/types';
 import { Chip } from '../../../shared/components/Chip';
 import { DirectionFilter } from '../../../shared/components/DirectionControls';
+import { EVENT_APPEARANCES } from '../../../shared/constants/eventAppearance';
 import { spacing } from '../../../shared/constants/theme';
-import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
-import type { EventFilter } from '../utils/eventList';
+import type { EventFilter } from '../../../shared/types/listFilters';
 
 const EVENT_TYPES: EventType[] = ['accident', 'queue', 'roadwork', 'closure', 'weather', 'other'];
 
@@ -25,7 +25,7 @@ export function EventFilters({ staticData, filter, onChange }: EventFiltersProps
     <View style={styles.filters}>
       <View style={styles.directions}>
         <DirectionFilter
-          directions={getDirections(staticData.segments)}
+          directions={getRoadNetwork(staticData.segments).directions}
           destinations={staticData.road.destinations}
           value={filter.direction}
           onChange={direction => onChange({ ...filter, direction })}

@@ -1,46 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
-import type { Road, TrafficEvent } from '../../../shared/api/types';
+import { useFreshness } from '../../../hooks/useFreshness';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
+import type { TrafficEvent } from '../../../shared/api/types';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { spacing } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { useEventGroups } from '../hooks/useEventGroups';
+import { useEventTimeLabels } from '../hooks/useEventTimeLabels';
 import type { EventGroup } from '../utils/eventList';
 import { MemoizedEventCard } from './EventCard';
 
 interface EventListProps {
   events: TrafficEvent[];
-  road: Road;
+  plannedEvents: TrafficEvent[];
   status: QueryStatus;
-  notice: ReactElement | null;
+  header: ReactElement | null;
+  footer: ReactElement | null;
   emptyState: ReactElement;
+  onEventPress: (eventId: string) => void;
 }
 
 export function EventList({
   events,
-  road,
+  plannedEvents,
   status,
-  notice,
+  header,
+  footer,
   emptyState,
+  onEventPress,
 }: EventListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeOrDate } = useFormatter();
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
-  const nowMs = useServerNowMs();
-  const groups = useEventGroups(events);
+  const { formatRange } = useRoadLabels();
+  const { formatPeriod, formatSince, formatStartDay, formatUntil } = useEventTimeLabels();
+  const { isEventOutdated } = useFreshness();
+  const groups = useEventGroups(events, plannedEvents);
 
-  const showOnMap = useCallback(
-    (id: string) => navigation.popTo('Home', { selection: { kind: 'event', id } }),
-    [navigation],
-  );
+  function renderCard(event: TrafficEvent, group: EventGroup['key']): ReactElement {
+    const isPlanned = group === 'planned';
+    return (
+      <MemoizedEventCard
+        event={event}
+        group={group}
+        locationText={formatRange(event)}
+        startText={isPlanned ? formatStartDay(event) : formatSince(event)}
+        periodText={isPlanned ? formatPeriod(event) : formatUntil(event)}
+        isOutdated={!isPlanned && isEventOutdated(event)}
+        onPress={onEventPress}
+      />
+    );
+  }
 
   // Each cell has its own margin: a `gap` would be missing from the list's offset estimates.
   return (
@@ -48,15 +60,7 @@ export function EventList({
       sections={groups}
       keyExtractor={event => event.id}
       renderItem={({ item, section }) => (
-        <View style={styles.cell}>
-          <MemoizedEventCard
-            event={item}
-            destination={road.destinations[item.direction]}
-            startText={formatTimeOrDate(item.startedAt, nowMs)}
-            isAhead={section.key === 'ahead'}
-            onPress={showOnMap}
-          />
-        </View>
+        <View style={styles.cell}>{renderCard(item, section.key)}</View>
       )}
       renderSectionHeader={({ section }) =>
         section.key === 'all' ? null : (
@@ -66,7 +70,8 @@ export function EventList({
         )
       }
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={notice && <View style={styles.cell}>{notice}</View>}
+      ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
+      ListFooterComponent={footer && <View style={styles.cell}>{footer}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={renderRefreshControl(status)}
       contentContainerStyle={styles.content}

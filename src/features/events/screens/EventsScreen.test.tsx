@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RefreshControl, type RefreshControlProps, SectionList } from 'react-native';
 
-import { createEvent, createTravelTimes, getIsoTime } from '../../../../dev/testing/factories';
+import { createEvent, getIsoTime } from '../../../../dev/testing/factories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import type { TrafficEvent } from '../../../shared/api/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/constants/units';
@@ -51,6 +51,18 @@ describe('list', () => {
     expect(screen.getByText('Right lane closed')).toBeOnTheScreen();
   });
 
+  it("shows an event's end time", async () => {
+    await renderEvents([createEvent({ endsAt: getIsoTime(4 * HOUR_MS) })]);
+
+    expect(screen.getByText('Until 12:00. Right lane closed')).toBeOnTheScreen();
+  });
+
+  it('names an event by its scope', async () => {
+    await renderEvents([createEvent({ type: 'closure', scope: 'exit' })]);
+
+    expect(screen.getByText('Exit closed')).toBeOnTheScreen();
+  });
+
   it('is in km order', async () => {
     await renderEvents();
 
@@ -93,6 +105,27 @@ describe('filters', () => {
     await selectFilter(app, 'To Westport');
 
     expect(getDescriptions()).toEqual(['Event B', 'Event C']);
+  });
+
+  it('lists one direction in driving order', async () => {
+    const app = await renderEvents([
+      createEvent({ direction: 'E', startKm: 4, description: 'Event A' }),
+      createEvent({ direction: 'E', startKm: 20, description: 'Event B' }),
+    ]);
+
+    await selectFilter(app, 'To Eastfield');
+
+    expect(getDescriptions()).toEqual(['Event B', 'Event A']);
+  });
+
+  it('keeps the filters after showing an event on the map', async () => {
+    const app = await renderEvents();
+    await selectFilter(app, 'Queues');
+    await app.press(/Event A/);
+
+    await app.press(/3 active events/);
+
+    expect(getDescriptions()).toEqual(['Event A']);
   });
 
   it('filters by type', async () => {
@@ -185,14 +218,47 @@ describe('states', () => {
     expect(screen.getByText(/at the last update/)).toBeOnTheScreen();
   });
 
-  it('says beside "No active events" that the feed has stopped', async () => {
-    const updatedAt = getIsoTime(-HOUR_MS);
-    const travelTimes = createTravelTimes().map(time => ({ ...time, updatedAt }));
+  it('does not say that there are no events while their source has stopped', async () => {
+    await renderApp({ route: 'Events', data: { staleSections: ['events'] } });
 
-    await renderApp({ route: 'Events', data: { travelTimes } });
-
-    expect(screen.getByText('No active events')).toBeOnTheScreen();
     expect(screen.getByText("The operator's data has stopped updating")).toBeOnTheScreen();
+    expect(screen.queryByText(/No active events|Live/)).toBeNull();
+  });
+
+  it('does not say that there are no events after 30 min offline', async () => {
+    const app = await renderEvents([]);
+    await app.setOnline(false);
+
+    await app.restart({ afterMs: 31 * MINUTE_MS });
+
+    expect(screen.getByText('No recent event data')).toBeOnTheScreen();
+  });
+
+  it('marks an old event', async () => {
+    const app = await renderEvents([createEvent()]);
+    await app.setOnline(false);
+
+    await app.restart({ afterMs: 26 * HOUR_MS });
+
+    expect(screen.getByText('May have ended')).toBeOnTheScreen();
+  });
+
+  it("blames the server, not the phone's connection, for a 503", async () => {
+    await renderApp({
+      route: 'Events',
+      beforeLaunch: ({ server }) => server.setFault({ type: 'refuse', status: 503 }),
+    });
+
+    expect(screen.getByText(/The operator's server has a problem/)).toBeOnTheScreen();
+  });
+
+  it('says that the phone is offline when it is', async () => {
+    await renderApp({
+      route: 'Events',
+      beforeLaunch: ({ fakes }) => fakes.network.setConnected(false),
+    });
+
+    expect(screen.getByText(/Your phone is offline/)).toBeOnTheScreen();
   });
 
   it('shows a skeleton while loading', async () => {

@@ -1,22 +1,14 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFreshness } from '../../../hooks/useFreshness';
 import { useQueryStatus } from '../../../hooks/useQueryStatus';
-import {
-  useActiveEvents,
-  useEventsQuery,
-  useHasFeedStopped,
-  useStaticDataQuery,
-} from '../../../hooks/useRoadData';
+import { useEventsQuery, useStaticDataQuery } from '../../../hooks/useRoadData';
 import { LivePill } from '../../../shared/components/LivePill';
-import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
 import { SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
-import { EventFilters } from '../components/EventFilters';
-import { EventList } from '../components/EventList';
-import { NoEvents, NoMatchingEvents } from '../components/NoEvents';
-import { filterEvents, NO_EVENT_FILTER } from '../utils/eventList';
+import { FilteredEvents } from '../components/FilteredEvents';
 
 function EventsSkeleton(): ReactElement {
   return (
@@ -31,45 +23,15 @@ export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const staticDataQuery = useStaticDataQuery();
   const status = useQueryStatus([staticDataQuery, useEventsQuery()]);
-  const events = useActiveEvents();
-  const hasFeedStopped = useHasFeedStopped();
-  const [filter, setFilter] = useState(NO_EVENT_FILTER);
-  const matchingEvents = useMemo(() => filterEvents(events, filter), [events, filter]);
-
-  const staticData = staticDataQuery.data;
-  if (!staticData || status.phase !== 'ready') {
-    return (
-      <Screen title={t('events.title')}>
-        <QueryPlaceholder status={status} skeleton={<EventsSkeleton />} />
-      </Screen>
-    );
-  }
-
-  const { road } = staticData;
-  const hasEvents = events.length > 0;
-  const emptyState = hasEvents ? (
-    <NoMatchingEvents
-      hiddenCount={events.length}
-      onClearFilter={() => setFilter(NO_EVENT_FILTER)}
-    />
-  ) : (
-    <NoEvents roadName={road.name} isLive={status.isLive} hasFeedStopped={hasFeedStopped} />
-  );
+  const isLive = useFreshness().events === 'live' && status.isLive;
 
   return (
-    <Screen
-      title={t('events.title')}
-      status={status}
-      headerAccessory={status.isLive && !hasFeedStopped && <LivePill />}
-    >
-      <EventFilters staticData={staticData} filter={filter} onChange={setFilter} />
-      <EventList
-        events={matchingEvents}
-        road={road}
-        status={status}
-        notice={hasEvents && hasFeedStopped ? <Notice message={t('common.feedStopped')} /> : null}
-        emptyState={emptyState}
-      />
+    <Screen title={t('events.title')} status={status} headerAccessory={isLive && <LivePill />}>
+      {staticDataQuery.data && status.phase === 'ready' ? (
+        <FilteredEvents staticData={staticDataQuery.data} status={status} />
+      ) : (
+        <QueryPlaceholder status={status} skeleton={<EventsSkeleton />} />
+      )}
     </Screen>
   );
 }

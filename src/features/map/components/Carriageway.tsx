@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
+import type { SegmentSpan } from '../../../domain/road/carriageway';
 import { useSections } from '../../../hooks/useRoadData';
-import type { Direction, RoadSegment } from '../../../shared/api/types';
 import { colors } from '../../../shared/constants/theme';
 import { SECTION_STATE_COLORS } from '../../../shared/constants/trafficAppearance';
 import type { MapComponents, MapPolylineProps } from '../../../shared/services';
@@ -20,15 +20,18 @@ const MemoizedPolyline = memo(RoadPolyline);
 
 interface CarriagewayProps {
   map: MapComponents;
-  segments: RoadSegment[];
-  direction: Direction;
+  spans: SegmentSpan[];
   zoom: number;
 }
 
-export function Carriageway({ map, segments, direction, zoom }: CarriagewayProps): ReactElement {
+export function Carriageway({ map, spans, zoom }: CarriagewayProps): ReactElement {
   const path = useMemo(
-    () => getCarriagewayPath(segments, direction, zoom),
-    [segments, direction, zoom],
+    () =>
+      getCarriagewayPath(
+        spans.map(span => span.segment),
+        zoom,
+      ),
+    [spans, zoom],
   );
   const states = new Map(useSections().map(({ segment, state }) => [segment.id, state]));
 

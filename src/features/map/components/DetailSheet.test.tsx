@@ -109,6 +109,29 @@ describe('content', () => {
     expect(screen.getByText('Stale')).toBeOnTheScreen();
   });
 
+  it('says that a camera has no picture', async () => {
+    await openSheet(/^Camera River Bridge/, {
+      data: { cameras: [createCamera({ capturedAt: null })] },
+    });
+
+    expect(screen.getByText('No image')).toBeOnTheScreen();
+  });
+
+  it('gives the length of the zone that the alerts time', async () => {
+    const checkpoints = [
+      createCheckpoint({ kind: 'average_start', km: 1 }),
+      createCheckpoint({ kind: 'average_start', km: 5 }),
+      createCheckpoint({ id: 'end', kind: 'average_end', km: 9 }),
+    ];
+
+    await renderApp({
+      data: { checkpoints },
+      route: { name: 'Home', params: { selection: { kind: 'checkpoint', id: 'end' } } },
+    });
+
+    expect(screen.getByText('4.0 km')).toBeOnTheScreen();
+  });
+
   it("shows a service area's prices and Navigate", async () => {
     await openSheet(/^Service area/, { data: { serviceAreas: [createServiceArea()] } });
 

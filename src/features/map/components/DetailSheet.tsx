@@ -4,14 +4,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { TrafficEvent } from '../../../shared/api/types';
 import { BASE_SHEET_PROPS } from '../../../shared/components/Sheet';
 import { spacing } from '../../../shared/constants/theme';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
+import type { MapSelection } from '../../../shared/types/navigation';
 import type { MapItem } from '../utils/mapItems';
 import { CameraSheetContent } from './details/CameraSheetContent';
 import { CheckpointSheetContent } from './details/CheckpointSheetContent';
 import type { SheetContentProps } from './details/DetailHeader';
 import { EventSheetContent } from './details/EventSheetContent';
+import { GroupedEvents } from './details/GroupedEvents';
 import { ServiceAreaSheetContent } from './details/ServiceAreaSheetContent';
 
 const HANDLE_HEIGHT_DP = 28;
@@ -39,7 +42,9 @@ function BackButtonHandler({ onPress }: { onPress: () => void }): null {
 }
 
 interface DetailSheetProps extends ItemContentProps {
+  groupedEvents: TrafficEvent[];
   maxHeightDp: number;
+  onSelect: (selection: MapSelection) => void;
   onHeightChange: (heightDp: number) => void;
 }
 
@@ -47,7 +52,9 @@ interface DetailSheetProps extends ItemContentProps {
 export function DetailSheet({
   item,
   staticData,
+  groupedEvents,
   maxHeightDp,
+  onSelect,
   onHeightChange,
   onClose,
 }: DetailSheetProps): ReactElement {
@@ -64,6 +71,7 @@ export function DetailSheet({
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <ItemContent item={item} staticData={staticData} onClose={onClose} />
+          <GroupedEvents events={groupedEvents} onSelect={onSelect} />
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRoadIndex } from '../../../domain/roadGeometry';
+import type { RoadNetwork } from '../../../domain/road/network';
 import { useTracking } from '../../../hooks/useAppStore';
-import type { RoadSegment } from '../../../shared/api/types';
 import type { MapComponents } from '../../../shared/services';
 import { getDriverLocation } from '../utils/driverMarker';
 import { MARKER_LAYERS } from './mapLayers';
 
 interface DriverMarkerProps {
   map: MapComponents;
-  segments: RoadSegment[];
+  network: RoadNetwork;
   zoom: number;
 }
 
 /** The only part of the map that renders for each fix. */
-export function DriverMarker({ map, segments, zoom }: DriverMarkerProps): ReactElement | null {
+export function DriverMarker({ map, network, zoom }: DriverMarkerProps): ReactElement | null {
   const { t } = useTranslation();
   const tracking = useTracking(state => state);
-  const location = getDriverLocation(tracking, getRoadIndex(segments), zoom);
+  const location = getDriverLocation(tracking, network, zoom);
 
   if (!location) {
     return null;

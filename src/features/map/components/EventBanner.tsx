@@ -3,14 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMostSeriousType } from '../../../domain/events';
+import { countMostSeriousKind } from '../../../domain/eventCounts';
+import { useFreshness } from '../../../hooks/useFreshness';
 import { useQueryStatus } from '../../../hooks/useQueryStatus';
-import {
-  useActiveEvents,
-  useEventsQuery,
-  useHasFeedStopped,
-  useStaticDataQuery,
-} from '../../../hooks/useRoadData';
+import { useActiveEvents, useEventsQuery, useStaticDataQuery } from '../../../hooks/useRoadData';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { LivePill } from '../../../shared/components/LivePill';
@@ -18,6 +14,7 @@ import { SkeletonRow } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { formatFreshnessProblem } from '../../events/utils/freshnessText';
 import { bannerStyles } from './bannerStyles';
 
 interface BannerFrameProps {
@@ -32,7 +29,7 @@ interface BannerFrameProps {
 function BannerFrame(props: BannerFrameProps): ReactElement {
   return (
     <Touchable onPress={props.onPress} style={[bannerStyles.banner, styles.banner]}>
-      <IconCircle name={props.icon} color={props.color} />
+      <IconCircle name={props.icon} color={props.color} size={42} />
       <View style={bannerStyles.texts}>
         <Text variant="button">{props.title}</Text>
         <Text variant="caption" color={colors.textSecondary} numberOfLines={2}>
@@ -59,27 +56,42 @@ function EventSummary({ isLive }: { isLive: boolean }): ReactElement {
   const navigation = useNavigation();
   const roadName = useStaticDataQuery().data?.road.name;
   const events = useActiveEvents();
-  const hasFeedStopped = useHasFeedStopped();
+  const freshness = useFreshness();
 
-  const isCurrent = isLive && !hasFeedStopped;
-  const mostSerious = getMostSeriousType(events);
+  const isCurrent = isLive && freshness.events === 'live';
+  const mostSerious = countMostSeriousKind(events);
   const details = [
     roadName,
-    mostSerious && t(`common.eventCount.${mostSerious.type}`, { count: mostSerious.count }),
+    mostSerious && t(`common.eventCount.${mostSerious.kind}`, { count: mostSerious.count }),
   ];
-  // Green would promise a clear road, which old data cannot.
-  const noEventsColor = isCurrent ? colors.success : colors.textMuted;
+  const frameProps = {
+    subtitle: formatFreshnessProblem(freshness.events, t) ?? details.filter(Boolean).join(' · '),
+    accessory: isCurrent ? <LivePill /> : <Icon name="chevron-right" color={colors.textMuted} />,
+    onPress: () => navigation.navigate('Events'),
+  };
 
+  if (mostSerious) {
+    const color = events.every(freshness.isEventOutdated) ? colors.textMuted : colors.warning;
+    const title = t('map.activeEvents', { count: events.length });
+    return <BannerFrame icon="alert" color={color} title={title} {...frameProps} />;
+  }
+  if (!freshness.canReportNoEvents) {
+    return (
+      <BannerFrame
+        icon="help"
+        color={colors.textMuted}
+        title={t('common.eventsUnknown')}
+        {...frameProps}
+      />
+    );
+  }
+  const color = isCurrent ? colors.success : colors.textMuted;
   return (
     <BannerFrame
-      icon={mostSerious ? 'alert' : 'road-variant'}
-      color={mostSerious ? colors.warning : noEventsColor}
-      title={
-        mostSerious ? t('map.activeEvents', { count: events.length }) : t('common.noActiveEvents')
-      }
-      subtitle={hasFeedStopped ? t('common.feedStopped') : details.filter(Boolean).join(' · ')}
-      accessory={isCurrent ? <LivePill /> : <Icon name="chevron-right" color={colors.textMuted} />}
-      onPress={() => navigation.navigate('Events')}
+      icon="road-variant"
+      color={color}
+      title={t('common.noActiveEvents')}
+      {...frameProps}
     />
   );
 }
@@ -107,5 +119,5 @@ export function EventBanner({ isLive }: { isLive: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingVertical: 7, paddingLeft: spacing.sm, paddingRight: spacing.md },
+  banner: { paddingVertical: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.md },
 });

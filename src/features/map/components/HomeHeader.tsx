@@ -41,7 +41,7 @@ export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { pointerEvents: 'box-none', gap: 6, paddingHorizontal: spacing.lg },
+  header: { pointerEvents: 'box-none', gap: spacing.xs, paddingHorizontal: spacing.lg },
   /** Keeps the map's labels from mixing with the clock and the status icons. */
   statusBarScrim: {
     position: 'absolute',

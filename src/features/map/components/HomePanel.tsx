@@ -1,38 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTracking } from '../../../hooks/useAppStore';
 import { useRescue } from '../../../hooks/useRescue';
-import { Icon, type IconName } from '../../../shared/components/Icon';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import {
-  colors,
-  MIN_TOUCH_TARGET_DP,
-  radii,
-  spacing,
-  withOpacity,
-} from '../../../shared/constants/theme';
-import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
+import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { colors, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 import { getOpenRescue } from '../../../store/rescueStore';
 import { HomeCommuteRow } from '../../commute/components/HomeCommuteRow';
+import { BranchSwitch } from '../../travelTimes/components/BranchSwitch';
 import { DirectionTotals } from './DirectionTotals';
-import { DrivingDisplayButton } from './DrivingDisplayButton';
-
-const SHORTCUTS: { route: 'Events' | 'Cameras' | 'More'; icon: IconName }[] = [
-  { route: 'Events', icon: 'alert-outline' },
-  { route: 'Cameras', icon: CAMERA_ICON },
-  { route: 'More', icon: 'dots-grid' },
-];
+import { HomeActions } from './HomeActions';
 
 export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // A short screen cannot fit the rescue banner, the commute and the road together.
-  const isCommuteHidden = useRescue(getOpenRescue) !== null && isCompact;
+  const { data: staticData } = useStaticDataQuery();
+  const hasOpenRescue = useRescue(getOpenRescue) !== null;
+  const isOnRoad = useTracking(tracking => tracking.position !== null);
+  // On a short screen, the rescue banner or the driving display's button takes this row's space.
+  const isCommuteHidden = isCompact && (hasOpenRescue || isOnRoad);
+
   return (
     <View
       style={[
@@ -41,30 +28,17 @@ export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
         { paddingBottom: insets.bottom + spacing.sm },
       ]}
     >
+      {staticData && <BranchSwitch staticData={staticData} />}
       <DirectionTotals isCompact={isCompact} />
       {!isCommuteHidden && <HomeCommuteRow />}
-      <DrivingDisplayButton isCompact={isCompact} />
-      <View style={styles.shortcuts}>
-        {SHORTCUTS.map(({ route, icon }) => (
-          <Touchable
-            key={route}
-            onPress={() => navigation.navigate(route)}
-            style={[styles.shortcut, isCompact && styles.compactShortcut]}
-          >
-            <Icon name={icon} size={isCompact ? 20 : 24} color={colors.accent} />
-            <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t(`map.shortcut.${route}`)}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <HomeActions isCompact={isCompact} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    gap: 10,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderTopLeftRadius: radii.sheet,
@@ -74,17 +48,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     boxShadow: `0 -4px 18px ${withOpacity(colors.accent, 0.12)}`,
   },
-  compactPanel: { gap: 6, paddingTop: spacing.sm },
-
-  shortcuts: { flexDirection: 'row', gap: spacing.sm },
-  shortcut: {
-    flex: 1,
-    minHeight: 62,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-  compactShortcut: { minHeight: MIN_TOUCH_TARGET_DP, gap: 0 },
+  compactPanel: { gap: spacing.xs, paddingTop: spacing.sm },
 });

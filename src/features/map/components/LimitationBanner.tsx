@@ -8,7 +8,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, fonts, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
+import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
 import { bannerStyles } from './bannerStyles';
 
@@ -46,8 +46,10 @@ export function LimitationBanner(): ReactElement | null {
       style={[bannerStyles.banner, styles.banner]}
     >
       <Icon name={icon} size={20} color={colors.warning} />
-      <Text style={[bannerStyles.texts, styles.text]}>{t(`map.limitation.${limitation}`)}</Text>
-      <Text color={colors.accent} style={styles.text}>
+      <Text variant="noteStrong" style={bannerStyles.texts}>
+        {t(`map.limitation.${limitation}`)}
+      </Text>
+      <Text variant="noteStrong" color={colors.accent}>
         {t(`map.limitationAction.${action}`)}
       </Text>
     </Touchable>
@@ -60,5 +62,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
-  text: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 19 },
 });

@@ -42,7 +42,11 @@ function MapMessage(props: MapMessageProps): ReactElement {
 export function MapPlaceholder({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const staticDataQuery = useStaticDataQuery();
-  const { refresh } = useQueryStatus([staticDataQuery, useEventsQuery(), useTravelTimesQuery()]);
+  const { refresh, failureKind } = useQueryStatus([
+    staticDataQuery,
+    useEventsQuery(),
+    useTravelTimesQuery(),
+  ]);
 
   if (staticDataQuery.data) {
     return (
@@ -61,7 +65,7 @@ export function MapPlaceholder({ isCompact }: { isCompact: boolean }): ReactElem
         icon="cloud-off-outline"
         color={colors.warning}
         title={t('map.loadFailed')}
-        message={t('common.loadFailed.message')}
+        message={t(`common.loadFailed.${failureKind}`)}
         isCompact={isCompact}
       >
         <Button icon="refresh" label={t('common.retry')} onPress={refresh} style={styles.retry} />
@@ -83,7 +87,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },

@@ -31,6 +31,12 @@ it('colours a section by its speed state', async () => {
   expect(polylines.filter(({ props }) => props.stroke === colors.error)).toHaveLength(1);
 });
 
+it("names the road's ends, since there is no base map", async () => {
+  await renderHomeWithoutMapsKey();
+
+  expect(screen.getByText('Golf', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('opens the sheet of a pressed marker', async () => {
   const app = await renderHomeWithoutMapsKey();
 

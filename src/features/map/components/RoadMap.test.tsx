@@ -56,6 +56,37 @@ describe('carriageways', () => {
   });
 });
 
+describe('events', () => {
+  const events = [
+    createEvent({ type: 'accident', startKm: 12.2 }),
+    createEvent({ type: 'closure', startKm: 12 }),
+  ];
+
+  it('gives colliding events one marker with their count', async () => {
+    const app = await renderApp({ data: { events } });
+
+    expect(app.map.getMarkers().map(({ image }) => image)).toEqual(['event_closure', 'count_2']);
+  });
+
+  it("lists a shared marker's other events in its sheet", async () => {
+    const app = await renderApp({ data: { events } });
+
+    await app.press('2 events here');
+
+    expect(screen.getByRole('heading', { name: 'Closure' })).toBeOnTheScreen();
+    expect(screen.getByText('Towards Westport · km 12.2')).toBeOnTheScreen();
+  });
+
+  it('draws an old event grey', async () => {
+    const app = await renderApp({ data: { events: [createEvent()] } });
+    await app.setOnline(false);
+
+    await app.restart({ afterMs: 31 * MINUTE_MS });
+
+    expect(app.map.getMarkers()[0]?.image).toBe('event_accident_outdated');
+  });
+});
+
 describe('driver', () => {
   it('is an arrow that points along the carriageway', async () => {
     const app = await renderApp();

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getDirections } from '../../../domain/roadOrder';
+import { getRoadNetwork } from '../../../domain/road/network';
 import { useSession } from '../../../hooks/useAppStore';
 import type { StaticData } from '../../../shared/api/types';
 import type { MapCamera, MapComponents } from '../../../shared/services';
@@ -12,6 +12,7 @@ import type { MapItem } from '../utils/mapItems';
 import { Carriageway } from './Carriageway';
 import { DriverMarker } from './DriverMarker';
 import { ItemMarkers } from './ItemMarkers';
+import { JunctionLabels } from './JunctionLabels';
 
 interface RoadMapProps {
   map: MapComponents;
@@ -37,6 +38,7 @@ export function RoadMap({
   onMapPress,
 }: RoadMapProps): ReactElement {
   const { segments } = staticData;
+  const network = getRoadNetwork(segments);
   const isFocused = useIsFocused();
   const isForeground = useSession(session => session.isForeground);
   const { mapRef, camera, setCamera } = useMapCamera({
@@ -62,18 +64,15 @@ export function RoadMap({
       onCameraChange={handleCameraChange}
       onPress={onMapPress}
     >
-      {getDirections(segments).map(direction => (
-        <Carriageway
-          key={direction}
-          map={map}
-          segments={segments}
-          direction={direction}
-          zoom={zoom}
-        />
+      {network.carriageways.map(({ branch, direction, spans }) => (
+        <Carriageway key={`${direction}:${branch}`} map={map} spans={spans} zoom={zoom} />
       ))}
+      {map.Label && (
+        <JunctionLabels Label={map.Label} Polyline={map.Polyline} network={network} zoom={zoom} />
+      )}
       <ItemMarkers
         map={map}
-        staticData={staticData}
+        network={network}
         items={items}
         selectedItem={selectedItem}
         center={camera.center}
@@ -82,7 +81,7 @@ export function RoadMap({
         onPress={onItemPress}
       />
       {/* Unmounted while nobody sees it, so that a fix then costs Home nothing. */}
-      {isFocused && isForeground && <DriverMarker map={map} segments={segments} zoom={zoom} />}
+      {isFocused && isForeground && <DriverMarker map={map} network={network} zoom={zoom} />}
     </map.MapView>
   );
 }

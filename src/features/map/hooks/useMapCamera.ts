@@ -1,20 +1,16 @@
 import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getRoadIndex } from '../../../domain/roadGeometry';
-import type { RoadPoint } from '../../../domain/roadOrder';
+import { getRoadNetwork } from '../../../domain/road/network';
+import type { RoadPoint } from '../../../domain/road/roadPoint';
 import type { RoadSegment } from '../../../shared/api/types';
 import type { MapCamera, MapHandle } from '../../../shared/services';
 import type { Coordinates } from '../../../shared/types/geo';
-import {
-  getLayoutZoom,
-  getRoadCamera,
-  SELECTION_MIN_ZOOM,
-  type Viewport,
-} from '../utils/mapCamera';
-import { getSelectedMarkerCoordinates } from '../utils/markerLayout';
+import { getLayoutZoom, getRoadCamera, type Viewport } from '../utils/mapCamera';
+import { findSelectedMarkerCoordinates } from '../utils/markerLayout';
 
 const CAMERA_MOVE_DURATION_MS = 250;
+const SELECTION_MIN_ZOOM = 11;
 const POINT_MIN_ZOOM = 12;
 
 /** What the camera shows while nothing is selected. `free` leaves it where the driver put it. */
@@ -49,8 +45,8 @@ export function useMapCamera({
   function getTargetCamera(): MapCamera | undefined {
     if (selectedPoint) {
       const zoom = getLayoutZoom(Math.max(camera.zoom, SELECTION_MIN_ZOOM));
-      const center = getSelectedMarkerCoordinates(getRoadIndex(segments), selectedPoint, zoom);
-      return { center, zoom };
+      const center = findSelectedMarkerCoordinates(getRoadNetwork(segments), selectedPoint, zoom);
+      return center && { center, zoom };
     }
     if (focus.kind === 'point') {
       return { center: focus.center, zoom: Math.max(camera.zoom, POINT_MIN_ZOOM) };
@@ -70,7 +66,7 @@ export function useMapCamera({
   const activeFocus = selectedPoint ? undefined : focus;
   useEffect(() => {
     moveToTarget();
-  }, [activeFocus, selectedPoint?.direction, selectedPoint?.km, roadCamera]);
+  }, [activeFocus, selectedPoint?.branch, selectedPoint?.direction, selectedPoint?.km, roadCamera]);
 
   return { mapRef, camera, setCamera };
 }

@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { getCoveredSpans } from '../../../domain/coveredSpans';
+import { getRoadNetwork } from '../../../domain/road/network';
+import type { RoadRange } from '../../../domain/road/roadPoint';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
+import type { StaticData } from '../../../shared/api/types';
+import { formatSegmentsRoute } from '../../../shared/utils/formatRoute';
 
-import { findSegmentAt, type RoadPoint } from '../../../domain/roadOrder';
-import type { RoadSegment, StaticData } from '../../../shared/api/types';
-import { formatRoute } from '../../../shared/utils/formatRoute';
-
-/** "Towards Westport · Alpha › Bravo", from the section at `point` to the end of `lastSegment`. */
-export function useSectionLabel(
-  { road, segments }: StaticData,
-  point: RoadPoint,
-  lastSegment?: RoadSegment,
-): string {
-  const { t } = useTranslation();
-  const direction = t('common.towards', { destination: road.destinations[point.direction] });
-  const segment = findSegmentAt(segments, point);
-  if (!segment) {
-    return direction;
-  }
-  return `${direction} · ${formatRoute(segment.fromJunction, (lastSegment ?? segment).toJunction)}`;
+/** "Towards Westport · Alpha › Bravo", over the sections that `range` covers. */
+export function useSectionLabel({ segments }: StaticData, range: RoadRange): string {
+  const { formatDirection } = useRoadLabels();
+  const spans = getCoveredSpans(getRoadNetwork(segments), range);
+  return [formatDirection(range), formatSegmentsRoute(spans)].filter(Boolean).join(' · ');
 }

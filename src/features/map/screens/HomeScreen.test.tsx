@@ -50,8 +50,25 @@ describe('event banner', () => {
 
     await renderApp({ data: { travelTimes } });
 
-    expect(screen.getByRole('button', { name: /No active events/ })).toHaveTextContent(/stopped/);
+    expect(screen.getByRole('button', { name: /No recent event data/ })).toHaveTextContent(
+      /stopped/,
+    );
     expect(screen.queryByText('Live')).toBeNull();
+  });
+
+  it('is not live while the source of events has stopped, even with an event', async () => {
+    await renderApp({ data: { events: [createEvent()], staleSections: ['events'] } });
+
+    expect(screen.getByRole('button', { name: /1 active event/ })).toHaveTextContent(/stopped/);
+    expect(screen.queryByText('Live')).toBeNull();
+  });
+
+  it('names a subtype, not its type', async () => {
+    await renderApp({
+      data: { events: [createEvent({ type: 'other', subtype: 'wrong_way_driver' })] },
+    });
+
+    expect(screen.getByText(/1 wrong-way driver/)).toBeOnTheScreen();
   });
 
   it('does not claim that there are no events when they failed to load', async () => {
@@ -118,13 +135,21 @@ describe('panel', () => {
     await renderApp();
 
     expect(getDrivingButton()).toBeDisabled();
-    expect(getDrivingButton()).toHaveTextContent(/Available once you are on the road/);
+    expect(getDrivingButton()).toHaveAccessibleName(/Available once you are on the road/);
   });
 
   it('explains that the driving display needs location', async () => {
     await renderApp({ permissions: DENIED_PERMISSIONS });
 
-    expect(getDrivingButton()).toHaveTextContent(/Needs your location/);
+    expect(getDrivingButton()).toHaveAccessibleName(/Needs your location/);
+  });
+
+  it('shows the reason when the disabled driving display is pressed', async () => {
+    const app = await renderApp();
+
+    await app.press(getDrivingButton());
+
+    expect(screen.getByText(/Available once you are on the road/)).toBeOnTheScreen();
   });
 
   it('enables the driving display on the road', async () => {

@@ -23,7 +23,7 @@ const ESTIMATED_SHEET_HEIGHT_DP = 340;
 export function HomeScreen(): ReactElement {
   const { map } = useServices();
   const { data: staticData } = useStaticDataQuery();
-  const { items, selectedItem, selectItem, clearSelection } = useMapSelection();
+  const { items, selectedItem, groupedEvents, selectItem, clearSelection } = useMapSelection();
   const layout = useHomeLayout();
   const [focus, setFocus] = useState<MapFocus>(ROAD_FOCUS);
   const [sheetHeightDp, setSheetHeightDp] = useState(ESTIMATED_SHEET_HEIGHT_DP);
@@ -64,6 +64,8 @@ export function HomeScreen(): ReactElement {
       {staticData && selectedItem && (
         <DetailSheet
           item={selectedItem}
+          groupedEvents={groupedEvents}
+          onSelect={selectItem}
           staticData={staticData}
           maxHeightDp={layout.maxSheetHeightDp}
           onHeightChange={setSheetHeightDp}

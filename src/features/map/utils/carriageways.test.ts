@@ -5,7 +5,10 @@ import { projectCoordinates } from '../../../shared/utils/mercator';
 import { CARRIAGEWAY_WIDTH_DP, getCarriagewayPath } from './carriageways';
 
 function getScreenY(direction: Direction, zoom: number): number {
-  const { coordinates } = getCarriagewayPath(createTestRoadSegments(), direction, zoom);
+  const { coordinates } = getCarriagewayPath(
+    createTestRoadSegments().filter(segment => segment.direction === direction),
+    zoom,
+  );
   return projectCoordinates(coordinates[0]!, zoom).y;
 }
 
@@ -31,7 +34,7 @@ it('joins two segments that meet at a bend', () => {
     }),
   ];
 
-  const { coordinatesBySegmentId } = getCarriagewayPath(segments, 'W', 10);
+  const { coordinatesBySegmentId } = getCarriagewayPath(segments, 10);
 
   expect(coordinatesBySegmentId.get('first')?.at(-1)).toEqual(
     coordinatesBySegmentId.get('second')?.at(0),
@@ -41,7 +44,7 @@ it('joins two segments that meet at a bend', () => {
 it('drops points that the zoom cannot show', () => {
   const polyline = Array.from({ length: 501 }, (_, index) => createPolylinePoint(index / 100));
 
-  const { coordinates } = getCarriagewayPath([createSegment({ polyline })], 'W', 9);
+  const { coordinates } = getCarriagewayPath([createSegment({ polyline })], 9);
 
   expect(coordinates.length).toBeLessThan(10);
 });

@@ -1,5 +1,4 @@
-import { getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
-import type { Direction, RoadSegment } from '../../../shared/api/types';
+import type { RoadSegment } from '../../../shared/api/types';
 import type { Coordinates } from '../../../shared/types/geo';
 import {
   getDistanceDp,
@@ -7,7 +6,7 @@ import {
   projectCoordinates,
   unprojectPoint,
 } from '../../../shared/utils/mercator';
-import { getOffsetPoint, getRightNormal } from './roadside';
+import { getOffsetPoint, getRightNormal } from './roadAnchor';
 
 export const CARRIAGEWAY_WIDTH_DP = 4;
 /** From the real carriageway to its drawn line, which leaves a gap between the two colours. */
@@ -50,19 +49,14 @@ function offsetLine(line: MapPoint[], before?: MapPoint, after?: MapPoint): MapP
   });
 }
 
-/** One carriageway, moved to the driver's right by a distance that is constant on screen. */
-export function getCarriagewayPath(
-  segments: RoadSegment[],
-  direction: Direction,
-  zoom: number,
-): CarriagewayPath {
-  const orderedSegments = getSegmentsInDrivingOrder(segments, direction);
-  const lines = orderedSegments.map(segment =>
+/** A carriageway's `segments`, in driving order, moved to the driver's right by a distance that is constant on screen. */
+export function getCarriagewayPath(segments: RoadSegment[], zoom: number): CarriagewayPath {
+  const lines = segments.map(segment =>
     dropClosePoints(getSegmentCoordinates(segment).map(point => projectCoordinates(point, zoom))),
   );
 
   const coordinatesBySegmentId = new Map<string, Coordinates[]>();
-  orderedSegments.forEach((segment, index) => {
+  segments.forEach((segment, index) => {
     const line = offsetLine(lines[index]!, lines[index - 1]?.at(-2), lines[index + 1]?.at(1));
     const coordinates = line.map(point => unprojectPoint(point, zoom));
     coordinatesBySegmentId.set(segment.id, coordinates);

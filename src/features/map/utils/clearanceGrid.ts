@@ -9,21 +9,24 @@ interface SpacedPoint {
   spacingDp: number;
 }
 
-interface ClearanceGrid {
-  addPoint: (spacedPoint: SpacedPoint) => void;
-  hasClearance: (point: MapPoint, spacingDp: number) => boolean;
+interface ClearanceGrid<Entry> {
+  addPoint: (spacedPoint: Entry) => void;
+  /** The earliest entry that is too close to `point`. */
+  findCollision: (point: MapPoint, spacingDp: number) => Entry | undefined;
 }
 
 /** Lists each point in every cell within `maxSpacingDp` of it, so that a test reads one cell. */
-export function createClearanceGrid(maxSpacingDp: number): ClearanceGrid {
-  const cells = new Map<number, SpacedPoint[]>();
+export function createClearanceGrid<Entry extends SpacedPoint>(
+  maxSpacingDp: number,
+): ClearanceGrid<Entry> {
+  const cells = new Map<number, Entry[]>();
   const cellSizeDp = 2 * maxSpacingDp;
 
   function getCellKey(x: number, y: number): number {
     return Math.floor(x / cellSizeDp) * KEYS_PER_COLUMN + Math.floor(y / cellSizeDp);
   }
 
-  function addToCell(key: number, spacedPoint: SpacedPoint): void {
+  function addToCell(key: number, spacedPoint: Entry): void {
     const cell = cells.get(key) ?? [];
     cell.push(spacedPoint);
     cells.set(key, cell);
@@ -37,10 +40,10 @@ export function createClearanceGrid(maxSpacingDp: number): ClearanceGrid {
       addToCell(getCellKey(x + maxSpacingDp, y - maxSpacingDp), spacedPoint);
       addToCell(getCellKey(x + maxSpacingDp, y + maxSpacingDp), spacedPoint);
     },
-    hasClearance: (point, spacingDp) => {
+    findCollision: (point, spacingDp) => {
       const neighbours = cells.get(getCellKey(point.x, point.y)) ?? [];
-      return neighbours.every(
-        other => getDistanceDp(other.point, point) >= Math.max(other.spacingDp, spacingDp),
+      return neighbours.find(
+        other => getDistanceDp(other.point, point) < Math.max(other.spacingDp, spacingDp),
       );
     },
   };

@@ -1,9 +1,10 @@
-import { getLocationAtKm, type RoadIndex } from '../../../domain/roadGeometry';
+import { findLocation } from '../../../domain/road/geometry';
+import type { RoadNetwork } from '../../../domain/road/network';
 import type { Coordinates } from '../../../shared/types/geo';
 import { unprojectPoint } from '../../../shared/utils/mercator';
 import type { TrackingState } from '../../../store/trackingStore';
 import { CARRIAGEWAY_OFFSET_DP } from './carriageways';
-import { getOffsetPoint, getRoadside } from './roadside';
+import { findRoadAnchor, getOffsetPoint } from './roadAnchor';
 
 interface DriverLocation {
   coordinates: Coordinates;
@@ -14,13 +15,13 @@ interface DriverLocation {
 /** On the drawn carriageway while on the road, and otherwise at the last fix. */
 export function getDriverLocation(
   { position, lastFix }: Pick<TrackingState, 'position' | 'lastFix'>,
-  roadIndex: RoadIndex,
+  network: RoadNetwork,
   zoom: number,
 ): DriverLocation | null {
-  if (position) {
-    const point = getOffsetPoint(getRoadside(roadIndex, position, zoom), CARRIAGEWAY_OFFSET_DP);
-    const { bearingDeg } = getLocationAtKm(roadIndex, position);
-    return { coordinates: unprojectPoint(point, zoom), headingDeg: bearingDeg };
+  const anchor = position && findRoadAnchor(network, position, zoom);
+  if (anchor) {
+    const coordinates = unprojectPoint(getOffsetPoint(anchor, CARRIAGEWAY_OFFSET_DP), zoom);
+    return { coordinates, headingDeg: findLocation(network, position)?.bearingDeg ?? null };
   }
   if (lastFix) {
     return { coordinates: { lat: lastFix.lat, lng: lastFix.lng }, headingDeg: lastFix.headingDeg };

@@ -8,8 +8,6 @@ import {
 import { type MapPoint, projectCoordinates, unprojectPoint } from '../../../shared/utils/mercator';
 import { getSegmentCoordinates } from './carriageways';
 
-export const SELECTION_MIN_ZOOM = 11;
-
 /** Leaves room for the markers at the road's ends. */
 const FIT_HORIZONTAL_MARGIN_DP = 26;
 const FIT_VERTICAL_MARGIN_DP = 44;

@@ -1,6 +1,6 @@
 import { isCheckpointActive } from '../../../domain/checkpoints';
 import { compareBySeverity } from '../../../domain/events';
-import type { RoadPoint } from '../../../domain/roadOrder';
+import { getStartPoint, type RoadPoint } from '../../../domain/road/roadPoint';
 import type {
   Camera,
   Checkpoint,
@@ -11,6 +11,7 @@ import type {
 } from '../../../shared/api/types';
 import { type ItemImageName, MARKER_LIMITS_KMH } from '../../../shared/constants/markerImages';
 import type { MapSelection } from '../../../shared/types/navigation';
+import { getEventKind } from '../../../shared/utils/eventKind';
 
 /** Lowest first. A driver may know the permanent checkpoints, but not a mobile one. */
 const CHECKPOINT_RANKS: Record<CheckpointKind, number> = {
@@ -46,13 +47,15 @@ function createPointItem<
   Kind extends MapSelection['kind'],
   Data extends RoadPoint & { id: string },
 >(kind: Kind, data: Data, image: ItemImageName): BaseItem<Kind, Data> {
-  return { kind, id: data.id, direction: data.direction, km: data.km, image, data };
+  const { id, branch, direction, km } = data;
+  return { kind, id, branch, direction, km, image, data };
 }
 
 /** An event's marker stands where a driver reaches it. */
-function createEventItem(event: TrafficEvent): MapItem {
-  const { id, direction, startKm, type } = event;
-  return { kind: 'event', id, direction, km: startKm, image: `event_${type}`, data: event };
+function createEventItem(event: TrafficEvent, isOutdated: boolean): MapItem {
+  const kind = getEventKind(event);
+  const image: ItemImageName = isOutdated ? `event_${kind}_outdated` : `event_${kind}`;
+  return { kind: 'event', id: event.id, ...getStartPoint(event), image, data: event };
 }
 
 function compareCheckpoints(first: Checkpoint, second: Checkpoint): number {
@@ -64,12 +67,15 @@ export function getMapItems(
   { checkpoints, serviceAreas, cameras }: StaticData,
   events: TrafficEvent[],
   nowMs: number,
+  outdatedEventIds: ReadonlySet<string> = new Set(),
 ): MapItem[] {
   const activeCheckpoints = checkpoints
     .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
     .sort(compareCheckpoints);
   return [
-    ...[...events].sort(compareBySeverity).map(createEventItem),
+    ...[...events]
+      .sort(compareBySeverity)
+      .map(event => createEventItem(event, outdatedEventIds.has(event.id))),
     ...activeCheckpoints.map(data => createPointItem('checkpoint', data, getCheckpointImage(data))),
     ...serviceAreas.map(data => createPointItem('serviceArea', data, 'service_area')),
     ...cameras.map(data => createPointItem('camera', data, 'camera')),

@@ -1,13 +1,12 @@
-import type { RoadIndex } from '../../../domain/roadGeometry';
-import type { RoadPoint } from '../../../domain/roadOrder';
+import type { RoadNetwork } from '../../../domain/road/network';
+import type { RoadPoint } from '../../../domain/road/roadPoint';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
 import { type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
 import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
 import { createClearanceGrid } from './clearanceGrid';
-import { SELECTION_MIN_ZOOM } from './mapCamera';
 import type { MapItem } from './mapItems';
-import { getOffsetPoint, getRoadside } from './roadside';
+import { findRoadAnchor, getOffsetPoint } from './roadAnchor';
 
 const ROAD_EDGE_DP = CARRIAGEWAY_OFFSET_DP + CARRIAGEWAY_WIDTH_DP / 2;
 const STEM_LENGTH_DP = 7;
@@ -24,8 +23,6 @@ const MAX_SPACING_DP = Math.max(SELECTED_SPACING_DP, ...Object.values(SPACINGS_D
 
 /** Items at the same km never separate, so from this zoom they stack away from the road. */
 const MIN_STACKING_ZOOM = 13;
-/** Events stack sooner, so that a selected neighbour never hides one. */
-const MIN_EVENT_STACKING_ZOOM = SELECTION_MIN_ZOOM;
 const STACK_OFFSETS_DP = [0, 60, 120, 180];
 
 export interface PlacedMarker {
@@ -37,13 +34,15 @@ export interface PlacedMarker {
   /** Where the marker's stem meets the carriageway. */
   roadCoordinates: Coordinates;
   spacingDp: number;
+  /** The less serious events that share this event's marker. */
+  groupedEventIds: string[];
 }
 
 interface MarkerLayoutInput {
   /** Highest priority first. */
   items: MapItem[];
   selectedItem?: MapItem;
-  roadIndex: RoadIndex;
+  network: RoadNetwork;
   zoom: number;
 }
 
@@ -58,51 +57,66 @@ function getDiameterDp(item: MapItem, isSelected: boolean): number {
   return item.kind === 'event' ? MARKER_DIAMETERS_DP.event : MARKER_DIAMETERS_DP.regular;
 }
 
-function getStackOffsetsDp(item: MapItem, zoom: number): number[] {
-  const minZoom = item.kind === 'event' ? MIN_EVENT_STACKING_ZOOM : MIN_STACKING_ZOOM;
-  return zoom >= minZoom ? STACK_OFFSETS_DP : [0];
+/** Events also stack during a selection, which separates those of a pressed shared marker. */
+function getStackOffsetsDp(item: MapItem, { selectedItem, zoom }: MarkerLayoutInput): number[] {
+  const canStack =
+    zoom >= MIN_STACKING_ZOOM || (item.kind === 'event' && selectedItem !== undefined);
+  return canStack ? STACK_OFFSETS_DP : [0];
 }
 
 /**
- * Puts each item beside its own carriageway, and omits one that would crowd an item of higher
- * priority. The selected item is never omitted. Panning does not affect the result.
+ * Puts each item beside its own carriageway. An event that would collide with another shares that
+ * one's marker, and any other item that would collide is omitted. The selected item comes first.
+ * Panning does not affect the result.
  */
-export function layOutMarkers({
-  items,
-  selectedItem,
-  roadIndex,
-  zoom,
-}: MarkerLayoutInput): PlacedMarker[] {
+export function layOutMarkers(input: MarkerLayoutInput): PlacedMarker[] {
+  const { items, selectedItem, network, zoom } = input;
   const otherItems = items.filter(item => item !== selectedItem);
 
   const markers: PlacedMarker[] = [];
-  const grid = createClearanceGrid(MAX_SPACING_DP);
+  const grid = createClearanceGrid<PlacedMarker>(MAX_SPACING_DP);
   for (const item of selectedItem ? [selectedItem, ...otherItems] : items) {
+    const anchor = findRoadAnchor(network, item, zoom);
+    if (!anchor) {
+      continue;
+    }
     const isSelected = item === selectedItem;
     const spacingDp = isSelected ? SELECTED_SPACING_DP : SPACINGS_DP[item.kind];
-    const roadside = getRoadside(roadIndex, item, zoom);
     const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
-    const point = getStackOffsetsDp(item, zoom)
-      .map(stackOffsetDp => getOffsetPoint(roadside, offsetDp + stackOffsetDp))
-      .find(candidate => grid.hasClearance(candidate, spacingDp));
+    const candidates = getStackOffsetsDp(item, input).map(stackOffsetDp =>
+      getOffsetPoint(anchor, offsetDp + stackOffsetDp),
+    );
+    const point = candidates.find(candidate => !grid.findCollision(candidate, spacingDp));
 
     if (point) {
       const coordinates = unprojectPoint(point, zoom);
-      const roadCoordinates = unprojectPoint(getOffsetPoint(roadside, ROAD_EDGE_DP), zoom);
-      const marker = { item, isSelected, point, coordinates, roadCoordinates, spacingDp };
+      const roadCoordinates = unprojectPoint(getOffsetPoint(anchor, ROAD_EDGE_DP), zoom);
+      const marker: PlacedMarker = {
+        item,
+        isSelected,
+        point,
+        coordinates,
+        roadCoordinates,
+        spacingDp,
+        groupedEventIds: [],
+      };
       markers.push(marker);
       grid.addPoint(marker);
+    } else if (item.kind === 'event') {
+      const collisions = candidates.map(candidate => grid.findCollision(candidate, spacingDp));
+      collisions.find(marker => marker?.item.kind === 'event')?.groupedEventIds.push(item.id);
     }
   }
   return markers;
 }
 
 /** Where `layOutMarkers` puts the selected item. */
-export function getSelectedMarkerCoordinates(
-  roadIndex: RoadIndex,
+export function findSelectedMarkerCoordinates(
+  network: RoadNetwork,
   roadPoint: RoadPoint,
   zoom: number,
-): Coordinates {
+): Coordinates | undefined {
+  const anchor = findRoadAnchor(network, roadPoint, zoom);
   const offsetDp = getMarkerOffsetDp(MARKER_DIAMETERS_DP.selected);
-  return unprojectPoint(getOffsetPoint(getRoadside(roadIndex, roadPoint, zoom), offsetDp), zoom);
+  return anchor && unprojectPoint(getOffsetPoint(anchor, offsetDp), zoom);
 }

@@ -15,7 +15,7 @@ import type { Fuel, FuelPrice, ServiceArea } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { NumberText } from '../../../shared/components/NumberText';
 import { MAX_NARROW_FONT_SCALE, Text } from '../../../shared/components/Text';
-import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
+import { colors, getTint, numberSizes, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { PriceDateNote } from './PriceDateNote';
 
@@ -44,10 +44,20 @@ function PriceCell({ fuel, price, isLowest }: PriceCellProps): ReactElement {
       </Text>
       <NumberText
         value={price ? formatNumber(price.eurPerLitre, PRICE_FRACTION_DIGITS) : '–'}
-        size={21}
+        size={numberSizes.sm}
         color={price ? priceColor : colors.textMuted}
         maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
       />
+      {price?.isAttended && (
+        <Text
+          variant="footnote"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
+        >
+          {t('serviceAreas.attendedShort')}
+        </Text>
+      )}
       {isLowest && (
         <View role="img" aria-label={t('serviceAreas.lowestPrice')} style={styles.lowestMark}>
           <Icon name={LOWEST_PRICE_ICON} size={12} color={colors.onAccent} />
@@ -93,10 +103,10 @@ export function FuelPriceGrid({
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
-  cells: { flexDirection: 'row', gap: 6 },
+  cells: { flexDirection: 'row', gap: spacing.xs },
   cell: {
     flex: 1,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,
@@ -106,7 +116,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -5,
     right: -2,
-    padding: 2,
+    padding: spacing.xxs,
     borderRadius: radii.round,
     backgroundColor: colors.success,
   },

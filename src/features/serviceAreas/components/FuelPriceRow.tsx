@@ -10,7 +10,7 @@ import {
 import type { Fuel, FuelPrice } from '../../../shared/api/types';
 import { NumberText } from '../../../shared/components/NumberText';
 import { Text } from '../../../shared/components/Text';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { colors, numberSizes, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { PriceDateNote } from './PriceDateNote';
 
@@ -42,6 +42,11 @@ export function FuelPriceRow({
             {t('serviceAreas.noPrice')}
           </Text>
         )}
+        {price?.isAttended && (
+          <Text variant="caption" color={colors.textSecondary}>
+            {t('serviceAreas.attended')}
+          </Text>
+        )}
         {isLowest && (
           <Text variant="captionStrong" color={colors.success}>
             {t('serviceAreas.lowestInDirection')}
@@ -52,7 +57,7 @@ export function FuelPriceRow({
         <NumberText
           value={formatNumber(price.eurPerLitre, PRICE_FRACTION_DIGITS)}
           unit={t(fuel === 'methane' ? 'serviceAreas.perKg' : 'serviceAreas.perLitre')}
-          size={28}
+          size={numberSizes.lg}
           color={isLowest ? colors.success : colors.text}
         />
       )}

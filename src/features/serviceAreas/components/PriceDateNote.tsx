@@ -24,7 +24,7 @@ export function PriceDateNote({
   hasFuelNames = false,
 }: PriceDateNoteProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDay, formatTime } = useFormatter();
   if (prices.length === 0) {
     return null;
   }
@@ -38,7 +38,7 @@ export function PriceDateNote({
   parts.push(
     dayjs(updatedAtMs).isSame(nowMs, 'day')
       ? t('serviceAreas.updatedToday', { time: formatTime(updatedAtMs) })
-      : t('serviceAreas.updatedOn', { date: formatDate(updatedAtMs) }),
+      : t('serviceAreas.updatedOn', { date: formatDay(updatedAtMs, nowMs) }),
   );
   if (isOutdated) {
     parts.push(t('serviceAreas.mayBeOutdated'));

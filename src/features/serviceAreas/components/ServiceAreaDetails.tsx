@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findPrice, FUELS, getLowestPrices } from '../../../domain/fuelPrices';
-import { findSegmentAt, getPointsInDrivingOrder } from '../../../domain/roadOrder';
+import { findRoute, getRoadNetwork } from '../../../domain/road/network';
+import { findOffsetM, findSegmentAt } from '../../../domain/road/offsets';
+import { getPointsOnRoute } from '../../../domain/road/ordering';
+import { useSelectedRoutes } from '../../../hooks/useSelectedRoutes';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { ServiceArea, StaticData } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
@@ -11,7 +14,6 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { ShowOnMapButton } from '../../../shared/components/ShowOnMapButton';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/constants/theme';
-import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 import { FuelPriceRow } from './FuelPriceRow';
@@ -34,16 +36,27 @@ export function ServiceAreaDetails({
   const { formatDistance } = useFormatter();
   const nowMs = useServerNowMs();
 
-  const segment = findSegmentAt(segments, serviceArea);
-  const orderedAreas = getPointsInDrivingOrder(serviceAreas, segments, serviceArea.direction);
-  const lowestPrices = getLowestPrices(orderedAreas, nowMs);
-  const nextArea = orderedAreas[orderedAreas.indexOf(serviceArea) + 1];
+  const network = getRoadNetwork(segments);
+  const segment = findSegmentAt(network, serviceArea);
+  const sameDirectionAreas = serviceAreas.filter(
+    ({ direction }) => direction === serviceArea.direction,
+  );
+  const lowestPrices = getLowestPrices(sameDirectionAreas, nowMs);
+
+  // Before the fork, the next area is the one on the route of the branch switch.
+  const selectedRoute = useSelectedRoutes(network).find(
+    route => findOffsetM(route, serviceArea) !== undefined,
+  );
+  const route = selectedRoute ?? findRoute(network, serviceArea);
+  const areasOnRoute = route ? getPointsOnRoute(serviceAreas, route) : [];
+  const [current, next] = areasOnRoute.slice(
+    areasOnRoute.findIndex(({ item }) => item === serviceArea),
+  );
 
   return (
     <>
       <Card>
         <ServiceAreaHeading
-          road={road}
           serviceArea={serviceArea}
           title={segment ? formatRoute(segment.fromJunction, segment.toJunction) : road.name}
         />
@@ -60,16 +73,15 @@ export function ServiceAreaDetails({
           />
         ))}
       </RowGroup>
-      {nextArea ? (
+      {current && next ? (
         <>
           <SectionLabel>
             {t('serviceAreas.nextArea', {
-              distance: formatDistance(Math.abs(nextArea.km - serviceArea.km) * METRES_PER_KM),
+              distance: formatDistance(next.offsetM - current.offsetM),
             })}
           </SectionLabel>
           <ServiceAreaCard
-            road={road}
-            serviceArea={nextArea}
+            serviceArea={next.item}
             lowestPrices={lowestPrices}
             onPress={onSelectNext}
           />

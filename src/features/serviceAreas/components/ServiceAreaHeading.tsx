@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Road, ServiceArea } from '../../../shared/api/types';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
+import type { ServiceArea } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
-import { useLocationLabel } from '../../../shared/hooks/useLocationLabel';
 import { DistanceAhead } from './DistanceAhead';
 
 interface ServiceAreaHeadingProps {
-  road: Road;
   serviceArea: ServiceArea;
   title: string;
   hasChevron?: boolean;
 }
 
 export function ServiceAreaHeading({
-  road,
   serviceArea,
   title,
   hasChevron = false,
 }: ServiceAreaHeadingProps): ReactElement {
-  const locationLabel = useLocationLabel(road, serviceArea);
+  const locationLabel = useRoadLabels().formatLocation(serviceArea);
   return (
     <View style={styles.heading}>
       <IconCircle name={SERVICE_AREA_ICON} size={40} />

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getLowestPrices } from '../../../domain/fuelPrices';
-import { getDirections, getPointsInDrivingOrder } from '../../../domain/roadOrder';
+import { selectInListOrder } from '../../../domain/listOrder';
+import { getRoadNetwork } from '../../../domain/road/network';
 import { useTracking } from '../../../hooks/useAppStore';
+import { useCommuteTrip } from '../../../hooks/useCommute';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
-import type { ServiceArea, StaticData } from '../../../shared/api/types';
-import {
-  type DirectionChoice,
-  DirectionFilter,
-} from '../../../shared/components/DirectionControls';
+import type { StaticData } from '../../../shared/api/types';
+import { DirectionFilter } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Pill } from '../../../shared/components/Pill';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
@@ -19,17 +18,10 @@ import { screenContentStyle } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
+import type { DirectionChoice } from '../../../shared/types/listFilters';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { LOWEST_PRICE_ICON } from './FuelPriceGrid';
 import { ServiceAreaCard } from './ServiceAreaCard';
-
-/** One direction is in driving order, and both together are in km order. */
-function selectServiceAreas(staticData: StaticData, direction: DirectionChoice): ServiceArea[] {
-  const { serviceAreas, segments } = staticData;
-  return direction === 'both'
-    ? [...serviceAreas].sort((first, second) => first.km - second.km)
-    : getPointsInDrivingOrder(serviceAreas, segments, direction);
-}
 
 function PriceLegend({ hasLowestPrice }: { hasLowestPrice: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -59,11 +51,15 @@ export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): R
   const navigation = useNavigation();
   const nowMs = useServerNowMs();
   const drivingDirection = useTracking(tracking => tracking.position?.direction);
-  const [direction, setDirection] = useState<DirectionChoice>(drivingDirection ?? 'both');
+  const commuteDirection = useCommuteTrip()?.route.direction;
+  const [direction, setDirection] = useState<DirectionChoice>(
+    drivingDirection ?? commuteDirection ?? 'both',
+  );
 
   const { road, segments } = staticData;
+  const network = getRoadNetwork(segments);
   const roadHasServiceAreas = staticData.serviceAreas.length > 0;
-  const serviceAreas = selectServiceAreas(staticData, direction);
+  const serviceAreas = selectInListOrder(network, direction, staticData.serviceAreas, area => area);
   const lowestPrices = getLowestPrices(serviceAreas, nowMs);
 
   return (
@@ -71,7 +67,7 @@ export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): R
       {roadHasServiceAreas && (
         <View style={styles.filter}>
           <DirectionFilter
-            directions={getDirections(segments)}
+            directions={network.directions}
             destinations={road.destinations}
             value={direction}
             onChange={setDirection}
@@ -100,7 +96,6 @@ export function ServiceAreaList({ staticData, status }: ServiceAreaListProps): R
         }
         renderItem={({ item }) => (
           <ServiceAreaCard
-            road={road}
             serviceArea={item}
             lowestPrices={lowestPrices}
             onPress={serviceAreaId => navigation.navigate('ServiceArea', { serviceAreaId })}

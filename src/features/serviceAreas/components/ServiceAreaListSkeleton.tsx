@@ -28,6 +28,6 @@ export function ServiceAreaListSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  cells: { flexDirection: 'row', gap: 6 },
+  cells: { flexDirection: 'row', gap: spacing.xs },
   cell: { flex: 1, height: 56 },
 });

@@ -36,6 +36,31 @@ function hasLowestPrice(name: string): boolean {
 }
 
 describe('ServiceAreasScreen', () => {
+  it("opens on the commute's direction", async () => {
+    const app = await renderList(createAreasOnBothSides());
+    await app.perform(() => app.runtime.commute.saveCommute({ entry: 'Delta', exit: 'Bravo' }));
+
+    await app.restart();
+
+    expect(getListedNames()).toEqual(['Area C', 'Area A']);
+  });
+
+  it('gives the year of a price that is 400 days old', async () => {
+    const prices = [createFuelPrice({ updatedAt: getIsoTime(-400 * DAY_MS) })];
+
+    await renderList([createServiceArea({ prices })]);
+
+    expect(screen.getByText(/Updated 7 Apr 2025/)).toBeOnTheScreen();
+  });
+
+  it('marks only an attended-service price', async () => {
+    const prices = [createFuelPrice(), createFuelPrice({ fuel: 'lpg', isAttended: true })];
+
+    await renderList([createServiceArea({ prices })]);
+
+    expect(screen.getAllByText('Attended')).toHaveLength(1);
+  });
+
   it('lists both directions in km order', async () => {
     await renderList(createAreasOnBothSides());
 

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../shared/components/Text';
-import { TotalMinutes, TotalPills } from '../../../shared/components/TravelTotalParts';
+import {
+  TotalDelayPill,
+  TotalEstimateText,
+  TotalMinutes,
+} from '../../../shared/components/TravelTotalParts';
 import { colors, numberSizes, spacing } from '../../../shared/constants/theme';
 import type { TravelTotal } from '../../../shared/types/traffic';
 
@@ -11,11 +15,12 @@ export function GroupTotal({ title, total }: { title: string; total: TravelTotal
   return (
     <View accessible style={styles.heading}>
       <View style={styles.texts}>
-        <Text variant="label" color={colors.textMuted} style={styles.title}>
+        <Text variant="label" color={colors.textMuted}>
           {title}
         </Text>
-        <TotalPills total={total} />
+        <TotalEstimateText total={total} />
       </View>
+      <TotalDelayPill total={total} />
       <TotalMinutes total={total} size={numberSizes.lg} />
     </View>
   );
@@ -29,6 +34,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  title: { flexGrow: 1 },
+  texts: { flex: 1 },
 });

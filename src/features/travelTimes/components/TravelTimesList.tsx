@@ -21,8 +21,8 @@ import { TravelTimeRow } from '../../../shared/components/TravelTimeRow';
 import { spacing } from '../../../shared/constants/theme';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { RoadSection } from '../../../shared/types/traffic';
-import { formatRoute } from '../../../shared/utils/formatRoute';
-import { CommuteCard } from '../../commute/components/CommuteCard';
+import { formatSegmentsRoute } from '../../../shared/utils/formatRoute';
+import { CommuteLinkCard } from '../../commute/components/CommuteLinkCard';
 import { CommutePrompt } from '../../commute/components/CommutePrompt';
 import { groupSections, type SectionGroup } from '../utils/sectionGroups';
 import { BranchSwitch } from './BranchSwitch';
@@ -30,10 +30,15 @@ import { GroupTotal } from './GroupTotal';
 
 interface TravelTimesListProps {
   staticData: StaticData;
+  initialDirection: Direction | undefined;
   status: QueryStatus;
 }
 
-export function TravelTimesList({ staticData, status }: TravelTimesListProps): ReactElement {
+export function TravelTimesList({
+  staticData,
+  initialDirection,
+  status,
+}: TravelTimesListProps): ReactElement {
   const { t } = useTranslation();
   const commute = useCommute();
   const freshness = useFreshness();
@@ -41,7 +46,7 @@ export function TravelTimesList({ staticData, status }: TravelTimesListProps): R
   const network = getRoadNetwork(staticData.segments);
   const routes = useSelectedRoutes(network);
   const drivingDirection = useTracking(tracking => tracking.position?.direction);
-  const [chosenDirection, setChosenDirection] = useState<Direction>();
+  const [chosenDirection, setChosenDirection] = useState(initialDirection);
 
   const commuteDirection = commute.status === 'ready' ? commute.route.direction : undefined;
   const direction =
@@ -55,10 +60,7 @@ export function TravelTimesList({ staticData, status }: TravelTimesListProps): R
   };
 
   function formatGroupTitle({ data }: SectionGroup): string {
-    if (network.branches.length === 0) {
-      return t('travelTimes.wholeRoad');
-    }
-    return formatRoute(data[0]!.segment.fromJunction, data[data.length - 1]!.segment.toJunction);
+    return network.branches.length === 0 ? t('travelTimes.wholeRoad') : formatSegmentsRoute(data);
   }
 
   const header = (
@@ -67,7 +69,7 @@ export function TravelTimesList({ staticData, status }: TravelTimesListProps): R
         <Notice message={t('common.freshness.stopped')} />
       )}
       {commute.status === 'ready' ? (
-        <CommuteCard commute={commute} />
+        <CommuteLinkCard commute={commute} />
       ) : (
         <CommutePrompt isJunctionRemoved={commute.status === 'junction_removed'} />
       )}

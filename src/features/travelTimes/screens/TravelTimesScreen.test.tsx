@@ -48,6 +48,26 @@ it('shows "n/a" for a stale section, and says so beside the total', async () => 
   expect(screen.getByText('Partly estimated')).toBeOnTheScreen();
 });
 
+it('estimates the total when one section has never had data', async () => {
+  await renderApp({ route: 'TravelTimes', data: { travelTimes: createTravelTimes().slice(1) } });
+
+  expect(screen.getByText('18 min')).toBeOnTheScreen();
+  expect(screen.getByText('Partly estimated')).toBeOnTheScreen();
+});
+
+it('shows a total that is the sum of its rows', async () => {
+  const travelTimes = createTravelTimes().map(time => ({
+    ...time,
+    minutes: 0.7,
+    freeFlowMinutes: 0.7,
+  }));
+
+  await renderApp({ route: 'TravelTimes', data: { travelTimes } });
+
+  expect(screen.getAllByText('1 min')).toHaveLength(6);
+  expect(screen.getByText('6 min')).toBeOnTheScreen();
+});
+
 it('shows a closed section, and says so beside the total', async () => {
   await renderWithFirstSection({ speedState: 'closed' });
 

@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { LivePill } from '../../../shared/components/LivePill';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
 import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
+import type { RootStackParamList } from '../../../shared/types/navigation';
 import { TravelTimesList } from '../components/TravelTimesList';
 
 function TravelTimesSkeleton(): ReactElement {
@@ -21,7 +23,9 @@ function TravelTimesSkeleton(): ReactElement {
   );
 }
 
-export function TravelTimesScreen(): ReactElement {
+type TravelTimesScreenProps = NativeStackScreenProps<RootStackParamList, 'TravelTimes'>;
+
+export function TravelTimesScreen({ route }: TravelTimesScreenProps): ReactElement {
   const { t } = useTranslation();
   const staticDataQuery = useStaticDataQuery();
   const travelTimesQuery = useTravelTimesQuery();
@@ -35,7 +39,11 @@ export function TravelTimesScreen(): ReactElement {
       headerAccessory={freshness.travelTimes === 'live' && <LivePill />}
     >
       {staticDataQuery.data && travelTimesQuery.data ? (
-        <TravelTimesList staticData={staticDataQuery.data} status={status} />
+        <TravelTimesList
+          staticData={staticDataQuery.data}
+          initialDirection={route.params?.direction}
+          status={status}
+        />
       ) : (
         <QueryPlaceholder status={status} skeleton={<TravelTimesSkeleton />} />
       )}

@@ -7,7 +7,7 @@ import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import type { Stat } from '../../../shared/components/StatRow';
 import { Text } from '../../../shared/components/Text';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { colors, numberSizes, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useForecastStats } from '../hooks/useForecastStats';
 import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
@@ -45,7 +45,7 @@ export function DayCard({ forecast }: { forecast: Forecast }): ReactElement {
           ))}
         </View>
       </View>
-      <TemperatureRange forecast={forecast} size={32} />
+      <TemperatureRange forecast={forecast} size={numberSizes.xl} />
     </Card>
   );
 }
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   weekday: { textTransform: 'capitalize' },
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  stat: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  stat: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -16,13 +16,19 @@ import { TodayCard } from './TodayCard';
 interface ProvinceForecastProps {
   forecasts: Forecast[];
   province: string;
+  /** The current date in the road's time zone. */
+  date: string;
 }
 
-export function ProvinceForecast({ forecasts, province }: ProvinceForecastProps): ReactElement {
+export function ProvinceForecast({
+  forecasts,
+  province,
+  date,
+}: ProvinceForecastProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const nowMs = useServerNowMs();
-  const { today, nextDays } = getForecastDays(forecasts, province, nowMs);
+  const { today, nextDays } = getForecastDays(forecasts, province, date);
   const firstDay = today ?? nextDays[0];
 
   if (!firstDay) {

@@ -8,7 +8,7 @@ import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { StatRow } from '../../../shared/components/StatRow';
 import { Text } from '../../../shared/components/Text';
-import { colors, spacing, withOpacity } from '../../../shared/constants/theme';
+import { colors, numberSizes, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useForecastStats } from '../hooks/useForecastStats';
 import { FORECAST_APPEARANCES } from '../utils/forecastAppearance';
@@ -50,7 +50,11 @@ export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
         </Text>
         <View style={styles.summary}>
           <View style={styles.texts}>
-            <TemperatureRange forecast={forecast} size={62} allowFontScaling={false} />
+            <TemperatureRange
+              forecast={forecast}
+              size={numberSizes.display}
+              allowFontScaling={false}
+            />
             <Text variant="title">{t(`weather.condition.${forecast.icon}`)}</Text>
           </View>
           <Icon name={icon} color={color} size={92} />
@@ -62,7 +66,7 @@ export function TodayCard({ forecast }: { forecast: Forecast }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: 20, overflow: 'hidden' },
+  card: { gap: spacing.lg, overflow: 'hidden' },
   summary: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
   texts: { flex: 1 },
   stats: {

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createForecast } from '../../../../dev/testing/factories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { TEST_ROAD } from '../../../../dev/testing/testRoad';
 import type { Forecast } from '../../../shared/api/types';
-import { DAY_MS } from '../../../shared/constants/units';
+import { DAY_MS, MINUTE_MS } from '../../../shared/constants/units';
 
 function renderWeather(forecasts: Forecast[]): Promise<RenderedApp> {
   return renderApp({ route: 'Weather', data: { forecasts } });
@@ -13,7 +14,57 @@ function getWeekdays(): unknown[] {
   return screen.queryAllByText(/day$/).map(element => element.children[0]);
 }
 
+function createDays(...days: number[]): Forecast[] {
+  return days.map(day => createForecast({ date: `2026-05-${day}` }));
+}
+
+describe("at the road's midnight", () => {
+  async function renderAt2351(): Promise<RenderedApp> {
+    jest.setSystemTime(Date.parse('2026-05-12T23:51:00+02:00'));
+    const app = await renderWeather(createDays(12, 13, 14));
+    app.server.data.forecasts = createDays(13, 14, 15);
+    return app;
+  }
+
+  it('loads the new third day', async () => {
+    const app = await renderAt2351();
+
+    await app.skipTime(10 * MINUTE_MS);
+
+    expect(getWeekdays()).toEqual(['Thursday', 'Friday']);
+  });
+
+  it('loads the new third day after a restart', async () => {
+    const app = await renderAt2351();
+
+    await app.restart({ afterMs: 10 * MINUTE_MS });
+
+    expect(getWeekdays()).toEqual(['Thursday', 'Friday']);
+  });
+});
+
 describe('WeatherScreen', () => {
+  it("takes today from the road's time zone, not the phone's", async () => {
+    jest.setSystemTime(Date.parse('2026-05-12T11:00:00Z'));
+    const road = { ...TEST_ROAD, timeZone: 'Pacific/Kiritimati' };
+
+    await renderApp({ route: 'Weather', data: { road, forecasts: createDays(13, 14, 15) } });
+
+    expect(screen.getByText('Today · Wed 13 May')).toBeOnTheScreen();
+  });
+
+  it('recovers by itself after a 503', async () => {
+    const app = await renderApp({
+      route: 'Weather',
+      beforeLaunch: ({ server }) => server.setFault({ type: 'refuse', status: 503 }, '/forecasts'),
+    });
+    app.server.clearFaults();
+
+    await app.advanceTime(MINUTE_MS);
+
+    expect(screen.getByText('Today · Tue 12 May')).toBeOnTheScreen();
+  });
+
   it("shows today's condition, temperatures, rain and wind", async () => {
     await renderWeather([
       createForecast({ icon: 'showers', minC: 4, maxC: 12, rainPct: 70, windKmh: 22 }),

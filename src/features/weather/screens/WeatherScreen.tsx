@@ -1,20 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useQueryStatus } from '../../../hooks/useQueryStatus';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import { QueryPlaceholder } from '../../../shared/components/QueryPlaceholder';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Skeleton, SkeletonCards, SkeletonControl } from '../../../shared/components/Skeleton';
 import { HOUR_MS } from '../../../shared/constants/units';
+import { getZonedTime } from '../../../shared/utils/zonedTime';
 import { ProvinceForecast } from '../components/ProvinceForecast';
+import { useForecastsQuery } from '../hooks/useForecastsQuery';
 
-/** Forecasts change slowly and are not polled, so they count as live for longer than traffic. */
+/** Forecasts change slowly, so they count as live for longer than traffic. */
 const MAX_LIVE_AGE_MS = HOUR_MS;
 
 function WeatherSkeleton(): ReactElement {
@@ -30,27 +31,30 @@ function WeatherSkeleton(): ReactElement {
 export function WeatherScreen(): ReactElement {
   const { t } = useTranslation();
   const staticDataQuery = useStaticDataQuery();
-  const forecastsQuery = useQuery(useAppStore().queries.forecasts);
+  const road = staticDataQuery.data?.road;
+  const nowMs = useServerNowMs();
+  const today = road && getZonedTime(nowMs, road.timeZone).date;
+  const forecastsQuery = useForecastsQuery(today);
   const status = useQueryStatus([staticDataQuery, forecastsQuery], MAX_LIVE_AGE_MS);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const provinces = staticDataQuery.data?.road.provinces;
 
   return (
     <Screen title={t('weather.title')} status={status}>
-      {provinces && forecastsQuery.data ? (
+      {road && today && forecastsQuery.data ? (
         <ScrollView
           contentContainerStyle={screenContentStyle}
           refreshControl={renderRefreshControl(status)}
         >
           <SegmentedControl
             label={t('weather.province')}
-            options={provinces.map((province, index) => ({ value: index, label: province }))}
+            options={road.provinces.map((province, index) => ({ value: index, label: province }))}
             value={selectedIndex}
             onChange={setSelectedIndex}
           />
           <ProvinceForecast
             forecasts={forecastsQuery.data}
-            province={provinces[selectedIndex] ?? ''}
+            province={road.provinces[selectedIndex] ?? ''}
+            date={today}
           />
         </ScrollView>
       ) : (

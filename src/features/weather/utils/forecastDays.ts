@@ -10,14 +10,14 @@ interface ForecastDays {
   nextDays: Forecast[];
 }
 
-/** The province's forecasts for the current date and the two days after it. */
+/** The province's forecasts for `today`, the road's current date, and the two days after it. */
 export function getForecastDays(
   forecasts: Forecast[],
   province: string,
-  nowMs: number,
+  today: string,
 ): ForecastDays {
   function findForecast(dayOffset: number): Forecast | undefined {
-    const date = dayjs(nowMs).add(dayOffset, 'day').format('YYYY-MM-DD');
+    const date = dayjs(today).add(dayOffset, 'day').format('YYYY-MM-DD');
     return forecasts.find(forecast => forecast.province === province && forecast.date === date);
   }
 

@@ -2,21 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRoadLabels } from '../../../../hooks/useRoadLabels';
 import type { Camera } from '../../../../shared/api/types';
 import { Button } from '../../../../shared/components/Button';
 import { IconCircle } from '../../../../shared/components/IconCircle';
 import { CAMERA_ICON } from '../../../../shared/constants/trafficAppearance';
-import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { CameraThumbnail } from './CameraThumbnail';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 
 export function CameraSheetContent({
   camera,
-  staticData,
   onClose,
 }: SheetContentProps & { camera: Camera }): ReactElement {
   const { t } = useTranslation();
-  const locationLabel = useLocationLabel(staticData.road, camera);
+  const locationLabel = useRoadLabels().formatLocation(camera);
   const navigation = useNavigation();
 
   return (
@@ -27,7 +26,7 @@ export function CameraSheetContent({
         subtitle={locationLabel}
         onClose={onClose}
       />
-      <CameraThumbnail camera={camera} isAgeVisible />
+      <CameraThumbnail key={camera.id} camera={camera} isAgeVisible />
       <Button
         icon="fullscreen"
         label={t('map.camera.open')}

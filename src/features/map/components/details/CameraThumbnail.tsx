@@ -11,6 +11,7 @@ import { Text } from '../../../../shared/components/Text';
 import { colors, radii, spacing } from '../../../../shared/constants/theme';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { StalePill } from '../../../cameras/components/StalePill';
+import { useShownFrame } from '../../../cameras/hooks/useShownFrame';
 
 interface CameraThumbnailProps {
   camera: Camera;
@@ -28,14 +29,17 @@ export function CameraThumbnail({
   const { formatAge } = useFormatter();
   const resolveUrl = useResolveUrl();
   const nowMs = useServerNowMs();
-  const latestCamera = useCamerasQuery().data?.find(({ id }) => id === camera.id);
-  const capturedAt = latestCamera?.capturedAt ?? null;
+  const camerasQuery = useCamerasQuery();
+  const latestCamera = camerasQuery.data?.find(({ id }) => id === camera.id);
+  const { capturedAt, onLoad } = useShownFrame(latestCamera?.capturedAt ?? null);
+  const emptyMessage = t(camerasQuery.data ? 'cameras.noImageShort' : 'common.imageUnavailable');
 
   return (
     <RemoteImage
-      key={camera.id}
       uri={resolveUrl(latestCamera?.thumbUrl ?? null)}
       label={t('map.camera.image', { name: camera.name })}
+      emptyMessage={camerasQuery.isPending ? undefined : emptyMessage}
+      onLoad={onLoad}
       style={style}
     >
       <StalePill capturedAt={capturedAt} nowMs={nowMs} />
@@ -53,8 +57,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: spacing.sm,
     left: spacing.sm,
-    paddingVertical: 3,
-    paddingHorizontal: 10,
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.field,
     backgroundColor: colors.background,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getKmSign } from '../../../../domain/roadOrder';
+import { findZone } from '../../../../domain/alerts/zones';
+import { getRoadNetwork } from '../../../../domain/road/network';
 import { useSettings } from '../../../../hooks/useAppStore';
 import { useServerNowMs } from '../../../../hooks/useServerNowMs';
 import type { Checkpoint, StaticData } from '../../../../shared/api/types';
@@ -9,26 +10,23 @@ import { Notice } from '../../../../shared/components/Notice';
 import { SpeedLimitSign } from '../../../../shared/components/SpeedLimitSign';
 import { type Stat, StatRow } from '../../../../shared/components/StatRow';
 import { Text } from '../../../../shared/components/Text';
-import { METRES_PER_KM } from '../../../../shared/constants/units';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
-import { getZoneLengthKm } from '../../utils/itemContext';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 
 function useCheckpointStats(checkpoint: Checkpoint, staticData: StaticData): Stat[] {
   const { t } = useTranslation();
   const { formatDistance, formatKm, formatNumber, formatTimeOrDate } = useFormatter();
   const nowMs = useServerNowMs();
-  const { km, limitKmh, activeTo, direction } = checkpoint;
+  const { km, limitKmh, activeTo } = checkpoint;
 
   const stats: Stat[] = [
     { icon: 'map-marker', value: formatKm(km), label: t('map.stat.km') },
     { icon: 'speedometer', value: formatNumber(limitKmh), label: t('map.stat.limit') },
   ];
-  const kmSign = getKmSign(staticData.segments, direction);
-  const zoneLengthKm = getZoneLengthKm(checkpoint, staticData.checkpoints, kmSign);
-  if (zoneLengthKm !== undefined) {
-    const value = formatDistance(zoneLengthKm * METRES_PER_KM);
+  const zone = findZone(getRoadNetwork(staticData.segments), staticData.checkpoints, checkpoint);
+  if (zone) {
+    const value = formatDistance(zone.endM - zone.startM);
     stats.push({ icon: 'map-marker-distance', value, label: t('map.stat.zoneLength') });
   }
   if (activeTo !== null) {
@@ -44,7 +42,11 @@ export function CheckpointSheetContent({
   onClose,
 }: SheetContentProps & { checkpoint: Checkpoint }): ReactElement {
   const { t } = useTranslation();
-  const sectionLabel = useSectionLabel(staticData, checkpoint);
+  const sectionLabel = useSectionLabel(staticData, {
+    ...checkpoint,
+    startKm: checkpoint.km,
+    endKm: checkpoint.km,
+  });
   const stats = useCheckpointStats(checkpoint, staticData);
   const mobileAlerts = useSettings(settings => settings.mobileAlerts);
 

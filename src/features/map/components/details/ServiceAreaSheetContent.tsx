@@ -3,24 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useRoadLabels } from '../../../../hooks/useRoadLabels';
 import type { ServiceArea } from '../../../../shared/api/types';
 import { Button } from '../../../../shared/components/Button';
 import { IconCircle } from '../../../../shared/components/IconCircle';
 import { Text } from '../../../../shared/components/Text';
 import { colors, spacing } from '../../../../shared/constants/theme';
 import { SERVICE_AREA_ICON } from '../../../../shared/constants/trafficAppearance';
-import { useLocationLabel } from '../../../../shared/hooks/useLocationLabel';
 import { FuelPriceGrid } from '../../../serviceAreas/components/FuelPriceGrid';
 import { NavigateButton } from '../../../serviceAreas/components/NavigateButton';
 import { DETAIL_ICON_SIZE_DP, DetailHeader, type SheetContentProps } from './DetailHeader';
 
 export function ServiceAreaSheetContent({
   serviceArea,
-  staticData,
   onClose,
 }: SheetContentProps & { serviceArea: ServiceArea }): ReactElement {
   const { t } = useTranslation();
-  const locationLabel = useLocationLabel(staticData.road, serviceArea);
+  const locationLabel = useRoadLabels().formatLocation(serviceArea);
   const navigation = useNavigation();
   return (
     <>

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { findBetterDeparture } from '../../../domain/usualDepartures';
+import type { CommuteSummary } from '../../../hooks/useCommute';
+import type { TrafficEvent } from '../../../shared/api/types';
+import { Card } from '../../../shared/components/Card';
+import { Notice } from '../../../shared/components/Notice';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { Text } from '../../../shared/components/Text';
+import { isTotalEstimated } from '../../../shared/components/TravelTotalParts';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { getZonedTime } from '../../../shared/utils/zonedTime';
+import { useUsualDepartures } from '../hooks/useUsualDepartures';
+import { DepartureChart } from './DepartureChart';
+
+interface UsualTimesCardProps {
+  commute: CommuteSummary;
+  /** Those that block the trip, active or planned. */
+  closures: TrafficEvent[];
+  timeZone: string;
+}
+
+export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatter();
+  const { nowMs, departures, placeholder, retry } = useUsualDepartures(commute, timeZone);
+  const liveMinutes = isTotalEstimated(commute.total) ? null : commute.total.minutes;
+  const better = findBetterDeparture({ departures, nowMs, liveMinutes, closures });
+  const weekday = formatDate(getZonedTime(nowMs, timeZone).date, 'dddd');
+
+  function formatAdvice(): string {
+    if (better) {
+      return t('commute.usual.leaveLater', {
+        time: formatTime(better.timeMs),
+        minutes: better.savedMinutes,
+      });
+    }
+    const hasGap = departures.some(({ timeMs, minutes }) => timeMs >= nowMs && minutes === null);
+    if (hasGap) {
+      return t('commute.usual.partialHistory');
+    }
+    return t('commute.usual.byDeparture');
+  }
+
+  function renderContent(): ReactElement {
+    if (placeholder === 'loading') {
+      return <Skeleton style={styles.skeleton} />;
+    }
+    if (placeholder === 'failed') {
+      return (
+        <Notice
+          message={t('commute.usual.failed')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      );
+    }
+    if (departures.every(({ minutes }) => minutes === null)) {
+      return <Notice icon="chart-bar" color={colors.info} message={t('commute.usual.noHistory')} />;
+    }
+    return (
+      <>
+        <Text variant="note" color={better ? colors.text : colors.textSecondary}>
+          {formatAdvice()}
+        </Text>
+        <DepartureChart departures={departures} nowMs={nowMs} betterDepartureMs={better?.timeMs} />
+      </>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="button">
+        {t('commute.usual.title', { weekday })}
+      </Text>
+      {renderContent()}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
+  skeleton: { height: 166 },
+});

@@ -1,0 +1,21 @@
+import { type CommuteTrip, getEventsOnTrip } from '../../../domain/commute';
+import {
+  compareByStartTime,
+  type PlannedEvents,
+  usePlannedEvents,
+} from '../../../hooks/usePlannedEvents';
+import { useActiveEvents } from '../../../hooks/useRoadData';
+import type { TrafficEvent } from '../../../shared/api/types';
+
+export interface TripEvents {
+  /** In driving order. */
+  activeEvents: TrafficEvent[];
+  planned: PlannedEvents;
+}
+
+export function useTripEvents(trip: CommuteTrip): TripEvents {
+  const activeEvents = getEventsOnTrip(useActiveEvents(), trip);
+  const planned = usePlannedEvents({ shouldFetch: true });
+  const events = getEventsOnTrip(planned.events, trip).sort(compareByStartTime);
+  return { activeEvents, planned: { ...planned, events } };
+}

@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+
+const NIGHT_START_HOUR = 18;
+const NIGHT_END_HOUR = 5;
+
+/** The word for the day of `timeMs`, if it has one. The coming night lasts past midnight. */
+export function findRelativeDay(
+  timeMs: number,
+  nowMs: number,
+): 'today' | 'tonight' | 'tomorrow' | undefined {
+  const time = dayjs(timeMs);
+  const isBeforeDawn = time.hour() < NIGHT_END_HOUR;
+  if (time.isSame(nowMs, 'day')) {
+    return time.hour() >= NIGHT_START_HOUR || (isBeforeDawn && timeMs > nowMs)
+      ? 'tonight'
+      : 'today';
+  }
+  if (time.subtract(1, 'day').isSame(nowMs, 'day')) {
+    return isBeforeDawn ? 'tonight' : 'tomorrow';
+  }
+  return undefined;
+}

@@ -1,0 +1,58 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { hasEnded } from '../domain/events';
+import type { TrafficEvent } from '../shared/api/types';
+import { HOUR_MS } from '../shared/constants/units';
+import { isWithinAge } from '../shared/utils/isWithinAge';
+import { useAppStore, useSession } from './useAppStore';
+import { useActiveEvents } from './useRoadData';
+import { useServerNowMs } from './useServerNowMs';
+
+/** The server caches the list and its version separately, so a stored pair can be mismatched. */
+const MAX_LIST_AGE_MS = 6 * HOUR_MS;
+
+export interface PlannedEvents {
+  /** By start time. One whose start has passed stays here until it is among the active events. */
+  events: TrafficEvent[];
+  /** True when the list is the one that the latest poll announced. */
+  isCurrent: boolean;
+  query: UseQueryResult;
+}
+
+export function compareByStartTime(first: TrafficEvent, second: TrafficEvent): number {
+  return Date.parse(first.startedAt) - Date.parse(second.startedAt);
+}
+
+/** With `shouldFetch`, the list is fetched whenever a poll announces another version of it. */
+export function usePlannedEvents({ shouldFetch }: { shouldFetch: boolean }): PlannedEvents {
+  const { queries } = useAppStore();
+  const isForeground = useSession(session => session.isForeground);
+  const { data: feedStatus, dataUpdatedAt: polledAtMs } = useQuery(queries.feedStatus);
+  const query = useQuery(queries.plannedEvents);
+  const activeEvents = useActiveEvents();
+  const nowMs = useServerNowMs();
+
+  const { data, dataUpdatedAt, refetch } = query;
+  const isCurrent =
+    data !== undefined &&
+    data.version === feedStatus?.plannedVersion &&
+    isWithinAge(dataUpdatedAt, polledAtMs, MAX_LIST_AGE_MS);
+  const isFetchDue = shouldFetch && isForeground && feedStatus !== undefined && !isCurrent;
+
+  // `polledAtMs` repeats a failed fetch after each poll.
+  useEffect(() => {
+    if (isFetchDue) {
+      void refetch({ cancelRefetch: false });
+    }
+  }, [isFetchDue, polledAtMs, refetch]);
+
+  const events = useMemo(() => {
+    const activeIds = new Set(activeEvents.map(({ id }) => id));
+    return (data?.events ?? [])
+      .filter(event => !activeIds.has(event.id) && !hasEnded(event, nowMs))
+      .sort(compareByStartTime);
+  }, [data, activeEvents, nowMs]);
+
+  return { events, isCurrent, query };
+}
