@@ -9,9 +9,10 @@ from traffic.models import TrafficEvent
 class FeedContext:
     """The stored data that feed records are validated against, each part loaded at most once."""
 
-    def __init__(self, road: Road, source: FeedSource) -> None:
+    def __init__(self, road: Road, source: FeedSource, *, is_document_usable: bool) -> None:
         self.road = road
         self.source = source
+        self.is_document_usable = is_document_usable
 
     @cached_property
     def segment_by_id(self) -> dict[str, RoadSegment]:

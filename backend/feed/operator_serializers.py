@@ -49,6 +49,15 @@ class FeedResultSerializer(serializers.Serializer):
         return {**super().get_fields(), "errors": FeedErrorSerializer(many=True)}
 
 
+class PublicationResultSerializer(FeedResultSerializer):
+    recordCount = serializers.IntegerField(source="record_count")
+    skippedCounts = serializers.DictField(
+        source="skipped_counts",
+        child=serializers.IntegerField(),
+        help_text="The number of situation records that made no event, by reason.",
+    )
+
+
 class FrameUploadSerializer(serializers.Serializer):
     image = serializers.FileField(help_text="JPEG, PNG or WebP.")
     capturedAt = TimestampField(

@@ -4,6 +4,7 @@ from http import HTTPStatus
 
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.decorators import action
@@ -18,12 +19,15 @@ from cameras.models import Camera
 from cameras.serializers import CameraFrameSerializer
 from cameras.services import store_frame
 from core.parsers import parse_json
+from feed.datex.services import apply_publication
 from feed.operator_serializers import (
     FeedDocumentSerializer,
     FeedResultSerializer,
     FrameUploadSerializer,
+    PublicationResultSerializer,
 )
 from feed.services import apply_feed
+from feed.source_names import get_datex_source_name
 
 
 class CanPublishFeed(BasePermission):
@@ -46,6 +50,19 @@ class OperatorFeedViewSet(OperatorViewSet):
         # request.data would read an empty body as an empty document.
         result = apply_feed(parse_json(request.body), source_name=request.user.get_username())
         return Response(FeedResultSerializer(result).data)
+
+    @extend_schema(
+        operation_id="publishDatex2",
+        request={"application/xml": OpenApiTypes.BINARY},
+        responses=PublicationResultSerializer,
+    )
+    @action(detail=False, methods=["post"], url_path="datex2")
+    def publish_datex2(self, request: Request) -> Response:
+        """Store the events of a DATEX II SituationPublication, plain or gzipped."""
+        source_name = get_datex_source_name(request.user.get_username())
+        # request.body has a lower size limit than this endpoint.
+        result = apply_publication(request.read(), source_name=source_name)
+        return Response(PublicationResultSerializer(result).data)
 
 
 class OperatorCameraViewSet(OperatorViewSet):

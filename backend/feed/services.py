@@ -25,9 +25,10 @@ STORED_ERROR_COUNT = 20
 
 
 @transaction.atomic
-def apply_feed(document: Any, *, source_name: str) -> FeedResult:
+def apply_feed(document: Any, *, source_name: str, is_usable: bool = True) -> FeedResult:
     """Store the valid records of `document`, report the others, and tell the drivers.
 
+    Without `is_usable`, the document does not make its source count as fresh.
     Raises ValidationError, and changes nothing, if it is not an object or `generatedAt` is invalid.
     """
     header = FeedHeaderSerializer(data=document)
@@ -41,7 +42,7 @@ def apply_feed(document: Any, *, source_name: str) -> FeedResult:
     # Left by a pull that failed before the source had published anything.
     source.sections.filter(generated_at=None).delete()
 
-    feed = FeedContext(road, source)
+    feed = FeedContext(road, source, is_document_usable=is_usable)
     result = FeedResult()
     for name, items in document.items():
         if name not in header.fields:
@@ -88,7 +89,7 @@ def _find_section_error(name: str, items: Any) -> FeedError | None:
 
 def _save_outcome(section: FeedSection, batch: Batch) -> None:
     section.generated_at = batch.generated_at
-    if batch.is_usable:
+    if batch.is_usable and batch.feed.is_document_usable:
         section.usable_at = batch.generated_at
     section.accepted_count = len(batch.records)
     section.rejected_count = batch.rejected_count

@@ -1,6 +1,7 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from celery import shared_task
 from django.conf import settings
@@ -10,37 +11,34 @@ from core.downloads import DownloadError, download_bytes
 from core.errors import flatten_messages
 from core.parsers import parse_json
 from core.tables import TableError
+from feed.datex.services import apply_publication
 from feed.price_file.importer import PRICE_FILE_SOURCE_NAME, apply_price_file
 from feed.price_file.schedule import is_pull_due
 from feed.services import apply_feed
-from feed.source_names import JSON_PULL_SOURCE_NAME
+from feed.source_names import DATEX_PULL_SOURCE_NAME, JSON_PULL_SOURCE_NAME
 from feed.sources import record_pull_error
 
-RETRY_COUNT = 2
-RETRY_DELAY_SECONDS = 5
+RETRY_OPTIONS: dict[str, Any] = {
+    # ParseError is retried because the file may have been read while it was being written.
+    "autoretry_for": (DownloadError, ParseError),
+    "max_retries": 2,
+    "default_retry_delay": 5,
+}
 
 logger = logging.getLogger(__name__)
 
 
-# ParseError is retried because the operator's file may have been read while it was being written.
-@shared_task(
-    autoretry_for=(DownloadError, ParseError),
-    max_retries=RETRY_COUNT,
-    default_retry_delay=RETRY_DELAY_SECONDS,
-)
+@shared_task(**RETRY_OPTIONS)
 def pull_feed() -> None:
     """Apply the document at OPERATOR_FEED_URL, if that is set."""
     if not settings.OPERATOR_FEED_URL:
         return
-    headers = {"Accept": "application/json"}
-    if settings.OPERATOR_FEED_AUTHORIZATION:
-        headers["Authorization"] = settings.OPERATOR_FEED_AUTHORIZATION
     with _record_failure(JSON_PULL_SOURCE_NAME):
         content = download_bytes(
             settings.OPERATOR_FEED_URL,
             timeout_seconds=settings.OPERATOR_FEED_TIMEOUT_SECONDS,
             max_bytes=settings.OPERATOR_FEED_MAX_BYTES,
-            headers=headers,
+            headers=_build_headers("application/json", settings.OPERATOR_FEED_AUTHORIZATION),
         )
         errors = apply_feed(parse_json(content), source_name=JSON_PULL_SOURCE_NAME).errors
     if errors:
@@ -62,6 +60,27 @@ def pull_fuel_prices() -> None:
     except (DownloadError, TableError) as error:
         record_pull_error(PRICE_FILE_SOURCE_NAME, str(error), section_name="fuelPrices")
         raise
+
+
+@shared_task(**RETRY_OPTIONS)
+def pull_datex2() -> None:
+    """Apply the publication at DATEX2_URL, if that is set."""
+    if not settings.DATEX2_URL:
+        return
+    with _record_failure(DATEX_PULL_SOURCE_NAME):
+        content = download_bytes(
+            settings.DATEX2_URL,
+            timeout_seconds=settings.DATEX2_TIMEOUT_SECONDS,
+            max_bytes=settings.DATEX2_MAX_BYTES,
+            headers=_build_headers("application/xml, */*", settings.DATEX2_AUTHORIZATION),
+        )
+        errors = apply_publication(content, source_name=DATEX_PULL_SOURCE_NAME).errors
+    if errors:
+        logger.warning("The pulled DATEX II publication has errors. First: %s", errors[0])
+
+
+def _build_headers(accept: str, authorization: str) -> dict[str, str]:
+    return {"Accept": accept, **({"Authorization": authorization} if authorization else {})}
 
 
 @contextmanager

@@ -96,10 +96,10 @@ class Carriageways:
     def find_nearest(self, position: Position, *, direction: str | None = None) -> RoadMatch:
         """Return the nearest point of any line, however distant. The road must be imported."""
         matches = [item.project(position) for item in self if direction in {None, item.direction}]
-        return min(matches, key=_get_match_cost)
+        return min(matches, key=get_match_cost)
 
 
-def _get_match_cost(match: RoadMatch) -> float:
+def get_match_cost(match: RoadMatch) -> float:
     return match.distance_m + (MAIN_LINE_PREFERENCE_M if match.carriageway.branch else 0)
 
 

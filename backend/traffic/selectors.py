@@ -9,6 +9,8 @@ from traffic.models import EventScope, EventType, SpeedState, TrafficEvent, Trav
 # Shorter than the 15 min after which the app shows a travel time as stale, so that sensors take
 # over from a silent source of explicit times without a gap.
 EXPLICIT_TIME_PRECEDENCE = timedelta(minutes=10)
+# A closure "from a junction" can start this far before it, by rounding or on another map.
+JUNCTION_TOLERANCE_KM = 0.05
 
 
 def list_current_travel_times(now: datetime) -> list[TravelTime]:
@@ -68,5 +70,7 @@ def _is_closed_by(segment: RoadSegment, closure: TrafficEvent) -> bool:
         return False
     low_km, high_km = segment.km_range
     closure_low_km, closure_high_km = sorted((closure.start_km, closure.end_km))
-    overlaps = closure_low_km < high_km and closure_high_km > low_km
-    return overlaps or closure.start_km == segment.start_km
+    overlap_km = min(high_km, closure_high_km) - max(low_km, closure_low_km)
+    center_km = (closure.start_km + closure.end_km) / 2
+    contains_center = low_km < center_km < high_km or center_km == segment.start_km
+    return contains_center or overlap_km > JUNCTION_TOLERANCE_KM

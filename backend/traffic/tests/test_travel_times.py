@@ -137,6 +137,7 @@ class TestClosures:
         [
             ("W", 0, 6, {"w-alpha-bravo"}),
             ("W", 5, 7, {"w-alpha-bravo", "w-bravo-charlie"}),
+            ("W", 5.96, 9, {"w-bravo-charlie"}),
             ("W", 3, 3, {"w-alpha-bravo"}),
             ("W", 6, 6, {"w-bravo-charlie"}),
             ("E", 6, 0, {"e-bravo-alpha"}),
