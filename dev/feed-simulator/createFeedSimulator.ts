@@ -40,7 +40,11 @@ export interface FeedSimulator {
 }
 
 /** Publishes through the operator API, for whichever road the server holds. */
-export function createFeedSimulator(baseUrl: string, token: string): FeedSimulator {
+export function createFeedSimulator(
+  baseUrl: string,
+  token: string,
+  { hasFuelPrices = true }: { hasFuelPrices?: boolean } = {},
+): FeedSimulator {
   const client = createClient<paths>({ baseUrl, headers: { Authorization: `Token ${token}` } });
   const api = createRoadApi(client);
   let entries: ManualEntry[] = [];
@@ -106,7 +110,7 @@ export function createFeedSimulator(baseUrl: string, token: string): FeedSimulat
       sensorReadings: await measureSpeeds(segments, nowMs),
       events: [...getActiveEvents(segments, nowMs), ...getPlannedEvents(segments, nowMs)],
       checkpoints: [getMobileCheckpoint(segments, nowMs), ...getManualCheckpoints(entries)],
-      fuelPrices: getFuelPrices(serviceAreas, nowMs),
+      fuelPrices: hasFuelPrices ? getFuelPrices(serviceAreas, nowMs) : undefined,
       forecasts: getForecasts(road.provinces, nowMs),
     });
   }
