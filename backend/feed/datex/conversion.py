@@ -9,8 +9,9 @@ from django.utils.text import Truncator
 
 from core.digests import compute_json_digest
 from feed.datex.classification import classify_record, is_public, read_comments
+from feed.datex.coordinates import UnusableLocationError
 from feed.datex.elements import Element, find_descendant, list_children
-from feed.datex.locations import UnusableLocationError, read_locations
+from feed.datex.locations import read_locations
 from feed.datex.matching import RoadMatcher
 from feed.datex.merging import Candidate, merge_candidates
 from feed.datex.spans import Span

@@ -1,10 +1,10 @@
 """Reads a situation record's location as lines and points in WGS 84."""
 
-import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 
+from feed.datex.coordinates import UnusableLocationError, read_positions
 from feed.datex.elements import (
     Element,
     find_descendant,
@@ -12,37 +12,15 @@ from feed.datex.elements import (
     get_name,
     get_text,
     list_children,
-    list_descendants,
     list_texts,
 )
-from road.geometry import MAX_LATITUDE, MAX_LONGITUDE, Position
+from road.geometry import Position
 
-GEOGRAPHIC_SYSTEM_PATTERN = re.compile(
-    r"(.*\D)?(4326|4258|4937|4979)|(.*\W)?CRS:?84|(WGS.?84|ETRS.?89)(-LatLonh?)?|", re.IGNORECASE
-)
-SYSTEM_NAME_MAX_LENGTH = 60
 BOTH_DIRECTION_VALUES = {"both", "bothWays", "allDirections"}
 COMPASS_DIRECTIONS = [
     *("northBound", "northEastBound", "eastBound", "southEastBound"),
     *("southBound", "southWestBound", "westBound", "northWestBound"),
 ]
-# The elements that hold a line's points, for each way of giving a line without GML.
-LINE_POINT_NAMES = [
-    ("from", "to"),
-    ("start", "intermediate", "end"),
-    ("linearCoordinatesStartPoint", "linearCoordinatesEndPoint"),
-]
-POINT_NAMES = [
-    "pointByCoordinates",
-    "framedPoint",
-    "point",
-    "locationForDisplay",
-    "coordinatesForDisplay",
-]
-
-
-class UnusableLocationError(Exception):
-    """The message is the reason under which the record is counted."""
 
 
 class RoadPart(Enum):
@@ -118,14 +96,11 @@ def _iterate_members(element: Element) -> Iterator[Element]:
 
 
 def _read_location(element: Element, is_both_directions: bool) -> Location:
-    positions = _read_gml_line(element) or _read_point_line(element) or _read_point(element)
-    if not all(abs(lat) <= MAX_LATITUDE and abs(lng) <= MAX_LONGITUDE for lat, lng in positions):
-        raise UnusableLocationError("coordinates that are not in degrees")
     bearing = find_text(element, "bearing")
     compass = find_text(element, "tpegDirection", "directionBoundAtPoint", "directionAtPoint")
-    return Location(
+    location = Location(
         # Without repeats, a line of zero length is a point.
-        positions=tuple(dict.fromkeys(positions)),
+        positions=tuple(dict.fromkeys(read_positions(element))),
         part=_read_part(element),
         is_both_directions=is_both_directions or _has_both_directions(list(element.iter())),
         bearing_degrees=float(bearing) if bearing else None,
@@ -135,6 +110,24 @@ def _read_location(element: Element, is_both_directions: bool) -> Location:
             else None
         ),
     )
+    return _apply_opposite_carriageway(location, list_texts(element, "carriageway"))
+
+
+def _apply_opposite_carriageway(location: Location, carriageways: list[str]) -> Location:
+    if "oppositeCarriageway" not in carriageways:
+        return location
+    if "mainCarriageway" in carriageways:
+        return replace(location, is_both_directions=True)
+    return replace(
+        location,
+        positions=location.positions[::-1],
+        bearing_degrees=_reverse_bearing(location.bearing_degrees),
+        compass_degrees=_reverse_bearing(location.compass_degrees),
+    )
+
+
+def _reverse_bearing(degrees: float | None) -> float | None:
+    return None if degrees is None else (degrees + 180) % 360
 
 
 def _has_both_directions(elements: list[Element]) -> bool:
@@ -152,35 +145,3 @@ def _read_part(element: Element) -> RoadPart:
     names = carriageways + list_texts(element, "locationDescriptor", "infrastructureDescriptor")
     parts = (PART_BY_CARRIAGEWAY[name] for name in names if name in PART_BY_CARRIAGEWAY)
     return next(parts, RoadPart.MAIN)
-
-
-def _read_gml_line(element: Element) -> list[Position]:
-    line = find_descendant(element, "gmlLineString")
-    if line is None:
-        return []
-    system_name = (line.get("srsName") or find_text(line, "srsName")).strip()
-    if not GEOGRAPHIC_SYSTEM_PATTERN.fullmatch(system_name):
-        raise UnusableLocationError(f"coordinate system {system_name[:SYSTEM_NAME_MAX_LENGTH]}")
-    numbers = [float(text) for text in find_text(line, "posList").replace(",", " ").split()]
-    step = int(line.get("srsDimension") or 2)
-    return [Position(*pair) for pair in zip(numbers[::step], numbers[1::step], strict=True)]
-
-
-def _read_point_line(element: Element) -> list[Position]:
-    for names in LINE_POINT_NAMES:
-        # By name, because the schema puts `to` before `from`.
-        points = [point for name in names for point in list_descendants(element, name)]
-        positions = [position for point in points for position in _read_coordinates(point)]
-        if len(positions) > 1 and find_descendant(element, "framedPoint") is None:
-            return positions
-    return []
-
-
-def _read_point(element: Element) -> list[Position]:
-    points = [point for name in POINT_NAMES for point in list_descendants(element, name)]
-    return [position for point in points for position in _read_coordinates(point)][:1]
-
-
-def _read_coordinates(point: Element) -> list[Position]:
-    lat, lng = find_text(point, "latitude"), find_text(point, "longitude")
-    return [Position(float(lat), float(lng))] if lat and lng else []

@@ -63,6 +63,7 @@ LOCATIONS = {
         build_ends(get_position(2), get_position(4), BOTH_WAYS),
         [("E", 4, 2), ("W", 2, 4)],
     ),
+    "opposite carriageway": (build_part("oppositeCarriageway") + build_line(2, 4), [("E", 4, 2)]),
     "itinerary": (build_itinerary(build_line(2, 4), ALERT_C, build_line(4, 7)), [("W", 2, 7)]),
     "point with a bearing": (build_point(3, bearing=EASTBOUND_DEGREES), [("E", 3, 3)]),
     "point with a compass direction": (build_tpeg_point("westBound"), [("W", 3, 3)]),
