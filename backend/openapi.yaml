@@ -310,6 +310,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /operator/datex2:
+    post:
+      operationId: publishDatex2
+      description: Store the events of a DATEX II SituationPublication, plain or gzipped.
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/xml:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicationResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /operator/feed:
     post:
       operationId: publishFeed
@@ -1368,6 +1401,27 @@ components:
       - worker
     'Null':
       type: 'null'
+    PublicationResult:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+        recordCount:
+          type: integer
+        skippedCounts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: The number of situation records that made no event, by reason.
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedError'
+      required:
+      - acceptedCount
+      - errors
+      - recordCount
+      - skippedCounts
     Report:
       type: object
       properties:

@@ -21,10 +21,17 @@ warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume sy
 django_application = cast(ASGIApp, get_asgi_application())
 
 
+def get_max_body_bytes(path: str) -> int:
+    if path == "/operator/datex2":
+        return settings.DATEX2_MAX_BYTES
+    if path.startswith("/operator/"):
+        return settings.MAX_OPERATOR_BODY_BYTES
+    return settings.MAX_BODY_BYTES
+
+
 async def limit_request_body(scope: Scope, receive: Receive, send: Send) -> None:
     """Django spools a whole body before any middleware runs, so the limit is outside it."""
-    is_operator_request = scope.get("path", "").startswith("/operator/")
-    max_bytes = settings.MAX_OPERATOR_BODY_BYTES if is_operator_request else settings.MAX_BODY_BYTES
+    max_bytes = get_max_body_bytes(scope.get("path", ""))
     await RequestBodyLimitMiddleware(django_application, max_bytes)(scope, receive, send)
 
 

@@ -83,7 +83,12 @@ def test_report_over_2_mb_gives_413(server_url, http_client):
 
 
 @pytest.mark.parametrize(
-    ("path", "max_bytes"), [("/reports", 2 * MEBIBYTE), ("/operator/feed", 10 * MEBIBYTE)]
+    ("path", "max_bytes"),
+    [
+        ("/reports", 2 * MEBIBYTE),
+        ("/operator/feed", 10 * MEBIBYTE),
+        ("/operator/datex2", 64 * MEBIBYTE),
+    ],
 )
 def test_body_is_limited_by_path(server_url, http_client, path, max_bytes):
     at_limit = http_client.post(server_url + path, content=bytes(max_bytes))
