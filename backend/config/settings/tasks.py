@@ -1,4 +1,8 @@
-from config.settings.feed import CAMERA_SNAPSHOT_INTERVAL_SECONDS, OPERATOR_FEED_INTERVAL_SECONDS
+from config.settings.feed import (
+    CAMERA_SNAPSHOT_INTERVAL_SECONDS,
+    DATEX2_INTERVAL_SECONDS,
+    OPERATOR_FEED_INTERVAL_SECONDS,
+)
 from config.settings.redis import REDIS_URL
 
 HEARTBEAT_INTERVAL_SECONDS = 15
@@ -33,6 +37,7 @@ _INTERVAL_SECONDS_BY_TASK = {
     "cameras.tasks.pull_snapshots": CAMERA_SNAPSHOT_INTERVAL_SECONDS,
     "desk.tasks.erase_expired_data": RETENTION_INTERVAL_SECONDS,
     "desk.tasks.send_queued_mail": MAIL_RETRY_INTERVAL_SECONDS,
+    "feed.tasks.pull_datex2": DATEX2_INTERVAL_SECONDS,
     "feed.tasks.pull_feed": OPERATOR_FEED_INTERVAL_SECONDS,
     "health.tasks.store_mail_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
     "health.tasks.store_worker_heartbeat": HEARTBEAT_INTERVAL_SECONDS,
