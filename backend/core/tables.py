@@ -39,7 +39,7 @@ def read_table(
     match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if match is None:
         raise TableError("Expected a text file. Save the table as CSV in UTF-8.")
-    lines = io.StringIO(str(match), newline="")
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding=match.encoding, newline="")
     header = _read_header(lines, required)
     column_by_index = _index_columns(header, [*required, *optional])
 

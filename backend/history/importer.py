@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, time
 
 from django.utils import timezone
-from django.utils.dateparse import parse_date, parse_datetime
+from django.utils.dateparse import parse_datetime
 
 from core.input_errors import InputError, format_input_errors
 from core.tables import TableError, normalize_decimal, read_table
@@ -78,7 +78,7 @@ def _parse_segment_id(text: str, segment_ids: set[str]) -> str:
 def _parse_time(text: str) -> datetime:
     try:
         # parse_datetime reads a date alone as midnight.
-        updated_at = None if parse_date(text) else parse_datetime(text)
+        updated_at = parse_datetime(text) if ":" in text else None
     except ValueError:
         updated_at = None
     if updated_at is None:

@@ -9,8 +9,6 @@ from history.services import get_oldest_date
 
 # The fewest days whose median is not moved by one day with an accident.
 MIN_DAY_COUNT = 3
-MINUTES_DECIMALS = 1
-MIN_PUBLISHED_MINUTES = 0.1
 # A change between slots is noise within this many median absolute deviations of the days, up to
 # MAX_NOISE_RATIO. Publishing noise would double the gzipped reply.
 NOISE_DEVIATION_COUNT = 3
@@ -46,7 +44,7 @@ def _summarize_slots(days: Iterable[list[float | None]]) -> list[float | None]:
             current = None
         elif current is None or not _is_within_noise(current, samples):
             current = median(samples)
-        usual_minutes.append(None if current is None else _round_minutes(current))
+        usual_minutes.append(current)
     return usual_minutes
 
 
@@ -54,7 +52,3 @@ def _is_within_noise(minutes: float, samples: list[float]) -> bool:
     center = median(samples)
     deviation = median(abs(sample - center) for sample in samples)
     return abs(minutes - center) <= min(NOISE_DEVIATION_COUNT * deviation, MAX_NOISE_RATIO * center)
-
-
-def _round_minutes(minutes: float) -> float:
-    return max(round(minutes, MINUTES_DECIMALS), MIN_PUBLISHED_MINUTES)

@@ -1,10 +1,12 @@
 from rest_framework import serializers
 
+from traffic.serializers import MinutesField
+
 
 class UsualSectionTimesSerializer(serializers.Serializer):
     segmentId = serializers.CharField()
     minutes = serializers.ListField(
-        child=serializers.FloatField(allow_null=True),
+        child=MinutesField(allow_null=True),
         help_text="96 quarters of an hour from midnight. Null where there is too little history.",
     )
 

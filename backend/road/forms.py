@@ -4,6 +4,7 @@ from django import forms
 from django.db.models import BLANK_CHOICE_DASH
 from django.utils.translation import gettext_lazy as _
 
+from core.tables import normalize_decimal
 from road.carriageways import load_carriageways
 from road.labels import format_choice, get_carriageway_choices, parse_choice
 from road.models import Checkpoint
@@ -18,7 +19,7 @@ class DecimalCommaMixin(forms.Field):
         super().__init__(**kwargs)
 
     def to_python(self, value: Any) -> Any:
-        return super().to_python(value.replace(",", ".") if isinstance(value, str) else value)
+        return super().to_python(normalize_decimal(value) if isinstance(value, str) else value)
 
 
 class FloatField(DecimalCommaMixin, forms.FloatField):

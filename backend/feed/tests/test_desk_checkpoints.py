@@ -58,6 +58,15 @@ class TestBranch:
 
         assert '"W:North" selected>Towards Echo (North branch)<' in response.text
 
+    def test_edit_moves_a_checkpoint_to_the_branch(self, desk_client):
+        checkpoint = CheckpointFactory(source=Source.DESK)
+        data = {"direction": "W:North", "km": "3", "limit_kmh": "90"}
+        data |= build_time_fields("active_to", get_time(days=2))
+
+        desk_client.post(f"{paths.CHECKPOINTS_PATH}{checkpoint.id}/change/", data)
+
+        assert Checkpoint.objects.get().branch == BRANCH
+
     def test_filter_separates_the_branch_from_the_main_line(self, desk_client):
         CheckpointFactory()
         expected = CheckpointFactory(branch=BRANCH)
