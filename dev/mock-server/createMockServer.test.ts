@@ -10,6 +10,9 @@ import {
 import { createMockServer, type MockServer } from './createMockServer';
 import type { MockData } from './mockData';
 
+const DEVICE_ID = '33333333-3333-4333-8333-333333333333';
+const REPORT_ID = '11111111-1111-4111-8111-111111111111';
+
 const socketEmitters = {
   'report:status': jest.fn(),
   'rescue:status': jest.fn(),
@@ -24,7 +27,7 @@ function startServer(data: Partial<MockData> = {}): MockServer {
 }
 
 function sendRequest(server: MockServer, path: string, init: RequestInit = {}): Promise<Response> {
-  const headers = { 'X-Device-Id': 'device', ...init.headers };
+  const headers = { 'X-Device-Id': DEVICE_ID, ...init.headers };
   return server.fetch(new Request(`http://server.test${path}`, { ...init, headers }));
 }
 
@@ -35,7 +38,9 @@ async function getVersion(server: MockServer): Promise<string> {
 
 function sendReport(server: MockServer): Promise<Response> {
   const body = new FormData();
-  body.append('id', 'report-1');
+  body.append('id', REPORT_ID);
+  body.append('category', 'debris');
+  body.append('text', 'A tyre is lying in the right lane.');
   body.append('photos', new Blob(['photo']));
   return sendRequest(server, '/reports', { method: 'POST', body });
 }
@@ -76,7 +81,7 @@ describe('writes', () => {
     const responses = [await sendReport(server), await sendReport(server)];
 
     expect(responses.map(response => response.status)).toEqual([201, 200]);
-    expect(server.data.reports).toMatchObject([{ photoUrls: ['/reports/report-1/photos/0'] }]);
+    expect(server.data.reports).toMatchObject([{ photoUrls: [`/reports/${REPORT_ID}/photos/0`] }]);
   });
 
   it('refuses to withdraw a report that the desk has received', async () => {
@@ -85,6 +90,34 @@ describe('writes', () => {
     const response = await sendRequest(server, '/reports/report-1/withdraw', { method: 'POST' });
 
     expect(response.status).toBe(409);
+  });
+
+  it('refuses a rescue request with an invalid phone number', async () => {
+    const body = JSON.stringify(createRescueRequest({ phone: '123' }));
+
+    const response = await sendRequest(startServer(), '/rescue', { method: 'POST', body });
+
+    expect(response.status).toBe(400);
+  });
+
+  it('continues the current rescue request under a new id', async () => {
+    const server = startServer({ rescues: [createRescue({ status: 'dispatched' })] });
+    const id = '44444444-4444-4444-8444-444444444444';
+    const body = JSON.stringify(createRescueRequest({ id }));
+
+    await sendRequest(server, '/rescue', { method: 'POST', body });
+
+    expect(server.data.rescues).toMatchObject([{ id, status: 'dispatched' }]);
+  });
+
+  it('keeps a rescue request cancelled after a late retry', async () => {
+    const server = startServer({ rescues: [createRescue()] });
+    const request = createRescueRequest();
+    await sendRequest(server, `/rescue/${request.id}/cancel`, { method: 'POST' });
+
+    await sendRequest(server, '/rescue', { method: 'POST', body: JSON.stringify(request) });
+
+    expect(server.data.rescues).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('applies a repeated rescue request to the open one', async () => {

@@ -11,7 +11,8 @@ import type {
 import { type Fault, handleWithFault } from './faults';
 import { createMockData, type MockData } from './mockData';
 import { createRoadRoutes } from './roadRoutes';
-import { changeStatus, createSubmissionRoutes, getStatusUpdate } from './submissionRoutes';
+import { createSubmissionRoutes } from './submissionRoutes';
+import { changeStatus, getStatusUpdate } from './submissions';
 
 interface LoggedRequest {
   method: string;

@@ -214,7 +214,10 @@ export function createForecasts(): Forecast[] {
 export function createReport(overrides: Partial<Report> = {}): Report {
   return {
     id: '11111111-1111-4111-8111-111111111111',
+    number: 1,
     category: 'debris',
+    subtype: null,
+    branch: null,
     direction: 'W',
     km: 10,
     text: 'A tyre is lying in the right lane.',
@@ -240,7 +243,9 @@ export function createRescueRequest(overrides: Partial<RescueRequest> = {}): Res
 
 export function createRescue(overrides: Partial<Rescue> = {}): Rescue {
   return {
+    number: 1,
     accuracyM: null,
+    branch: null,
     direction: null,
     km: null,
     ...createRescueRequest(),

@@ -7,6 +7,8 @@ import { getTestRoadCoordinates } from './testRoad';
 export function createReportContent(overrides: Partial<ReportContent> = {}): ReportContent {
   return {
     category: 'debris',
+    subtype: null,
+    branch: null,
     direction: 'W',
     km: 16.9,
     text: 'Lorry tyre in the right lane just after the bend.',
@@ -36,7 +38,13 @@ export function createRescueDetails(overrides: Partial<RescueDetails> = {}): Res
     kind: 'breakdown',
     phone: '+390000000000',
     direction: 'W',
-    position: { source: 'gps', ...getTestRoadCoordinates('W', 16.9), accuracyM: 8, km: 16.9 },
+    position: {
+      source: 'gps',
+      ...getTestRoadCoordinates('W', 16.9),
+      accuracyM: 8,
+      branch: null,
+      km: 16.9,
+    },
     ...overrides,
   };
 }
@@ -45,11 +53,15 @@ export function createStoredRescue(overrides: Partial<StoredRescue> = {}): Store
   const isLocal = overrides.status === 'sending' || overrides.status === 'failed';
   return {
     id: randomUUID(),
+    number: isLocal ? null : 41,
     details: createRescueDetails(),
     status: 'sent',
     statusUpdatedAt: isLocal ? null : new Date().toISOString(),
     requestedAtMs: Date.now(),
     hasUnsentCorrection: false,
+    hasUnsentCancellation: false,
+    hasChangeFailed: false,
+    correctedAtMs: null,
     isDismissed: false,
     ...overrides,
   };

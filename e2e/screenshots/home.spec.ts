@@ -1,8 +1,8 @@
 import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
 import { createEvent, getIsoTime } from '../../dev/testing/factories';
+import { createStoredRescue } from '../../dev/testing/submissionFactories';
 import { DAY_MS, HOUR_MS } from '../../src/shared/constants/units';
 import type { MapSelection } from '../../src/shared/types/navigation';
-import type { StoredRescue } from '../../src/store/rescueStore';
 import { expect, test } from './harness';
 import { testNetworkStates } from './networkStates';
 
@@ -14,19 +14,6 @@ const SHEETS: Record<string, MapSelection> = {
   camera: { kind: 'camera', id: 'camera-04' },
   'service-area': { kind: 'serviceArea', id: 'service-area-06' },
 };
-
-function createOpenRescue(): StoredRescue {
-  const position = { source: 'gps', lat: 43.7, lng: 10.9, accuracyM: 8, km: 30 } as const;
-  return {
-    id: 'rescue',
-    details: { kind: 'breakdown', phone: '+393331234567', direction: 'W', position },
-    status: 'dispatched',
-    statusUpdatedAt: getIsoTime(),
-    requestedAtMs: Date.now(),
-    hasUnsentCorrection: false,
-    isDismissed: false,
-  };
-}
 
 testNetworkStates('home', 'Home');
 
@@ -43,7 +30,7 @@ test('home with every banner and a commute', async ({ app }) => {
   await app.open({
     permissions: DENIED_PERMISSIONS,
     commute: { junctions: { entry: 'Scandicci', exit: 'Empoli' } },
-    rescue: { request: createOpenRescue() },
+    rescue: { request: createStoredRescue({ status: 'dispatched' }) },
   });
   await app.setOnline(false);
   await app.capture('home-crowded');

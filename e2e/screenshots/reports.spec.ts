@@ -27,9 +27,22 @@ test('report form', async ({ app, page }) => {
   await app.capture('report-invalid');
 });
 
+test('report preset at a km that two lines have', async ({ app, page }) => {
+  await app.open({ route: 'Report' });
+  await page.getByRole('checkbox', { name: app.t('reports.preset.stopped_vehicle.name') }).click();
+  await app.capture('report-preset');
+
+  await page.getByRole('textbox', { name: app.t('reports.form.km') }).fill('66');
+  await pressButton(page, app.t('reports.form.send'));
+  await page.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await app.capture('report-km-on-two-lines');
+});
+
 test('report form problems', async ({ app, page }) => {
   const draft = {
     category: 'damage',
+    subtype: null,
+    line: null,
     direction: 'E',
     km: '41',
     text: LONG_TEXT,

@@ -1,40 +1,65 @@
+import type { Page } from '@playwright/test';
+
 import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
 import { createStoredRescue } from '../../dev/testing/submissionFactories';
-import { MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
 import { test } from './harness';
 
 const PHONE = '+390000000000';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
 
 test('rescue form and failure', async ({ app, page }) => {
   app.server.setFault({ type: 'no_answer' }, '/rescue');
   await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
   await app.capture('rescue-searching');
 
-  await app.stayAt({ direction: 'W', km: 16.9, speedKmh: 0 });
-  await page.getByRole('radio').first().click();
+  await app.drive({ fromKm: 16.8, toKm: 16.9 });
   await app.capture('rescue-form');
 
-  await page.getByRole('button', { name: app.t('rescue.title') }).click();
+  await pressButton(page, app.t('rescue.title'));
   await app.capture('rescue-confirm');
 
-  await page.getByRole('button', { name: app.t('rescue.confirm.send') }).click();
+  await pressButton(page, app.t('rescue.confirm.send'));
   await app.advanceTime(8 * SECOND_MS);
   await app.capture('rescue-failed');
 });
 
+test('rescue confirmation without a direction', async ({ app, page }) => {
+  await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
+  await app.stayAt({ direction: 'W', km: 16.9, speedKmh: 0 });
+  await pressButton(page, app.t('rescue.title'));
+  await app.capture('rescue-confirm-direction');
+});
+
+test('rescue in a tunnel', async ({ app }) => {
+  await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
+  await app.drive({ fromKm: 16.8, toKm: 16.9 });
+  await app.loseGps();
+  await app.advanceTime(MINUTE_MS);
+  await app.capture('rescue-last-known');
+});
+
 test('rescue without location', async ({ app, page }) => {
   await app.open({ route: 'Rescue', permissions: DENIED_PERMISSIONS });
-  await page.getByRole('button', { name: app.t('rescue.title') }).click();
+  await pressButton(page, app.t('rescue.title'));
   await app.capture('rescue-location-off');
 
   await page.getByRole('textbox').fill(PHONE);
-  await page.getByRole('button', { name: app.t('rescue.title') }).click();
+  await pressButton(page, app.t('rescue.title'));
   await app.capture('rescue-confirm-no-position');
 
-  await page.getByText(app.t('rescue.position.enter'), { exact: true }).last().click();
-  await page.getByRole('textbox', { name: app.t('rescue.picker.kmLabel') }).fill('120');
-  await page.getByRole('button', { name: app.t('rescue.picker.useKm') }).click();
+  await pressButton(page, app.t('rescue.position.enter'));
+  const kmField = page.getByRole('textbox', { name: app.t('rescue.picker.kmLabel') });
+  await kmField.fill('120');
+  await kmField.press('Enter');
   await app.capture('rescue-km-post');
+
+  await kmField.fill('66+200');
+  await kmField.press('Enter');
+  await app.capture('rescue-km-post-on-two-lines');
 
   await page.getByRole('radio', { name: app.t('rescue.picker.section') }).click();
   await app.capture('rescue-sections');
@@ -43,7 +68,7 @@ test('rescue without location', async ({ app, page }) => {
 test('rescue position without road data', async ({ app, page }) => {
   app.server.setFault({ type: 'unreachable' });
   await app.open({ route: 'Rescue' });
-  await page.getByRole('button', { name: app.t('rescue.position.enter') }).click();
+  await pressButton(page, app.t('rescue.position.enter'));
   await app.capture('rescue-no-road');
 });
 
@@ -62,20 +87,64 @@ test('rescue without an answer', async ({ app }) => {
 
   await app.advanceTime(2 * MINUTE_MS);
   await app.capture('rescue-overdue');
+
+  await app.setOnline(false);
+  await app.capture('rescue-offline');
 });
 
-test('rescue with an unsent correction', async ({ app }) => {
-  const request = createStoredRescue({ status: 'acknowledged', hasUnsentCorrection: true });
+test('rescue on the branch, corrected offline', async ({ app, page }) => {
+  await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
+  await app.stayAt({ branch: 'Pisa', direction: 'W', km: 66.2, speedKmh: 0 });
+  await page.getByRole('radio').first().click();
+  await app.capture('rescue-form-branch');
+
+  await pressButton(page, app.t('rescue.title'));
+  await page.getByRole('button', { name: app.t('rescue.confirm.send') }).press('Enter');
+  await page.getByText(app.t('rescue.status.sent.title')).waitFor();
+  app.server.setRescueStatus(app.server.data.rescues[0]!.id, 'dispatched');
+  await app.capture('rescue-dispatched');
+
+  await app.setOnline(false);
+  await pressButton(page, app.t('rescue.edit'));
+  await page.getByRole('textbox').fill('+390000000001');
+  await app.capture('rescue-edit');
+
+  await pressButton(page, app.t('rescue.editing.send'));
+  await app.capture('rescue-change-unsent');
+
+  await app.setOnline(true);
+  await app.capture('rescue-change-arrived');
+});
+
+test('rescue cancelled offline', async ({ app, page }) => {
+  const request = createStoredRescue({ status: 'acknowledged' });
   await app.open({ route: 'Rescue', rescue: { request } });
   await app.capture('rescue-acknowledged');
+
+  await app.setOnline(false);
+  await pressButton(page, app.t('rescue.cancellation.action'));
+  await app.capture('rescue-cancel-confirm');
+
+  await pressButton(page, app.t('rescue.cancellation.confirm'));
+  await app.capture('rescue-cancel-unsent');
 });
 
-for (const status of ['dispatched', 'closed'] as const) {
+for (const status of ['closed', 'cancelled', 'unknown'] as const) {
   test(`rescue ${status}`, async ({ app }) => {
     await app.open({ route: 'Rescue', rescue: { request: createStoredRescue({ status }) } });
     await app.capture(`rescue-${status}`);
   });
 }
+
+test('rescue that the desk never closed', async ({ app }) => {
+  const request = createStoredRescue({
+    status: 'dispatched',
+    requestedAtMs: Date.now() - 3 * DAY_MS,
+  });
+  await app.open({ route: 'Rescue', rescue: { request, phone: PHONE } });
+  await app.stayAt({ direction: 'W', km: 16.9, speedKmh: 0 });
+  await app.capture('rescue-expired');
+});
 
 test('open rescue on Home', async ({ app }) => {
   const request = createStoredRescue({ requestedAtMs: Date.now() - 3 * MINUTE_MS });

@@ -1,17 +1,9 @@
-import type { RoadSegment } from '../shared/api/types';
-
-/** The server's limits, which apply while the phone has no road data. */
-const DEFAULT_KM_RANGE = { minKm: 0, maxKm: 2000 };
-
 // Includes the typographic dashes and invisible direction marks of a number pasted from Contacts.
-const PHONE_SEPARATOR_PATTERN = /[\s.()[\]\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
+const PHONE_SEPARATOR_PATTERN = /[\s./()[\]\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
 const PHONE_NUMBER_PATTERN = /^\+?\d{6,15}$/;
-const KM_PATTERN = /^\d+([.,]\d*)?$/;
-
-export interface KmRange {
-  minKm: number;
-  maxKm: number;
-}
+const KM_UNIT_PATTERN = /^km\.?|km$/i;
+/** "12", "12.5", "12,5", or km plus three digits of metres as on the posts: "12+500". */
+const KM_PATTERN = /^(\d+)(?:[.,](\d*)|\s*\+\s*(\d{3}))?$/;
 
 export function normalizePhoneNumber(input: string): string {
   return input.replace(PHONE_SEPARATOR_PATTERN, '');
@@ -21,20 +13,14 @@ export function isPhoneNumber(normalizedInput: string): boolean {
   return PHONE_NUMBER_PATTERN.test(normalizedInput);
 }
 
-/** Rounded outwards, so that the sign nearest to either end of the road is inside it. */
-export function getKmRange(segments: RoadSegment[]): KmRange {
-  if (segments.length === 0) {
-    return DEFAULT_KM_RANGE;
+/** Accepts the unit before or after the number. Null for anything but a km. */
+export function parseKm(input: string): number | null {
+  const match = KM_PATTERN.exec(input.trim().replace(KM_UNIT_PATTERN, '').trim());
+  if (!match) {
+    return null;
   }
-  const kms = segments.flatMap(segment => [segment.startKm, segment.endKm]);
-  return { minKm: Math.floor(Math.min(...kms)), maxKm: Math.ceil(Math.max(...kms)) };
-}
-
-/** Accepts a decimal point or comma. Null for anything but a number inside the range. */
-export function parseKm(input: string, { minKm, maxKm }: KmRange): number | null {
-  const text = input.trim();
-  const km = Number(text.replace(',', '.'));
-  return KM_PATTERN.test(text) && km >= minKm && km <= maxKm ? km : null;
+  const [, wholeKm, decimals, metres] = match;
+  return Number(`${wholeKm}.${decimals ?? metres ?? ''}`);
 }
 
 export function normalizeText(input: string): string {

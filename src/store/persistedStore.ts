@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '../shared/services';
+import type { Services, Unsubscribe } from '../shared/services';
 import { migrateValue, type VersionedFormat } from './migrations';
 
 export type PersistenceServices = Pick<Services, 'storage' | 'logger'>;
@@ -10,6 +10,8 @@ export type PersistenceServices = Pick<Services, 'storage' | 'logger'>;
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Resolves when the latest change has been written: true if it is now in storage. */
   waitUntilSaved: () => Promise<boolean>;
+  /** Calls `listener` whenever storage has caught up with the current state. */
+  subscribeToSaves: (listener: () => void) => Unsubscribe;
 }
 
 interface PersistedStoreOptions<State> extends VersionedFormat {
@@ -28,6 +30,7 @@ export async function createPersistedStore<State extends object>(
 ): Promise<PersistedStore<State>> {
   let latestWrite = Promise.resolve(true);
   let canOverwriteEntry = false;
+  const saveListeners = new Set<() => void>();
 
   async function writeItem(key: string, value: string): Promise<boolean> {
     // An entry that could not be read or migrated may be intact, so it is kept for the next launch.
@@ -52,7 +55,13 @@ export async function createPersistedStore<State extends object>(
     },
     // Chained, so that an older state never overwrites a newer one.
     setItem: (key, value) => {
-      latestWrite = latestWrite.then(() => writeItem(key, value));
+      const write = latestWrite.then(() => writeItem(key, value));
+      latestWrite = write;
+      void write.then(isSaved => {
+        if (isSaved && write === latestWrite) {
+          saveListeners.forEach(listener => listener());
+        }
+      });
     },
   };
 
@@ -81,5 +90,12 @@ export async function createPersistedStore<State extends object>(
     }),
   );
   await store.persist.rehydrate();
-  return { ...store, waitUntilSaved: () => latestWrite };
+  return {
+    ...store,
+    waitUntilSaved: () => latestWrite,
+    subscribeToSaves: listener => {
+      saveListeners.add(listener);
+      return () => saveListeners.delete(listener);
+    },
+  };
 }

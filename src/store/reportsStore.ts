@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { kmPostFieldsSchema } from '../domain/kmPostInput';
 import { isNewerStatus } from '../domain/statusUpdates';
+import { directionValues, reportCategoryValues } from '../shared/api/schema';
 import type { ReportStatusUpdate } from '../shared/api/types';
 import {
   createPersistedStore,
@@ -8,12 +10,20 @@ import {
   type PersistenceServices,
 } from './persistedStore';
 
-export const REPORT_CATEGORIES = ['hazard', 'damage', 'debris', 'signage', 'other'] as const;
+export const REPORT_CATEGORIES = reportCategoryValues;
+export const REPORT_SUBTYPES = [
+  'stopped_vehicle',
+  'wrong_way_driver',
+  'obstacle',
+  'person_or_animal',
+] as const;
 const OPEN_STATUSES = ['sending', 'pending', 'received', 'in_progress', 'unknown'] as const;
 
 const reportContentSchema = z.object({
   category: z.enum(REPORT_CATEGORIES),
-  direction: z.enum(['E', 'W']).nullable(),
+  subtype: z.enum(REPORT_SUBTYPES).nullable(),
+  branch: z.string().nullable(),
+  direction: z.enum(directionValues).nullable(),
   km: z.number().nullable(),
   text: z.string(),
   photoIds: z.array(z.string()),
@@ -22,6 +32,7 @@ const reportContentSchema = z.object({
 
 const storedReportSchema = reportContentSchema.extend({
   id: z.string(),
+  /** On the server's clock, as far as the phone knows it. */
   createdAt: z.iso.datetime(),
   status: z.enum([...OPEN_STATUSES, 'closed', 'withdrawn', 'failed']).catch('unknown'),
   /** Null until the server has confirmed the report. */
@@ -30,8 +41,8 @@ const storedReportSchema = reportContentSchema.extend({
 });
 
 /** The form's fields as the driver typed them. */
-export const reportDraftSchema = reportContentSchema.extend({
-  km: z.string(),
+export const reportDraftSchema = reportContentSchema.omit({ branch: true }).extend({
+  ...kmPostFieldsSchema.shape,
   contactPhone: z.string(),
 });
 
@@ -47,14 +58,39 @@ const reportsSchema = z.object({
 
 export const NEW_DRAFT_KEY = 'new';
 
+export type ReportSubtype = (typeof REPORT_SUBTYPES)[number];
 export type ReportContent = z.infer<typeof reportContentSchema>;
 export type StoredReport = z.infer<typeof storedReportSchema>;
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 export type ReportsState = z.infer<typeof reportsSchema>;
 type ReportsStore = PersistedStore<ReportsState>;
 
+/** Version 1 has no presets and no branches. */
+function migrateReportsToVersion2(stored: unknown): unknown {
+  const entrySchema = z.looseObject({}).catch({});
+  const { reports, drafts } = z
+    .object({
+      reports: z.array(entrySchema).catch([]),
+      drafts: z.record(z.string(), entrySchema).catch({}),
+    })
+    .parse(stored);
+  const draftEntries = Object.entries(drafts).map(([key, draft]): [string, object] => [
+    key,
+    { ...draft, subtype: null, line: null },
+  ]);
+  return {
+    reports: reports.map(report => ({ ...report, subtype: null, branch: null })),
+    drafts: Object.fromEntries(draftEntries),
+  };
+}
+
 export function createReportsStore(services: PersistenceServices): Promise<ReportsStore> {
-  return createPersistedStore(services, { name: 'reports', version: 1, schema: reportsSchema });
+  return createPersistedStore(services, {
+    name: 'reports',
+    version: 2,
+    migrations: { 2: migrateReportsToVersion2 },
+    schema: reportsSchema,
+  });
 }
 
 export function isReportOpen(report: StoredReport): boolean {

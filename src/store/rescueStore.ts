@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isNewerStatus } from '../domain/statusUpdates';
-import { rescueStatusValues } from '../shared/api/schema';
+import { directionValues, rescueKindValues, rescueStatusValues } from '../shared/api/schema';
 import type { RescueStatusUpdate } from '../shared/api/types';
 import {
   createPersistedStore,
@@ -9,25 +9,28 @@ import {
   type PersistenceServices,
 } from './persistedStore';
 
-export const RESCUE_KINDS = ['breakdown', 'accident', 'medical', 'other'] as const;
+export const RESCUE_KINDS = rescueKindValues;
 
 const rescuePositionSchema = z.object({
   source: z.enum(['gps', 'manual']),
   lat: z.number(),
   lng: z.number(),
   accuracyM: z.number(),
+  branch: z.string().nullable().default(null),
   km: z.number().nullable(),
 });
 
-export const rescueDetailsSchema = z.object({
+const rescueDetailsSchema = z.object({
   kind: z.enum(RESCUE_KINDS),
   phone: z.string(),
-  direction: z.enum(['E', 'W']).nullable(),
+  direction: z.enum(directionValues).nullable(),
   position: rescuePositionSchema,
 });
 
 const storedRescueSchema = z.object({
   id: z.string(),
+  /** The short number that the desk uses. Null until the server has given it. */
+  number: z.number().nullable().default(null),
   details: rescueDetailsSchema,
   status: z.enum([...rescueStatusValues, 'sending', 'failed', 'unknown']).catch('unknown'),
   /** Null until the server has confirmed the request. */
@@ -36,27 +39,42 @@ const storedRescueSchema = z.object({
   requestedAtMs: z.number(),
   /** True while the server may hold older `details` than these. */
   hasUnsentCorrection: z.boolean(),
-  /** A failed or closed request is hidden, not deleted, because the server can still reopen it. */
+  hasUnsentCancellation: z.boolean().default(false),
+  /** True when the latest attempt to send the correction or the cancellation failed. */
+  hasChangeFailed: z.boolean().default(false),
+  /** The phone's time when the server confirmed the latest correction. */
+  correctedAtMs: z.number().nullable().default(null),
+  /** A failed or ended request is hidden, not deleted, because the server can still reopen it. */
   isDismissed: z.boolean(),
 });
 
 const rescueSchema = z.object({
   request: storedRescueSchema.nullable().catch(null),
+  /** A request that was still open when it expired. It no longer blocks a new one. */
+  expiredRequest: storedRescueSchema.nullable().catch(null),
   phone: z.string().catch(''),
 });
 
 export type RescueDetails = z.infer<typeof rescueDetailsSchema>;
 export type StoredRescue = z.infer<typeof storedRescueSchema>;
 export type RescueState = z.infer<typeof rescueSchema>;
-type RescueStore = PersistedStore<RescueState>;
+export type RescueStore = PersistedStore<RescueState>;
 
 export function createRescueStore(services: PersistenceServices): Promise<RescueStore> {
-  return createPersistedStore(services, { name: 'rescue', version: 1, schema: rescueSchema });
+  return createPersistedStore(services, { name: 'rescue', version: 2, schema: rescueSchema });
+}
+
+export function hasRescueEnded({ status }: Pick<StoredRescue, 'status'>): boolean {
+  return status === 'closed' || status === 'cancelled';
+}
+
+export function isRescueConfirmed({ statusUpdatedAt }: StoredRescue): boolean {
+  return statusUpdatedAt !== null;
 }
 
 /** A failed request counts as open: it may have arrived, with only the reply lost. */
 export function getOpenRescue({ request }: RescueState): StoredRescue | null {
-  return request && !request.isDismissed && request.status !== 'closed' ? request : null;
+  return request && !request.isDismissed && !hasRescueEnded(request) ? request : null;
 }
 
 export function updateRescue(store: RescueStore, patch: Partial<StoredRescue>): void {
@@ -64,17 +82,27 @@ export function updateRescue(store: RescueStore, patch: Partial<StoredRescue>): 
 }
 
 export function applyRescueStatus(store: RescueStore, update: RescueStatusUpdate): void {
-  const { request } = store.getState();
-  if (request && isNewerStatus(update, request)) {
-    const { status, statusUpdatedAt } = update;
-    updateRescue(store, { status, statusUpdatedAt, isDismissed: false });
+  const { request, expiredRequest } = store.getState();
+  const { id, number, status, statusUpdatedAt } = update;
+  if (id === expiredRequest?.id && hasRescueEnded(update)) {
+    store.setState({ expiredRequest: null });
+  }
+  if (id !== request?.id) {
+    return;
+  }
+  if (request.number === null && number !== undefined) {
+    updateRescue(store, { number });
+  }
+  if (isNewerStatus(update, request)) {
+    const hasUnsentCancellation = request.hasUnsentCancellation && !hasRescueEnded(update);
+    updateRescue(store, { status, statusUpdatedAt, hasUnsentCancellation, isDismissed: false });
   }
 }
 
-/** Hides a failed or closed request. One that is in progress stays. */
+/** Hides a failed or ended request. One that is in progress stays. */
 export function dismissRescue(store: RescueStore): void {
   const { request } = store.getState();
-  if (request && !request.isDismissed && ['failed', 'closed'].includes(request.status)) {
+  if (request && !request.isDismissed && (request.status === 'failed' || hasRescueEnded(request))) {
     updateRescue(store, { isDismissed: true });
   }
 }

@@ -26,6 +26,10 @@ export function createServerClockStore(services: PersistenceServices): Promise<S
   });
 }
 
+export function getServerNowMs(serverClock: ServerClockStore): number {
+  return Date.now() + serverClock.getState().offsetMs;
+}
+
 /** Wraps `fetch`, so that the `Date` header of each successful reply corrects `offsetMs`. */
 export function createClockSyncingFetch(
   fetch: Services['fetch'],

@@ -49,7 +49,13 @@ describe.each([1, 2])('the storage of release 1.0.0, offline, on launch %i', lau
 
   it('keeps the reports', () => {
     expect(getReports(phone)).toMatchObject([
-      { status: 'sending', category: 'debris', km: 16.9, photoIds: ['photo-1', 'photo-2'] },
+      {
+        status: 'sending',
+        category: 'debris',
+        branch: null,
+        km: 16.9,
+        photoIds: ['photo-1', 'photo-2'],
+      },
       { status: 'received', text: 'The exit sign at Bravo is bent.' },
     ]);
   });
@@ -72,7 +78,7 @@ describe.each([1, 2])('the storage of release 1.0.0, offline, on launch %i', lau
     expect(getRescue(phone)).toMatchObject({
       status: 'dispatched',
       isDismissed: false,
-      details: { kind: 'breakdown', phone: '+390000000000', position: { km: 16.9 } },
+      details: { kind: 'breakdown', phone: '+390000000000', position: { branch: null, km: 16.9 } },
     });
   });
 

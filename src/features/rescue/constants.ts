@@ -3,8 +3,6 @@ import type { IconName } from '../../shared/components/Icon';
 import { colors } from '../../shared/constants/theme';
 import type { RescuePhase } from './hooks/useRescuePhase';
 
-export const EMERGENCY_NUMBER = '112';
-
 /** Below this height, the round button and the large status icon would force scrolling. */
 export const MIN_TALL_WINDOW_HEIGHT_DP = 820;
 
@@ -20,6 +18,7 @@ export const PHASE_APPEARANCES: Record<RescuePhase, { icon: IconName; color: str
   failed: { icon: 'wifi-alert', color: colors.error },
   sent: { icon: 'send-check', color: colors.accent },
   overdue: { icon: 'clock-alert-outline', color: colors.warning },
+  unchecked: { icon: 'cloud-off-outline', color: colors.warning },
   acknowledged: { icon: 'headset', color: colors.success },
   dispatched: { icon: 'tow-truck', color: colors.success },
   unknown: { icon: 'help-circle-outline', color: colors.warning },

@@ -12,6 +12,7 @@ import map from './map.json';
 import more from './more.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
+import position from './position.json';
 import reports from './reports.json';
 import rescue from './rescue.json';
 import serviceAreas from './serviceAreas.json';
@@ -35,6 +36,7 @@ export const en = {
   more,
   notifications,
   onboarding,
+  position,
   reports,
   rescue,
   serviceAreas,

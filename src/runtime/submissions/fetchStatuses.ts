@@ -3,12 +3,14 @@ import { applyReportStatus } from '../../store/reportsStore';
 import { applyRescueStatus, dismissRescue } from '../../store/rescueStore';
 import type { RuntimeContext } from '../context';
 
-/** After this time, a failed or closed request is hidden. */
+/** After this time, a failed or ended request is hidden. */
 const MAX_ENDED_RESCUE_AGE_MS = HOUR_MS;
 
 /** Fetches and applies `/status`, unless the phone holds no report and no rescue request. */
 export async function fetchStatuses({ services, store }: RuntimeContext): Promise<void> {
-  if (store.reports.getState().reports.length === 0 && !store.rescue.getState().request) {
+  const rescueState = store.rescue.getState();
+  const hasRescue = rescueState.request !== null || rescueState.expiredRequest !== null;
+  if (store.reports.getState().reports.length === 0 && !hasRescue) {
     return;
   }
   try {

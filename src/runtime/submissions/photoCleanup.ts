@@ -1,27 +1,22 @@
 import type { Unsubscribe } from '../../shared/services';
 import type { ReportsState } from '../../store/reportsStore';
-import type { RuntimeContext } from '../context';
+import { combineUnsubscribes, type RuntimeContext } from '../context';
 
-function getReferencedPhotoIds({ reports, drafts }: ReportsState): Set<string> {
-  return new Set([...reports, ...Object.values(drafts)].flatMap(entry => entry?.photoIds ?? []));
+function getReferencedPhotoIds({ reports, drafts }: ReportsState): string[] {
+  return [...reports, ...Object.values(drafts)].flatMap(entry => entry?.photoIds ?? []);
 }
 
 /** Deletes a photo's file once no report or draft refers to it, in memory or in storage. */
 export function startPhotoCleanup({ services, store }: RuntimeContext): Unsubscribe {
-  const knownPhotoIds = getReferencedPhotoIds(store.reports.getState());
+  const knownPhotoIds = new Set(getReferencedPhotoIds(store.reports.getState()));
 
-  async function deleteUnreferencedPhotos(state: ReportsState): Promise<void> {
-    const referencedPhotoIds = getReferencedPhotoIds(state);
-    referencedPhotoIds.forEach(photoId => knownPhotoIds.add(photoId));
+  function recordPhotos(state: ReportsState): void {
+    getReferencedPhotoIds(state).forEach(photoId => knownPhotoIds.add(photoId));
+  }
 
-    // The store notifies its subscribers before it starts the write.
-    await Promise.resolve();
-    const isSaved = await store.reports.waitUntilSaved();
-    if (!isSaved || state !== store.reports.getState()) {
-      return;
-    }
-
-    for (const photoId of [...knownPhotoIds].filter(id => !referencedPhotoIds.has(id))) {
+  function deleteUnreferencedPhotos(): void {
+    const referencedPhotoIds = getReferencedPhotoIds(store.reports.getState());
+    for (const photoId of [...knownPhotoIds].filter(id => !referencedPhotoIds.includes(id))) {
       knownPhotoIds.delete(photoId);
       services.photos.deletePhoto(photoId).catch((error: unknown) => {
         services.logger.warn(`Cannot delete photo "${photoId}"`, error);
@@ -29,5 +24,8 @@ export function startPhotoCleanup({ services, store }: RuntimeContext): Unsubscr
     }
   }
 
-  return store.reports.subscribe(state => void deleteUnreferencedPhotos(state));
+  return combineUnsubscribes(
+    store.reports.subscribe(recordPhotos),
+    store.reports.subscribeToSaves(deleteUnreferencedPhotos),
+  );
 }

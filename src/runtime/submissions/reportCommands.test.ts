@@ -1,11 +1,15 @@
+import { getIsoTime } from '../../../dev/testing/factories';
+import { setServerClockOffset } from '../../../dev/testing/serverClock';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import { getReports, submitReport } from '../../../dev/testing/submissionActions';
 import { createReportContent } from '../../../dev/testing/submissionFactories';
 import type { TestPhone } from '../../../dev/testing/testPhone';
+import { HOUR_MS } from '../../shared/constants/units';
 import { NEW_DRAFT_KEY, type ReportDraft, setDraft } from '../../store/reportsStore';
 
 function createDraft(photoIds: string[] = []): ReportDraft {
-  return { ...createReportContent({ photoIds }), km: '16,9', contactPhone: '' };
+  const { category, subtype, direction, text } = createReportContent();
+  return { category, subtype, line: null, direction, km: '16,9', text, photoIds, contactPhone: '' };
 }
 
 async function createFailedReport(phone: TestPhone, photoIds: string[] = []): Promise<string> {
@@ -117,4 +121,14 @@ describe('damaged storage', () => {
       [NEW_DRAFT_KEY]: createDraft(),
     });
   });
+});
+
+it("takes a report's time from the server's clock when the phone's is 2 h slow", async () => {
+  const phone = await startTestRuntime({
+    beforeLaunch: ({ fakes }) => setServerClockOffset(fakes, 2 * HOUR_MS),
+  });
+
+  await submitReport(phone);
+
+  expect(getReports(phone)).toMatchObject([{ createdAt: getIsoTime(2 * HOUR_MS) }]);
 });

@@ -8,6 +8,7 @@ import {
   setDraft,
   type StoredReport,
 } from '../../store/reportsStore';
+import { getServerNowMs } from '../../store/serverClockStore';
 import type { RuntimeContext } from '../context';
 
 export type WithdrawalResult = 'withdrawn' | 'already_received' | 'unreachable';
@@ -25,11 +26,11 @@ export interface ReportCommands {
   deleteReport: (id: string) => void;
 }
 
-function createStoredReport(content: ReportContent): StoredReport {
+function createStoredReport(content: ReportContent, nowMs: number): StoredReport {
   return {
     ...content,
     id: createUuid(),
-    createdAt: new Date().toISOString(),
+    createdAt: new Date(nowMs).toISOString(),
     status: 'sending',
     statusUpdatedAt: null,
     hasAttemptedUpload: false,
@@ -38,7 +39,7 @@ function createStoredReport(content: ReportContent): StoredReport {
 
 export function createReportCommands({ services, store }: RuntimeContext): ReportCommands {
   async function submitReport(content: ReportContent, draftKey: string): Promise<boolean> {
-    const report = createStoredReport(content);
+    const report = createStoredReport(content, getServerNowMs(store.serverClock));
     const replacedReport = findReport(store.reports, draftKey);
     const replacedDraft = store.reports.getState().drafts[draftKey];
 

@@ -191,3 +191,12 @@ describe('during a rescue request', () => {
     ]);
   });
 });
+
+it('keeps a report queued after HTTP 429', async () => {
+  const phone = await startTestRuntime();
+  phone.server.setFault({ type: 'refuse', status: 429 });
+
+  await submitReport(phone);
+
+  expect(getReports(phone)).toMatchObject([{ status: 'sending' }]);
+});

@@ -21,9 +21,10 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let activeUpload: { reportId: string; controller: AbortController } | null = null;
   let suspensionCount = 0;
+  let isStopped = false;
 
   function canUpload(): boolean {
-    return suspensionCount === 0 && store.session.getState().isConnected;
+    return !isStopped && suspensionCount === 0 && store.session.getState().isConnected;
   }
 
   function isQueued(reportId: string): boolean {
@@ -88,16 +89,21 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
     };
   }
 
-  const stop = combineUnsubscribes(
+  const unsubscribe = combineUnsubscribes(
     store.reports.subscribe(processQueue),
     store.session.subscribe((session, previous) => {
       if (session.isConnected !== previous.isConnected) {
         retryNow();
       }
     }),
-    suspendUploads,
-    clearRetryTimers,
   );
+
+  function stop(): void {
+    isStopped = true;
+    unsubscribe();
+    clearRetryTimers();
+    activeUpload?.controller.abort();
+  }
 
   processQueue();
   return { retryNow, suspendUploads, stop };

@@ -1,6 +1,7 @@
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import { getRescue, sendRescue } from '../../../dev/testing/submissionActions';
 import { createRescueDetails } from '../../../dev/testing/submissionFactories';
+import type { TestPhone } from '../../../dev/testing/testPhone';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 
 it('sends the position with its accuracy, the direction, the kind and the phone', async () => {
@@ -58,13 +59,43 @@ it('creates no duplicate when it is tried again after a lost reply', async () =>
   expect(getRescue(phone)).toMatchObject({ status: 'sent', hasUnsentCorrection: false });
 });
 
+describe('after a lost reply and Discard', () => {
+  async function startWithDiscardedRescue(): Promise<{ phone: TestPhone; id: string }> {
+    const phone = await startTestRuntime();
+    phone.server.setFault({ type: 'lost_reply' });
+    const id = await sendRescue(phone);
+    await phone.perform(phone.runtime.submissions.dismissRescue);
+    phone.server.clearFaults();
+    return { phone, id };
+  }
+
+  it('sending again continues the same request', async () => {
+    const { phone, id } = await startWithDiscardedRescue();
+    phone.server.setRescueStatus(id, 'dispatched');
+
+    await sendRescue(phone, { kind: 'medical' });
+
+    expect(phone.server.data.rescues).toMatchObject([{ id, kind: 'medical' }]);
+    expect(getRescue(phone)?.status).toBe('dispatched');
+  });
+
+  it('sending again makes a new request if the desk has closed that one', async () => {
+    const { phone, id } = await startWithDiscardedRescue();
+    phone.server.setRescueStatus(id, 'closed');
+
+    await sendRescue(phone);
+
+    expect(getRescue(phone)).toMatchObject({ number: 2, status: 'sent' });
+  });
+});
+
 it('takes the real status when only the reply was lost', async () => {
   const phone = await startTestRuntime();
   phone.server.setFault({ type: 'lost_reply' }, '/rescue');
 
   await sendRescue(phone);
 
-  expect(getRescue(phone)?.status).toBe('sent');
+  expect(getRescue(phone)).toMatchObject({ status: 'sent', number: 1 });
 });
 
 it('keeps the status of the server when a correction fails', async () => {

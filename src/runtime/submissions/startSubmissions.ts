@@ -1,42 +1,44 @@
-import { dismissRescue, type RescueDetails, updateRescue } from '../../store/rescueStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
+import { startNotifier } from '../driving/notifier';
 import { fetchStatuses } from './fetchStatuses';
 import { startPhotoCleanup } from './photoCleanup';
 import { createReportCommands, type ReportCommands } from './reportCommands';
 import { startReportQueue } from './reportQueue';
-import { failSendingRescue, sendRescue } from './rescueCommands';
+import { startRescueChangeSync } from './rescueChangeSync';
+import { createRescueCommands, failSendingRescue, type RescueCommands } from './rescueCommands';
+import { startRescueExpiry } from './rescueExpiry';
+import { startRescueNotifications } from './rescueNotifications';
 import { startStatusSync } from './statusSync';
 
 /** No promise rejects: a failure is logged, and shows in the result or in the store. */
-export interface SubmissionsController extends ReportCommands {
-  /** Sends a new request, or repeats or corrects the open one. */
-  sendRescue: (details: RescueDetails) => Promise<void>;
-  editFailedRescue: (details: RescueDetails) => void;
-  dismissRescue: () => void;
+export interface SubmissionsController extends ReportCommands, RescueCommands {
   /** Retries the queued reports at once, and fetches the statuses. */
   refreshReports: () => Promise<void>;
   stop: () => void;
 }
 
-/** Carries reports and rescue requests to the operator, and their statuses back. */
+/** Sends reports and rescue requests to the server, and follows their statuses. */
 export function startSubmissions(context: RuntimeContext): SubmissionsController {
   // The previous launch may have ended before the reply.
-  failSendingRescue(context);
+  failSendingRescue(context.store.rescue);
+  const notifier = startNotifier(context);
   const reportQueue = startReportQueue(context);
 
   return {
     ...createReportCommands(context),
-    sendRescue: details => sendRescue(context, reportQueue, details),
-    editFailedRescue: details =>
-      updateRescue(context.store.rescue, { details, hasUnsentCorrection: true }),
-    dismissRescue: () => dismissRescue(context.store.rescue),
+    ...createRescueCommands(context, reportQueue),
     refreshReports: () => {
       reportQueue.retryNow();
       return fetchStatuses(context);
     },
     stop: combineUnsubscribes(
+      notifier.stop,
       reportQueue.stop,
       startPhotoCleanup(context),
+      // Before the sync, which must not send the change of an expired request.
+      startRescueExpiry(context),
+      startRescueChangeSync(context, reportQueue),
+      startRescueNotifications(context, notifier),
       startStatusSync(context),
     ),
   };

@@ -30,7 +30,7 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
   }
 
   function pollStatuses(): void {
-    // A Redis outage loses events without disconnecting the socket, which a rescue cannot risk.
+    // A Redis outage loses events without disconnecting the socket, so an open rescue always polls.
     if (!isSocketConnected || hasOpenRescue()) {
       void fetchStatuses(context);
     }
@@ -67,8 +67,8 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
     store.reports.subscribe(updateWatch),
     store.rescue.subscribe(({ request }, previous) => {
       updateWatch();
-      if (request?.status === 'failed' && previous.request?.status === 'sending') {
-        // Only the reply may have been lost.
+      if (previous.request?.status === 'sending' && request?.status !== 'sending') {
+        // After a failure, only the reply may have been lost.
         void fetchStatuses(context);
       }
     }),

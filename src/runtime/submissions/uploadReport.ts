@@ -6,10 +6,19 @@ import {
   type StoredReport,
   updateReport,
 } from '../../store/reportsStore';
+import { getServerNowMs } from '../../store/serverClockStore';
 import type { RuntimeContext } from '../context';
 
-function isClientError(error: unknown): boolean {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+const HTTP_TOO_MANY_REQUESTS = 429;
+
+/** True for a client error that a retry of the same report would get again. */
+function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    error.status !== HTTP_TOO_MANY_REQUESTS
+  );
 }
 
 /** Omits a photo whose file is gone, so that it cannot block the rest of the report. */
@@ -30,7 +39,7 @@ export async function uploadReport(
   report: StoredReport,
   cancelSignal: AbortSignal,
 ): Promise<void> {
-  const { id, category, direction, km, text, contactPhone, createdAt } = report;
+  const { id, category, subtype, branch, direction, km, text, contactPhone, createdAt } = report;
   try {
     const photos = await createPhotoParts(services, report);
     await store.reports.waitUntilSaved();
@@ -40,14 +49,27 @@ export async function uploadReport(
     if (!report.hasAttemptedUpload) {
       updateReport(store.reports, id, { hasAttemptedUpload: true });
     }
-    const fields = { id, category, direction, km, text, contactPhone, createdAt };
+    // The server corrects `createdAt` by the error that it finds in `sentAt`.
+    const sentAt = new Date(getServerNowMs(store.serverClock)).toISOString();
+    const fields = {
+      id,
+      category,
+      subtype,
+      branch,
+      direction,
+      km,
+      text,
+      contactPhone,
+      createdAt,
+      sentAt,
+    };
     applyReportStatus(store.reports, await store.api.createReport(fields, photos, cancelSignal));
   } catch (error) {
     if (cancelSignal.aborted) {
       return;
     }
     services.logger.warn(`Cannot upload report ${id}`, error);
-    if (isClientError(error) && findReport(store.reports, id)?.status === 'sending') {
+    if (isRefusal(error) && findReport(store.reports, id)?.status === 'sending') {
       updateReport(store.reports, id, { status: 'failed' });
     }
   }

@@ -12,6 +12,7 @@ export const reportStatusUpdateSchema = z.object({
 
 export const rescueStatusUpdateSchema = z.object({
   ...statusUpdateShape,
+  number: z.number().optional(),
   status: z.enum([...rescueStatusValues, 'unknown']).catch('unknown'),
 }) satisfies ZodType<RescueStatusUpdate>;
 

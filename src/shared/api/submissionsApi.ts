@@ -36,6 +36,8 @@ export interface SubmissionsApi {
   /** Resolves to the report's current status, which is not `withdrawn` if the desk was first. */
   withdrawReport: (id: string) => Promise<ReportStatusUpdate>;
   requestRescue: (request: RescueRequest) => Promise<RescueStatusUpdate>;
+  /** Resolves to the request's current status, which is `closed` if the desk was first. */
+  cancelRescue: (id: string) => Promise<RescueStatusUpdate>;
   getDeviceStatus: () => Promise<DeviceStatus>;
 }
 
@@ -89,6 +91,12 @@ export function createSubmissionsApi(client: Client<paths>): SubmissionsApi {
         client.POST('/rescue', { body: request, signal }),
       );
       return getConfirmationOrThrow(rescueStatusUpdateSchema, result, request.id);
+    },
+    cancelRescue: async id => {
+      const result = await runWithTimeout(RESCUE_TIMEOUT_MS, signal =>
+        client.POST('/rescue/{id}/cancel', { params: { path: { id } }, signal }),
+      );
+      return getConfirmationOrThrow(rescueStatusUpdateSchema, result, id);
     },
     getDeviceStatus: async () =>
       parseReply(

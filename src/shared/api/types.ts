@@ -29,23 +29,21 @@ export type SpeedState = Schemas['SpeedState'];
 export type Trend = Schemas['Trend'];
 export type Forecast = WithUnknown<Schemas['Forecast'], 'icon'>;
 export type ForecastIcon = Schemas['ForecastIcon'];
-/** A server of release 1.0.0 omits `Keys`. */
-type WithOptional<Reply, Keys extends keyof Reply> = Omit<Reply, Keys> & Partial<Pick<Reply, Keys>>;
-
-export type Report = WithOptional<Schemas['Report'], 'number' | 'branch' | 'subtype'>;
+export type Report = Schemas['Report'];
 export type ReportRequest = Schemas['ReportRequest'];
 export type ReportCategory = Schemas['ReportCategory'];
 export type ReportStatus = Schemas['ReportStatus'];
 export type ReportStatusUpdate = WithUnknown<
-  WithOptional<Schemas['ReportStatusUpdate'], 'number'>,
+  Omit<Schemas['ReportStatusUpdate'], 'number'>,
   'status'
 >;
-export type Rescue = WithOptional<Schemas['Rescue'], 'number' | 'branch'>;
+export type Rescue = Schemas['Rescue'];
 export type RescueRequest = Schemas['RescueRequest'];
 export type RescueKind = Schemas['RescueKind'];
 export type RescueStatus = Schemas['RescueStatus'];
+/** A server of release 1.0.0 gives no `number`, and its confirmation must still count. */
 export type RescueStatusUpdate = WithUnknown<
-  WithOptional<Schemas['RescueStatusUpdate'], 'number'>,
+  Omit<Schemas['RescueStatusUpdate'], 'number'>,
   'status'
->;
+> & { number?: number };
 export type DeviceStatus = { reports: ReportStatusUpdate[]; rescues: RescueStatusUpdate[] };

@@ -10,6 +10,8 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** For an action that is itself called "Cancel". */
+  cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -18,6 +20,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactElement {
@@ -29,7 +32,7 @@ export function ConfirmSheet({
       </Text>
       <Text color={colors.textSecondary}>{message}</Text>
       <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
     </Sheet>
   );
 }

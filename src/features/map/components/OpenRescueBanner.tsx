@@ -8,9 +8,10 @@ import { Icon } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
+import { EMERGENCY_NUMBER } from '../../../shared/constants/emergency';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
 import { getOpenRescue, type StoredRescue } from '../../../store/rescueStore';
-import { EMERGENCY_NUMBER, PHASE_APPEARANCES } from '../../rescue/constants';
+import { PHASE_APPEARANCES } from '../../rescue/constants';
 import { useRescuePhase } from '../../rescue/hooks/useRescuePhase';
 import { bannerStyles } from './bannerStyles';
 

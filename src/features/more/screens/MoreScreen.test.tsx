@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createFuelPrice,
-  createReport,
   createServiceArea,
   createTravelTimes,
   getIsoTime,
 } from '../../../../dev/testing/factories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { createStoredReport } from '../../../../dev/testing/submissionFactories';
 import { DAY_MS } from '../../../shared/constants/units';
 
 function setCommute(app: RenderedApp): Promise<void> {
@@ -64,7 +64,7 @@ describe('MoreScreen', () => {
 
   it('counts the open reports', async () => {
     const app = await renderApp({ route: 'More' });
-    const report = { ...createReport(), photoIds: [], hasAttemptedUpload: true };
+    const report = createStoredReport();
 
     await app.perform(() => app.runtime.store.reports.setState({ reports: [report] }));
 

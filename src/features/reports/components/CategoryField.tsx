@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ReportCategory } from '../../../shared/api/types';
 import { Chip } from '../../../shared/components/Chip';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { spacing } from '../../../shared/constants/theme';
@@ -12,6 +13,16 @@ import { CATEGORY_ICONS } from '../constants';
 export function CategoryField(): ReactElement {
   const { t } = useTranslation();
   const { field } = useController<ReportDraft, 'category'>({ name: 'category' });
+  const { setValue } = useFormContext<ReportDraft>();
+
+  /** A preset belongs to one category, so another category deselects it. */
+  function selectCategory(category: ReportCategory): void {
+    if (category !== field.value) {
+      setValue('subtype', null, { shouldDirty: true });
+      field.onChange(category);
+    }
+  }
+
   return (
     <View style={styles.field}>
       <SectionLabel>{t('reports.form.category')}</SectionLabel>
@@ -22,7 +33,7 @@ export function CategoryField(): ReactElement {
             label={t(`reports.category.${category}`)}
             icon={CATEGORY_ICONS[category]}
             isSelected={category === field.value}
-            onPress={() => field.onChange(category)}
+            onPress={() => selectCategory(category)}
           />
         ))}
       </View>

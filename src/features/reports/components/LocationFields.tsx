@@ -1,84 +1,31 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDirections } from '../../../domain/roadOrder';
-import { useTracking } from '../../../hooks/useAppStore';
-import { useGpsPosition } from '../../../hooks/useGpsPosition';
-import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { findKmPost } from '../../../domain/kmPostInput';
+import { useDirectionChoices, useLineField } from '../../../hooks/usePositionChoices';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
 import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
-import { Pill } from '../../../shared/components/Pill';
+import { RadioField } from '../../../shared/components/RadioField';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { TextField } from '../../../shared/components/TextField';
-import { Touchable } from '../../../shared/components/Touchable';
-import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { spacing } from '../../../shared/constants/theme';
 import type { ReportDraft } from '../../../store/reportsStore';
+import { GpsKmAccessory, type GpsKmAccessoryProps } from './GpsKmAccessory';
 
-interface LocationFieldsProps {
-  /** Fills both fields from the first position, unless the driver is first to change one. */
-  shouldPrefill: boolean;
-}
-
-function GpsKmAccessory({ shouldPrefill }: LocationFieldsProps): ReactElement | null {
+export function LocationFields({ shouldPrefill }: GpsKmAccessoryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatKm } = useFormatter();
-  const { setValue } = useFormContext<ReportDraft>();
-  const [kmText, direction] = useWatch<ReportDraft, ['km', 'direction']>({
-    name: ['km', 'direction'],
-  });
-  const gpsKm = useGpsPosition()?.km ?? null;
-  const trackedDirection = useTracking(tracking => tracking.position?.direction);
-  const [filledKmText, setFilledKmText] = useState<string | null>(null);
-
-  const fillFromGps = useCallback(() => {
-    if (gpsKm === null) {
-      return;
-    }
-    setFilledKmText(formatKm(gpsKm));
-    setValue('km', formatKm(gpsKm), { shouldValidate: true });
-    if (trackedDirection) {
-      setValue('direction', trackedDirection);
-    }
-  }, [gpsKm, trackedDirection, formatKm, setValue]);
-
-  const isPrefillDue = shouldPrefill && filledKmText === null && kmText === '' && !direction;
-  useEffect(() => {
-    if (isPrefillDue) {
-      fillFromGps();
-    }
-  }, [isPrefillDue, fillFromGps]);
-
-  if (kmText === filledKmText) {
-    return (
-      <View style={styles.accessory}>
-        <Pill label={t('reports.form.fromGps')} icon="crosshairs-gps" color={colors.accent} />
-      </View>
-    );
-  }
-  if (gpsKm === null) {
-    return null;
-  }
-  return (
-    <Touchable onPress={fillFromGps} style={styles.accessory}>
-      <Pill label={t('reports.form.useGps')} icon="crosshairs" color={colors.textSecondary} />
-    </Touchable>
-  );
-}
-
-export function LocationFields({ shouldPrefill }: LocationFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const { data: staticData } = useStaticDataQuery();
   const { field } = useController<ReportDraft, 'direction'>({ name: 'direction' });
+  const [km, line] = useWatch<ReportDraft, ['km', 'line']>({ name: ['km', 'line'] });
+  const directionChoices = useDirectionChoices(findKmPost(useRoadNetwork(), { km, line }));
+  const lineField = useLineField();
   return (
     <View style={styles.fields}>
       <SectionLabel>{t('reports.form.location')}</SectionLabel>
-      {staticData && (
+      {directionChoices && (
         <OptionalDirectionControl
-          directions={getDirections(staticData.segments)}
-          destinations={staticData.road.destinations}
-
+          {...directionChoices}
           value={field.value}
           onChange={field.onChange}
         />
@@ -91,15 +38,11 @@ export function LocationFields({ shouldPrefill }: LocationFieldsProps): ReactEle
         inputMode="decimal"
         accessory={<GpsKmAccessory shouldPrefill={shouldPrefill} />}
       />
+      {lineField && <RadioField {...lineField} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
-  accessory: {
-    minHeight: MIN_TOUCH_TARGET_DP,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-  },
 });

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
+import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
+import { EVENT_APPEARANCES } from '../../../shared/constants/eventAppearance';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useNowMs } from '../../../shared/hooks/useNowMs';
 import type { StoredReport } from '../../../store/reportsStore';
 import { CATEGORY_ICONS } from '../constants';
 import { PhotoRow } from './PhotoRow';
@@ -34,16 +35,18 @@ const STATUS_APPEARANCES: Record<StoredReport['status'], { color: string; icon?:
 function ReportCaption({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatKm, formatTime } = useFormatter();
-  const destinations = useStaticDataQuery().data?.road.destinations;
-  const nowMs = useNowMs();
-  const { km, direction, createdAt } = report;
+  const { formatDirection } = useRoadLabels();
+  const nowMs = useServerNowMs();
+  const { branch, km, direction, createdAt } = report;
 
   const parts: string[] = [];
   if (km !== null) {
     parts.push(t('common.km', { km: formatKm(km) }));
   }
-  if (direction && destinations) {
-    parts.push(t('common.towards', { destination: destinations[direction] }));
+  if (direction) {
+    parts.push(formatDirection({ branch, direction }));
+  } else if (branch) {
+    parts.push(t('position.branch', { branch }));
   }
   const isToday = dayjs(createdAt).isSame(nowMs, 'day');
   parts.push(
@@ -51,19 +54,22 @@ function ReportCaption({ report }: { report: StoredReport }): ReactElement {
   );
   return (
     <Text variant="caption" color={colors.textMuted}>
-      {parts.join(' · ')}
+      {parts.filter(Boolean).join(' · ')}
     </Text>
   );
 }
 
 export function ReportCard({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation();
-  const { category, status, text, photoIds } = report;
+  const { category, subtype, status, text, photoIds } = report;
   const appearance = STATUS_APPEARANCES[status];
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconCircle name={CATEGORY_ICONS[category]} size={40} />
+        <IconCircle
+          name={subtype ? EVENT_APPEARANCES[subtype].icon : CATEGORY_ICONS[category]}
+          size={40}
+        />
         <View style={styles.fill}>
           <View style={styles.row}>
             <Text role="heading" variant="rowTitle" style={styles.fill}>
@@ -89,7 +95,7 @@ export function ReportCard({ report }: { report: StoredReport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: 14 },
+  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

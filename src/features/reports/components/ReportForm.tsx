@@ -19,6 +19,7 @@ import { useReportForm } from '../hooks/useReportForm';
 import { CategoryField } from './CategoryField';
 import { LocationFields } from './LocationFields';
 import { PhotoField } from './PhotoField';
+import { PresetField } from './PresetField';
 
 interface ReportFormProps {
   draftKey: string;
@@ -68,6 +69,7 @@ export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): React
             action={{ label: t('reports.form.discardDraft'), onPress: onDiscardDraft }}
           />
         )}
+        <PresetField />
         <CategoryField />
         <LocationFields shouldPrefill={origin === 'empty'} />
         <TextField<ReportDraft>

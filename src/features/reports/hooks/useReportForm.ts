@@ -3,15 +3,21 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getKmRange } from '../../../domain/formInput';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { findReport, type ReportContent, type ReportDraft } from '../../../store/reportsStore';
+import {
+  findReport,
+  type ReportContent,
+  type ReportDraft,
+  type StoredReport,
+} from '../../../store/reportsStore';
 import { createReportFormSchema } from '../utils/reportFormSchema';
 
 const EMPTY_DRAFT: ReportDraft = {
   category: 'hazard',
+  subtype: null,
+  line: null,
   direction: null,
   km: '',
   text: '',
@@ -24,9 +30,18 @@ interface ReportForm {
   origin: 'empty' | 'draft' | 'failed_report';
 }
 
-/** A position alone is not worth keeping: the next report is made somewhere else. */
-function hasContent({ text, photoIds, contactPhone }: ReportDraft): boolean {
-  return text.trim() !== '' || photoIds.length > 0 || contactPhone.trim() !== '';
+function convertToDraft(report: StoredReport): ReportDraft {
+  const { category, subtype, branch, direction, km, text, photoIds, contactPhone } = report;
+  return {
+    category,
+    subtype,
+    line: km === null ? null : { branch },
+    direction,
+    km: km?.toString() ?? '',
+    text,
+    photoIds,
+    contactPhone: contactPhone ?? '',
+  };
 }
 
 /** Starts from the draft or the failed report that `draftKey` names, and stores each change. */
@@ -34,38 +49,34 @@ export function useReportForm(draftKey: string): ReportForm {
   const { t } = useTranslation();
   const { reports } = useAppStore();
   const { saveDraft, discardDraft } = useRuntime().submissions;
-  const segments = useStaticDataQuery().data?.segments ?? [];
+  const network = useRoadNetwork();
 
   function getInitialState(): { origin: ReportForm['origin']; values: ReportDraft } {
     const draft = reports.getState().drafts[draftKey];
     const failedReport = findReport(reports, draftKey);
-    if (!failedReport) {
-      return draft ? { origin: 'draft', values: draft } : { origin: 'empty', values: EMPTY_DRAFT };
+    if (failedReport) {
+      return { origin: 'failed_report', values: draft ?? convertToDraft(failedReport) };
     }
-    const { category, direction, text, photoIds } = failedReport;
-    const km = failedReport.km?.toString() ?? '';
-    const contactPhone = failedReport.contactPhone ?? '';
-    return {
-      origin: 'failed_report',
-      values: draft ?? { category, direction, km, text, photoIds, contactPhone },
-    };
+    return draft ? { origin: 'draft', values: draft } : { origin: 'empty', values: EMPTY_DRAFT };
   }
 
-  const [initialState] = useState(getInitialState);
+  const [{ origin, values: defaultValues }] = useState(getInitialState);
   const form = useForm({
-    defaultValues: initialState.values,
-    resolver: zodResolver(createReportFormSchema(t, getKmRange(segments))),
+    defaultValues,
+    resolver: zodResolver(createReportFormSchema(t, network)),
     mode: 'onTouched',
   });
 
   const values = useWatch({ control: form.control, compute: (draft: ReportDraft) => draft });
+  // The GPS prefill leaves its fields clean, so opening the form does not create a draft.
+  const hasDriverInput = origin !== 'empty' || Object.keys(form.formState.dirtyFields).length > 0;
   useEffect(() => {
-    if (hasContent(values)) {
+    if (hasDriverInput) {
       saveDraft(draftKey, values);
     } else {
       discardDraft(draftKey);
     }
-  }, [saveDraft, discardDraft, draftKey, values]);
+  }, [saveDraft, discardDraft, draftKey, hasDriverInput, values]);
 
-  return { form, origin: initialState.origin };
+  return { form, origin };
 }

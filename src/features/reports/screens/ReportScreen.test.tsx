@@ -2,6 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import {
+  createForkedTestRoadSegments,
+  FORKED_TEST_ROAD,
+  TEST_BRANCH,
+} from '../../../../dev/testing/testRoad';
 
 const TEXT_LABEL = 'What did you see?';
 const KM_LABEL = 'Kilometre (optional)';
@@ -128,6 +133,14 @@ describe('position', () => {
     expect(screen.getByLabelText(KM_LABEL)).toHaveDisplayValue('7');
   });
 
+  it('is not prefilled from an inaccurate fix', async () => {
+    const app = await renderApp({ route: 'Report' });
+
+    await app.emitFix({ km: 12, speedKmh: 0, accuracyM: 3000 });
+
+    expect(screen.getByLabelText(KM_LABEL)).toHaveDisplayValue('');
+  });
+
   it('is taken from the GPS on request', async () => {
     const app = await renderApp({ route: 'Report' });
     await app.enterText(KM_LABEL, '7');
@@ -136,6 +149,43 @@ describe('position', () => {
     await app.press('Use GPS');
 
     expect(screen.getByLabelText(KM_LABEL)).toHaveDisplayValue('12.0');
+  });
+});
+
+describe('on a road with a branch', () => {
+  async function renderFilledForm(): Promise<RenderedApp> {
+    const data = { road: FORKED_TEST_ROAD, segments: createForkedTestRoadSegments() };
+    const app = await renderApp({ route: 'Report', data });
+    await app.enterText(TEXT_LABEL, VALID_TEXT);
+    return app;
+  }
+
+  it('the GPS gives the line', async () => {
+    const app = await renderFilledForm();
+    await app.emitFix({ branch: TEST_BRANCH, km: 7, speedKmh: 0 });
+
+    await app.press('Send report');
+
+    expect(app.server.data.reports).toMatchObject([{ branch: TEST_BRANCH, km: 7 }]);
+  });
+
+  it('a typed km that both lines have needs a choice', async () => {
+    const app = await renderFilledForm();
+    await app.enterText(KM_LABEL, 'km 7');
+
+    await app.press('Send report');
+
+    expect(screen.getByText('This km is on more than one road. Choose yours.')).toBeOnTheScreen();
+  });
+
+  it('My reports names the chosen branch', async () => {
+    const app = await renderFilledForm();
+    await app.enterText(KM_LABEL, '7+500');
+    await app.press(screen.getByRole('radio', { name: /^Harbour branch/ }));
+
+    await app.press('Send report');
+
+    expect(screen.getByText(/^km 7\.5 · Harbour branch/)).toBeOnTheScreen();
   });
 });
 
@@ -191,7 +241,20 @@ describe('draft', () => {
     expect(screen.getByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
   });
 
-  it('is not kept for a position alone', async () => {
+  it('keeps a category, direction and km without a text', async () => {
+    const app = await renderApp({ route: 'Report' });
+    await app.press(screen.getByRole('radio', { name: 'Signage' }));
+    await app.press(screen.getByRole('radio', { name: 'To Eastfield' }));
+    await app.enterText(KM_LABEL, '12');
+
+    await app.restart();
+
+    expect(screen.getByRole('radio', { name: 'Signage' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'To Eastfield' })).toBeChecked();
+    expect(screen.getByLabelText(KM_LABEL)).toHaveDisplayValue('12');
+  });
+
+  it('is not kept for a prefilled position alone', async () => {
     const app = await renderApp({ route: 'Report' });
     await app.emitFix({ km: 12, speedKmh: 0 });
 

@@ -1,9 +1,13 @@
+import { createTestRoadSegments } from '../../../../dev/testing/testRoad';
+import { getRoadNetwork } from '../../../domain/road/network';
 import { createI18n } from '../../../i18n';
 import type { ReportContent, ReportDraft } from '../../../store/reportsStore';
 import { createReportFormSchema } from './reportFormSchema';
 
 const VALID_DRAFT: ReportDraft = {
   category: 'debris',
+  subtype: null,
+  line: null,
   direction: null,
   km: '',
   text: 'A tyre in the lane.',
@@ -15,7 +19,7 @@ async function parseDraft(
   overrides: Partial<ReportDraft>,
 ): Promise<{ content?: ReportContent; messages: string[] }> {
   const { t } = await createI18n('en');
-  const schema = createReportFormSchema(t, { minKm: 0, maxKm: 30 });
+  const schema = createReportFormSchema(t, getRoadNetwork(createTestRoadSegments()));
   const { data, error } = schema.safeParse({ ...VALID_DRAFT, ...overrides });
   return { content: data, messages: error?.issues.map(issue => issue.message) ?? [] };
 }

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import {
   countCodePoints,
   isPhoneNumber,
-  type KmRange,
   normalizePhoneNumber,
   normalizeText,
-  parseKm,
 } from '../../../domain/formInput';
+import { createKmPostIssue, findKmPost } from '../../../domain/kmPostInput';
+import type { RoadNetwork } from '../../../domain/road/network';
 import {
   type ReportContent,
   type ReportDraft,
@@ -19,17 +19,9 @@ import { MAX_TEXT_LENGTH, MIN_TEXT_LENGTH } from '../constants';
 /** Validates the fields as they were typed, and converts them to what is sent. */
 export function createReportFormSchema(
   t: TFunction,
-  kmRange: KmRange,
+  network: RoadNetwork,
 ): z.ZodType<ReportContent, ReportDraft> {
-  return reportDraftSchema.extend({
-    km: z
-      .string()
-      .trim()
-      .refine(
-        input => input === '' || parseKm(input, kmRange) !== null,
-        t('common.errors.km', { min: kmRange.minKm, max: kmRange.maxKm }),
-      )
-      .transform(input => parseKm(input, kmRange)),
+  const fieldsSchema = reportDraftSchema.extend({
     text: z
       .string()
       .overwrite(normalizeText)
@@ -44,7 +36,18 @@ export function createReportFormSchema(
     contactPhone: z
       .string()
       .overwrite(normalizePhoneNumber)
-      .refine(phone => phone === '' || isPhoneNumber(phone), t('common.errors.phone'))
-      .transform(phone => (phone === '' ? null : phone)),
+      .refine(phone => phone === '' || isPhoneNumber(phone), t('common.errors.phone')),
   });
+
+  return fieldsSchema
+    .superRefine((fields, context) => {
+      if (fields.km.trim() !== '' && !findKmPost(network, fields)) {
+        context.addIssue(createKmPostIssue(network, fields, t));
+      }
+    })
+    .transform(({ km, line, contactPhone, ...fields }) => ({
+      ...fields,
+      ...(findKmPost(network, { km, line }) ?? { branch: null, km: null }),
+      contactPhone: contactPhone === '' ? null : contactPhone,
+    }));
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../../hooks/useRuntime';
 import { Button } from '../../../shared/components/Button';
 import { showToast } from '../../../shared/components/Toast';
-import { EMERGENCY_NUMBER } from '../constants';
+import { EMERGENCY_NUMBER } from '../../../shared/constants/emergency';
 
 interface EmergencyCallButtonProps {
   /** Makes it the screen's main action. */

@@ -8,26 +8,26 @@ import { Button } from '../../../shared/components/Button';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import type { RescueDetails } from '../../../store/rescueStore';
+import type { StoredRescue } from '../../../store/rescueStore';
 import { EmergencyCallButton } from './EmergencyCallButton';
-import { PhaseSummary } from './PhaseSummary';
+import { FailureSummary } from './FailureSummary';
 import { PositionCard } from './PositionCard';
 
 interface FailedRescueProps {
-  details: RescueDetails;
+  request: StoredRescue;
   onCorrectPosition: () => void;
   onEdit: () => void;
 }
 
 export function FailedRescue({
-  details,
+  request: { details },
   onCorrectPosition,
   onEdit,
 }: FailedRescueProps): ReactElement {
   const { t } = useTranslation();
   const { submissions } = useRuntime();
-  const gpsPosition = useGpsPosition();
-  // The car may have moved since the attempt, but the driver's own statement outranks the GPS.
+  const gpsPosition = useGpsPosition().current;
+  // The car may have moved since the attempt, but a manual position takes precedence.
   const position =
     details.position.source === 'gps' && gpsPosition ? gpsPosition : details.position;
 
@@ -46,7 +46,7 @@ export function FailedRescue({
   return (
     <Screen title={t('rescue.title')} footer={footer}>
       <ScrollView contentContainerStyle={screenContentStyle}>
-        <PhaseSummary phase="failed" />
+        <FailureSummary />
         <SectionLabel>{t('rescue.position.readOut')}</SectionLabel>
         <PositionCard
           position={position}
@@ -54,7 +54,12 @@ export function FailedRescue({
           onCorrect={onCorrectPosition}
         />
         <View style={styles.actions}>
-          <Button variant="plain" label={t('rescue.edit')} onPress={onEdit} style={styles.action} />
+          <Button
+            variant="plain"
+            label={t('rescue.editing.title')}
+            onPress={onEdit}
+            style={styles.action}
+          />
           <Button
             variant="plain"
             label={t('rescue.discard')}

@@ -3,33 +3,40 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { KmRange } from '../../../domain/formInput';
+import type { KmPost, KmPostFields } from '../../../domain/kmPostInput';
+import { getKmRange } from '../../../domain/kmPosts';
+import { useLineField } from '../../../hooks/usePositionChoices';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
 import { Button } from '../../../shared/components/Button';
+import { RadioField } from '../../../shared/components/RadioField';
 import { TextField } from '../../../shared/components/TextField';
-import { createKmPostFormSchema, type KmPostFormValues } from '../utils/rescueFormSchemas';
+import { createKmPostFormSchema } from '../utils/rescueFormSchemas';
 
-interface KmPostFormProps {
-  kmRange: KmRange;
-  onSubmit: (km: number) => void;
+function LineField(): ReactElement | null {
+  const props = useLineField();
+  return props && <RadioField {...props} />;
 }
 
-export function KmPostForm({ kmRange, onSubmit }: KmPostFormProps): ReactElement {
+export function KmPostForm({ onSubmit }: { onSubmit: (kmPost: KmPost) => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    defaultValues: { km: '' },
-    resolver: zodResolver(createKmPostFormSchema(t, kmRange)),
+  const network = useRoadNetwork();
+  const { minKm, maxKm } = getKmRange(network);
+  const form = useForm<KmPostFields, unknown, KmPost>({
+    defaultValues: { km: '', line: null },
+    resolver: zodResolver(createKmPostFormSchema(t, network)),
   });
-  const submitForm = (): void => void form.handleSubmit(({ km }) => onSubmit(km))();
+  const submitForm = (): void => void form.handleSubmit(onSubmit)();
 
   return (
     <FormProvider {...form}>
-      <TextField<KmPostFormValues>
+      <TextField<KmPostFields>
         name="km"
         label={t('rescue.picker.kmLabel')}
-        placeholder={`${kmRange.minKm}–${kmRange.maxKm}`}
+        placeholder={`${minKm}–${maxKm}`}
         inputMode="decimal"
         onSubmitEditing={submitForm}
       />
+      <LineField />
       <Button label={t('rescue.picker.useKm')} icon="check" onPress={submitForm} />
     </FormProvider>
   );

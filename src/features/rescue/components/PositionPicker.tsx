@@ -2,37 +2,34 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getKmRange } from '../../../domain/formInput';
-import { getDirections, getSegmentsInDrivingOrder } from '../../../domain/roadOrder';
 import {
   getKmPostPosition,
+  getRoadPoint,
   getSectionPosition,
-  type StatedPosition,
-} from '../../../domain/statedPosition';
+  type ReportedPosition,
+} from '../../../domain/reportedPosition';
 import { useGpsPosition } from '../../../hooks/useGpsPosition';
-import { useStaticDataQuery } from '../../../hooks/useRoadData';
-import type { Direction, StaticData } from '../../../shared/api/types';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
+import type { Direction } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
-import { OptionalDirectionControl } from '../../../shared/components/DirectionControls';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { FormScreen } from '../../../shared/components/FormScreen';
-import { ListRow } from '../../../shared/components/ListRow';
-import { RowGroup } from '../../../shared/components/RowGroup';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { EMERGENCY_NUMBER } from '../../../shared/constants/emergency';
 import { colors } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { RescueDetails } from '../../../store/rescueStore';
-import { EMERGENCY_NUMBER } from '../constants';
+import { DirectionField } from './DirectionField';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { KmPostForm } from './KmPostForm';
+import { SectionChoices } from './SectionChoices';
 
 const METHODS = ['kmPost', 'section'] as const;
 
-type SelectPosition = (position: StatedPosition) => void;
+type SelectPosition = (position: ReportedPosition) => void;
 
 function GpsPositionButton({ onSelect }: { onSelect: SelectPosition }): ReactElement | null {
   const { t } = useTranslation();
-  const position = useGpsPosition();
+  const position = useGpsPosition().current;
   if (!position) {
     return null;
   }
@@ -47,32 +44,19 @@ function GpsPositionButton({ onSelect }: { onSelect: SelectPosition }): ReactEle
 }
 
 interface RoadFieldsProps {
-  staticData: StaticData;
   direction: Direction | null;
   onDirectionChange: (direction: Direction | null) => void;
   onSelect: SelectPosition;
 }
 
-function RoadFields({
-  staticData: { road, segments },
-  direction,
-  onDirectionChange,
-  onSelect,
-}: RoadFieldsProps): ReactElement {
+function RoadFields({ direction, onDirectionChange, onSelect }: RoadFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatKmRange } = useFormatter();
+  const network = useRoadNetwork();
   const [method, setMethod] = useState<(typeof METHODS)[number]>('kmPost');
-  const directions = getDirections(segments);
 
   return (
     <>
-      <OptionalDirectionControl
-        directions={directions}
-        destinations={road.destinations}
-
-        value={direction}
-        onChange={onDirectionChange}
-      />
+      <DirectionField position={null} value={direction} onChange={onDirectionChange} />
       <SegmentedControl
         label={t('rescue.picker.method')}
         options={METHODS.map(value => ({ value, label: t(`rescue.picker.${value}`) }))}
@@ -81,20 +65,15 @@ function RoadFields({
       />
       {method === 'kmPost' ? (
         <KmPostForm
-          kmRange={getKmRange(segments)}
-          onSubmit={km => onSelect(getKmPostPosition(segments, km, direction))}
+          onSubmit={kmPost =>
+            onSelect(getKmPostPosition(network, getRoadPoint(network, kmPost, direction)))
+          }
         />
       ) : (
-        <RowGroup>
-          {getSegmentsInDrivingOrder(segments, direction ?? directions[0]).map(segment => (
-            <ListRow
-              key={segment.id}
-              title={`${segment.fromJunction} – ${segment.toJunction}`}
-              subtitle={t('common.km', { km: formatKmRange(segment.startKm, segment.endKm) })}
-              onPress={() => onSelect(getSectionPosition(segments, segment))}
-            />
-          ))}
-        </RowGroup>
+        <SectionChoices
+          direction={direction}
+          onSelect={segment => onSelect(getSectionPosition(network, segment))}
+        />
       )}
     </>
   );
@@ -115,16 +94,15 @@ export function PositionPicker({
   onCancel,
 }: PositionPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { data: staticData } = useStaticDataQuery();
+  const hasRoad = useRoadNetwork().routes.length > 0;
   const [direction, setDirection] = useState(initialDirection);
   const selectPosition: SelectPosition = position => onSelect({ position, direction });
   usePreventRemove(true, onCancel);
 
   return (
     <FormScreen title={t('rescue.picker.title')} footer={<EmergencyCallButton />}>
-      {staticData?.segments.length ? (
+      {hasRoad ? (
         <RoadFields
-          staticData={staticData}
           direction={direction}
           onDirectionChange={setDirection}
           onSelect={selectPosition}

@@ -18,7 +18,7 @@ export function RescueButton({ isCompact, onPress }: RescueButtonProps): ReactEl
   const button = (
     <Touchable onPress={onPress} style={[styles.button, isCompact ? styles.bar : styles.circle]}>
       <Icon name="lifebuoy" size={isCompact ? 32 : 56} color={colors.white} />
-      <Text variant="title" color={colors.white} style={styles.label}>
+      <Text variant="subtitle" color={colors.white} style={styles.label}>
         {t('rescue.title')}
       </Text>
     </Touchable>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   circle: { width: 176, height: 176, borderRadius: radii.round },
   bar: { minHeight: 64, flexDirection: 'row', borderRadius: radii.card },
-  label: { flexShrink: 1, fontSize: 20, lineHeight: 24, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StatedPosition } from '../../../domain/statedPosition';
 import { Button } from '../../../shared/components/Button';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Sheet } from '../../../shared/components/Sheet';
@@ -10,25 +9,29 @@ import { colors } from '../../../shared/constants/theme';
 import type { RescueDetails } from '../../../store/rescueStore';
 import { KIND_ICONS } from '../constants';
 import type { RescueFormValues } from '../utils/rescueFormSchemas';
+import { DirectionField } from './DirectionField';
 import { EmergencyCallButton } from './EmergencyCallButton';
-import { PositionCard } from './PositionCard';
+import { FormPositionCard } from './FormPositionCard';
+import type { RescueFieldsProps } from './RescueFields';
 
-interface RescueConfirmSheetProps {
+interface RescueConfirmSheetProps extends RescueFieldsProps {
   values: RescueFormValues;
-  position: StatedPosition | null;
   onConfirm: (details: RescueDetails) => void;
-  onCorrectPosition: () => void;
   onCancel: () => void;
 }
 
 export function RescueConfirmSheet({
   values,
-  position,
+  location,
+  onEnterPosition,
   onConfirm,
-  onCorrectPosition,
   onCancel,
 }: RescueConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { position, direction } = location;
+  // The question stays once it is answered, so that the buttons below it do not move.
+  const [wasDirectionUnknown] = useState(direction === null);
+
   return (
     <Sheet onClose={onCancel}>
       <Text role="heading" variant="title">
@@ -40,18 +43,17 @@ export function RescueConfirmSheet({
         title={t(`rescue.kind.${values.kind}`)}
         subtitle={t('rescue.confirm.callback', { phone: values.phone })}
       />
-      <PositionCard
-        position={position}
-        direction={values.direction}
-        onCorrect={onCorrectPosition}
-      />
+      <FormPositionCard location={location} onEnter={onEnterPosition} />
+      {wasDirectionUnknown && (
+        <DirectionField position={position} value={direction} onChange={location.selectDirection} />
+      )}
       <Button
         variant="danger"
         label={t('rescue.confirm.send')}
         caption={position ? undefined : t('rescue.errors.position')}
         icon="lifebuoy"
         disabled={!position}
-        onPress={() => position && onConfirm({ ...values, position })}
+        onPress={() => position && onConfirm({ ...values, position, direction })}
       />
       <EmergencyCallButton />
       <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />

@@ -3,59 +3,54 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { StatedPosition } from '../../../domain/statedPosition';
-import { useTracking } from '../../../hooks/useAppStore';
 import { useRescue } from '../../../hooks/useRescue';
-import type { RescueDetails } from '../../../store/rescueStore';
+import type { RescueDetails, StoredRescue } from '../../../store/rescueStore';
+import { useRescueLocation } from '../hooks/useRescueLocation';
 import { createRescueFormSchema, type RescueFormValues } from '../utils/rescueFormSchemas';
+import { EditRescueStep } from './EditRescueStep';
+import { NewRescueStep } from './NewRescueStep';
 import { PositionPicker, type PositionSelection } from './PositionPicker';
-import { RescueFields } from './RescueFields';
 
 interface RescueFormProps {
-  /** The details of a failed request that is being edited. */
-  initialDetails?: RescueDetails;
-  onConfirm: (details: RescueDetails) => void;
-}
-
-function getManualPosition(position: StatedPosition | undefined): StatedPosition | null {
-  return position?.source === 'manual' ? position : null;
+  /** Makes it the form that edits an existing request. */
+  editing?: { request: StoredRescue; onCancel: () => void };
+  onSubmit: (details: RescueDetails) => void;
 }
 
 /** Holds the form's values while the driver moves between its fields and the position picker. */
-export function RescueForm({ initialDetails, onConfirm }: RescueFormProps): ReactElement {
+export function RescueForm({ editing, onSubmit }: RescueFormProps): ReactElement {
   const { t } = useTranslation();
-  const phone = useRescue(state => state.phone);
-  const trackedDirection = useTracking(tracking => tracking.position?.direction ?? null);
-  const [manualPosition, setManualPosition] = useState(getManualPosition(initialDetails?.position));
+  const storedPhone = useRescue(state => state.phone);
+  const location = useRescueLocation(editing?.request);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { kind = 'breakdown', phone = storedPhone } = editing?.request.details ?? {};
   const form = useForm<RescueFormValues>({
-    defaultValues: initialDetails ?? { kind: 'breakdown', phone, direction: trackedDirection },
+    defaultValues: { kind, phone },
     resolver: zodResolver(createRescueFormSchema(t)),
     mode: 'onTouched',
   });
 
   function applySelection({ position, direction }: PositionSelection): void {
-    setManualPosition(getManualPosition(position));
-    form.setValue('direction', direction);
+    location.selectPosition(position);
+    if (direction !== location.direction) {
+      location.selectDirection(direction);
+    }
     setIsPickerOpen(false);
   }
 
   if (isPickerOpen) {
     return (
       <PositionPicker
-        initialDirection={form.getValues('direction')}
+        initialDirection={location.direction}
         onSelect={applySelection}
         onCancel={() => setIsPickerOpen(false)}
       />
     );
   }
+  const stepProps = { location, onEnterPosition: () => setIsPickerOpen(true), onSubmit };
   return (
     <FormProvider {...form}>
-      <RescueFields
-        manualPosition={manualPosition}
-        onCorrectPosition={() => setIsPickerOpen(true)}
-        onConfirm={onConfirm}
-      />
+      {editing ? <EditRescueStep {...stepProps} {...editing} /> : <NewRescueStep {...stepProps} />}
     </FormProvider>
   );
 }

@@ -1,85 +1,55 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { useRuntime } from '../../../hooks/useRuntime';
 import { useStatusFreshness } from '../../../hooks/useStatusFreshness';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
 import { Screen, screenContentStyle } from '../../../shared/components/Screen';
-import { SectionLabel } from '../../../shared/components/SectionLabel';
-import { StatusSteps } from '../../../shared/components/StatusSteps';
-import type { StoredRescue } from '../../../store/rescueStore';
-import { PHASE_APPEARANCES } from '../constants';
-import { useRescuePhase } from '../hooks/useRescuePhase';
+import { isRescueConfirmed, type StoredRescue } from '../../../store/rescueStore';
+import { type RescuePhase, useRescuePhase } from '../hooks/useRescuePhase';
+import { ChangeNotice } from './ChangeNotice';
 import { EmergencyCallButton } from './EmergencyCallButton';
-import { PhaseSummary } from './PhaseSummary';
-import { PositionCard } from './PositionCard';
+import { RequestActions } from './RequestActions';
+import { RequestDetails } from './RequestDetails';
 import { SafetyAdvice } from './SafetyAdvice';
+import { StatusCard } from './StatusCard';
 
-const STEPS = ['sent', 'acknowledged', 'dispatched', 'closed'] as const;
+/** The phases that advise an emergency call, in which the driver reads out the position. */
+const CALL_PHASES: RescuePhase[] = ['overdue', 'unchecked', 'unknown'];
 
 interface RescueProgressProps {
   request: StoredRescue;
-  correctionNotice: ReactNode;
   onCorrectPosition: () => void;
+  onEdit: () => void;
 }
 
-/** A request from its sending to its closure. */
-export function RescueProgress({
-  request,
-  correctionNotice,
-  onCorrectPosition,
-}: RescueProgressProps): ReactElement {
+/** A request that is being sent, or is open on the desk. */
+export function RescueProgress({ request, ...editCallbacks }: RescueProgressProps): ReactElement {
   const { t } = useTranslation();
   const freshness = useStatusFreshness();
-  const { submissions } = useRuntime();
   const phase = useRescuePhase(request);
-  const { color } = PHASE_APPEARANCES[phase];
-  const { position, direction } = request.details;
+  const scrollRef = useRef<ScrollView>(null);
+  const isConfirmed = isRescueConfirmed(request);
+  const canEdit = isConfirmed && !request.hasUnsentCancellation;
+  const isCallAdvised = CALL_PHASES.includes(phase);
 
-  // It comes first when the driver is advised to call, and so has to read it out.
-  const positionSection = (
-    <>
-      <SectionLabel>
-        {phase === 'overdue' ? t('rescue.position.readOut') : t('rescue.position.label')}
-      </SectionLabel>
-      <PositionCard position={position} direction={direction} onCorrect={onCorrectPosition} />
-    </>
-  );
-
-  const footer = (
-    <>
-      {phase === 'closed' && (
-        <Button icon="plus" label={t('rescue.newRequest')} onPress={submissions.dismissRescue} />
-      )}
-      <EmergencyCallButton isUrgent={phase === 'overdue'} />
-    </>
-  );
+  // The cancellation's button is at the bottom, and its notice at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [request.hasUnsentCancellation]);
 
   return (
     <Screen
       title={t('rescue.title')}
-      status={phase === 'sending' ? undefined : freshness}
-      footer={footer}
+      status={isConfirmed ? freshness : undefined}
+      footer={<EmergencyCallButton isUrgent={phase === 'overdue'} />}
     >
-      <ScrollView contentContainerStyle={screenContentStyle}>
-        <PhaseSummary phase={phase} />
-        <Card>
-          {phase === 'sending' ? (
-            <ActivityIndicator size="large" color={color} aria-label={t('common.loading')} />
-          ) : (
-            <StatusSteps
-              labels={STEPS.map(step => t(`rescue.steps.${step}`))}
-              currentIndex={STEPS.findIndex(step => step === request.status)}
-              color={color}
-            />
-          )}
-        </Card>
-        {phase !== 'sending' && phase !== 'closed' && correctionNotice}
-        {phase === 'overdue' && positionSection}
-        {phase !== 'closed' && <SafetyAdvice />}
-        {phase !== 'closed' && phase !== 'overdue' && positionSection}
+      <ScrollView ref={scrollRef} contentContainerStyle={screenContentStyle}>
+        {isConfirmed && <ChangeNotice request={request} />}
+        <StatusCard request={request} phase={phase} />
+        {!isCallAdvised && <SafetyAdvice />}
+        <RequestDetails details={request.details} {...(canEdit && editCallbacks)} />
+        {canEdit && <RequestActions onEdit={editCallbacks.onEdit} />}
+        {isCallAdvised && <SafetyAdvice />}
       </ScrollView>
     </Screen>
   );

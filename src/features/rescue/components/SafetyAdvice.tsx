@@ -12,9 +12,12 @@ export function SafetyAdvice(): ReactElement {
     <>
       <SectionLabel>{t('rescue.wait.title')}</SectionLabel>
       <RowGroup>
-        <ListRow icon="hazard-lights" iconColor={colors.warning} title={t('rescue.wait.lights')} />
-        <ListRow icon="account-hard-hat" iconColor={colors.warning} title={t('rescue.wait.vest')} />
-        <ListRow icon="walk" iconColor={colors.warning} title={t('rescue.wait.barrier')} />
+        <ListRow
+          icon="hazard-lights"
+          iconColor={colors.warning}
+          title={t('rescue.wait.beVisible')}
+          subtitle={t('rescue.wait.barrier')}
+        />
       </RowGroup>
     </>
   );

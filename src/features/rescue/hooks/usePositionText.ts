@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { findSegmentAt, getDirections } from '../../../domain/roadOrder';
-import type { StatedPosition } from '../../../domain/statedPosition';
+import {
+  getRoadPoint,
+  isExactPosition,
+  type ReportedPosition,
+} from '../../../domain/reportedPosition';
+import { findSegmentAt } from '../../../domain/road/offsets';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
+import { useRoadLabels } from '../../../hooks/useRoadLabels';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
 import type { Direction } from '../../../shared/api/types';
 import { METRES_PER_KM } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 
 /** About one metre. */
 const COORDINATE_FRACTION_DIGITS = 5;
-/** With a worse accuracy, the km is called approximate. */
-const MAX_EXACT_KM_ACCURACY_M = 100;
 
 interface PositionText {
   title: string;
@@ -19,39 +23,36 @@ interface PositionText {
 
 /** Formats a position so that it can be read out over the phone. */
 export function usePositionText(
-  { lat, lng, km, accuracyM }: StatedPosition,
+  position: ReportedPosition,
   direction: Direction | null,
 ): PositionText {
   const { t } = useTranslation();
   const { formatDistance, formatKm } = useFormatter();
-  const { data: staticData } = useStaticDataQuery();
+  const { formatDirection } = useRoadLabels();
+  const road = useStaticDataQuery().data?.road;
+  const network = useRoadNetwork();
+  const { lat, lng, branch, km, accuracyM } = position;
 
   const coordinates = t('rescue.position.coordinates', {
     latitude: lat.toFixed(COORDINATE_FRACTION_DIGITS),
     longitude: lng.toFixed(COORDINATE_FRACTION_DIGITS),
     accuracy: accuracyM < METRES_PER_KM ? `${Math.ceil(accuracyM)} m` : formatDistance(accuracyM),
   });
-  if (km === null || !staticData) {
+  if (km === null || !road) {
     return { title: t('rescue.position.gpsOnly'), lines: [coordinates] };
   }
 
-  const { road, segments } = staticData;
-  const titleKey = accuracyM > MAX_EXACT_KM_ACCURACY_M ? 'nearKm' : 'atKm';
+  const titleKey = isExactPosition(position) ? 'atKm' : 'nearKm';
   const title = t(`rescue.position.${titleKey}`, { road: road.name, km: formatKm(km) });
-  const segment = findSegmentAt(segments, {
-    km,
-    direction: direction ?? getDirections(segments)[0],
-  });
-  if (!segment) {
-    return { title, lines: [coordinates] };
+  const lines = branch ? [t('position.branch', { branch })] : [];
+  const segment = findSegmentAt(network, getRoadPoint(network, { branch, km }, direction));
+  if (segment) {
+    const junctions = { from: segment.fromJunction, to: segment.toJunction };
+    lines.push(
+      direction
+        ? t('position.directionBetween', { ...junctions, direction: formatDirection(segment) })
+        : t('position.between', junctions),
+    );
   }
-
-  const junctions = { from: segment.fromJunction, to: segment.toJunction };
-  const section = direction
-    ? t('rescue.position.towardsBetween', {
-        ...junctions,
-        destination: road.destinations[direction],
-      })
-    : t('rescue.position.between', junctions);
-  return { title, lines: [section, coordinates] };
+  return { title, lines: [...lines, coordinates] };
 }

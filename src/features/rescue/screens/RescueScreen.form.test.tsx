@@ -139,14 +139,14 @@ describe('GPS position', () => {
     expect(screen.getByText(/· km 12\.1$/)).toBeOnTheScreen();
   });
 
-  it('is used for 15 s and no longer', async () => {
+  it('is current for 15 s and no longer', async () => {
     const app = await renderFormAtKm(12);
 
     await app.advanceTime(15 * SECOND_MS);
     expect(screen.getByText(/· km 12\.0$/)).toBeOnTheScreen();
     await app.advanceTime(SECOND_MS);
 
-    expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+    expect(screen.getByText(/^No GPS signal. Last position/)).toBeOnTheScreen();
   });
 
   it("is used although the phone's clock is an hour ahead of the satellites", async () => {

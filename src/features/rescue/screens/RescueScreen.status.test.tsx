@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { sendRescue } from '../../../../dev/testing/submissionActions';
-import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
 
 const CALL_BUTTON = { name: 'Call emergency number' };
 
@@ -66,6 +66,19 @@ it('advises calling 112 after 2 min without acknowledgement', async () => {
   expect(screen.getByText(/Call 112 now/)).toBeOnTheScreen();
 });
 
+it.each<[string, (app: RenderedApp) => unknown]>([
+  ['offline', app => app.setOnline(false)],
+  ['while the server does not answer', app => app.server.setFault({ type: 'no_answer' })],
+])('%s, does not claim that the operator has not seen the request', async (_name, disconnect) => {
+  const app = await renderApp({ route: 'Rescue' });
+  await sendRescue(app);
+  await disconnect(app);
+
+  await app.restart({ afterMs: 3 * MINUTE_MS });
+
+  expect(screen.getByText(/we cannot check its status now/)).toBeOnTheScreen();
+});
+
 it('does not advise calling 112 for an acknowledged request', async () => {
   const app = await renderApp({ route: 'Rescue' });
   const id = await sendRescue(app);
@@ -100,7 +113,9 @@ it('replaces the commute on a short Home while the request is open', async () =>
 it("gives the coordinates in the driver's language", async () => {
   const app = await renderApp({ route: 'Rescue', settings: { language: 'it' } });
 
-  await sendRescue(app, { position: { source: 'gps', lat: 45, lng: 9.5, accuracyM: 8, km: null } });
+  await sendRescue(app, {
+    position: { source: 'gps', lat: 45, lng: 9.5, accuracyM: 8, branch: null, km: null },
+  });
 
   expect(screen.getByText('45.00000, 9.50000 · entro 8 m')).toBeOnTheScreen();
 });
@@ -136,8 +151,6 @@ describe('after a failure', () => {
     await app.emitFix({ km: 18, speedKmh: 0 });
     await app.press('Edit request');
     await app.press(screen.getByRole('radio', { name: 'Accident' }));
-    await app.press('Request rescue');
-    await app.finishAnimations();
 
     await app.press('Send request');
 
@@ -153,23 +166,27 @@ describe('after a failure', () => {
   });
 });
 
-describe('correction of a sent request', () => {
-  it('reaches the desk at once', async () => {
-    const app = await renderApp({ route: 'Rescue' });
+describe('a request that the desk never closed', () => {
+  async function renderThreeDaysLater(): Promise<RenderedApp> {
+    const app = await renderApp();
     const id = await sendRescue(app);
+    await app.perform(() => app.server.setRescueStatus(id, 'dispatched'));
+    await app.restart({ afterMs: 3 * DAY_MS });
+    return app;
+  }
 
-    await correctKm(app, '21');
+  it('leaves Home', async () => {
+    await renderThreeDaysLater();
 
-    expect(app.server.data.rescues).toMatchObject([{ id, km: 21 }]);
+    expect(screen.queryByText('Help is on the way')).not.toBeOnTheScreen();
   });
 
-  it('says so when it fails', async () => {
-    const app = await renderApp({ route: 'Rescue' });
-    await sendRescue(app);
-    await app.setOnline(false);
+  it('is shown with its date above a new form', async () => {
+    const app = await renderThreeDaysLater();
 
-    await correctKm(app, '21');
+    await app.press('SOS: request rescue');
 
-    expect(screen.getByText('The operator may not have your correction.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Request 1, sent on 12 May at 08:00/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Request rescue' })).toBeOnTheScreen();
   });
 });

@@ -12,5 +12,5 @@ export function RescueScreen(): ReactElement {
   if (request && !request.isDismissed) {
     return <ActiveRescue request={request} />;
   }
-  return <RescueForm onConfirm={details => void submissions.sendRescue(details)} />;
+  return <RescueForm onSubmit={details => void submissions.sendRescue(details)} />;
 }

@@ -1,25 +1,25 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { isPhoneNumber, normalizePhoneNumber } from '../../../domain/formInput';
 import {
-  isPhoneNumber,
-  type KmRange,
-  normalizePhoneNumber,
-  parseKm,
-} from '../../../domain/formInput';
-import { type RescueDetails, rescueDetailsSchema } from '../../../store/rescueStore';
+  createKmPostIssue,
+  findKmPost,
+  type KmPost,
+  type KmPostFields,
+  kmPostFieldsSchema,
+} from '../../../domain/kmPostInput';
+import type { RoadNetwork } from '../../../domain/road/network';
+import { RESCUE_KINDS, type RescueDetails } from '../../../store/rescueStore';
 
-/** The position is not a field, because it follows the GPS until the request is sent. */
-export type RescueFormValues = Omit<RescueDetails, 'position'>;
-
-export interface KmPostFormValues {
-  km: string;
-}
+/** The position and direction are not fields, because they follow the GPS. */
+export type RescueFormValues = Pick<RescueDetails, 'kind' | 'phone'>;
 
 export function createRescueFormSchema(
   t: TFunction,
 ): z.ZodType<RescueFormValues, RescueFormValues> {
-  return rescueDetailsSchema.omit({ position: true }).extend({
+  return z.object({
+    kind: z.enum(RESCUE_KINDS),
     phone: z
       .string()
       .overwrite(normalizePhoneNumber)
@@ -30,12 +30,14 @@ export function createRescueFormSchema(
 
 export function createKmPostFormSchema(
   t: TFunction,
-  kmRange: KmRange,
-): z.ZodType<{ km: number }, KmPostFormValues> {
-  return z.object({
-    km: z
-      .string()
-      .transform(input => parseKm(input, kmRange))
-      .pipe(z.number(t('common.errors.km', { min: kmRange.minKm, max: kmRange.maxKm }))),
+  network: RoadNetwork,
+): z.ZodType<KmPost, KmPostFields> {
+  return kmPostFieldsSchema.transform((fields, context) => {
+    const kmPost = findKmPost(network, fields);
+    if (!kmPost) {
+      context.addIssue(createKmPostIssue(network, fields, t));
+      return z.NEVER;
+    }
+    return kmPost;
   });
 }

@@ -1,27 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { EMERGENCY_NUMBER, MIN_TALL_WINDOW_HEIGHT_DP, PHASE_APPEARANCES } from '../constants';
-import type { RescuePhase } from '../hooks/useRescuePhase';
+import { MIN_TALL_WINDOW_HEIGHT_DP, PHASE_APPEARANCES } from '../constants';
+import { useAnnouncedPhaseText } from '../hooks/useAnnouncedPhaseText';
 
-/** Says where the request stands. It is compact on a short screen, to keep the position in view. */
-export function PhaseSummary({ phase }: { phase: RescuePhase }): ReactElement {
-  const { t } = useTranslation();
+/** It is compact on a short screen, to keep the position in view. */
+export function FailureSummary(): ReactElement {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_DP;
-  const { icon, color } = PHASE_APPEARANCES[phase];
-  const title = t(`rescue.status.${phase}.title`);
-  const message = t(`rescue.status.${phase}.message`, { number: EMERGENCY_NUMBER });
+  const { icon, color } = PHASE_APPEARANCES.failed;
+  const { title, message } = useAnnouncedPhaseText('failed');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
-
-  if (isTall || phase === 'closed') {
+  if (isTall) {
     return (
       <View style={styles.centered}>
         <EmptyState icon={icon} color={color} title={title} message={message} />

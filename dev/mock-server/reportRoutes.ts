@@ -1,0 +1,88 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+
+import { countCodePoints, normalizeText } from '../../src/domain/formInput';
+import {
+  MAX_PHOTO_COUNT,
+  MAX_TEXT_LENGTH,
+  MIN_TEXT_LENGTH,
+} from '../../src/features/reports/constants';
+import { reportCategoryValues } from '../../src/shared/api/schema';
+import type { Report } from '../../src/shared/api/types';
+import { REPORT_SUBTYPES } from '../../src/store/reportsStore';
+import type { MockData } from './mockData';
+import {
+  changeStatus,
+  getStatusUpdate,
+  phoneSchema,
+  requireDeviceId,
+  sendValidationError,
+  submissionShape,
+} from './submissions';
+
+const reportRequestSchema = z.object({
+  ...submissionShape,
+  category: z.enum(reportCategoryValues),
+  subtype: z.enum(REPORT_SUBTYPES).nullable().default(null),
+  text: z
+    .string()
+    .overwrite(normalizeText)
+    .refine(
+      text => countCodePoints(text) >= MIN_TEXT_LENGTH && countCodePoints(text) <= MAX_TEXT_LENGTH,
+    ),
+  contactPhone: phoneSchema.nullable().default(null),
+  createdAt: z.iso.datetime({ offset: true }).optional(),
+  sentAt: z.iso.datetime({ offset: true }).optional(),
+  photos: z.array(z.instanceof(Blob)).max(MAX_PHOTO_COUNT),
+});
+
+function createReport(request: z.infer<typeof reportRequestSchema>, number: number): Report {
+  const now = new Date().toISOString();
+  const { photos, createdAt = now, sentAt = now, ...fields } = request;
+  const ageMs = Math.max(0, Date.parse(sentAt) - Date.parse(createdAt));
+  return {
+    ...fields,
+    number,
+    photoUrls: photos.map((_photo, index) => `/reports/${fields.id}/photos/${index}`),
+    createdAt: new Date(Date.now() - ageMs).toISOString(),
+    status: 'pending',
+    statusUpdatedAt: now,
+  };
+}
+
+export function createReportRoutes(data: MockData): Hono {
+  const routes = new Hono();
+
+  routes.post('/reports', requireDeviceId, async context => {
+    const form = await context.req.formData();
+    const request = reportRequestSchema.safeParse({
+      ...Object.fromEntries(form),
+      photos: form.getAll('photos'),
+    });
+    if (!request.success) {
+      return sendValidationError(context, request.error);
+    }
+    const storedReport = data.reports.find(({ id }) => id === request.data.id);
+    if (storedReport) {
+      return context.json(storedReport, 200);
+    }
+    const report = createReport(request.data, data.reports.length + 1);
+    data.reports.push(report);
+    return context.json(report, 201);
+  });
+
+  routes.post('/reports/:id/withdraw', requireDeviceId, context => {
+    const report = data.reports.find(({ id }) => id === context.req.param('id'));
+    if (!report) {
+      return context.notFound();
+    }
+    if (report.status === 'pending') {
+      changeStatus(report, 'withdrawn');
+    }
+    return report.status === 'withdrawn'
+      ? context.json(report, 200)
+      : context.json(getStatusUpdate(report), 409);
+  });
+
+  return routes;
+}

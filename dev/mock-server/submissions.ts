@@ -1,0 +1,46 @@
+/** What the report and rescue routes share. */
+import type { Context } from 'hono';
+import { createMiddleware } from 'hono/factory';
+import { z } from 'zod';
+
+import { isPhoneNumber, normalizePhoneNumber } from '../../src/domain/formInput';
+import { directionValues } from '../../src/shared/api/schema';
+import type { Report, Rescue } from '../../src/shared/api/types';
+
+const MAX_KM = 2000;
+
+export const phoneSchema = z.string().overwrite(normalizePhoneNumber).refine(isPhoneNumber);
+
+export const submissionShape = {
+  id: z.uuid(),
+  branch: z.string().nullable().default(null),
+  direction: z.enum(directionValues).nullable().default(null),
+  km: z.coerce.number().min(0).max(MAX_KM).nullable().default(null),
+};
+
+export const requireDeviceId = createMiddleware(async (context, next) =>
+  z.uuid().safeParse(context.req.header('X-Device-Id')).success
+    ? next()
+    : context.json({ detail: 'The X-Device-Id header must be a UUID.' }, 401),
+);
+
+export function sendValidationError(context: Context, error: z.ZodError): Response {
+  return context.json({ detail: 'Invalid input.', fields: z.flattenError(error).fieldErrors }, 400);
+}
+
+export function getStatusUpdate<Record extends Report | Rescue>(
+  record: Record,
+): Pick<Record, 'id' | 'number' | 'status' | 'statusUpdatedAt'> {
+  const { id, number, status, statusUpdatedAt } = record;
+  return { id, number, status, statusUpdatedAt };
+}
+
+/** `statusUpdatedAt` always increases, even while a test's clock stands still. */
+export function changeStatus<Record extends Report | Rescue>(
+  record: Record,
+  status: Record['status'],
+): void {
+  const updatedAtMs = Math.max(Date.now(), Date.parse(record.statusUpdatedAt) + 1);
+  record.status = status;
+  record.statusUpdatedAt = new Date(updatedAtMs).toISOString();
+}

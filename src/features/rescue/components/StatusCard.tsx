@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../shared/components/Card';
+import { IconCircle } from '../../../shared/components/IconCircle';
+import { StatusSteps } from '../../../shared/components/StatusSteps';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { isRescueConfirmed, type StoredRescue } from '../../../store/rescueStore';
+import { PHASE_APPEARANCES } from '../constants';
+import { useAnnouncedPhaseText } from '../hooks/useAnnouncedPhaseText';
+import type { RescuePhase } from '../hooks/useRescuePhase';
+import { useRescueReference } from '../hooks/useRescueReference';
+
+const STEPS = ['sent', 'acknowledged', 'dispatched', 'closed'] as const;
+
+interface StatusCardProps {
+  request: StoredRescue;
+  phase: RescuePhase;
+}
+
+export function StatusCard({ request, phase }: StatusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, message } = useAnnouncedPhaseText(phase);
+  const reference = useRescueReference(request);
+  const { icon, color } = PHASE_APPEARANCES[phase];
+  const stepIndex = STEPS.findIndex(step => step === request.status);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconCircle name={icon} color={color} size={56} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="subtitle">
+            {title}
+          </Text>
+          {isRescueConfirmed(request) && (
+            <Text variant="caption" color={colors.textSecondary}>
+              {reference}
+            </Text>
+          )}
+        </View>
+        {phase === 'sending' && (
+          <ActivityIndicator color={color} aria-label={t('common.loading')} />
+        )}
+      </View>
+      <Text variant="note" color={colors.textSecondary}>
+        {message}
+      </Text>
+      {stepIndex >= 0 && (
+        <StatusSteps
+          labels={STEPS.map(step => t(`rescue.steps.${step}`))}
+          currentIndex={stepIndex}
+          color={color}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});
