@@ -46,12 +46,12 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Un
 export function createFakeSocketServices(network: FakeNetwork): FakeSocketServices {
   const statusListeners = new Set<StatusListener>();
   const roadListeners = new Set<RoadListener>();
-  let referenceCount = 0;
+  const references = new Set<symbol>();
   let isReachable = true;
   let isConnected = false;
 
   function updateConnection(): void {
-    const shouldBeConnected = referenceCount > 0 && isReachable && network.isConnected();
+    const shouldBeConnected = references.size > 0 && isReachable && network.isConnected();
     if (shouldBeConnected !== isConnected) {
       isConnected = shouldBeConnected;
       [...statusListeners, ...roadListeners].forEach(listener =>
@@ -61,11 +61,12 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
   }
 
   function retainConnection(): Unsubscribe {
-    referenceCount += 1;
+    const reference = Symbol();
+    references.add(reference);
     // A real socket connects asynchronously.
     queueMicrotask(updateConnection);
     return () => {
-      referenceCount -= 1;
+      references.delete(reference);
       updateConnection();
     };
   }

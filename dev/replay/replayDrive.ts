@@ -2,7 +2,7 @@ import FakeTimers from '@sinonjs/fake-timers';
 
 import type { FiredAlert } from '../../src/domain/alerts/types';
 import type { RoadPosition } from '../../src/domain/road/position';
-import { startDriving } from '../../src/runtime/driving/startDriving';
+import { startAlertEngine } from '../../src/runtime/driving/alertEngine';
 import type { Direction } from '../../src/shared/api/types';
 import type { Fix } from '../../src/shared/types/geo';
 import { createAppStore } from '../../src/store/appStore';
@@ -34,7 +34,7 @@ export async function replayDrive(road: ReplayRoad, fixes: Fix[]): Promise<Repla
   const events: ReplayEvent[] = [];
 
   function recordAlert(alert: FiredAlert): void {
-    if (alert.type !== 'hazard') {
+    if (alert.type === 'checkpoint' || alert.type === 'overspeed') {
       events.push({
         type: ALERT_EVENT_TYPES[alert.type],
         timestampMs: Date.now(),
@@ -65,7 +65,11 @@ export async function replayDrive(road: ReplayRoad, fixes: Fix[]): Promise<Repla
     now: fixes[0]?.timestampMs,
     toFake: ['Date', 'setTimeout', 'clearTimeout'],
   });
-  const driving = startDriving({ services, store }, recordAlert);
+  const engine = startAlertEngine(store, {
+    deliverAlert: recordAlert,
+    closeAlert: () => undefined,
+    closeAlertsExcept: () => undefined,
+  });
   try {
     for (const fix of fixes) {
       if (fix.timestampMs > clock.now) {
@@ -73,7 +77,7 @@ export async function replayDrive(road: ReplayRoad, fixes: Fix[]): Promise<Repla
         await clock.tickAsync(fix.timestampMs - clock.now - 1);
         clock.setSystemTime(fix.timestampMs);
       }
-      services.location.emitFix(fix);
+      engine.handleFix(fix);
       if (store.tracking.getState().lastFix === fix) {
         // Follows a recording whose clock was set back, once tracking has accepted the new clock.
         clock.setSystemTime(fix.timestampMs);
@@ -81,7 +85,7 @@ export async function replayDrive(road: ReplayRoad, fixes: Fix[]): Promise<Repla
     }
     return events;
   } finally {
-    driving.stop();
+    engine.stop();
     clock.uninstall();
   }
 }

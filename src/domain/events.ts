@@ -1,29 +1,42 @@
 import type { EventType, TrafficEvent } from '../shared/api/types';
+import { type EventKind, getEventKind } from '../shared/utils/eventKind';
 import { findOffsetRange } from './road/offsets';
 import type { ItemAhead, RoadPosition } from './road/position';
 
 const URGENT_EVENT_DISTANCE_M = 2_000;
 
-/** Most serious first. */
-const EVENT_TYPES_BY_SEVERITY: EventType[] = [
-  'closure',
-  'accident',
-  'queue',
-  'roadwork',
-  'weather',
-  'other',
-];
+const SEVERITIES: Record<EventKind, number> = {
+  wrong_way_driver: 15,
+  closure: 14,
+  accident: 13,
+  person_or_animal: 12,
+  obstacle: 11,
+  stopped_vehicle: 10,
+  queue: 9,
+  flooding: 8,
+  ice: 7,
+  lane_closure: 6,
+  fog: 5,
+  exit_closure: 4,
+  entry_closure: 3,
+  roadwork: 2,
+  weather: 1,
+  other: 0,
+};
 
-export function isHazard(event: TrafficEvent): boolean {
-  return event.type === 'accident' || event.type === 'queue' || event.type === 'closure';
+/** Greater is more serious. A subtype never makes an event less serious than it is without one. */
+export function getSeverity(event: TrafficEvent): number {
+  const kindWithoutSubtype = getEventKind({ ...event, subtype: null });
+  return Math.max(SEVERITIES[getEventKind(event)], SEVERITIES[kindWithoutSubtype]);
 }
 
 export function hasEnded(event: TrafficEvent, nowMs: number): boolean {
   return event.endsAt !== null && Date.parse(event.endsAt) <= nowMs;
 }
 
+/** Most serious first. */
 export function compareBySeverity(first: TrafficEvent, second: TrafficEvent): number {
-  return EVENT_TYPES_BY_SEVERITY.indexOf(first.type) - EVENT_TYPES_BY_SEVERITY.indexOf(second.type);
+  return getSeverity(second) - getSeverity(first);
 }
 
 /** The most serious type among `events`, with its count. */
@@ -67,8 +80,7 @@ export function findDrivingEvent(
     return nearest;
   }
   const urgent = eventsAhead.find(
-    ({ item, distanceM }) =>
-      isHazard(item) && distanceM > 0 && distanceM <= URGENT_EVENT_DISTANCE_M,
+    ({ item, distanceM }) => item.isHazard && distanceM > 0 && distanceM <= URGENT_EVENT_DISTANCE_M,
   );
   return urgent ?? nearest;
 }

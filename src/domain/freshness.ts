@@ -5,7 +5,7 @@ import { hasFeedStopped } from './travelTimes';
 
 /** Longer than the slowest polling interval plus a request's timeout. */
 export const MAX_LIVE_AGE_MS = 4 * MINUTE_MS;
-const MAX_DATA_AGE_MS = 30 * MINUTE_MS;
+export const MAX_DATA_AGE_MS = 30 * MINUTE_MS;
 
 const EVENTS_FEED_SECTION = 'events';
 /** Travel times and the queues among the events are derived from these. */

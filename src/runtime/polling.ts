@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 import type { Unsubscribe } from '../shared/services';
 import type { AppStore } from '../store/appStore';
 import { refreshQuery } from '../store/queries';
+import { isLocatedOnRoad } from '../store/trackingStore';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 
 const FOREGROUND_INTERVAL_MS = 60 * SECOND_MS;
@@ -17,7 +18,7 @@ function getPollingIntervalMs(store: AppStore): number | null {
   if (isForeground) {
     return isDrivingDisplayOpen ? DRIVING_INTERVAL_MS : FOREGROUND_INTERVAL_MS;
   }
-  if (!store.tracking.getState().position) {
+  if (!isLocatedOnRoad(store.tracking.getState())) {
     return null;
   }
   return isPushConnected ? PUSHED_BACKGROUND_INTERVAL_MS : DRIVING_INTERVAL_MS;
@@ -106,7 +107,7 @@ export function startPolling({ store }: RuntimeContext): Unsubscribe {
       }
     }),
     store.tracking.subscribe((tracking, previous) => {
-      const hasEnteredRoad = tracking.position !== null && previous.position === null;
+      const hasEnteredRoad = isLocatedOnRoad(tracking) && !isLocatedOnRoad(previous);
       if (hasEnteredRoad && !store.session.getState().isForeground) {
         void pollRoadData();
       }

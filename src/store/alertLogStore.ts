@@ -6,11 +6,24 @@ import {
   type PersistenceServices,
 } from './persistedStore';
 
-const alertLogSchema = z.object({
-  entries: z.array(z.object({ checkpointId: z.string(), firedAt: z.iso.datetime() })).catch([]),
+const hazardPassSchema = z.object({
+  id: z.string(),
+  keys: z.array(z.string()),
+  severity: z.number(),
+  direction: z.enum(['E', 'W']),
+  endM: z.number(),
+  firedAtOffsetM: z.number(),
+  initialDistanceM: z.number(),
+  renewedAtMs: z.number(),
+  isClosed: z.boolean(),
 });
 
-/** The recent checkpoint alerts, kept so that a restart does not repeat them. */
+const alertLogSchema = z.object({
+  entries: z.array(z.object({ checkpointId: z.string(), firedAt: z.iso.datetime() })).catch([]),
+  hazardPasses: z.array(hazardPassSchema).catch([]),
+});
+
+/** The recent alerts, kept so that a restart does not repeat them. */
 export type AlertLogState = z.infer<typeof alertLogSchema>;
 
 export function createAlertLogStore(

@@ -25,3 +25,8 @@ export function createTrackingStore(): StoreApi<TrackingState> {
     averageSpeedZone: null,
   }));
 }
+
+/** On the road, at a position that is known well enough for alerts. */
+export function isLocatedOnRoad({ position, signal }: TrackingState): boolean {
+  return position !== null && signal !== 'lost';
+}

@@ -1,5 +1,8 @@
 import type { NotificationChannel, Tone } from '../../shared/services';
 
+const COLLAPSE_SPEED_KMH = 20;
+const EXPANSION_SPEED_KMH = 25;
+
 interface DeliveryConditions {
   isForeground: boolean;
   isCallActive: boolean;
@@ -33,4 +36,9 @@ export function getDeliveryPlan(tone: Tone, conditions: DeliveryConditions): Del
     fallbackChannel: soundOn ? tone : null,
     shouldSpeak: soundOn && spokenAlerts,
   };
+}
+
+/** Between the two speeds a card stays as it is, so that it does not flicker in slow traffic. */
+export function shouldCollapseCard(speedKmh: number, isCollapsed: boolean): boolean {
+  return Math.round(speedKmh) < (isCollapsed ? EXPANSION_SPEED_KMH : COLLAPSE_SPEED_KMH);
 }

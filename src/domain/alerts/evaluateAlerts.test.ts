@@ -60,11 +60,13 @@ function collectAlerts(
   checkpoints: Checkpoint[],
   events: TrafficEvent[],
 ): FiredAlert[] {
-  const datedEvents = events.map(event => ({ event, receivedAtMs: 0 }));
   const roadData = indexRoadData({
     segments: TEST_SEGMENTS,
     checkpoints,
-    events: datedEvents,
+    events: events.map(event => ({ event, receivedAtMs: 0 })),
+    travelTimes: [],
+    commuteJunctions: null,
+    nowMs: 0,
   });
   let tracker = INITIAL_TRACKER;
   let ruleState = INITIAL_RULE_STATE;
@@ -103,8 +105,8 @@ it("alerts once and in time for each checkpoint of the driver's direction, and f
         createCheckpoint({ direction: 'W', km }),
       ]);
 
-      const alerts = collectAlerts(fixes, checkpoints, []).filter(
-        ({ type }) => type === 'checkpoint',
+      const alerts = collectAlerts(fixes, checkpoints, []).flatMap(alert =>
+        alert.type === 'checkpoint' ? [alert] : [],
       );
 
       expect(alerts).toMatchObject(kms.map(km => ({ checkpoint: { direction, km } })));

@@ -11,7 +11,7 @@ import {
   evaluateCheckpoints,
   getVisibleCheckpointAlert,
 } from './checkpointAlerts';
-import { evaluateHazards, getOpenHazardAlerts, type HazardPass } from './hazardAlerts';
+import { evaluateHazards, type HazardPass } from './hazardAlerts';
 import type { RoadData } from './roadData';
 import type { AlertSettings, CheckpointAlert, FiredAlert, HazardAlert } from './types';
 
@@ -45,15 +45,19 @@ export interface AlertEvaluation {
   /** In delivery order: checkpoints before hazards. */
   firedAlerts: FiredAlert[];
   checkpointAlert: CheckpointAlert | null;
-  /** Nearest first. */
+  /** Most urgent first. */
   hazardAlerts: HazardAlert[];
   zone: AverageSpeedZone | null;
 }
 
 export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): AlertEvaluation {
   const { vehicle, roadData, settings, alertLog, nowMs } = input;
-  const hazardInput = { vehicle, hazards: roadData.hazards, settings, nowMs };
-  const hazards = evaluateHazards(ruleState.hazardPasses, hazardInput);
+  const hazards = evaluateHazards(ruleState.hazardPasses, {
+    vehicle,
+    hazards: roadData.hazards,
+    settings,
+    nowMs,
+  });
   if (!vehicle) {
     return {
       ruleState: { ...INITIAL_RULE_STATE, hazardPasses: hazards.passes },
@@ -73,11 +77,16 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
     nowMs,
   };
   const checkpoints = evaluateCheckpoints(ruleState.checkpointPasses, checkpointInput);
-  const { timer, zone } = evaluateZone(ruleState.zoneTimer, {
+  const { timer, zone, isWarningDue } = evaluateZone(ruleState.zoneTimer, {
     vehicle,
     zones: roadData.zones,
     nowMs,
   });
+  const firedAlerts = [...checkpoints.firedAlerts];
+  if (zone && isWarningDue) {
+    firedAlerts.push({ type: 'average', zone });
+  }
+  hazards.firedAlerts.forEach(alert => firedAlerts.push({ type: 'hazard', ...alert }));
   return {
     ruleState: {
       checkpointPasses: checkpoints.passes,
@@ -85,9 +94,9 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
       zoneTimer: timer,
     },
     alertLog: checkpoints.alertLog,
-    firedAlerts: [...checkpoints.firedAlerts, ...hazards.firedAlerts],
+    firedAlerts,
     checkpointAlert: getVisibleCheckpointAlert(checkpoints.passes),
-    hazardAlerts: getOpenHazardAlerts(hazards.passes, hazardInput),
+    hazardAlerts: hazards.openAlerts,
     zone,
   };
 }
@@ -99,9 +108,9 @@ export function dismissCheckpoint(ruleState: AlertRuleState, checkpointId: strin
   return { ...ruleState, checkpointPasses };
 }
 
-export function dismissHazard(ruleState: AlertRuleState, eventId: string): AlertRuleState {
+export function dismissHazard(ruleState: AlertRuleState, alertId: string): AlertRuleState {
   const hazardPasses = ruleState.hazardPasses.map(pass =>
-    pass.eventId === eventId ? { ...pass, isDismissed: true } : pass,
+    pass.id === alertId ? { ...pass, isClosed: true } : pass,
   );
   return { ...ruleState, hazardPasses };
 }

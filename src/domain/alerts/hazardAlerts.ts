@@ -1,27 +1,30 @@
 import type { Direction } from '../../shared/api/types';
 import { MINUTE_MS } from '../../shared/constants/units';
-import { isWithinAge } from '../../shared/utils/isWithinAge';
-import { hasEnded } from '../events';
-import { findPointsWithin } from '../road/pointIndex';
-import { findDistanceAheadM } from '../road/position';
-import { getStartPoint } from '../road/roadPoint';
-import { isStillAhead, type VehicleState } from '../tracking/vehicleState';
+import type { VehicleState } from '../tracking/vehicleState';
 import { isTooRecentToRepeat } from './alertLog';
-import type { HazardIndex, HazardTarget } from './hazardIndex';
-import type { AlertSettings, FiredAlert, HazardAlert } from './types';
+import type { HazardIndex } from './hazardIndex';
+import { getHazardWarnings, type HazardWarning } from './hazardWarnings';
+import type { AlertSettings, HazardAlert } from './types';
 
-const HAZARD_DISTANCE_M = 2_000;
-export const MAX_EVENT_AGE_MS = 30 * MINUTE_MS;
+/** A long pass renews its time, so that a restart in a queue does not repeat the alert. */
+const RENEWAL_INTERVAL_MS = MINUTE_MS;
+/** More than position jitter, which would otherwise end a pass and start it again. */
+const PASSED_DISTANCE_M = 200;
+/** How long a card stays when it opened inside its hazard, and so has no distance to count down. */
+const INSIDE_CARD_DISTANCE_M = 500;
 
-/** Lasts while the driver stays on the carriageway, so that an event that moves alerts once. */
+/** A warning that has fired. It is stored, so that it does not repeat after a restart. */
 export interface HazardPass {
-  eventId: string;
+  id: string;
+  keys: string[];
+  severity: number;
   direction: Direction;
-  firedAtMs: number;
+  endM: number;
+  firedAtOffsetM: number;
   initialDistanceM: number;
-  isTargetAnExit: boolean;
-  isReached: boolean;
-  isDismissed: boolean;
+  renewedAtMs: number;
+  /** Its card was dismissed, or the driver has reached the hazard. */
+  isClosed: boolean;
 }
 
 interface HazardInput {
@@ -33,87 +36,120 @@ interface HazardInput {
 }
 
 interface HazardResult {
+  /** An unchanged pass keeps its identity. */
   passes: HazardPass[];
-  firedAlerts: FiredAlert[];
+  firedAlerts: HazardAlert[];
+  /** The alerts that have fired and still apply, most urgent first. */
+  openAlerts: HazardAlert[];
 }
 
-function findTarget(pass: HazardPass, hazards: HazardIndex): HazardTarget | undefined {
-  const targets = hazards.byEventId.get(pass.eventId) ?? [];
-  const target = pass.isTargetAnExit ? targets[0] : targets[targets.length - 1];
-  return target?.direction === pass.direction ? target : undefined;
+export function isWrongWayAlert({ subject }: Pick<HazardAlert, 'subject'>): boolean {
+  return subject?.event.subtype === 'wrong_way_driver';
 }
 
-/** An unfinished pass outlives a short GPS excursion from the road, which would repeat its alert. */
-function getOngoingPasses(
-  passes: HazardPass[],
-  { vehicle, hazards, nowMs }: HazardInput,
-): HazardPass[] {
-  return passes.flatMap(pass => {
-    if (vehicle?.position.direction !== pass.direction) {
-      return !pass.isReached && isTooRecentToRepeat(pass.firedAtMs, nowMs) ? [pass] : [];
-    }
-    const target = pass.isReached ? undefined : findTarget(pass, hazards);
-    return target && !isStillAhead(vehicle, target) ? [{ ...pass, isReached: true }] : [pass];
-  });
+function isAbout(pass: HazardPass, warning: HazardWarning): boolean {
+  return pass.keys.some(key => warning.keys.includes(key));
 }
 
-function isEligible(
-  target: HazardTarget,
+function startPass(warning: HazardWarning, { position }: VehicleState, nowMs: number): HazardPass {
+  const { keys, severity, endM, distanceM } = warning;
+  return {
+    id: `${keys[0]}:${nowMs}`,
+    keys,
+    severity,
+    direction: position.direction,
+    endM,
+    firedAtOffsetM: position.offsetM,
+    initialDistanceM: distanceM,
+    renewedAtMs: nowMs,
+    isClosed: false,
+  };
+}
+
+function hasReachedHazard(
+  pass: HazardPass,
+  warning: HazardWarning,
   vehicle: VehicleState,
-  { hazards, nowMs }: HazardInput,
 ): boolean {
-  const { event, receivedAtMs } = target;
-  const nextTarget = hazards.byEventId.get(event.id)?.find(other => isStillAhead(vehicle, other));
-  return (
-    target === nextTarget &&
-    isStillAhead(vehicle, getStartPoint(event)) &&
-    !hasEnded(event, nowMs) &&
-    isWithinAge(receivedAtMs, nowMs, MAX_EVENT_AGE_MS)
-  );
+  const hasHadTimeToRead =
+    pass.initialDistanceM > 0 ||
+    vehicle.position.offsetM - pass.firedAtOffsetM > INSIDE_CARD_DISTANCE_M;
+  const isInside = vehicle.signal === 'measured' && warning.distanceM === 0;
+  return isInside && hasHadTimeToRead && !isWrongWayAlert(warning);
+}
+
+function continuePass(
+  pass: HazardPass,
+  warning: HazardWarning,
+  vehicle: VehicleState,
+  nowMs: number,
+): HazardPass {
+  const keys = [...new Set([...pass.keys, ...warning.keys])];
+  const isClosed = pass.isClosed || hasReachedHazard(pass, warning, vehicle);
+  const isUnchanged =
+    keys.length === pass.keys.length &&
+    isClosed === pass.isClosed &&
+    warning.endM === pass.endM &&
+    Math.abs(nowMs - pass.renewedAtMs) < RENEWAL_INTERVAL_MS;
+  return isUnchanged ? pass : { ...pass, keys, isClosed, endM: warning.endM, renewedAtMs: nowMs };
+}
+
+/** A pass outlives a poll that lacks its event, and a short excursion from the road. */
+function isWorthKeeping(pass: HazardPass, { vehicle, nowMs }: HazardInput): boolean {
+  const measured = vehicle?.trip.position;
+  const isBehind =
+    measured?.direction === pass.direction && measured.offsetM > pass.endM + PASSED_DISTANCE_M;
+  return !isBehind && isTooRecentToRepeat(pass.renewedAtMs, nowMs);
+}
+
+function createAlert({ id, initialDistanceM }: HazardPass, warning: HazardWarning): HazardAlert {
+  const { distanceM, subject, precedingEvent, lastExitName, delayMinutes, location } = warning;
+  const content = { distanceM, subject, precedingEvent, lastExitName, delayMinutes, location };
+  return { ...content, id, initialDistanceM };
+}
+
+function compareByUrgency(first: HazardAlert, second: HazardAlert): number {
+  const wrongWayOrder = Number(isWrongWayAlert(second)) - Number(isWrongWayAlert(first));
+  return wrongWayOrder || first.distanceM - second.distanceM;
 }
 
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
   const { vehicle, hazards, settings, nowMs } = input;
-  const passes = getOngoingPasses(previousPasses, input);
-  const firedAlerts: FiredAlert[] = [];
-  if (!vehicle || vehicle.signal === 'lost' || !settings.hazardAlerts) {
-    return { passes, firedAlerts };
-  }
-
-  const targetsInRange = findPointsWithin(hazards.byRoute, vehicle.position, HAZARD_DISTANCE_M);
-  for (const { item, distanceM } of targetsInRange) {
-    const hasFired = passes.some(pass => pass.eventId === item.event.id);
-    if (!hasFired && isEligible(item, vehicle, input)) {
-      const { event, direction, exitName } = item;
-      firedAlerts.push({ type: 'hazard', event, distanceM, exitName });
-      passes.push({
-        eventId: event.id,
-        direction,
-        firedAtMs: nowMs,
-        initialDistanceM: distanceM,
-        isTargetAnExit: exitName !== null,
-        isReached: false,
-        isDismissed: false,
-      });
-    }
-  }
-  return { passes, firedAlerts };
-}
-
-/** The alerts that have fired and still apply, nearest first. */
-export function getOpenHazardAlerts(passes: HazardPass[], input: HazardInput): HazardAlert[] {
-  const { vehicle, hazards, settings, nowMs } = input;
+  let idlePasses = previousPasses.filter(pass => isWorthKeeping(pass, input));
   if (!vehicle || !settings.hazardAlerts) {
-    return [];
+    return { passes: idlePasses, firedAlerts: [], openAlerts: [] };
   }
-  const alerts: HazardAlert[] = [];
-  for (const pass of passes) {
-    const target = pass.isReached || pass.isDismissed ? undefined : findTarget(pass, hazards);
-    if (target?.direction === vehicle.position.direction && !hasEnded(target.event, nowMs)) {
-      const { event, exitName } = target;
-      const distanceM = Math.max(0, findDistanceAheadM(vehicle.position, target) ?? 0);
-      alerts.push({ event, exitName, distanceM, initialDistanceM: pass.initialDistanceM });
+
+  const activePasses: HazardPass[] = [];
+  const firedAlerts: HazardAlert[] = [];
+  const openAlerts: HazardAlert[] = [];
+  const warnings = getHazardWarnings(hazards, vehicle.position).sort(
+    (first, second) => second.severity - first.severity,
+  );
+  for (const warning of warnings) {
+    if (activePasses.some(pass => isAbout(pass, warning))) {
+      continue;
+    }
+    const earlierPasses = idlePasses.filter(pass => isAbout(pass, warning));
+    const coveringPass = earlierPasses.find(pass => pass.severity >= warning.severity);
+    if (!coveringPass && (!warning.canFire || vehicle.signal === 'lost')) {
+      continue;
+    }
+    const pass = coveringPass
+      ? continuePass(coveringPass, warning, vehicle, nowMs)
+      : startPass(warning, vehicle, nowMs);
+    activePasses.push(pass);
+    idlePasses = idlePasses.filter(other => !earlierPasses.includes(other));
+    if (!coveringPass) {
+      firedAlerts.push(createAlert(pass, warning));
+    }
+    if (!pass.isClosed) {
+      openAlerts.push(createAlert(pass, warning));
     }
   }
-  return alerts.sort((first, second) => first.distanceM - second.distanceM);
+  return {
+    passes: [...activePasses, ...idlePasses],
+    firedAlerts: firedAlerts.sort(compareByUrgency),
+    openAlerts: openAlerts.sort(compareByUrgency),
+  };
 }

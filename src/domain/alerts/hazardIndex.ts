@@ -1,41 +1,56 @@
 import type { TrafficEvent } from '../../shared/api/types';
-import { isHazard } from '../events';
-import { findCarriageway, type RoadNetwork } from '../road/network';
-import { findNetworkOffsetM, getSpanAt, JUNCTION_TOLERANCE_M } from '../road/offsets';
-import { createPointIndex, type PointIndex } from '../road/pointIndex';
-import { getStartPoint, type RoadPoint } from '../road/roadPoint';
+import type { RoadSection } from '../../shared/types/traffic';
+import type { CommuteTrip } from '../commute';
+import type { RoadNetwork, Route } from '../road/network';
+import { type ExitAdvice, getExitAdvice } from './exitAdvice';
+import { type Exit, getExits } from './exits';
+import {
+  getEventsOnRoute,
+  groupHazards,
+  type Hazard,
+  type HazardGroup,
+  isOnCarriageway,
+} from './hazardGroups';
 
-export interface DatedEvent {
-  event: TrafficEvent;
-  /** When the phone last received the event, by a poll or a push. */
-  receivedAtMs: number;
+export interface RouteHazards {
+  groups: HazardGroup[];
+  exitAdvice: ExitAdvice[];
 }
 
-/** The point that a warning counts down to: the event's start, or the last exit before it. */
-export interface HazardTarget extends RoadPoint, DatedEvent {
-  exitName: string | null;
+export type HazardIndex = Map<Route, RouteHazards>;
+
+export interface HazardSources {
+  /** Only those that are active and recent enough to warn of. */
+  events: TrafficEvent[];
+  sections: RoadSection[];
+  commuteTrip: CommuteTrip | undefined;
 }
 
-export interface HazardIndex {
-  /** An event's targets in driving order. */
-  byEventId: Map<string, HazardTarget[]>;
-  byRoute: PointIndex<HazardTarget>;
+function findClosedCommuteExit(
+  route: Route,
+  exits: Exit[],
+  trip: CommuteTrip | undefined,
+): Hazard | undefined {
+  const exit = exits.find(({ name }) => name === trip?.exit);
+  return exit?.rampClosure && route.direction === trip?.route.direction
+    ? { event: exit.rampClosure, startM: exit.offsetM, endM: exit.offsetM }
+    : undefined;
 }
 
-/** A closure keeps its own start as a second target, for a driver who is beyond the exit. */
-function getTargets({ event, receivedAtMs }: DatedEvent, network: RoadNetwork): HazardTarget[] {
-  const start: HazardTarget = { event, receivedAtMs, ...getStartPoint(event), exitName: null };
-  const carriageway = findCarriageway(network, event);
-  const offsetM = findNetworkOffsetM(network, start);
-  if (event.type !== 'closure' || !carriageway || offsetM === undefined) {
-    return [start];
-  }
-  const { segment } = getSpanAt(carriageway, offsetM + JUNCTION_TOLERANCE_M);
-  return [{ ...start, km: segment.startKm, exitName: segment.fromJunction }, start];
+function indexRoute(network: RoadNetwork, route: Route, sources: HazardSources): RouteHazards {
+  const events = getEventsOnRoute(sources.events, route);
+  const exits = getExits(network, route, events);
+  const closedCommuteExit = findClosedCommuteExit(route, exits, sources.commuteTrip);
+  const sectionsBySegmentId = new Map(
+    sources.sections.map(section => [section.segment.id, section]),
+  );
+  const groups = groupHazards(events.filter(isOnCarriageway));
+  return {
+    groups: closedCommuteExit ? [...groups, [closedCommuteExit]] : groups,
+    exitAdvice: getExitAdvice({ route, exits, events, sectionsBySegmentId, closedCommuteExit }),
+  };
 }
 
-export function createHazardIndex(network: RoadNetwork, events: DatedEvent[]): HazardIndex {
-  const hazards = events.filter(({ event }) => isHazard(event));
-  const byEventId = new Map(hazards.map(hazard => [hazard.event.id, getTargets(hazard, network)]));
-  return { byEventId, byRoute: createPointIndex(network, [...byEventId.values()].flat()) };
+export function createHazardIndex(network: RoadNetwork, sources: HazardSources): HazardIndex {
+  return new Map(network.routes.map(route => [route, indexRoute(network, route, sources)]));
 }

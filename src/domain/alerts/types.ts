@@ -1,4 +1,6 @@
 import type { Checkpoint, TrafficEvent } from '../../shared/api/types';
+import type { RoadRange } from '../road/roadPoint';
+import type { AverageSpeedZone } from './averageSpeed';
 
 export interface CheckpointAlert {
   checkpoint: Checkpoint;
@@ -7,18 +9,37 @@ export interface CheckpointAlert {
   initialDistanceM: number;
 }
 
-export interface HazardAlert {
+export interface EventAhead {
   event: TrafficEvent;
-  /** To the event, or to `exitName` for a closure that has an exit before it. */
+  /** To its start, and 0 for a driver who is inside its range. */
   distanceM: number;
-  initialDistanceM: number;
-  exitName: string | null;
 }
 
-/** One warning to deliver. Its `type` is also the name of its tone. */
+/** What a hazard warning says. */
+export interface HazardContent {
+  /** To the last exit when one is named, and otherwise to the first hazard. */
+  distanceM: number;
+  /** The most serious hazard. Null for a delay that no event explains. */
+  subject: EventAhead | null;
+  /** A hazard that starts well before `subject`, such as the queue behind an accident. */
+  precedingEvent: TrafficEvent | null;
+  lastExitName: string | null;
+  delayMinutes: number | null;
+  /** Where the hazard or the delay is, which may be beyond the fork. */
+  location: RoadRange;
+}
+
+export interface HazardAlert extends HazardContent {
+  id: string;
+  /** `distanceM` when the alert fired. */
+  initialDistanceM: number;
+}
+
+/** One warning to deliver. */
 export type FiredAlert =
   | { type: 'checkpoint' | 'overspeed'; checkpoint: Checkpoint; distanceM: number }
-  | { type: 'hazard'; event: TrafficEvent; distanceM: number; exitName: string | null };
+  | { type: 'average'; zone: AverageSpeedZone }
+  | ({ type: 'hazard' } & HazardAlert);
 
 export interface AlertSettings {
   alertDistanceM: number;

@@ -1,3 +1,4 @@
+import { findBranchLabel } from '../../domain/alerts/alertLabels';
 import { type DeliveryPlan, getDeliveryPlan } from '../../domain/alerts/deliveryPlan';
 import type { FiredAlert } from '../../domain/alerts/types';
 import type { NotificationChannel, Tone } from '../../shared/services';
@@ -16,18 +17,24 @@ export interface AlertDelivery {
   playTestTone: () => Promise<boolean>;
 }
 
+export const ZONE_ALERT_ID = 'zone';
+
+const TONES: Record<FiredAlert['type'], Tone> = {
+  checkpoint: 'checkpoint',
+  overspeed: 'overspeed',
+  average: 'overspeed',
+  hazard: 'hazard',
+};
+
 export function getCheckpointAlertId(checkpointId: string): string {
   return `checkpoint:${checkpointId}`;
 }
 
-export function getHazardAlertId(eventId: string): string {
-  return `hazard:${eventId}`;
-}
-
 function getAlertId(alert: FiredAlert): string {
-  return alert.type === 'hazard'
-    ? getHazardAlertId(alert.event.id)
-    : getCheckpointAlertId(alert.checkpoint.id);
+  if (alert.type === 'average') {
+    return ZONE_ALERT_ID;
+  }
+  return alert.type === 'hazard' ? alert.id : getCheckpointAlertId(alert.checkpoint.id);
 }
 
 /** The one path from a fired alert to the driver. No service's failure stops another service. */
@@ -76,11 +83,19 @@ export function createAlertDelivery(
 
   function getTexts(alert: FiredAlert): AlertTexts {
     const language = getLanguage(store.settings.getState(), services.locale);
-    return getAlertTexts(alert, language, store.i18n.getFixedT(language));
+    const t = store.i18n.getFixedT(language);
+    const staticData = store.queryClient.getQueryData(store.queries.staticData.queryKey);
+    const { position, signal } = store.tracking.getState();
+    let branchLabel: string | null = null;
+    if (staticData && position && alert.type !== 'average') {
+      const location = alert.type === 'hazard' ? alert.location : alert.checkpoint;
+      branchLabel = findBranchLabel(staticData, position, location, t);
+    }
+    return getAlertTexts(alert, { language, t, branchLabel, isApproximate: signal !== 'measured' });
   }
 
   async function speakAlert(alert: FiredAlert): Promise<void> {
-    const { shouldSpeak } = getPlan(alert.type, await detectCall());
+    const { shouldSpeak } = getPlan(TONES[alert.type], await detectCall());
     if (shouldSpeak && openAlertIds.has(getAlertId(alert))) {
       const settings = store.settings.getState();
       const language = getLanguage(settings, services.locale);
@@ -90,14 +105,15 @@ export function createAlertDelivery(
 
   async function sendAlert(alert: FiredAlert): Promise<void> {
     const isCallActive = await detectCall();
-    const plan = getPlan(alert.type, isCallActive);
+    const tone = TONES[alert.type];
+    const plan = getPlan(tone, isCallActive);
     const texts = getTexts(alert);
     const id = getAlertId(alert);
 
     void attemptCall(logger, 'vibrate', () => services.vibration.vibrate());
     showNotification(id, texts, plan.channel);
-    if (plan.shouldPlayTone && !(await playTone(alert.type, isCallActive))) {
-      showNotification(id, texts, getPlan(alert.type, isCallActive).fallbackChannel);
+    if (plan.shouldPlayTone && !(await playTone(tone, isCallActive))) {
+      showNotification(id, texts, getPlan(tone, isCallActive).fallbackChannel);
     }
     enqueuePhrase(() => speakAlert(alert));
   }

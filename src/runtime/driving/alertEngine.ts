@@ -1,3 +1,6 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { shouldCollapseCard } from '../../domain/alerts/deliveryPlan';
 import {
   type AlertEvaluation,
   dismissCheckpoint,
@@ -5,8 +8,10 @@ import {
   INITIAL_RULE_STATE,
   evaluateAlerts,
 } from '../../domain/alerts/evaluateAlerts';
+import { isRoadDataCurrent } from '../../domain/alerts/roadData';
 import type { TrackedRoad } from '../../domain/tracking/routeMatch';
 import { INITIAL_TRACKER, refreshTracker, trackFix } from '../../domain/tracking/tracker';
+import type { Trip } from '../../domain/tracking/trip';
 import {
   getNextEstimateDelayMs,
   getVehicleState,
@@ -15,7 +20,7 @@ import {
 import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
 import { combineUnsubscribes } from '../context';
-import { type AlertDelivery, getCheckpointAlertId, getHazardAlertId } from './alertDelivery';
+import { type AlertDelivery, getCheckpointAlertId, ZONE_ALERT_ID } from './alertDelivery';
 import { getRoadData, subscribeToRoadData } from './cachedRoadData';
 import { getPreferredBranches, startRouteRecording } from './routePreference';
 
@@ -23,28 +28,49 @@ export interface AlertEngine {
   handleFix: (fix: Fix) => void;
   /** Leaves the road, because no more fixes will arrive. */
   resetTracking: () => void;
+  /** Fixes have stopped for now. The position counts as lost until the next one on the road. */
+  suspendTracking: () => void;
   dismissCheckpointAlert: () => void;
   dismissHazardAlert: () => void;
   stop: () => void;
 }
 
-function getOpenAlertIds({ ruleState, hazardAlerts }: AlertEvaluation): string[] {
+function getOpenAlertIds({ ruleState, hazardAlerts, zone }: AlertEvaluation): string[] {
   return [
     ...ruleState.checkpointPasses.map(pass => getCheckpointAlertId(pass.checkpoint.id)),
-    ...hazardAlerts.map(alert => getHazardAlertId(alert.event.id)),
+    ...hazardAlerts.map(alert => alert.id),
+    ...(zone ? [ZONE_ALERT_ID] : []),
   ];
 }
 
 /** Runs tracking and the alert rules on each fix, each second without one, and on new data. */
-export function startAlertEngine(store: AppStore, delivery: AlertDelivery): AlertEngine {
+export function startAlertEngine(
+  store: AppStore,
+  delivery: Omit<AlertDelivery, 'playTestTone'>,
+): AlertEngine {
   let roadData = getRoadData(store);
   let tracker = INITIAL_TRACKER;
-  let ruleState = INITIAL_RULE_STATE;
+  let ruleState = { ...INITIAL_RULE_STATE, hazardPasses: store.alertLog.getState().hazardPasses };
+  /** The last fix on the road before a suspension. */
+  let suspendedSample: Trip['sample'] | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getTrackedRoad(): TrackedRoad {
     const { network } = roadData;
     return { network, preferredBranches: getPreferredBranches(store, network) };
+  }
+
+  function getVehicle(trip: Trip, nowMs: number): VehicleState {
+    return trip.sample === suspendedSample
+      ? { ...getVehicleState(trip, trip.receivedAtMs), signal: 'lost' }
+      : getVehicleState(trip, nowMs);
+  }
+
+  function saveAlertLog({ alertLog, ruleState: { hazardPasses } }: AlertEvaluation): void {
+    const saved = store.alertLog.getState();
+    if (alertLog !== saved.entries || !shallow(hazardPasses, saved.hazardPasses)) {
+      store.alertLog.setState({ entries: alertLog, hazardPasses });
+    }
   }
 
   function publishState(vehicle: VehicleState | null, evaluation: AlertEvaluation): void {
@@ -53,11 +79,14 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
       // The last fix outlives a reset of the tracker.
       ...(lastFix && { lastFix, lastFixReceivedAtMs: lastReceivedAtMs }),
       position: vehicle?.position ?? null,
-      signal: vehicle?.signal ?? 'measured',
+      // Off the road it stays, and tells a lost position from an exit.
+      ...(vehicle && { signal: vehicle.signal }),
       averageSpeedZone: evaluation.zone,
     });
     const hasOverlay = store.session.getState().isForeground && vehicle?.signal !== 'lost';
+    const speedKmh = vehicle?.position.speedKmh ?? Infinity;
     store.alerts.setState({
+      isCollapsed: shouldCollapseCard(speedKmh, store.alerts.getState().isCollapsed),
       checkpointAlert: hasOverlay ? evaluation.checkpointAlert : null,
       hazardAlert: hasOverlay ? (evaluation.hazardAlerts[0] ?? null) : null,
     });
@@ -65,12 +94,16 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
 
   function runRules(): void {
     const nowMs = Date.now();
+    const serverNowMs = nowMs + store.serverClock.getState().offsetMs;
+    if (!isRoadDataCurrent(roadData, serverNowMs)) {
+      roadData = getRoadData(store);
+    }
     tracker = refreshTracker(tracker, getTrackedRoad(), nowMs);
     const { trip } = tracker;
     clearTimeout(timer);
     timer = trip ? setTimeout(runRules, getNextEstimateDelayMs(trip, nowMs)) : undefined;
 
-    const vehicle = trip && getVehicleState(trip, nowMs);
+    const vehicle = trip && getVehicle(trip, nowMs);
     const settings = store.settings.getState();
     const alertLog = store.alertLog.getState().entries;
     const evaluation = evaluateAlerts(ruleState, {
@@ -78,13 +111,11 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
       vehicle,
       settings,
       alertLog,
-      nowMs: nowMs + store.serverClock.getState().offsetMs,
+      nowMs: serverNowMs,
     });
     ruleState = evaluation.ruleState;
 
-    if (evaluation.alertLog !== alertLog) {
-      store.alertLog.setState({ entries: evaluation.alertLog });
-    }
+    saveAlertLog(evaluation);
     publishState(vehicle, evaluation);
     evaluation.firedAlerts.forEach(alert => delivery.deliverAlert(alert));
     delivery.closeAlertsExcept(getOpenAlertIds(evaluation));
@@ -99,6 +130,10 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
       tracker = INITIAL_TRACKER;
       runRules();
     },
+    suspendTracking: () => {
+      suspendedSample = tracker.trip?.sample;
+      runRules();
+    },
     dismissCheckpointAlert: () => {
       const { checkpointAlert } = store.alerts.getState();
       if (checkpointAlert) {
@@ -110,7 +145,7 @@ export function startAlertEngine(store: AppStore, delivery: AlertDelivery): Aler
     dismissHazardAlert: () => {
       const { hazardAlert } = store.alerts.getState();
       if (hazardAlert) {
-        ruleState = dismissHazard(ruleState, hazardAlert.event.id);
+        ruleState = dismissHazard(ruleState, hazardAlert.id);
         runRules();
       }
     },

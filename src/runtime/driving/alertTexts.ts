@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { FiredAlert } from '../../domain/alerts/types';
+import {
+  addBranchLabel,
+  type FormatDistance,
+  getHazardSentences,
+} from '../../domain/alerts/alertLabels';
+import type { AverageSpeedZone } from '../../domain/alerts/averageSpeed';
+import type { FiredAlert, HazardAlert } from '../../domain/alerts/types';
 import { METRES_PER_KM } from '../../shared/constants/units';
 import type { Language } from '../../shared/types/language';
 import { createFormatter, type Formatter } from '../../shared/utils/formatter';
@@ -14,7 +20,22 @@ export interface AlertTexts {
   phrase: string;
 }
 
-function roundToStep(distanceM: number, stepM: number): number {
+export interface AlertTextOptions {
+  language: Language;
+  t: TFunction;
+  /** "Towards Pisa", for an alert that applies on one side of the fork only. */
+  branchLabel: string | null;
+  /** The position is an estimate. */
+  isApproximate: boolean;
+}
+
+interface TextTools {
+  t: TFunction;
+  formatWritten: FormatDistance;
+  formatSpoken: FormatDistance;
+}
+
+export function roundToStep(distanceM: number, stepM: number): number {
   return Math.max(stepM, Math.round(distanceM / stepM) * stepM);
 }
 
@@ -29,30 +50,65 @@ function getSpokenDistance(distanceM: number, t: TFunction, formatter: Formatter
   return t('notifications.spoken.kilometres', { count, value });
 }
 
-export function getAlertTexts(alert: FiredAlert, language: Language, t: TFunction): AlertTexts {
-  const formatter = createFormatter(language, t);
-  const distance = formatter.formatDistance(alert.distanceM);
-  const spokenDistance = getSpokenDistance(alert.distanceM, t, formatter);
+function joinSentences(sentences: (string | null | undefined)[]): string {
+  return sentences.filter(Boolean).join('. ');
+}
 
+function getHazardTexts(alert: HazardAlert, tools: TextTools): AlertTexts {
+  const [title, ...details] = getHazardSentences(alert, tools.t, tools.formatWritten);
+  return {
+    title,
+    body: joinSentences([...details, alert.subject?.event.description]),
+    phrase: joinSentences(getHazardSentences(alert, tools.t, tools.formatSpoken)),
+  };
+}
+
+function getAverageTexts(zone: AverageSpeedZone, { t, formatWritten }: TextTools): AlertTexts {
+  const values = { average: Math.round(zone.averageKmh ?? 0), limit: zone.limitKmh };
+  return {
+    title: t('notifications.averageTitle', values),
+    body: t('notifications.averageBody', { distance: formatWritten(zone.remainingM) }),
+    phrase: t('notifications.spoken.average', values),
+  };
+}
+
+function getUnlabelledTexts(alert: FiredAlert, tools: TextTools): AlertTexts {
   if (alert.type === 'hazard') {
-    const { event, exitName: exit } = alert;
-    const subject = t(`common.eventType.${event.type}`);
-    const body = event.description;
-    if (exit !== null) {
-      const phrase = t('notifications.spoken.exit', { exit, distance: spokenDistance });
-      return { title: t('notifications.exitTitle', { exit, distance }), body, phrase };
-    }
-    const phrase = t('notifications.spoken.hazard', { subject, distance: spokenDistance });
-    return { title: t('notifications.title', { subject, distance }), body, phrase };
+    return getHazardTexts(alert, tools);
+  }
+  if (alert.type === 'average') {
+    return getAverageTexts(alert.zone, tools);
   }
 
+  const { t, formatWritten, formatSpoken } = tools;
   const subject = t(`common.checkpointKind.${alert.checkpoint.kind}`);
   const limit = alert.checkpoint.limitKmh;
-  const summary = t('notifications.title', { subject, distance });
+  const summary = t('alerts.subjectIn', { subject, distance: formatWritten(alert.distanceM) });
   if (alert.type === 'overspeed') {
     const phrase = t('notifications.spoken.overspeed', { limit });
     return { title: t('notifications.overspeedTitle', { limit }), body: summary, phrase };
   }
-  const phrase = t('notifications.spoken.checkpoint', { subject, limit, distance: spokenDistance });
+  const distance = formatSpoken(alert.distanceM);
+  const phrase = t('alerts.checkpointAnnouncement', { subject, limit, distance });
   return { title: summary, body: t('notifications.limit', { limit }), phrase };
+}
+
+export function getAlertTexts(alert: FiredAlert, options: AlertTextOptions): AlertTexts {
+  const { language, t, branchLabel, isApproximate } = options;
+  const formatter = createFormatter(language, t);
+
+  function markIfApproximate(distance: string): string {
+    return isApproximate ? t('alerts.approximate', { distance }) : distance;
+  }
+
+  const { title, body, phrase } = getUnlabelledTexts(alert, {
+    t,
+    formatWritten: distanceM => markIfApproximate(formatter.formatDistance(distanceM)),
+    formatSpoken: distanceM => markIfApproximate(getSpokenDistance(distanceM, t, formatter)),
+  });
+  return {
+    title: addBranchLabel(title, branchLabel),
+    body,
+    phrase: addBranchLabel(phrase, branchLabel),
+  };
 }

@@ -1,4 +1,5 @@
 import { createCheckpoint } from '../../../dev/testing/factories';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import type { AverageSpeedZone } from '../../domain/alerts/averageSpeed';
@@ -117,4 +118,17 @@ it('restarts the average where one zone ends and the next begins', async () => {
   await phone.drive({ fromKm: 10.265, toKm: 10.4, speedKmh: 54 });
 
   expect(getZone(phone)?.averageKmh).toBeCloseTo(54, 0);
+});
+
+it('warns once in the background when the average is over the limit', async () => {
+  const phone = await startTestRuntime({ data: { checkpoints: createZone(10, 13) } });
+  await phone.setForeground(false);
+  await phone.drive({ fromKm: 9.9, toKm: 9.99 });
+
+  await phone.drive({ fromKm: 10.022, toKm: 11.5, speedKmh: 115 });
+
+  expect(getTones(phone)).toEqual(['checkpoint', 'overspeed']);
+  expect(phone.fakes.notifications.getVisible()).toMatchObject([
+    { title: 'Slow down: average 115, limit 100 km/h' },
+  ]);
 });

@@ -1,13 +1,21 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { DatedEvent } from '../../domain/alerts/hazardIndex';
-import { indexRoadData, type RoadData } from '../../domain/alerts/roadData';
+import {
+  indexRoadData,
+  type ReceivedEvent,
+  type RoadData,
+  type RoadSources,
+} from '../../domain/alerts/roadData';
 import type { Unsubscribe } from '../../shared/services';
 import type { AppStore } from '../../store/appStore';
-import { applyCheckpointChanges, applyEventChanges } from '../../store/roadChangesStore';
+import {
+  applyCheckpointChanges,
+  applyEventChanges,
+  applyTravelTimeChanges,
+} from '../../store/roadChangesStore';
 import { combineUnsubscribes } from '../context';
 
-function getReceivedEvents(store: AppStore): DatedEvent[] {
+function getReceivedEvents(store: AppStore): ReceivedEvent[] {
   const poll = store.queryClient.getQueryState(store.queries.events.queryKey);
   const changes = store.roadChanges.getState().events;
   const { offsetMs } = store.serverClock.getState();
@@ -17,37 +25,50 @@ function getReceivedEvents(store: AppStore): DatedEvent[] {
   }));
 }
 
-/** Its times are on the server's clock. Without a cache it is empty, so no fix is on the road. */
-export function getRoadData(store: AppStore): RoadData {
-  const { queryClient, queries, roadChanges } = store;
+/** The polled data with the pushed changes. Without a cache it is empty, so no fix is on the road. */
+export function getRoadSources(store: AppStore): RoadSources {
+  const { queryClient, queries } = store;
+  const changes = store.roadChanges.getState();
   const { segments = [], checkpoints = [] } =
     queryClient.getQueryData(queries.staticData.queryKey) ?? {};
-  return indexRoadData({
+  const travelTimes = queryClient.getQueryData(queries.travelTimes.queryKey) ?? [];
+  return {
     segments,
-    checkpoints: applyCheckpointChanges(checkpoints, roadChanges.getState().checkpoints),
+    checkpoints: applyCheckpointChanges(checkpoints, changes.checkpoints),
     events: getReceivedEvents(store),
-  });
+    travelTimes: applyTravelTimeChanges(travelTimes, changes.travelTimes),
+    commuteJunctions: store.commute.getState().junctions,
+    nowMs: Date.now() + store.serverClock.getState().offsetMs,
+  };
 }
 
-function getSources({ queryClient, queries, roadChanges }: AppStore): unknown[] {
+export function getRoadData(store: AppStore): RoadData {
+  return indexRoadData(getRoadSources(store));
+}
+
+function getDependencies({ queryClient, queries, roadChanges, commute }: AppStore): unknown[] {
   const eventsState = queryClient.getQueryState(queries.events.queryKey);
+  const changes = roadChanges.getState();
   return [
     queryClient.getQueryData(queries.staticData.queryKey),
+    queryClient.getQueryData(queries.travelTimes.queryKey),
     eventsState?.data,
     eventsState?.dataUpdatedAt,
-    roadChanges.getState().events,
-    roadChanges.getState().checkpoints,
+    changes.events,
+    changes.checkpoints,
+    changes.travelTimes,
+    commute.getState().junctions,
   ];
 }
 
-/** Calls `listener` when the result of `getRoadData` would change. */
+/** Calls `listener` when the data that `getRoadData` reads has changed. */
 export function subscribeToRoadData(store: AppStore, listener: () => void): Unsubscribe {
-  let sources = getSources(store);
+  let dependencies = getDependencies(store);
 
   function notifyIfChanged(): void {
-    const currentSources = getSources(store);
-    if (!shallow(sources, currentSources)) {
-      sources = currentSources;
+    const currentDependencies = getDependencies(store);
+    if (!shallow(dependencies, currentDependencies)) {
+      dependencies = currentDependencies;
       listener();
     }
   }
@@ -55,5 +76,6 @@ export function subscribeToRoadData(store: AppStore, listener: () => void): Unsu
   return combineUnsubscribes(
     store.queryClient.getQueryCache().subscribe(notifyIfChanged),
     store.roadChanges.subscribe(notifyIfChanged),
+    store.commute.subscribe(notifyIfChanged),
   );
 }

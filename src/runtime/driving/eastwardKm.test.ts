@@ -50,7 +50,7 @@ describe('on a road whose km increases eastwards', () => {
 
     await phone.drive({ fromKm: 8.98, toKm: 9 });
 
-    expect(phone.runtime.store.alerts.getState().hazardAlert?.exitName).toBe('Charlie');
+    expect(phone.runtime.store.alerts.getState().hazardAlert?.lastExitName).toBe('Charlie');
   });
 
   it('measures the average speed in a zone', async () => {

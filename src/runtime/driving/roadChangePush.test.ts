@@ -1,5 +1,5 @@
 import { getTones } from '../../../dev/testing/phoneQueries';
-import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
+import { createCheckpoint, createEvent, createTravelTime } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
@@ -85,6 +85,20 @@ describe('after a reconnection', () => {
   });
 });
 
+it('warns of a pushed delay in the background', async () => {
+  const phone = await startTestRuntime();
+  await phone.setForeground(false);
+  await phone.drive({ fromKm: 8.48, toKm: 8.5 });
+
+  await phone.perform(() =>
+    phone.server.publishDelay(createTravelTime({ segmentId: 'w-charlie-delta', minutes: 15 })),
+  );
+
+  expect(phone.fakes.notifications.getVisible()).toMatchObject([
+    { title: 'Slow traffic ahead', body: '12 minutes of delay. Last exit: Charlie in 1.5 km' },
+  ]);
+});
+
 describe('a cleared event', () => {
   it('raises no alert', async () => {
     const event = createEvent({ startKm: 12.6 });
@@ -150,7 +164,7 @@ describe('a pushed event', () => {
     await pushEvent(phone, { ...queue, startKm: 12 });
     await pollEvents(phone);
 
-    expect(getHazardAlert(phone)?.event.startKm).toBe(12);
+    expect(getHazardAlert(phone)?.subject?.event.startKm).toBe(12);
   });
 
   it('survives a poll answered from an older cache, without a second alert', async () => {
@@ -196,7 +210,7 @@ describe('a pushed event', () => {
     await pushEvent(phone);
 
     expect(getTones(phone)).toEqual(['hazard']);
-    expect(phone.runtime.store.alerts.getState().hazardAlert?.event.type).toBe('accident');
+    expect(phone.runtime.store.alerts.getState().hazardAlert?.subject?.event.type).toBe('accident');
   });
 
   it('alerts when the list has never been fetched', async () => {

@@ -6,6 +6,7 @@ import { isWithinAge } from '../../shared/utils/isWithinAge';
 import type { AppStore } from '../../store/appStore';
 import { refreshQuery } from '../../store/queries';
 import { filterChanges, type RoadChanges, setChange } from '../../store/roadChangesStore';
+import { isLocatedOnRoad } from '../../store/trackingStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 
 /** The server and its proxy cache a reply for a few seconds, well under this. */
@@ -76,7 +77,7 @@ export function startRoadChangePush({ services, store }: RuntimeContext): Unsubs
   let catchUpTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isOnRoad(): boolean {
-    return store.tracking.getState().position !== null;
+    return isLocatedOnRoad(store.tracking.getState());
   }
 
   function updateRegistration(): void {

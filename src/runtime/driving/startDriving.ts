@@ -1,4 +1,3 @@
-import type { FiredAlert } from '../../domain/alerts/types';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { startLocationLifecycle } from '../location/locationLifecycle';
 import { createAlertDelivery } from './alertDelivery';
@@ -14,20 +13,11 @@ export interface DrivingController {
   stop: () => void;
 }
 
-/** Starts tracking and alerts. `onAlert` observes each alert at the moment that it fires. */
-export function startDriving(
-  context: RuntimeContext,
-  onAlert?: (alert: FiredAlert) => void,
-): DrivingController {
+/** Starts tracking and alerts. */
+export function startDriving(context: RuntimeContext): DrivingController {
   const notifier = startNotifier(context);
   const delivery = createAlertDelivery(context, notifier);
-  const engine = startAlertEngine(context.store, {
-    ...delivery,
-    deliverAlert: alert => {
-      delivery.deliverAlert(alert);
-      onAlert?.(alert);
-    },
-  });
+  const engine = startAlertEngine(context.store, delivery);
   const stopPush = startRoadChangePush(context);
   const stopLocation = startLocationLifecycle(context, engine, notifier);
 

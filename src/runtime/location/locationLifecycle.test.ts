@@ -65,13 +65,13 @@ describe('the location watch', () => {
     expect(phone.runtime.store.tracking.getState().position).not.toBeNull();
   });
 
-  it('leaves the road when it stops, so that no estimate alerts', async () => {
+  it('loses the position when it stops, so that no estimate alerts', async () => {
     const phone = await startTestRuntime({ settings: { backgroundAlerts: false } });
     await phone.drive({ fromKm: 10, toKm: 10.02 });
 
     await phone.setForeground(false);
 
-    expect(phone.runtime.store.tracking.getState().position).toBeNull();
+    expect(phone.runtime.store.tracking.getState().signal).toBe('lost');
   });
 
   it('stops with the runtime', async () => {

@@ -1,4 +1,8 @@
-import { canAlertInBackground, shouldWatchLocation } from '../../domain/tracking/locationPolicy';
+import {
+  canAlertInBackground,
+  type LocationConditions,
+  shouldWatchLocation,
+} from '../../domain/tracking/locationPolicy';
 import type { Unsubscribe } from '../../shared/services';
 import type { Fix } from '../../shared/types/geo';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
@@ -55,8 +59,18 @@ export function startLocationLifecycle(
   }
 
   function handleLocationSwitchedOff(): void {
+    engine.suspendTracking();
     if (isWatchingInBackground()) {
       notices.showInterruption('locationOff');
+    }
+  }
+
+  /** A trip outlasts a switch to another app, so that the driving display is still open after it. */
+  function stopTracking(conditions: LocationConditions): void {
+    if (!conditions.isPaused && shouldWatchLocation({ ...conditions, isForeground: true })) {
+      engine.suspendTracking();
+    } else {
+      engine.resetTracking();
     }
   }
 
@@ -64,7 +78,7 @@ export function startLocationLifecycle(
     const conditions = getLocationConditions(store, pauseControl.isPaused());
     if (!shouldWatchLocation(conditions)) {
       watch.stop();
-      engine.resetTracking();
+      stopTracking(conditions);
     } else if (conditions.isForeground || !watch.isActive()) {
       // A watch that began with location off or approximate stays silent until it is recreated.
       watch.restart();

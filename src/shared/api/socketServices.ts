@@ -36,13 +36,13 @@ export function createSocketServices(baseUrl: string): SocketServices {
     reconnectionDelay: MIN_RECONNECTION_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
-  let referenceCount = 0;
+  const references = new Set<symbol>();
   let rejectionCount = 0;
   let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Socket.IO reconnects by itself, except after the server has refused or disconnected the client. */
   function reconnectIfRejected(): void {
-    if (socket.active || referenceCount === 0) {
+    if (socket.active || references.size === 0) {
       return;
     }
     const delayMs = MIN_RECONNECTION_DELAY_MS * 2 ** rejectionCount;
@@ -60,15 +60,16 @@ export function createSocketServices(baseUrl: string): SocketServices {
     rejectionCount = 0;
   });
 
+  /** The returned function is idempotent, because a disconnection's listener may call it again. */
   function retainConnection(deviceId: string): Unsubscribe {
-    referenceCount += 1;
-    if (referenceCount === 1) {
+    const reference = Symbol();
+    references.add(reference);
+    if (references.size === 1) {
       socket.auth = { deviceId };
       socket.connect();
     }
     return () => {
-      referenceCount -= 1;
-      if (referenceCount === 0) {
+      if (references.delete(reference) && references.size === 0) {
         clearTimeout(reconnectionTimer);
         socket.disconnect();
       }

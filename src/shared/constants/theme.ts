@@ -76,6 +76,19 @@ export const numberSizes = {
   display: 62,
 } as const;
 
+/** The font sizes of the driving display and the alert cards. */
+export const hudSizes = {
+  label: 13,
+  caption: 15,
+  body: 17,
+  subtitle: 19,
+  title: 22,
+  heading: 28,
+  value: 32,
+  largeValue: 42,
+  display: 56,
+} as const;
+
 const TINT_OPACITY = 0.14;
 
 /** Adds an alpha channel to a `#RRGGBB` colour. `opacity` is 0 to 1. */

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { isWrongWayAlert } from '../../../domain/alerts/hazardAlerts';
+import type { CheckpointAlert, HazardAlert } from '../../../domain/alerts/types';
 import { useAlerts } from '../../../hooks/useAppStore';
+import type { AlertCardLayout } from './alertCardContent';
 import { CheckpointAlertCard } from './CheckpointAlertCard';
 import { HazardAlertCard } from './HazardAlertCard';
 
@@ -8,13 +11,21 @@ export function useHasAlert(): boolean {
   return useAlerts(alerts => alerts.checkpointAlert !== null || alerts.hazardAlert !== null);
 }
 
-/** One card at a time, so that it reads in one glance: whichever alert the driver reaches first. */
-export function AlertCard(): ReactElement | null {
+function isHazardMoreUrgent(hazard: HazardAlert, checkpoint: CheckpointAlert | null): boolean {
+  return !checkpoint || isWrongWayAlert(hazard) || hazard.distanceM < checkpoint.distanceM;
+}
+
+/** One card at a time: a wrong-way driver, or else the alert that the driver reaches first. */
+export function AlertCard({ layout }: { layout: AlertCardLayout }): ReactElement | null {
   const checkpointAlert = useAlerts(alerts => alerts.checkpointAlert);
   const hazardAlert = useAlerts(alerts => alerts.hazardAlert);
 
-  if (hazardAlert && (!checkpointAlert || hazardAlert.distanceM < checkpointAlert.distanceM)) {
-    return <HazardAlertCard alert={hazardAlert} />;
+  if (hazardAlert && isHazardMoreUrgent(hazardAlert, checkpointAlert)) {
+    return <HazardAlertCard key={hazardAlert.id} alert={hazardAlert} layout={layout} />;
   }
-  return checkpointAlert && <CheckpointAlertCard alert={checkpointAlert} />;
+  if (!checkpointAlert) {
+    return null;
+  }
+  const { id, limitKmh } = checkpointAlert.checkpoint;
+  return <CheckpointAlertCard key={`${id}:${limitKmh}`} alert={checkpointAlert} layout={layout} />;
 }

@@ -1,106 +1,31 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
-import { Touchable } from '../../../shared/components/Touchable';
-import { colors, getGlow, radii, spacing, withOpacity } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { addBranchLabel } from '../../../domain/alerts/alertLabels';
+import type { AlertCardContent, AlertCardLayout } from './alertCardContent';
+import { CollapsedAlertCard } from './CollapsedAlertCard';
+import { FullAlertCard } from './FullAlertCard';
 
-export const ALERT_SYMBOL_SIZE_DP = 96;
-/** A longer title would wrap on a small phone, and push the card over the camera. */
-const MAX_LARGE_TITLE_LENGTH = 16;
-
-interface AlertCardFrameProps {
-  backgroundColor: string;
-  color: string;
-  symbol: ReactNode;
-  title: string;
-  advice: string;
-  /** Read out by a screen reader when the card appears. */
+interface AlertCardFrameProps extends AlertCardContent {
+  layout: AlertCardLayout;
+  /** Its first value is read out by a screen reader. */
   announcement: string;
-  distanceM: number;
-  initialDistanceM: number;
-  onDismiss: () => void;
 }
 
 export function AlertCardFrame({
-  backgroundColor,
-  color,
-  symbol,
-  title,
-  advice,
+  layout,
   announcement,
-  distanceM,
-  initialDistanceM,
-  onDismiss,
+  ...content
 }: AlertCardFrameProps): ReactElement {
-  const { t } = useTranslation();
-  const { getDistanceQuantity } = useFormatter();
-  const remainingRatio = Math.min(1, distanceM / Math.max(1, initialDistanceM));
+  const [firstAnnouncement] = useState(addBranchLabel(announcement, content.branchLabel));
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(firstAnnouncement),
+    [firstAnnouncement],
+  );
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
-
-  return (
-    <View style={[styles.card, { backgroundColor }, getGlow(backgroundColor)]}>
-      <View style={styles.row}>
-        {symbol}
-        <View style={styles.texts}>
-          <GlanceText
-            size={title.length > MAX_LARGE_TITLE_LENGTH ? 19 : 24}
-            color={color}
-            numberOfLines={2}
-          >
-            {title}
-          </GlanceText>
-          <GlanceNumber
-            {...getDistanceQuantity(distanceM)}
-            size={60}
-            color={color}
-            unitColor={color}
-          />
-        </View>
-      </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.progress,
-            { backgroundColor: color, width: `${(1 - remainingRatio) * 100}%` },
-          ]}
-        />
-      </View>
-      <View style={styles.row}>
-        <GlanceText size={21} weight="bold" color={color} numberOfLines={2} style={styles.texts}>
-          {advice}
-        </GlanceText>
-        <Touchable onPress={onDismiss} style={styles.dismiss}>
-          <GlanceText size={18} weight="bold" color={color}>
-            {t('alerts.dismiss')}
-          </GlanceText>
-        </Touchable>
-      </View>
-    </View>
+  return layout === 'full' ? (
+    <FullAlertCard {...content} />
+  ) : (
+    <CollapsedAlertCard {...content} isPill={layout === 'pill'} />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.card,
-  },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
-  track: { height: 8, borderRadius: radii.round, backgroundColor: withOpacity(colors.black, 0.3) },
-  progress: { minWidth: 8, height: 8, borderRadius: radii.round },
-  dismiss: {
-    height: 52,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.round,
-    backgroundColor: withOpacity(colors.black, 0.25),
-  },
-});

@@ -130,15 +130,17 @@ describe('hazard alert', () => {
 
     await app.perform(() => app.server.publishEvent(createEvent({ startKm: 11.5 })));
 
-    expect(screen.getByText('Accident ahead')).toBeOnTheScreen();
+    expect(screen.getByText('Be ready to stop')).toBeOnTheScreen();
   });
 
-  it('names the last exit before a closure', async () => {
+  it('gives the distances of a closure and of the last exit', async () => {
     await openDrivingDisplay(8.5, {
       data: { events: [createEvent({ type: 'closure', startKm: 12, endKm: 14 })] },
     });
 
-    expect(screen.getByText('Exit at Charlie')).toBeOnTheScreen();
+    for (const text of ['Road closed', '3.5 km', 'Last exit in 1.5 km', 'Charlie']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
   });
 
   it('can be dismissed', async () => {
@@ -148,12 +150,12 @@ describe('hazard alert', () => {
 
     await app.press('Dismiss');
 
-    expect(screen.queryByText('Accident ahead')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Be ready to stop')).not.toBeOnTheScreen();
   });
 
   it.each([
     { accidentKm: 11.5, expectedTitle: 'Fixed checkpoint' },
-    { accidentKm: 10.2, expectedTitle: 'Accident ahead' },
+    { accidentKm: 10.2, expectedTitle: 'Accident' },
   ])('shows the nearer of two alerts: $expectedTitle', async ({ accidentKm, expectedTitle }) => {
     await openDrivingDisplay(10, {
       data: {

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AverageSpeedZone } from '../../../domain/alerts/averageSpeed';
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
-import { colors, spacing } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { colors, hudSizes, spacing } from '../../../shared/constants/theme';
+import { useDistanceAhead } from '../../alerts/hooks/useDistanceAhead';
+
+const SIGN_SIZE_DP = 46;
 
 export function AverageSpeed({ zone }: { zone: AverageSpeedZone }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const { formatDistance } = useDistanceAhead();
   const distance = formatDistance(zone.remainingM);
   const averageKmh = zone.averageKmh === null ? null : Math.round(zone.averageKmh);
   const isOverLimit = averageKmh !== null && averageKmh > zone.limitKmh;
@@ -24,18 +26,23 @@ export function AverageSpeed({ zone }: { zone: AverageSpeedZone }): ReactElement
 
   return (
     <>
-      <GlanceText size={15} weight="regular" color={colors.textSecondary} numberOfLines={2}>
+      <HudText
+        size={hudSizes.caption}
+        weight="regular"
+        color={colors.textSecondary}
+        numberOfLines={2}
+      >
         {getCaption()}
-      </GlanceText>
+      </HudText>
       <View style={styles.values}>
         {averageKmh !== null && (
-          <GlanceNumber
+          <HudNumber
             value={String(averageKmh)}
-            size={46}
+            size={hudSizes.largeValue}
             color={isOverLimit ? colors.error : colors.success}
           />
         )}
-        <SpeedLimitSign limitKmh={zone.limitKmh} size={46} />
+        <SpeedLimitSign limitKmh={zone.limitKmh} size={SIGN_SIZE_DP} />
       </View>
     </>
   );

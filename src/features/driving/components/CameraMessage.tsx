@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GlanceText } from '../../../shared/components/GlanceText';
+import { HudText } from '../../../shared/components/HudText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
-import { colors, spacing } from '../../../shared/constants/theme';
+import { colors, hudSizes, spacing } from '../../../shared/constants/theme';
 
 interface CameraMessageProps {
   icon: IconName;
@@ -14,9 +14,9 @@ export function CameraMessage({ icon, message }: CameraMessageProps): ReactEleme
   return (
     <View style={styles.message}>
       <Icon name={icon} size={44} color={colors.textMuted} />
-      <GlanceText size={18} color={colors.textMuted}>
+      <HudText size={hudSizes.body} color={colors.textMuted}>
         {message}
-      </GlanceText>
+      </HudText>
     </View>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTracking } from '../../../hooks/useAppStore';
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { colors, hudSizes, radii, spacing } from '../../../shared/constants/theme';
+import { useDistanceAhead } from '../../alerts/hooks/useDistanceAhead';
 
 interface DistanceTileProps {
   icon: IconName;
@@ -21,7 +21,7 @@ export function DistanceTile({
   emptyLabel,
   distanceM,
 }: DistanceTileProps): ReactElement {
-  const { getDistanceQuantity } = useFormatter();
+  const { getDistanceQuantity } = useDistanceAhead();
   const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
   const isEmpty = distanceM === undefined;
 
@@ -30,19 +30,19 @@ export function DistanceTile({
       <Icon name={icon} size={28} color={isEmpty ? colors.textMuted : colors.accent} />
       <View style={styles.texts}>
         {!isEmpty && (
-          <GlanceNumber
+          <HudNumber
             {...(isSignalLost ? { value: '–' } : getDistanceQuantity(distanceM))}
-            size={34}
+            size={hudSizes.value}
           />
         )}
-        <GlanceText
-          size={15}
+        <HudText
+          size={hudSizes.caption}
           weight="regular"
           color={colors.textSecondary}
           numberOfLines={isEmpty ? 2 : 1}
         >
           {isEmpty ? emptyLabel : label}
-        </GlanceText>
+        </HudText>
       </View>
     </View>
   );

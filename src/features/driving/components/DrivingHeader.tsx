@@ -3,87 +3,80 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RoadPosition } from '../../../domain/roadOrder';
+import type { RoadPosition } from '../../../domain/road/position';
+import { isAboveLimit } from '../../../domain/tracking/vehicleState';
 import { useAlerts, useTracking } from '../../../hooks/useAppStore';
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import type { Road } from '../../../shared/api/types';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { colors, hudSizes, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useIsLocationOff } from '../hooks/useIsLocationOff';
 import { AverageSpeed } from './AverageSpeed';
+import { DestinationSummary } from './DestinationSummary';
 import { SpeedRing } from './SpeedRing';
 
 const CLOSE_SIZE_DP = 76;
+const CLOSE_ICON_SIZE_DP = 30;
+const RING_SIZE_DP = 104;
+const COMPACT_RING_SIZE_DP = 84;
 
-/** A longer destination does not fit between the speed and Close on one line. */
-const MAX_SHORT_DESTINATION_LENGTH = 9;
-
-function DestinationName({ name, isCompact }: { name: string; isCompact: boolean }): ReactElement {
-  const fullSize = isCompact ? 28 : 32;
-  const isLong = name.length > MAX_SHORT_DESTINATION_LENGTH;
-  return (
-    <GlanceText role="heading" size={isLong ? 19 : fullSize} weight="bold" numberOfLines={2}>
-      {name}
-    </GlanceText>
-  );
+/** Why the position is not measured, or null when it is. */
+function useSignalProblem(): string | null {
+  const { t } = useTranslation();
+  const signal = useTracking(tracking => tracking.signal);
+  if (useIsLocationOff()) {
+    return t('driving.locationOff');
+  }
+  return signal === 'measured' ? null : t(`driving.signal.${signal}`);
 }
 
 interface DrivingHeaderProps {
+  road: Road;
   position: RoadPosition;
-  destination: string;
   isCompact: boolean;
 }
 
-export function DrivingHeader({
-  position,
-  destination,
-  isCompact,
-}: DrivingHeaderProps): ReactElement {
+export function DrivingHeader({ road, position, isCompact }: DrivingHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
   const navigation = useNavigation();
-  const signal = useTracking(tracking => tracking.signal);
-  const zone = useTracking(tracking => tracking.averageSpeedZone);
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const zone = useTracking(tracking => (isSignalLost ? null : tracking.averageSpeedZone));
   const checkpointLimitKmh = useAlerts(alerts => alerts.checkpointAlert?.checkpoint.limitKmh);
-
-  const speedKmh = signal === 'lost' ? null : Math.round(position.speedKmh);
-  const limitKmh = checkpointLimitKmh ?? zone?.limitKmh ?? Infinity;
-  const isZoneVisible = zone !== null && signal !== 'lost';
+  const signalProblem = useSignalProblem();
+  const limitKmh = Math.min(checkpointLimitKmh ?? Infinity, zone?.limitKmh ?? Infinity);
 
   return (
     <View style={styles.header}>
       <SpeedRing
-        speedKmh={speedKmh}
-        isOverLimit={speedKmh !== null && speedKmh > limitKmh}
-        size={isCompact ? 84 : 104}
+        speedKmh={isSignalLost ? null : Math.round(position.speedKmh)}
+        isOverLimit={!isSignalLost && isAboveLimit(position.speedKmh, limitKmh)}
+        size={isCompact ? COMPACT_RING_SIZE_DP : RING_SIZE_DP}
       />
       <View style={styles.middle}>
-        {isZoneVisible ? (
+        {zone ? (
           <AverageSpeed zone={zone} />
         ) : (
-          <>
-            <GlanceText size={17} weight="regular" color={colors.textSecondary}>
-              {t('driving.towards')}
-            </GlanceText>
-            <DestinationName name={destination} isCompact={isCompact} />
-          </>
+          <DestinationSummary road={road} position={position} isCompact={isCompact} />
         )}
-        {signal === 'measured' && !isZoneVisible && (
-          <GlanceNumber
+        {signalProblem === null && !zone && (
+          <HudNumber
             value={t('common.km', { km: formatKm(position.km) })}
-            size={22}
+            size={hudSizes.title}
             color={colors.textSecondary}
           />
         )}
-        {signal !== 'measured' && (
-          <GlanceText size={16} color={colors.warning}>
-            {t('driving.weakSignal')}
-          </GlanceText>
+        {signalProblem !== null && (
+          <HudText size={hudSizes.caption} color={colors.warning}>
+            {signalProblem}
+          </HudText>
         )}
       </View>
       <Touchable onPress={() => navigation.goBack()} style={styles.close}>
-        <Icon name="close" size={30} />
-        <GlanceText size={15}>{t('common.close')}</GlanceText>
+        <Icon name="close" size={CLOSE_ICON_SIZE_DP} />
+        <HudText size={hudSizes.caption}>{t('common.close')}</HudText>
       </Touchable>
     </View>
   );

@@ -2,66 +2,117 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findDrivingEvent } from '../../../domain/events';
-import type { RoadPosition } from '../../../domain/roadOrder';
+import { findDrivingEvent, getEventsAhead } from '../../../domain/events';
+import type { ItemAhead, RoadPosition } from '../../../domain/road/position';
+import { getDestination } from '../../../domain/roadLabels';
 import { useTracking } from '../../../hooks/useAppStore';
-import { useQueryStatus } from '../../../hooks/useQueryStatus';
-import { useActiveEvents, useEventsQuery, useHasFeedStopped } from '../../../hooks/useRoadData';
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { useFreshness } from '../../../hooks/useFreshness';
+import { useActiveEvents } from '../../../hooks/useRoadData';
+import type { Road, TrafficEvent } from '../../../shared/api/types';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
-import { colors, getTint, radii, spacing } from '../../../shared/constants/theme';
-import { EVENT_APPEARANCES } from '../../../shared/constants/trafficAppearance';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { getEventAppearance } from '../../../shared/constants/eventAppearance';
+import { colors, getTint, hudSizes, radii, spacing } from '../../../shared/constants/theme';
+import { getEventName } from '../../../shared/utils/eventTexts';
+import { useDistanceAhead } from '../../alerts/hooks/useDistanceAhead';
 
-const DISTANCE_SIZE = 42;
+const ICON_SIZE_DP = 36;
+const MIN_HEIGHT_DP = 64;
+/** A longer name takes two lines of a smaller size. */
+const MAX_LARGE_NAME_LENGTH = 9;
 
-/** Promises a clear road only from live data. */
-function NoEventTile(): ReactElement {
-  const { t } = useTranslation();
-  const { isLive } = useQueryStatus([useEventsQuery()]);
-  const hasFeedStopped = useHasFeedStopped();
-  const isClear = isLive && !hasFeedStopped;
+function NoEventTile({ isClear, text }: { isClear: boolean; text: string }): ReactElement {
   return (
     <View accessible style={styles.tile}>
       <Icon
         name={isClear ? 'check-circle-outline' : 'cloud-off-outline'}
-        size={36}
+        size={ICON_SIZE_DP}
         color={isClear ? colors.success : colors.textMuted}
       />
-      <GlanceText size={22} color={colors.textSecondary} style={styles.title}>
-        {t(isClear ? 'driving.noEvent' : 'driving.eventsUnknown')}
-      </GlanceText>
+      <HudText
+        size={hudSizes.title}
+        color={colors.textSecondary}
+        numberOfLines={2}
+        style={styles.texts}
+      >
+        {text}
+      </HudText>
     </View>
   );
 }
 
-export function EventTile({ position }: { position: RoadPosition }): ReactElement {
-  const { t } = useTranslation();
-  const { getDistanceQuantity } = useFormatter();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
-  const nearest = findDrivingEvent(useActiveEvents(), position);
+interface NearestEventTileProps {
+  nearest: ItemAhead<TrafficEvent>;
+  isOutdated: boolean;
+}
 
-  if (!nearest) {
-    return <NoEventTile />;
-  }
-  const { icon, color } = EVENT_APPEARANCES[nearest.item.type];
+function NearestEventTile({ nearest, isOutdated }: NearestEventTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDistanceQuantity } = useDistanceAhead();
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const { icon, color } = getEventAppearance(nearest.item, isOutdated);
+  const textColor = isOutdated ? colors.textSecondary : colors.text;
+  const name = getEventName(nearest.item, t);
+  const isNameLarge = name.length <= MAX_LARGE_NAME_LENGTH && !isOutdated;
   const distance =
     nearest.distanceM === 0 ? { value: t('common.now') } : getDistanceQuantity(nearest.distanceM);
+
   return (
     <View accessible style={[styles.tile, { borderColor: color, backgroundColor: getTint(color) }]}>
-      <Icon name={icon} size={36} color={color} />
-      <GlanceText size={30} weight="bold" style={styles.title}>
-        {t(`common.eventType.${nearest.item.type}`)}
-      </GlanceText>
-      {!isSignalLost && <GlanceNumber {...distance} size={DISTANCE_SIZE} />}
+      <Icon name={icon} size={ICON_SIZE_DP} color={color} />
+      <View style={styles.texts}>
+        <HudText
+          size={isNameLarge ? hudSizes.heading : hudSizes.title}
+          weight="bold"
+          color={textColor}
+          numberOfLines={isOutdated ? 1 : 2}
+        >
+          {name}
+        </HudText>
+        {isOutdated && (
+          <HudText size={hudSizes.caption} weight="regular" color={textColor}>
+            {t('driving.eventOutdated')}
+          </HudText>
+        )}
+      </View>
+      {!isSignalLost && <HudNumber {...distance} size={hudSizes.largeValue} color={textColor} />}
     </View>
   );
+}
+
+export function EventTile({
+  road,
+  position,
+}: {
+  road: Road;
+  position: RoadPosition;
+}): ReactElement {
+  const { t } = useTranslation();
+  const events = useActiveEvents();
+  const { events: state, isEventOutdated } = useFreshness();
+  // An outdated event must not hide a current one behind it.
+  const currentEvents = events.filter(event => !isEventOutdated(event));
+  const nearest = findDrivingEvent(currentEvents, position) ?? findDrivingEvent(events, position);
+
+  if (nearest) {
+    return <NearestEventTile nearest={nearest} isOutdated={isEventOutdated(nearest.item)} />;
+  }
+  if (state !== 'live') {
+    return <NoEventTile isClear={false} text={t('common.eventsUnknown')} />;
+  }
+  const hasEventOnOtherRoute = position.possibleRoutes.some(
+    route => getEventsAhead(events, { ...position, route }).length > 0,
+  );
+  const text = hasEventOnOtherRoute
+    ? t('driving.noEventTowards', { destination: getDestination(road, position.route) })
+    : t('driving.noEvent');
+  return <NoEventTile isClear text={text} />;
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 2,
-    minHeight: 64,
+    minHeight: MIN_HEIGHT_DP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -71,5 +122,5 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CameraFrame } from '../../../shared/api/types';
-import { GlanceText } from '../../../shared/components/GlanceText';
-import { colors, radii, spacing, withOpacity } from '../../../shared/constants/theme';
+import { HudText } from '../../../shared/components/HudText';
+import { colors, hudSizes, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 
 interface FrameCaptionProps {
@@ -24,12 +24,12 @@ export function FrameCaption({
   return (
     <View style={styles.caption}>
       <View style={styles.group}>
-        <GlanceText size={18} style={styles.name}>
+        <HudText size={hudSizes.body} style={styles.name}>
           {cameraName}
-        </GlanceText>
-        <GlanceText size={18} style={styles.time}>
+        </HudText>
+        <HudText size={hudSizes.body} style={styles.time}>
           {timeText}
-        </GlanceText>
+        </HudText>
       </View>
       <View style={styles.group}>
         {frames.map(frame => (
@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     backgroundColor: withOpacity(colors.background, 0.65),
   },
   group: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore, useSession } from '../../../hooks/useAppStore';
+import { useAlerts, useAppStore, useSession } from '../../../hooks/useAppStore';
 import type { Camera } from '../../../shared/api/types';
 import { colors, radii } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
@@ -16,7 +16,8 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
   const { t } = useTranslation();
   const { api } = useAppStore();
   const isForeground = useSession(session => session.isForeground);
-  const hasAlert = useHasAlert();
+  const isCollapsed = useAlerts(alerts => alerts.isCollapsed);
+  const hasFullAlert = useHasAlert() && !isCollapsed;
   const {
     data: frames,
     dataUpdatedAt,
@@ -32,7 +33,7 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
         key={dataUpdatedAt}
         cameraName={camera.name}
         frames={frames}
-        isPlaying={isForeground && !hasAlert}
+        isPlaying={isForeground && !hasFullAlert}
       />
     );
   }

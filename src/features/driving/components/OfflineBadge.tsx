@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useQueryStatus } from '../../../hooks/useQueryStatus';
-import { useEventsQuery, useTravelTimesQuery } from '../../../hooks/useRoadData';
+import { useFreshness } from '../../../hooks/useFreshness';
 import { LastUpdatedBadge } from '../../../shared/components/LastUpdatedBadge';
 
-/** The age of the events and travel times, whenever they are not live. */
+/** The age of the events and travel times, whenever a poll has not renewed them. */
 export function OfflineBadge(): ReactElement | null {
-  const { phase, isLive, updatedAtMs } = useQueryStatus([useEventsQuery(), useTravelTimesQuery()]);
-  return phase === 'ready' && !isLive ? <LastUpdatedBadge updatedAtMs={updatedAtMs} /> : null;
+  const { events, travelTimes, updatedAtMs } = useFreshness();
+  const isOld = [events, travelTimes].some(state => state === 'cached' || state === 'expired');
+  return isOld && updatedAtMs !== null ? <LastUpdatedBadge updatedAtMs={updatedAtMs} /> : null;
 }

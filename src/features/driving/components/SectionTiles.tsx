@@ -2,39 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  findSegmentAt,
-  getSegmentsInDrivingOrder,
-  type RoadPosition,
-} from '../../../domain/roadOrder';
+import { getSpanAt } from '../../../domain/road/offsets';
+import type { RoadPosition } from '../../../domain/road/position';
+import { selectSections } from '../../../domain/travelTimes';
 import { useSections } from '../../../hooks/useRoadData';
-import type { RoadSegment } from '../../../shared/api/types';
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
-import { colors, radii, spacing, typography } from '../../../shared/constants/theme';
+import { colors, hudSizes, radii, spacing, typography } from '../../../shared/constants/theme';
 import { SECTION_STATE_COLORS } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { RoadSection } from '../../../shared/types/traffic';
 
-const VALUE_SIZE = 56;
-const WORD_SIZE = 36;
+const END_ICON_SIZE_DP = 36;
 
-function SectionValue({ section: { state, travelTime } }: { section: RoadSection }): ReactElement {
+function SectionValue({ section: { state, minutes } }: { section: RoadSection }): ReactElement {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
   const color = SECTION_STATE_COLORS[state];
 
   if (state === 'closed') {
-    return <GlanceNumber value={t('common.sectionState.closed')} size={WORD_SIZE} color={color} />;
+    return (
+      <HudNumber value={t('common.sectionState.closed')} size={hudSizes.value} color={color} />
+    );
   }
-  if (state === 'stale' || !travelTime) {
-    return <GlanceNumber value={t('common.notAvailable')} size={VALUE_SIZE} color={color} />;
+  if (minutes === null) {
+    return <HudNumber value={t('common.notAvailable')} size={hudSizes.display} color={color} />;
   }
   return (
-    <GlanceNumber
-      value={formatMinutes(travelTime.minutes)}
+    <HudNumber
+      value={formatMinutes(minutes)}
       unit={t('common.minutesUnit')}
-      size={VALUE_SIZE}
+      size={hudSizes.display}
       color={color}
     />
   );
@@ -51,48 +49,35 @@ function SectionTile({ label, section }: SectionTileProps): ReactElement {
   const borderColor = section ? SECTION_STATE_COLORS[section.state] : colors.border;
   return (
     <View accessible style={[styles.tile, { borderColor }]}>
-      <GlanceText size={13} color={colors.textMuted} style={typography.label}>
+      <HudText size={hudSizes.label} color={colors.textMuted} style={typography.label}>
         {label}
-      </GlanceText>
+      </HudText>
       {section ? (
         <SectionValue section={section} />
       ) : (
-        <Icon name="flag-checkered" size={WORD_SIZE} color={colors.textMuted} />
+        <Icon name="flag-checkered" size={END_ICON_SIZE_DP} color={colors.textMuted} />
       )}
       <View style={styles.junction}>
-        <GlanceText size={17} numberOfLines={2}>
+        <HudText size={hudSizes.body} numberOfLines={2}>
           {section
             ? t('driving.toJunction', { junction: section.segment.toJunction })
             : t('driving.lastSection')}
-        </GlanceText>
+        </HudText>
       </View>
     </View>
   );
 }
 
-interface SectionTilesProps {
-  segments: RoadSegment[];
-  position: RoadPosition;
-}
-
-export function SectionTiles({ segments, position }: SectionTilesProps): ReactElement {
+export function SectionTiles({ position }: { position: RoadPosition }): ReactElement {
   const { t } = useTranslation();
-  const sections = useSections();
-  const orderedSegments = getSegmentsInDrivingOrder(segments, position.direction);
-  const currentSegment = findSegmentAt(segments, position);
-  const nextSegment =
-    currentSegment && orderedSegments[orderedSegments.indexOf(currentSegment) + 1];
+  const { route, offsetM } = position;
+  const index = route.spans.indexOf(getSpanAt(route, offsetM));
+  const [current, next] = selectSections(useSections(), route.spans.slice(index, index + 2));
 
   return (
     <View style={styles.row}>
-      <SectionTile
-        label={t('driving.thisSection')}
-        section={sections.find(({ segment }) => segment === currentSegment)}
-      />
-      <SectionTile
-        label={t('driving.nextSection')}
-        section={sections.find(({ segment }) => segment === nextSegment)}
-      />
+      <SectionTile label={t('driving.thisSection')} section={current} />
+      <SectionTile label={t('driving.nextSection')} section={next} />
     </View>
   );
 }

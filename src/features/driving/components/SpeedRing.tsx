@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GlanceNumber, GlanceText } from '../../../shared/components/GlanceText';
-import { colors, getGlow, radii } from '../../../shared/constants/theme';
+import { HudNumber, HudText } from '../../../shared/components/HudText';
+import { colors, getGlow, radii, spacing } from '../../../shared/constants/theme';
 
 interface SpeedRingProps {
   /** Null when the speed is unknown. */
@@ -24,20 +24,20 @@ export function SpeedRing({ speedKmh, isOverLimit, size }: SpeedRingProps): Reac
         getGlow(color),
       ]}
     >
-      <GlanceNumber value={speedKmh === null ? '–' : String(speedKmh)} size={size * 0.43} />
-      <GlanceText
+      <HudNumber value={speedKmh === null ? '–' : String(speedKmh)} size={size * 0.43} />
+      <HudText
         size={size * 0.155}
         weight="regular"
         color={colors.textSecondary}
         style={styles.unit}
       >
         {t('driving.speedUnit')}
-      </GlanceText>
+      </HudText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
-  unit: { marginTop: -4 },
+  unit: { marginTop: -spacing.xs },
 });

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RoadPosition } from '../../../domain/roadOrder';
+import type { RoadPosition } from '../../../domain/road/position';
 import { useTracking } from '../../../hooks/useAppStore';
+import { useFreshness } from '../../../hooks/useFreshness';
 import { useActiveEvents, useSections } from '../../../hooks/useRoadData';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
-import type { StaticData } from '../../../shared/api/types';
+import type { StaticData, TrafficEvent } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
-import { colors, getGlow, radii } from '../../../shared/constants/theme';
+import { getEventAppearance } from '../../../shared/constants/eventAppearance';
+import { colors, getGlow, radii, spacing } from '../../../shared/constants/theme';
 import {
   CAMERA_ICON,
-  EVENT_APPEARANCES,
   SECTION_STATE_COLORS,
   SERVICE_AREA_ICON,
 } from '../../../shared/constants/trafficAppearance';
@@ -21,17 +22,21 @@ const BAR_HEIGHT_DP = 44;
 const SYMBOL_SIZE_DP = 32;
 const DRIVER_SIZE_DP = 36;
 
+function EventSymbol({ event }: { event: TrafficEvent }): ReactElement {
+  const { icon, color } = getEventAppearance(event, useFreshness().isEventOutdated(event));
+  return (
+    <View style={[styles.symbol, { backgroundColor: color }]}>
+      <Icon name={icon} size={18} color={colors.onAccent} />
+    </View>
+  );
+}
+
 function ItemSymbol({ symbol }: { symbol: UpcomingSymbol }): ReactElement {
   if (symbol.kind === 'checkpoint') {
     return <SpeedLimitSign limitKmh={symbol.limitKmh} size={SYMBOL_SIZE_DP} />;
   }
   if (symbol.kind === 'event') {
-    const { icon, color } = EVENT_APPEARANCES[symbol.eventType];
-    return (
-      <View style={[styles.symbol, { backgroundColor: color }]}>
-        <Icon name={icon} size={18} color={colors.onAccent} />
-      </View>
-    );
+    return <EventSymbol event={symbol.event} />;
   }
   return (
     <View style={styles.symbol}>
@@ -89,7 +94,7 @@ const styles = StyleSheet.create({
     marginLeft: DRIVER_SIZE_DP,
     marginRight: SYMBOL_SIZE_DP / 2,
   },
-  section: { position: 'absolute', height: 8, marginHorizontal: 1, borderRadius: radii.round },
+  section: { position: 'absolute', height: 8, marginRight: spacing.xxs, borderRadius: radii.round },
   item: { position: 'absolute', marginLeft: -SYMBOL_SIZE_DP / 2 },
   symbol: {
     width: SYMBOL_SIZE_DP,

@@ -5,14 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { useTracking } from '../../../hooks/useAppStore';
 import { useRuntime, useServices } from '../../../hooks/useRuntime';
 import { showToast } from '../../../shared/components/Toast';
+import { useIsLocationOff } from './useIsLocationOff';
+
+/** Why the driver is no longer tracked on the road. */
+function useClosingMessage(): string {
+  const { t } = useTranslation();
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  if (useIsLocationOff()) {
+    return t('driving.locationOff');
+  }
+  return t(isSignalLost ? 'driving.positionLost' : 'driving.leftRoad');
+}
 
 /** Keeps the screen awake and the polling slow, and closes the display when the road is left. */
 export function useDrivingSession(): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { keepAwake } = useServices();
   const { setDrivingDisplayOpen } = useRuntime().session;
   const isOnRoad = useTracking(tracking => tracking.position !== null);
+  const message = useClosingMessage();
+  const closingMessage = isOnRoad ? null : message;
 
   useEffect(() => {
     keepAwake.activate();
@@ -24,9 +36,9 @@ export function useDrivingSession(): void {
   }, [keepAwake, setDrivingDisplayOpen]);
 
   useEffect(() => {
-    if (!isOnRoad) {
-      showToast(t('driving.leftRoad'), 'exit-to-app');
+    if (closingMessage !== null && navigation.isFocused()) {
+      showToast(closingMessage, 'exit-to-app');
       navigation.goBack();
     }
-  }, [isOnRoad, navigation, t]);
+  }, [closingMessage, navigation]);
 }

@@ -10,6 +10,11 @@ import {
 } from '../../../../dev/testing/factories';
 import { openDrivingDisplay } from '../../../../dev/testing/openDrivingDisplay';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  createForkedTestRoadSegments,
+  FORKED_TEST_ROAD,
+  TEST_BRANCH,
+} from '../../../../dev/testing/testRoad';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
 
 describe('opening and closing', () => {
@@ -35,6 +40,17 @@ describe('opening and closing', () => {
 
     expect(screen.queryByText('This section')).not.toBeOnTheScreen();
     expect(screen.getByText('You have left the road')).toBeOnTheScreen();
+  });
+
+  it('stays open across a switch to another app with Background alerts off', async () => {
+    const app = await openDrivingDisplay(6, { settings: { backgroundAlerts: false } });
+    await app.setForeground(false);
+    await app.advanceTime(SECOND_MS);
+
+    await app.setForeground(true);
+
+    expect(screen.getByText('This section')).toBeOnTheScreen();
+    expect(screen.queryByText('You have left the road')).not.toBeOnTheScreen();
   });
 
   it('has Close as its only button', async () => {
@@ -93,6 +109,41 @@ describe('sections', () => {
   });
 });
 
+describe('on a road with a branch', () => {
+  it('follows the driver through the fork', async () => {
+    const app = await openDrivingDisplay(14.96, {
+      data: { road: FORKED_TEST_ROAD, segments: createForkedTestRoadSegments() },
+    });
+
+    await app.drive({ branch: TEST_BRANCH, fromKm: 0, toKm: 0.8, speedKmh: 130 });
+
+    expect(screen.getByRole('heading', { name: 'Harbour' })).toBeOnTheScreen();
+    expect(screen.getByText('to India')).toBeOnTheScreen();
+  });
+});
+
+describe('with a commute', () => {
+  async function openWithCommute(km: number): Promise<void> {
+    const app = await openDrivingDisplay(km);
+    await app.perform(() =>
+      app.runtime.store.commute.setState({ junctions: { entry: 'Bravo', exit: 'Echo' } }),
+    );
+  }
+
+  it('shows the minutes left to its exit', async () => {
+    await openWithCommute(6.7);
+
+    expect(screen.getByText('To Echo')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '8 min' })).toBeOnTheScreen();
+  });
+
+  it('shows the destination beyond its exit', async () => {
+    await openWithCommute(21);
+
+    expect(screen.getByRole('heading', { name: 'Westport' })).toBeOnTheScreen();
+  });
+});
+
 describe('what is ahead', () => {
   it('shows the type and distance of the nearest event', async () => {
     await openDrivingDisplay(6, { data: { events: [createEvent({ startKm: 8.3 })] } });
@@ -145,6 +196,23 @@ describe('what is ahead', () => {
 });
 
 describe('without GPS', () => {
+  it('says that location is off', async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.perform(() => app.fakes.location.setSwitchedOn(false));
+
+    expect(screen.getByText('Location is off')).toBeOnTheScreen();
+  });
+
+  it('does not say that the driver has left the road when the position is lost', async () => {
+    const app = await openDrivingDisplay(6);
+    await app.skipTime(9.99 * MINUTE_MS);
+
+    await app.advanceTime(2 * SECOND_MS);
+
+    expect(screen.getByText('Your position is no longer known')).toBeOnTheScreen();
+  });
+
   it('shows "Weak GPS signal"', async () => {
     const app = await openDrivingDisplay(6);
 

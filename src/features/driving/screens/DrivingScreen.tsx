@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { getPointsAhead, type RoadPosition } from '../../../domain/roadOrder';
-import { useTracking } from '../../../hooks/useAppStore';
+import { getPointsAhead, type RoadPosition } from '../../../domain/road/position';
+import { useAlerts, useTracking } from '../../../hooks/useAppStore';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
-import type { StaticData } from '../../../shared/api/types';
+import type { Road, StaticData } from '../../../shared/api/types';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../../shared/constants/trafficAppearance';
 import { AlertCard, useHasAlert } from '../../alerts/components/AlertCard';
@@ -20,7 +20,25 @@ import { UpcomingBar } from '../components/UpcomingBar';
 import { useDrivingSession } from '../hooks/useDrivingSession';
 
 const SHORT_PORTRAIT_HEIGHT_DP = 720;
+const SLOT_HEIGHT_DP = 244;
+const SHORT_SLOT_HEIGHT_DP = 216;
 const SHORT_LANDSCAPE_HEIGHT_DP = 380;
+
+/** An alert replaces the three tiles, or only the event's while it is collapsed. */
+function TilesOrAlert({ road, position }: { road: Road; position: RoadPosition }): ReactElement {
+  const hasAlert = useHasAlert();
+  const isCollapsed = useAlerts(alerts => alerts.isCollapsed);
+  return (
+    <>
+      {(!hasAlert || isCollapsed) && <SectionTiles position={position} />}
+      {hasAlert ? (
+        <AlertCard layout={isCollapsed ? 'tile' : 'full'} />
+      ) : (
+        <EventTile road={road} position={position} />
+      )}
+    </>
+  );
+}
 
 interface DrivingDisplayProps {
   staticData: StaticData;
@@ -30,7 +48,6 @@ interface DrivingDisplayProps {
 function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useSafeAreaFrame();
-  const hasAlert = useHasAlert();
   const isLandscape = width > height;
   const isShort = height < (isLandscape ? SHORT_LANDSCAPE_HEIGHT_DP : SHORT_PORTRAIT_HEIGHT_DP);
   const [nextCamera] = getPointsAhead(staticData.cameras, position);
@@ -39,20 +56,9 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
   return (
     <View style={[styles.display, isLandscape && styles.row]}>
       <View style={[styles.column, isLandscape && styles.landscapeMain]}>
-        <DrivingHeader
-          position={position}
-          destination={staticData.road.destinations[position.direction]}
-          isCompact={isShort}
-        />
+        <DrivingHeader road={staticData.road} position={position} isCompact={isShort} />
         <View style={[styles.column, isLandscape ? styles.fill : getPortraitSlotStyle(isShort)]}>
-          {hasAlert ? (
-            <AlertCard />
-          ) : (
-            <>
-              <SectionTiles segments={staticData.segments} position={position} />
-              <EventTile position={position} />
-            </>
-          )}
+          <TilesOrAlert road={staticData.road} position={position} />
         </View>
       </View>
       <View style={[styles.column, styles.fill]}>
@@ -79,8 +85,8 @@ function DrivingDisplay({ staticData, position }: DrivingDisplayProps): ReactEle
 }
 
 /** The tiles and the alert that replaces them share one height, so that nothing else moves. */
-function getPortraitSlotStyle(isShort: boolean): { height: number } {
-  return { height: isShort ? 216 : 244 };
+function getPortraitSlotStyle(isShort: boolean): { minHeight: number } {
+  return { minHeight: isShort ? SHORT_SLOT_HEIGHT_DP : SLOT_HEIGHT_DP };
 }
 
 export function DrivingScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { isCheckpointActive } from '../../../domain/checkpoints';
 import { getEventsAhead } from '../../../domain/events';
-import { getDistanceAheadM, getPointsAhead, type RoadPosition } from '../../../domain/roadOrder';
-import type { EventType, StaticData, TrafficEvent } from '../../../shared/api/types';
+import { getPointsAhead, type RoadPosition } from '../../../domain/road/position';
+import type { StaticData, TrafficEvent } from '../../../shared/api/types';
 import type { RoadSection, SectionState } from '../../../shared/types/traffic';
 
 const BAR_LENGTH_M = 10_000;
@@ -9,7 +9,7 @@ const BAR_LENGTH_M = 10_000;
 const MIN_ITEM_GAP = 0.11;
 
 export type UpcomingSymbol =
-  | { kind: 'event'; eventType: EventType }
+  | { kind: 'event'; event: TrafficEvent }
   | { kind: 'checkpoint'; limitKmh: number }
   | { kind: 'serviceArea' | 'camera' };
 
@@ -38,12 +38,13 @@ export function getUpcomingItems(
   position: RoadPosition,
   nowMs: number,
 ): UpcomingItem[] {
-  const checkpoints = staticData.checkpoints.filter(checkpoint =>
-    isCheckpointActive(checkpoint, nowMs),
-  );
+  // Of two checkpoints at one location, the one with the lower limit comes first.
+  const checkpoints = staticData.checkpoints
+    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
+    .sort((first, second) => first.limitKmh - second.limitKmh);
   const candidates = [
     ...getEventsAhead(events, position).map(({ item, distanceM }) =>
-      createItem(item.id, { kind: 'event', eventType: item.type }, distanceM),
+      createItem(item.id, { kind: 'event', event: item }, distanceM),
     ),
     ...getPointsAhead(checkpoints, position).map(({ item, distanceM }) =>
       createItem(item.id, { kind: 'checkpoint', limitKmh: item.limitKmh }, distanceM),
@@ -70,13 +71,13 @@ export function getUpcomingSections(
   sections: RoadSection[],
   position: RoadPosition,
 ): UpcomingSection[] {
-  return sections
-    .filter(({ segment }) => segment.direction === position.direction)
-    .map(({ segment, state }) => ({
+  const statesById = new Map(sections.map(({ segment, state }) => [segment.id, state]));
+  return position.route.spans
+    .map(({ segment, startM, endM }) => ({
       id: segment.id,
-      state,
-      startOffset: Math.max(0, getDistanceAheadM(position, segment.startKm) / BAR_LENGTH_M),
-      endOffset: Math.min(1, getDistanceAheadM(position, segment.endKm) / BAR_LENGTH_M),
+      state: statesById.get(segment.id) ?? 'stale',
+      startOffset: Math.max(0, (startM - position.offsetM) / BAR_LENGTH_M),
+      endOffset: Math.min(1, (endM - position.offsetM) / BAR_LENGTH_M),
     }))
     .filter(section => section.endOffset > section.startOffset);
 }

@@ -6,18 +6,18 @@ import { Text, type TextProps } from './Text';
 
 const LINE_HEIGHT_RATIO = 1.2;
 
-interface GlanceTextProps extends TextProps {
+interface HudTextProps extends TextProps {
   size: number;
   weight?: 'regular' | 'semiBold' | 'bold';
 }
 
 /** Text that is read while driving. It is already large, so it ignores the phone's font scale. */
-export function GlanceText({
+export function HudText({
   size,
   weight = 'semiBold',
   style,
   ...props
-}: GlanceTextProps): ReactElement {
+}: HudTextProps): ReactElement {
   return (
     <Text
       allowFontScaling={false}
@@ -32,7 +32,7 @@ export function GlanceText({
 }
 
 /** Exactly one line high, whatever the unit adds to the line box, so that fixed layouts hold. */
-export function GlanceNumber({
+export function HudNumber({
   size,
   style,
   ...props

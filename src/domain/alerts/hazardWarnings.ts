@@ -1,0 +1,128 @@
+/** The warnings that apply at a position. `hazardAlerts.ts` decides which of them fire. */
+import { getSeverity } from '../events';
+import { JUNCTION_TOLERANCE_M } from '../road/offsets';
+import type { RoadPosition } from '../road/position';
+import type { ExitAdvice } from './exitAdvice';
+import {
+  findMostSerious,
+  type Hazard,
+  type HazardGroup,
+  isWrongWayDriver,
+  SAME_HAZARD_DISTANCE_M,
+  WARNING_DISTANCE_M,
+} from './hazardGroups';
+import type { HazardIndex } from './hazardIndex';
+import type { EventAhead, HazardContent } from './types';
+
+const WRONG_WAY_WARNING_DISTANCE_M = 15_000;
+/** An open card outlasts this much position jitter beyond the warning distance. */
+const RANGE_TOLERANCE_M = 100;
+/** A driver who is this fast inside a hazard's range has not met the hazard yet. */
+const MIN_UNAWARE_SPEED_KMH = 50;
+const EXIT_SEVERITIES: Record<ExitAdvice['reason'], number> = {
+  delay: 0,
+  commute_exit_closed: 1,
+  closure: 2,
+};
+
+export interface HazardWarning extends HazardContent {
+  /** Identify its subject. Two warnings that share a key are about the same thing. */
+  keys: string[];
+  /** A greater one on the same subject warns again. */
+  severity: number;
+  /** The offset beyond which the subject is behind the driver. */
+  endM: number;
+  canFire: boolean;
+}
+
+function getEventAhead({ event, startM }: Hazard, { offsetM }: RoadPosition): EventAhead {
+  return { event, distanceM: Math.max(0, startM - offsetM) };
+}
+
+function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarning | undefined {
+  const { exit, reason, cause, location, delayMinutes } = advice;
+  const distanceM = exit.offsetM - position.offsetM;
+  if (distanceM < 0 || distanceM > WARNING_DISTANCE_M + RANGE_TOLERANCE_M) {
+    return undefined;
+  }
+  return {
+    keys: [`exit:${position.direction}:${exit.name}:${location.branch ?? ''}`],
+    severity: EXIT_SEVERITIES[reason],
+    endM: exit.offsetM,
+    canFire: distanceM <= WARNING_DISTANCE_M,
+    distanceM,
+    subject: cause ? getEventAhead(cause, position) : null,
+    precedingEvent: null,
+    lastExitName: exit.name,
+    delayMinutes,
+    location,
+  };
+}
+
+function getWarningDistanceM(hazard: Hazard): number {
+  return isWrongWayDriver(hazard) ? WRONG_WAY_WARNING_DISTANCE_M : WARNING_DISTANCE_M;
+}
+
+function canFire(hazard: Hazard, { offsetM, speedKmh }: RoadPosition): boolean {
+  if (hazard.startM >= offsetM || isWrongWayDriver(hazard)) {
+    return hazard.startM - offsetM <= getWarningDistanceM(hazard);
+  }
+  // A queue's tail can jump past the driver, and a driver can join the road inside a hazard.
+  return speedKmh >= MIN_UNAWARE_SPEED_KMH && hazard.endM - offsetM >= SAME_HAZARD_DISTANCE_M;
+}
+
+/** The warning at the last exit has named this hazard, so the next one waits for that exit. */
+function isAnnouncedAtExit(hazard: Hazard, exitAdvice: ExitAdvice[], offsetM: number): boolean {
+  return exitAdvice.some(
+    ({ exit, cause }) =>
+      exit.offsetM >= offsetM &&
+      hazard.startM >= exit.offsetM - JUNCTION_TOLERANCE_M &&
+      cause !== undefined &&
+      Math.abs(hazard.startM - cause.startM) <= SAME_HAZARD_DISTANCE_M &&
+      getSeverity(hazard.event) <= getSeverity(cause.event),
+  );
+}
+
+function findGroupWarning(
+  group: HazardGroup,
+  exitAdvice: ExitAdvice[],
+  position: RoadPosition,
+): HazardWarning | undefined {
+  const { offsetM } = position;
+  const remaining = group.filter(({ endM }) => endM >= offsetM);
+  const inRange = remaining
+    .filter(hazard => hazard.startM - offsetM <= getWarningDistanceM(hazard) + RANGE_TOLERANCE_M)
+    .filter(hazard => !isAnnouncedAtExit(hazard, exitAdvice, offsetM));
+  const first = inRange.find(hazard => canFire(hazard, position)) ?? inRange[0];
+  const mostSerious = first && findMostSerious(remaining);
+  if (!first || !mostSerious) {
+    return undefined;
+  }
+
+  const nearest = getEventAhead(first, position);
+  const subject = getEventAhead(mostSerious, position);
+  const isSubjectFurther = subject.distanceM - nearest.distanceM > SAME_HAZARD_DISTANCE_M;
+  return {
+    keys: group.map(({ event }) => `event:${event.id}`),
+    severity: getSeverity(subject.event),
+    endM: Math.max(...group.map(({ endM }) => endM)),
+    canFire: canFire(first, position),
+    distanceM: nearest.distanceM,
+    subject: isSubjectFurther ? subject : { ...subject, distanceM: nearest.distanceM },
+    precedingEvent: isSubjectFurther ? first.event : null,
+    lastExitName: null,
+    delayMinutes: null,
+    location: first.event,
+  };
+}
+
+/** On every possible route, so a hazard before the fork appears once for each of them. */
+export function getHazardWarnings(index: HazardIndex, position: RoadPosition): HazardWarning[] {
+  return position.possibleRoutes.flatMap(route => {
+    const { groups = [], exitAdvice = [] } = index.get(route) ?? {};
+    return [
+      ...groups.map(group => findGroupWarning(group, exitAdvice, position)),
+      ...exitAdvice.map(advice => findExitWarning(advice, position)),
+    ].filter(warning => warning !== undefined);
+  });
+}

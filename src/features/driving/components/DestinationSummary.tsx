@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findTotalToExit } from '../../../domain/commute';
+import type { RoadPosition } from '../../../domain/road/position';
+import { getDestination } from '../../../domain/roadLabels';
+import { useTracking } from '../../../hooks/useAppStore';
+import { useCommuteTrip } from '../../../hooks/useCommute';
+import { useSections } from '../../../hooks/useRoadData';
+import type { Road } from '../../../shared/api/types';
+import { HudText } from '../../../shared/components/HudText';
+import { colors, hudSizes } from '../../../shared/constants/theme';
+
+/** A longer headline does not fit between the speed and Close on one line. */
+const MAX_LARGE_HEADLINE_LENGTH = 9;
+
+interface Summary {
+  caption: string;
+  headline: string;
+}
+
+/** Undefined off the commute, and when the time to its exit is unknown or leads through a closure. */
+function useTimeToExit(position: RoadPosition): Summary | undefined {
+  const { t } = useTranslation();
+  const trip = useCommuteTrip();
+  const sections = useSections();
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const total = trip && findTotalToExit(trip, position, sections);
+  if (!total?.minutes || !trip || total.hasClosedSection || isSignalLost) {
+    return undefined;
+  }
+  const prefix = total.hasStaleSection ? '~' : '';
+  return {
+    caption: t('common.to', { destination: trip.exit }),
+    headline: `${prefix}${total.minutes} ${t('common.minutesUnit')}`,
+  };
+}
+
+interface DestinationSummaryProps {
+  road: Road;
+  position: RoadPosition;
+  isCompact: boolean;
+}
+
+/** The minutes to the commute's exit, or else where the followed route leads. */
+export function DestinationSummary({
+  road,
+  position,
+  isCompact,
+}: DestinationSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { caption, headline } = useTimeToExit(position) ?? {
+    caption: t('driving.towards'),
+    headline: getDestination(road, position.route),
+  };
+  const largeSize = isCompact ? hudSizes.heading : hudSizes.value;
+
+  return (
+    <>
+      <HudText size={hudSizes.body} weight="regular" color={colors.textSecondary} numberOfLines={2}>
+        {caption}
+      </HudText>
+      <HudText
+        role="heading"
+        size={headline.length > MAX_LARGE_HEADLINE_LENGTH ? hudSizes.subtitle : largeSize}
+        weight="bold"
+        numberOfLines={2}
+      >
+        {headline}
+      </HudText>
+    </>
+  );
+}
