@@ -1,4 +1,4 @@
-import type { EventType, TrafficEvent } from '../shared/api/types';
+import type { TrafficEvent } from '../shared/api/types';
 import { type EventKind, getEventKind } from '../shared/utils/eventKind';
 import { findOffsetRange } from './road/offsets';
 import type { ItemAhead, RoadPosition } from './road/position';
@@ -37,18 +37,6 @@ export function hasEnded(event: TrafficEvent, nowMs: number): boolean {
 /** Most serious first. */
 export function compareBySeverity(first: TrafficEvent, second: TrafficEvent): number {
   return getSeverity(second) - getSeverity(first);
-}
-
-/** The most serious type among `events`, with its count. */
-export function getMostSeriousType(
-  events: TrafficEvent[],
-): { type: EventType; count: number } | undefined {
-  const [mostSerious] = [...events].sort(compareBySeverity);
-  if (!mostSerious) {
-    return undefined;
-  }
-  const count = events.filter(event => event.type === mostSerious.type).length;
-  return { type: mostSerious.type, count };
 }
 
 /** Events ahead on the followed route, nearest first. One around the driver is at 0 m. */

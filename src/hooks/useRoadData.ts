@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { hasEnded } from '../domain/events';
-import { getSections, hasFeedStopped } from '../domain/travelTimes';
+import { getSections } from '../domain/travelTimes';
 import type { Camera, StaticData, TrafficEvent, TravelTime } from '../shared/api/types';
 import type { RoadSection } from '../shared/types/traffic';
 import {
@@ -12,7 +12,7 @@ import {
   applyTravelTimeChanges,
 } from '../store/roadChangesStore';
 import { useAppStore } from './useAppStore';
-import { useServerClockOffsetMs, useServerNowMs } from './useServerNowMs';
+import { useServerNowMs } from './useServerNowMs';
 
 /** Its checkpoints include the pushed changes. */
 export function useStaticDataQuery(): UseQueryResult<StaticData> {
@@ -70,10 +70,4 @@ export function useSections(): RoadSection[] {
     () => getSections(segments ?? [], travelTimes ?? [], nowMs),
     [segments, travelTimes, nowMs],
   );
-}
-
-export function useHasFeedStopped(): boolean {
-  const { data: travelTimes, dataUpdatedAt } = useTravelTimesQuery();
-  const fetchedAtMs = dataUpdatedAt + useServerClockOffsetMs();
-  return travelTimes !== undefined && hasFeedStopped(travelTimes, fetchedAtMs);
 }

@@ -1,4 +1,3 @@
-import type { EventType } from '../api/types';
 import type { IconName } from '../components/Icon';
 import type { SectionState } from '../types/traffic';
 import { colors } from './theme';
@@ -9,15 +8,6 @@ export const SECTION_STATE_COLORS: Record<SectionState, string> = {
   queued: colors.error,
   closed: colors.closed,
   stale: colors.textMuted,
-};
-
-export const EVENT_APPEARANCES: Record<EventType, { icon: IconName; color: string }> = {
-  accident: { icon: 'car-emergency', color: colors.error },
-  queue: { icon: 'car-multiple', color: colors.error },
-  roadwork: { icon: 'traffic-cone', color: colors.warning },
-  closure: { icon: 'minus-circle', color: colors.closed },
-  weather: { icon: 'weather-fog', color: colors.info },
-  other: { icon: 'information', color: colors.accent },
 };
 
 export const PLANNED_EVENT_ICON: IconName = 'calendar-clock';

@@ -4,12 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../../shared/components/Icon';
 import { IconCircle } from '../../../../shared/components/IconCircle';
+import { EVENT_APPEARANCES } from '../../../../shared/constants/eventAppearance';
 import { colors, getGlow, withOpacity } from '../../../../shared/constants/theme';
-import {
-  CAMERA_ICON,
-  EVENT_APPEARANCES,
-  SERVICE_AREA_ICON,
-} from '../../../../shared/constants/trafficAppearance';
+import { CAMERA_ICON, SERVICE_AREA_ICON } from '../../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../../shared/hooks/useFormatter';
 import { DriverArrow, IconPin } from './MapPins';
 import { SceneCard } from './SceneCard';
