@@ -86,7 +86,7 @@ def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
 @admin.register(FuelPrice)
 class FuelPriceAdmin(RoadDataAdmin):
     fields = ["service_area", "fuel", "eur_per_litre", "is_attended"]
-    list_display = ["service_area", "fuel", "eur_per_litre", "is_attended", "show_age"]
+    list_display = ["show_service_area", "fuel", "eur_per_litre", "is_attended", "show_age"]
     list_editable = ["eur_per_litre"]
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
@@ -102,6 +102,11 @@ class FuelPriceAdmin(RoadDataAdmin):
     ) -> None:
         obj.updated_at = timezone.now()
         super().save_model(request, obj, form, change)
+
+    @admin.display(description=_("service area"), ordering="service_area__km")
+    def show_service_area(self, price: FuelPrice) -> str:
+        """Unlike a foreign key's own column, this one wraps."""
+        return str(price.service_area)
 
     @admin.display(description=_("updated"), ordering="updated_at")
     def show_age(self, price: FuelPrice) -> str:
