@@ -20,11 +20,11 @@ export async function checkBundleScenarios(platform: Platform): Promise<string> 
     try {
       await runScenario(phone);
     } catch (error) {
-      failures.push(`\n  ${name}: ${getErrorMessage(error)}`);
+      failures.push(`\n  ${name}: ${getErrorMessage(error)}`, ...phone.getWarnings());
     } finally {
       await phone.server.close();
     }
   }
-  assert(failures.length === 0, failures.join(''));
+  assert(failures.length === 0, failures.join('\n    '));
   return `${scenarios.length} passed`;
 }

@@ -11,7 +11,10 @@ function createCoreModules({ system }: Host) {
     PlatformConstants: { getConstants: () => ({ Version: 36, osVersion: '26.0' }) },
     DeviceInfo: { getConstants: () => ({ Dimensions: { window: SCREEN, screen: SCREEN } }) },
     SourceCode: { getConstants: () => ({ scriptURL: 'file:///main.jsbundle' }) },
+    NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => false }),
     NativeMicrotasksCxx: { queueMicrotask },
+    // React Native also logs what it reports here.
+    ExceptionsManager: { reportException: () => undefined },
     AppState: {
       ...EVENT_EMITTER_METHODS,
       getConstants: () => ({ initialAppState: getAppState() }),
@@ -65,5 +68,6 @@ export function createDeviceModules(host: Host, apiBaseUrl: string) {
     ImageResizer: {},
     ReactNativeKCKeepAwake: {},
     RNCImageCropPicker: {},
+    RNMapsAirModule: {},
   };
 }

@@ -23,6 +23,8 @@ const MAX_WAIT_MS = 60 * SECOND_MS;
 export interface BundlePhone {
   system: System;
   server: ListeningMockServer;
+  /** What the latest process has logged at warning level or above. */
+  getWarnings: () => string[];
   /** Writes the app's storage, for the next launch. */
   seedStorage: (changeStore: (store: AppStore) => void) => Promise<void>;
   /** Starts a new process. The hooks are what native code does around the bundle's load. */
@@ -87,9 +89,12 @@ export async function createBundlePhone(bundle: Script, platform: Platform): Pro
     0,
   );
 
+  let warnings: string[] = [];
+
   return {
     system,
     server,
+    getWarnings: () => warnings,
     seedStorage: async changeStore => {
       const services = createFakeServices({ apiBaseUrl: server.url, fetch, map: null });
       const store = await createAppStore(services);
@@ -99,6 +104,7 @@ export async function createBundlePhone(bundle: Script, platform: Platform): Pro
     },
     launchApp: async ({ beforeLoad, afterLoad } = {}) => {
       const app = addControls(createBundleProcess(bundle, system, server.url));
+      warnings = app.warnings;
       beforeLoad?.(app);
       app.loadBundle();
       afterLoad?.(app);

@@ -65,6 +65,7 @@ export function createBundleProcess(bundle: Script, system: System, apiBaseUrl: 
     Date: clock.Date,
     HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
+    __nativeComponentRegistry__hasComponent: () => true,
     RN$registerCallableModule: (name: string, factory: () => unknown) =>
       moduleFactories.set(name, factory),
     nativeLoggingHook: (message: string, level: number) =>

@@ -46,7 +46,7 @@ export const COMMON_SCENARIOS: Scenarios = {
   'a normal launch registers the component and the geofences': async phone => {
     const app = await phone.launchApp();
 
-    assert(app.getAppKeys().includes(getComponentName()));
+    assert(app.getAppKeys().includes(getComponentName()), 'No component is registered');
     assert(app.location.getRegions().length > 0, 'No region is registered');
     assert.deepEqual(app.warnings, []);
   },
@@ -129,7 +129,9 @@ export const COMMON_SCENARIOS: Scenarios = {
     await phone.seedStorage(store => store.reports.setState({ reports: [report] }));
 
     const app = await phone.launchApp();
-    await app.waitUntil('the photo is deleted', () => phone.system.files.size === 0);
+    await app.waitUntil('the app has stored the reply', () =>
+      Boolean(phone.system.storage.get('reports')?.includes('"status":"pending"')),
+    );
 
     const [received] = phone.server.data.reports;
     assert.equal(received?.text, report.text);

@@ -33,6 +33,7 @@ export const ANDROID_SCENARIOS: Scenarios = {
     const app = await phone.launchApp();
 
     assert(!app.location.isObserving(), 'Location is on');
+    assert.deepEqual(app.warnings, []);
     assert.equal(phone.system.notifications.size, 0);
   },
 
