@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPointsAhead } from '../../../domain/roadOrder';
+import { getPointsAhead } from '../../../domain/road/position';
 import { useTracking } from '../../../hooks/useAppStore';
 import type { ServiceArea } from '../../../shared/api/types';
 import { Text } from '../../../shared/components/Text';
