@@ -40,6 +40,7 @@ describe('readTraceFile', () => {
     ['semicolons and decimal commas', 'timestamp_ms;lat;lng\n1000;45,5;10\n;;\n'],
     ['tabs', 'timestamp_ms\tlat\tlng\n1000\t45.5\t10\n'],
     ['another header case', 'Timestamp ms,LAT,Lng\n1000,45.5,10\n'],
+    ['mixed line ends', 'timestamp_ms,lat,lng\r\n1000,45.5,10\n,,\n'],
   ])('accepts %s', (_name, content) => {
     expect(readTraceFile(writeInputFile(content))).toMatchObject([{ lat: 45.5, lng: 10 }]);
   });

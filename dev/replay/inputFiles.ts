@@ -116,6 +116,7 @@ function parseTrace(text: string): Fix[] {
     // No column name contains a separator, so the first one in the file is the file's.
     delimiter: /[,;\t|]/.exec(text)?.[0],
     info: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
