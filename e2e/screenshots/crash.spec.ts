@@ -5,10 +5,10 @@ test('a screen that fails to render', async ({ app, page }) => {
     // React logs every error that a boundary catches.
     console.error = () => {};
   });
-  await app.open({ route: 'Events' });
+  await app.open({ route: 'MyReports' });
 
   await app.phone.evaluate(({ runtime: { store } }) => {
-    store.queryClient.setQueryData<unknown>(['events'], [null]);
+    store.reports.setState({ reports: [{ id: 'invalid' } as never] });
   });
 
   await expect(page.getByText(app.t('common.crash.title'))).toBeVisible();

@@ -100,7 +100,7 @@ test('rescue on the branch, corrected offline', async ({ app, page }) => {
 
   await pressButton(page, app.t('rescue.title'));
   await page.getByRole('button', { name: app.t('rescue.confirm.send') }).press('Enter');
-  await page.getByText(app.t('rescue.status.sent.title')).waitFor();
+  await page.getByRole('heading', { name: app.t('rescue.status.sent.title') }).waitFor();
   app.server.setRescueStatus(app.server.data.rescues[0]!.id, 'dispatched');
   await app.capture('rescue-dispatched');
 

@@ -42,12 +42,18 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
     return combineUnsubscribes(() => clearInterval(timer), disconnect);
   }
 
+  /** Disconnecting changes the session, which calls this again, so `stopWatch` is cleared first. */
+  function endWatch(): void {
+    const stopCurrentWatch = stopWatch;
+    stopWatch = null;
+    stopCurrentWatch?.();
+  }
+
   function updateWatch(): void {
     if (shouldWatch()) {
       stopWatch ??= startWatch();
     } else {
-      stopWatch?.();
-      stopWatch = null;
+      endWatch();
     }
   }
 
@@ -80,7 +86,7 @@ export function startStatusSync(context: RuntimeContext): Unsubscribe {
         fetchStatusesIfNeeded();
       }
     }),
-    () => stopWatch?.(),
+    endWatch,
   );
 
   updateWatch();
