@@ -1,4 +1,5 @@
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
 from datetime import date, datetime, timedelta
 from typing import NamedTuple
 
@@ -19,11 +20,19 @@ class Sample(NamedTuple):
     minutes: float
 
 
-class Slot(NamedTuple):
-    segment_id: str
-    date: date
-    # The quarter of an hour, counted from midnight in the road's time zone.
-    slot_index: int
+class DaySamples:
+    """The latest sample in each slot of one day."""
+
+    def __init__(self) -> None:
+        self.minutes: list[float | None] = [None] * SLOTS_PER_DAY
+        self._timestamps = [0.0] * SLOTS_PER_DAY
+
+    def add_sample(self, local_time: datetime, minutes: float) -> None:
+        index = (local_time.hour * 60 + local_time.minute) // SLOT_MINUTES
+        timestamp = local_time.timestamp()
+        if timestamp >= self._timestamps[index]:
+            self._timestamps[index] = timestamp
+            self.minutes[index] = round(minutes, MINUTES_DECIMALS)
 
 
 def get_oldest_date() -> date:
@@ -32,35 +41,28 @@ def get_oldest_date() -> date:
 
 def store_samples(samples: Iterable[Sample]) -> None:
     """Store the latest of `samples` in each slot, and delete the days beyond RETENTION."""
-    latest_by_slot: dict[Slot, Sample] = {}
+    days: dict[tuple[str, date], DaySamples] = defaultdict(DaySamples)
     time_zone = timezone.get_current_timezone()
-    for sample in samples:
-        time = sample.updated_at.astimezone(time_zone)
-        slot = Slot(sample.segment_id, time.date(), (time.hour * 60 + time.minute) // SLOT_MINUTES)
-        if sample.updated_at >= latest_by_slot.get(slot, sample).updated_at:
-            latest_by_slot[slot] = sample
-    _write_slots(latest_by_slot)
+    for segment_id, updated_at, minutes in samples:
+        local_time = updated_at.astimezone(time_zone)
+        days[segment_id, local_time.date()].add_sample(local_time, minutes)
+    _write_days(days)
 
 
 @transaction.atomic
-def _write_slots(sample_by_slot: dict[Slot, Sample]) -> None:
+def _write_days(days: Mapping[tuple[str, date], DaySamples]) -> None:
     # Keeps a concurrent writer from losing a day's other slots, or deleting a segment.
     lock_road()
     segment_ids = set(RoadSegment.objects.values_list("id", flat=True))
-    stored_days = DailyTravelTimes.objects.filter(date__in={slot.date for slot in sample_by_slot})
-    stored_minutes = {(day.segment_id, day.date): day.minutes for day in stored_days}
-
-    minutes_by_day: dict[tuple[str, date], list[float | None]] = {}
-    for (segment_id, day, slot_index), sample in sample_by_slot.items():
-        key = (segment_id, day)
-        if key not in minutes_by_day:
-            minutes_by_day[key] = stored_minutes.get(key) or [None] * SLOTS_PER_DAY
-        minutes_by_day[key][slot_index] = round(sample.minutes, MINUTES_DECIMALS)
-
-    days = [
-        DailyTravelTimes(segment_id=segment_id, date=day, minutes=minutes)
-        for (segment_id, day), minutes in minutes_by_day.items()
+    rows = {
+        (segment_id, day): DailyTravelTimes(
+            segment_id=segment_id, date=day, minutes=samples.minutes
+        )
+        for (segment_id, day), samples in days.items()
         if segment_id in segment_ids
-    ]
-    upsert_rows(DailyTravelTimes, days, unique_fields=["date", "segment"])
+    }
+    for stored in DailyTravelTimes.objects.filter(date__in={day for _, day in rows}):
+        if row := rows.get((stored.segment_id, stored.date)):
+            row.minutes = [new or old for new, old in zip(row.minutes, stored.minutes, strict=True)]
+    upsert_rows(DailyTravelTimes, rows.values(), unique_fields=["date", "segment"])
     DailyTravelTimes.objects.filter(date__lt=get_oldest_date()).delete()
