@@ -706,6 +706,9 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Blank:
+      enum:
+      - ''
     Branch:
       type: object
       properties:
@@ -958,6 +961,7 @@ components:
           type: integer
           maximum: 200
           minimum: 10
+          title: Speed limit (km/h)
         activeFrom:
           type:
           - string
@@ -1043,11 +1047,15 @@ components:
         type:
           $ref: '#/components/schemas/EventType'
         subtype:
+          title: Kind of danger
           oneOf:
           - $ref: '#/components/schemas/EventSubtype'
+          - $ref: '#/components/schemas/Blank'
           - $ref: '#/components/schemas/Null'
         scope:
-          $ref: '#/components/schemas/EventScope'
+          allOf:
+          - $ref: '#/components/schemas/EventScope'
+          title: Affects
         branch:
           type:
           - string
@@ -1114,25 +1122,31 @@ components:
           type: string
           format: date
         icon:
-          $ref: '#/components/schemas/ForecastIcon'
+          allOf:
+          - $ref: '#/components/schemas/ForecastIcon'
+          title: Conditions
         minC:
           type: number
           format: double
           maximum: 60
           minimum: -60
+          title: Minimum (°C)
         maxC:
           type: number
           format: double
           maximum: 60
           minimum: -60
+          title: Maximum (°C)
         rainPct:
           type: integer
           maximum: 100
           minimum: 0
+          title: Rain probability (%)
         windKmh:
           type: integer
           maximum: 300
           minimum: 0
+          title: Wind (km/h)
       required:
       - date
       - icon
@@ -1159,6 +1173,7 @@ components:
           minimum: 0.1
         isAttended:
           type: boolean
+          title: Attended service
         updatedAt:
           type: string
           format: date-time

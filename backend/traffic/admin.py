@@ -2,8 +2,11 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.db.models import QuerySet
+from django.db.models import Case, Q, QuerySet, When
 from django.http import HttpRequest
+from django.utils import timezone
+from django.utils.formats import date_format
+from django.utils.html import format_html_join
 from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_badge, format_time_window_badge
@@ -24,14 +27,23 @@ class TrafficEventAdmin(DirectionAdmin):
         "show_km_range",
         "description",
         "show_status",
-        "started_at",
-        "ends_at",
+        "show_times",
         "show_source",
     ]
     list_filter = ["status", "type", DirectionFilter, "source"]
     object_history_template = "traffic/event_history.html"
-    ordering = ["status", "-started_at"]
     search_fields = ["description", "id", "feed_source"]
+
+    def get_ordering(self, request: HttpRequest) -> list[Any]:
+        """Active events come first, then scheduled ones by their start, then the others."""
+        now = timezone.now()
+        is_over = Q(status=EventStatus.CLEARED) | Q(ends_at__lte=now)
+        scheduled_start = Case(When(~is_over & Q(started_at__gt=now), then="started_at"))
+        return [
+            Case(When(is_over, then=True), default=False).asc(),
+            scheduled_start.asc(nulls_first=True),
+            "-started_at",
+        ]
 
     def has_delete_permission(self, request: HttpRequest, obj: TrafficEvent | None = None) -> bool:
         """Events are cleared instead: the next snapshot would restore a deleted one."""
@@ -80,7 +92,13 @@ class TrafficEventAdmin(DirectionAdmin):
     def show_km_range(self, event: TrafficEvent) -> str:
         if event.start_km == event.end_km:
             return f"{event.start_km:g}"
-        return f"{event.start_km:g} → {event.end_km:g}"
+        return f"{event.start_km:g}\N{NO-BREAK SPACE}→ {event.end_km:g}"
+
+    @admin.display(description=_("start and end"), ordering="started_at")
+    def show_times(self, event: TrafficEvent) -> str:
+        times = [time for time in (event.started_at, event.ends_at) if time]
+        texts = [(date_format(timezone.localtime(time), "DATETIME_FORMAT"),) for time in times]
+        return format_html_join("", '<div class="nowrap">{}</div>', texts)
 
     @admin.display(description=_("status"), ordering="status")
     def show_status(self, event: TrafficEvent) -> str:

@@ -6,13 +6,21 @@ from django.core.exceptions import ValidationError as DjangoValidationError
 from rest_framework import serializers
 from rest_framework.settings import api_settings
 
+from core.fields import CaseInsensitiveChoiceField
+from core.serializers import CamelCaseModelSerializer
 from feed.context import FeedContext
 from feed.parsing import omit_empty_values
 from road.validation import FieldValues
 
 
-class RecordSerializer(serializers.Serializer):
+class RecordSerializer(CamelCaseModelSerializer):
     """A null or blank value means the same as an absent field. Unknown fields are ignored."""
+
+    serializer_choice_field = CaseInsensitiveChoiceField
+
+    class Meta:
+        # A record updates the stored row with the same key, so uniqueness is not validated.
+        validators: list[Any] = []
 
     def to_internal_value(self, data: Any) -> FieldValues:
         data = omit_empty_values(data)

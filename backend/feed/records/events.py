@@ -1,6 +1,5 @@
 from django.core.exceptions import ValidationError
 from django.utils import timezone
-from rest_framework import serializers
 
 from core.fields import CaseInsensitiveChoiceField, NumberField
 from feed.context import FeedContext
@@ -18,11 +17,9 @@ from road.validation import (
     select_carriageway,
 )
 from traffic.models import (
-    DESCRIPTION_MAX_LENGTH,
     EventScope,
     EventStatus,
-    EventSubtype,
-    EventType,
+    TrafficEvent,
 )
 from traffic.snapshots import EventRecord
 from traffic.validation import clean_event, is_incident
@@ -44,9 +41,6 @@ class FeedEventSerializer(RecordSerializer):
     """Either `startKm`, or `lat` and `lng`, are required. `both` makes one event per direction."""
 
     id = IdField()
-    type = CaseInsensitiveChoiceField(EventType.choices)
-    subtype = CaseInsensitiveChoiceField(EventSubtype.choices, required=False, allow_null=True)
-    scope = CaseInsensitiveChoiceField(EventScope.choices, required=False)
     branch = BranchField(required=False)
     direction = CaseInsensitiveChoiceField(EVENT_DIRECTIONS)
     startKm = NumberField(source="start_km", required=False)
@@ -55,12 +49,30 @@ class FeedEventSerializer(RecordSerializer):
     lng = LongitudeField(required=False)
     endLat = LatitudeField(source="end_lat", required=False)
     endLng = LongitudeField(source="end_lng", required=False)
-    description = serializers.CharField(
-        max_length=DESCRIPTION_MAX_LENGTH, required=False, allow_blank=True
-    )
     startedAt = StartTimeField(source="started_at")
     endsAt = EndTimeField(source="ends_at", required=False, allow_null=True)
-    status = CaseInsensitiveChoiceField(EventStatus.choices, required=False)
+
+    class Meta(RecordSerializer.Meta):
+        model = TrafficEvent
+        fields = [
+            "id",
+            "type",
+            "subtype",
+            "scope",
+            "branch",
+            "direction",
+            "startKm",
+            "endKm",
+            "lat",
+            "lng",
+            "endLat",
+            "endLng",
+            "description",
+            "startedAt",
+            "endsAt",
+            "status",
+        ]
+        extra_kwargs = {"subtype": {"allow_blank": False}}
 
     def clean(self, values: FieldValues, feed: FeedContext) -> FieldValues:
         """Return the record's `id`, and its `events` as one EventRecord per direction."""

@@ -1,9 +1,8 @@
 from decimal import Decimal
 
 from django.core.exceptions import ValidationError
-from rest_framework import serializers
 
-from core.fields import CaseInsensitiveChoiceField, NumberField, TimestampField
+from core.fields import NumberField, TimestampField
 from feed.context import FeedContext
 from feed.records.base import RecordSerializer
 from road.fields import IdField
@@ -11,21 +10,23 @@ from road.models import (
     FUEL_PRICE_DECIMALS,
     FUEL_PRICE_MAX_EUR,
     FUEL_PRICE_MIN_EUR,
-    Fuel,
+    FuelPrice,
 )
 from road.validation import FieldValues, validate_not_in_future
 
 
 class FeedFuelPriceSerializer(RecordSerializer):
     serviceAreaId = IdField(source="service_area_id")
-    fuel = CaseInsensitiveChoiceField(Fuel.choices)
     eurPerLitre = NumberField(
         source="eur_per_litre",
         min_value=float(FUEL_PRICE_MIN_EUR),
         max_value=float(FUEL_PRICE_MAX_EUR),
     )
-    isAttended = serializers.BooleanField(source="is_attended", required=False)
     updatedAt = TimestampField(source="updated_at", validators=[validate_not_in_future])
+
+    class Meta(RecordSerializer.Meta):
+        model = FuelPrice
+        fields = ["serviceAreaId", "fuel", "eurPerLitre", "isAttended", "updatedAt"]
 
     def clean(self, values: FieldValues, feed: FeedContext) -> FieldValues:
         if values["service_area_id"] not in feed.service_area_ids:

@@ -70,6 +70,18 @@ def test_description_is_shown_as_text(desk_client):
     assert "&lt;b&gt;Slow&lt;/b&gt;" in desk_client.get(paths.EVENTS_PATH).text
 
 
+def test_list_has_active_events_before_scheduled_and_past_ones(desk_client):
+    TrafficEventFactory(id="cleared", status="cleared")
+    TrafficEventFactory(id="ended", started_at=get_time(hours=-2), ends_at=get_time(hours=-1))
+    TrafficEventFactory(id="later", started_at=get_time(days=2))
+    TrafficEventFactory(id="sooner", started_at=get_time(days=1))
+    TrafficEventFactory(id="active")
+
+    events = desk_client.get(paths.EVENTS_PATH).context["cl"].result_list
+
+    assert [event.id for event in events] == ["active", "sooner", "later", "cleared", "ended"]
+
+
 def test_event_can_be_on_a_branch(desk_client):
     create_branch()
 
