@@ -706,9 +706,6 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
-    Blank:
-      enum:
-      - ''
     Branch:
       type: object
       properties:
@@ -1050,7 +1047,6 @@ components:
           title: Kind of danger
           oneOf:
           - $ref: '#/components/schemas/EventSubtype'
-          - $ref: '#/components/schemas/Blank'
           - $ref: '#/components/schemas/Null'
         scope:
           allOf:

@@ -18,10 +18,10 @@ from traffic.serializers import MINUTES_DECIMALS, TrafficEventSerializer, Travel
 from traffic.travel_times import TRAVEL_TIME_MAX_AGE
 
 MIN_WARNED_DELAY_MINUTES = 10
-# Some sources postpone an event's end with every snapshot. That alone is pushed at most this often,
+# Some sources keep an event's end a fixed time ahead of the clock. That alone is pushed once in
+# END_TIME_PUSH_INTERVAL, or END_TIME_MARGIN before the end that the phones have.
 END_TIME_PUSH_INTERVAL = timedelta(minutes=15)
-# unless the end time that the phones have is this near.
-END_TIME_PUSH_MARGIN = timedelta(minutes=1)
+END_TIME_MARGIN = timedelta(minutes=1)
 
 State = dict[str, Any]
 
@@ -50,7 +50,7 @@ def _broadcast_events(now: datetime) -> None:
     events = TrafficEventSerializer(TrafficEvent.objects.filter_active(now), many=True).data
     event_by_id = {event["id"]: event for event in events}
     changed_ids, removed_ids = _record_states(
-        BroadcastKind.EVENT, event_by_id, now, can_wait=_is_routine_postponement
+        BroadcastKind.EVENT, event_by_id, now, can_wait=_is_rolling_end
     )
     for event_id in changed_ids:
         emit_on_commit("road:alert", event_by_id[event_id])
@@ -58,14 +58,17 @@ def _broadcast_events(now: datetime) -> None:
         emit_on_commit("road:clear", {"eventIds": removed_ids})
 
 
-def _is_routine_postponement(sent: Broadcast, event: State, now: datetime) -> bool:
+def _is_rolling_end(sent: Broadcast, event: State, now: datetime) -> bool:
     sent_end, end = sent.state["endsAt"], event["endsAt"]
     if not (sent_end and end) or sent.state != {**event, "endsAt": sent_end}:
         return False
     sent_ends_at = datetime.fromisoformat(sent_end)
+    postponement = datetime.fromisoformat(end) - sent_ends_at
+    elapsed = now - sent.sent_at
     return (
-        datetime.fromisoformat(end) > sent_ends_at > now + END_TIME_PUSH_MARGIN
-        and now - sent.sent_at < END_TIME_PUSH_INTERVAL
+        timedelta() < postponement <= elapsed + END_TIME_MARGIN
+        and elapsed < END_TIME_PUSH_INTERVAL
+        and sent_ends_at > now + END_TIME_MARGIN
     )
 
 
