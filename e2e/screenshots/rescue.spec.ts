@@ -36,7 +36,7 @@ test('rescue confirmation without a direction', async ({ app, page }) => {
 
 test('rescue in a tunnel', async ({ app }) => {
   await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
-  await app.drive({ fromKm: 16.8, toKm: 16.9 });
+  await app.drive({ fromKm: 32.9, toKm: 33, speedKmh: 50 });
   await app.loseGps();
   await app.advanceTime(MINUTE_MS);
   await app.capture('rescue-last-known');

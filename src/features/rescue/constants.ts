@@ -3,9 +3,6 @@ import type { IconName } from '../../shared/components/Icon';
 import { colors } from '../../shared/constants/theme';
 import type { RescuePhase } from './hooks/useRescuePhase';
 
-/** Below this height, the round button and the large status icon would force scrolling. */
-export const MIN_TALL_WINDOW_HEIGHT_DP = 820;
-
 export const KIND_ICONS: Record<RescueKind, IconName> = {
   breakdown: 'car-wrench',
   accident: 'car-emergency',

@@ -3,9 +3,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getLinesWithKm } from '../../../domain/kmPosts';
 import { isExactPosition } from '../../../domain/reportedPosition';
 import { useTracking } from '../../../hooks/useAppStore';
 import { useGpsPosition } from '../../../hooks/useGpsPosition';
+import { useRoadNetwork } from '../../../hooks/useRoadNetwork';
 import { Pill } from '../../../shared/components/Pill';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
@@ -24,6 +26,7 @@ export function GpsKmAccessory({ shouldPrefill }: GpsKmAccessoryProps): ReactEle
   const [kmText, direction] = useWatch<ReportDraft, ['km', 'direction']>({
     name: ['km', 'direction'],
   });
+  const network = useRoadNetwork();
   const position = useGpsPosition().current;
   const gpsKm = position && isExactPosition(position) ? position.km : null;
   const gpsBranch = position?.branch ?? null;
@@ -36,13 +39,15 @@ export function GpsKmAccessory({ shouldPrefill }: GpsKmAccessoryProps): ReactEle
         return;
       }
       setFilledKmText(formatKm(gpsKm));
-      setValue('line', { branch: gpsBranch }, { shouldDirty, shouldValidate: true });
+      // Before the fork, the GPS says nothing about the line of a km that is typed later.
+      const line = getLinesWithKm(network, gpsKm).length > 1 ? { branch: gpsBranch } : null;
+      setValue('line', line, { shouldDirty, shouldValidate: true });
       setValue('km', formatKm(gpsKm), { shouldDirty, shouldValidate: true });
       if (trackedDirection) {
         setValue('direction', trackedDirection, { shouldDirty });
       }
     },
-    [gpsKm, gpsBranch, trackedDirection, formatKm, setValue],
+    [network, gpsKm, gpsBranch, trackedDirection, formatKm, setValue],
   );
 
   const isPrefillDue = shouldPrefill && filledKmText === null && kmText === '' && !direction;

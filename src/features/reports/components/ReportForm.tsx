@@ -43,11 +43,11 @@ export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): React
     }
   }
 
+  // A text field with an error is focused and so scrolled into view, which the line field is not.
+  const footerError = errors.root?.message ?? errors.line?.message;
   const footer = (
     <>
-      {errors.root?.message !== undefined && (
-        <Notice color={colors.error} message={errors.root.message} />
-      )}
+      {footerError !== undefined && <Notice color={colors.error} message={footerError} />}
       <Button
         label={t('reports.form.send')}
         icon="send"

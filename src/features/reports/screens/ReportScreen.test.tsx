@@ -175,7 +175,7 @@ describe('on a road with a branch', () => {
 
     await app.press('Send report');
 
-    expect(screen.getByText('This km is on more than one road. Choose yours.')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This km is on more than one road/);
   });
 
   it('My reports names the chosen branch', async () => {

@@ -5,10 +5,12 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { MIN_TALL_WINDOW_HEIGHT_DP, PHASE_APPEARANCES } from '../constants';
+import { PHASE_APPEARANCES } from '../constants';
 import { useAnnouncedPhaseText } from '../hooks/useAnnouncedPhaseText';
 
-/** It is compact on a short screen, to keep the position in view. */
+/** In a shorter window, the large icon would push the position out of view. */
+const MIN_TALL_WINDOW_HEIGHT_DP = 820;
+
 export function FailureSummary(): ReactElement {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_DP;
   const { icon, color } = PHASE_APPEARANCES.failed;

@@ -6,13 +6,15 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { useRescue } from '../../../hooks/useRescue';
 import { FormScreen } from '../../../shared/components/FormScreen';
 import type { RescueDetails } from '../../../store/rescueStore';
-import { MIN_TALL_WINDOW_HEIGHT_DP } from '../constants';
 import type { RescueFormValues } from '../utils/rescueFormSchemas';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { ExpiredRescueNotice } from './ExpiredRescueNotice';
 import { RescueButton } from './RescueButton';
 import { RescueConfirmSheet } from './RescueConfirmSheet';
 import { RescueFields, type RescueFieldsProps } from './RescueFields';
+
+/** In a shorter window, the round button would be cut off by the footer. */
+const MIN_TALL_WINDOW_HEIGHT_DP = 930;
 
 interface NewRescueStepProps extends RescueFieldsProps {
   onSubmit: (details: RescueDetails) => void;

@@ -33,7 +33,12 @@ export function RequestDetails({
           onPress={onCorrectPosition}
         />
         <ListRow icon={KIND_ICONS[kind]} title={t(`rescue.kind.${kind}`)} onPress={onEdit} />
-        <ListRow icon="phone" title={phone} subtitle={t('rescue.phoneLabel')} onPress={onEdit} />
+        <ListRow
+          icon="phone"
+          title={phone}
+          subtitle={onEdit && t('rescue.details.callback')}
+          onPress={onEdit}
+        />
       </RowGroup>
     </>
   );

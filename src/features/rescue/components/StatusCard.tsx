@@ -7,13 +7,16 @@ import { IconCircle } from '../../../shared/components/IconCircle';
 import { StatusSteps } from '../../../shared/components/StatusSteps';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { isRescueConfirmed, type StoredRescue } from '../../../store/rescueStore';
+import { hasRescueEnded, isRescueConfirmed, type StoredRescue } from '../../../store/rescueStore';
 import { PHASE_APPEARANCES } from '../constants';
 import { useAnnouncedPhaseText } from '../hooks/useAnnouncedPhaseText';
 import type { RescuePhase } from '../hooks/useRescuePhase';
 import { useRescueReference } from '../hooks/useRescueReference';
 
 const STEPS = ['sent', 'acknowledged', 'dispatched', 'closed'] as const;
+
+/** In these phases the steps show the progress, and the title needs no explanation. */
+const PROGRESS_PHASES: RescuePhase[] = ['sent', 'acknowledged', 'dispatched'];
 
 interface StatusCardProps {
   request: StoredRescue;
@@ -45,10 +48,8 @@ export function StatusCard({ request, phase }: StatusCardProps): ReactElement {
           <ActivityIndicator color={color} aria-label={t('common.loading')} />
         )}
       </View>
-      <Text variant="note" color={colors.textSecondary}>
-        {message}
-      </Text>
-      {stepIndex >= 0 && (
+      {!PROGRESS_PHASES.includes(phase) && <Text variant="note">{message}</Text>}
+      {stepIndex >= 0 && !hasRescueEnded(request) && (
         <StatusSteps
           labels={STEPS.map(step => t(`rescue.steps.${step}`))}
           currentIndex={stepIndex}
