@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEvent } from '../../dev/testing/factories';
+import { getTones } from '../../dev/testing/phoneQueries';
 import { renderApp } from '../../dev/testing/renderApp';
 import { getReports, sendRescue, submitReport } from '../../dev/testing/submissionActions';
 
@@ -16,6 +17,15 @@ describe('an event of an unknown type', () => {
     await renderApp({ route: 'Events', data: { events: [createFutureHazard()] } });
 
     expect(screen.getByText('Landslide')).toBeOnTheScreen();
+  });
+
+  it('warns when it is pushed as a hazard', async () => {
+    const app = await renderApp();
+    await app.drive({ fromKm: 10.96, toKm: 11 });
+
+    await app.perform(() => app.server.publishEvent(createFutureHazard()));
+
+    expect(getTones(app)).toEqual(['hazard']);
   });
 });
 

@@ -1,10 +1,12 @@
 import type { Services, Unsubscribe } from '../shared/services';
 import { createAppStore } from '../store/appStore';
+import { startClockCorrection } from './clockCorrection';
 import { type CommuteCommands, createCommuteCommands } from './commands/commuteCommands';
 import { createSessionCommands, type SessionCommands } from './commands/sessionCommands';
 import { createSettingsCommands, type SettingsCommands } from './commands/settingsCommands';
 import { startCommuteReversal } from './commuteReversal';
 import type { RuntimeContext } from './context';
+import { startNotifier } from './driving/notifier';
 import { type DrivingController, startDriving } from './driving/startDriving';
 import { type PermissionsController, startPermissions } from './permissions';
 import { startPolling } from './polling';
@@ -29,12 +31,15 @@ function startParts(context: RuntimeContext): Runtime {
 
   try {
     stopFunctions.push(startSessionSync(context));
+    stopFunctions.push(startClockCorrection(context));
     stopFunctions.push(startPolling(context));
     const permissions = startPermissions(context);
     stopFunctions.push(permissions.stop);
-    const driving = startDriving(context);
+    const notifier = startNotifier(context);
+    stopFunctions.push(notifier.stop);
+    const driving = startDriving(context, notifier);
     stopFunctions.push(driving.stop);
-    const submissions = startSubmissions(context);
+    const submissions = startSubmissions(context, notifier);
     stopFunctions.push(submissions.stop);
     const commute = createCommuteCommands(context);
     stopFunctions.push(startCommuteReversal(context, commute));

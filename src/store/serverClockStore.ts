@@ -9,7 +9,7 @@ import {
 } from './persistedStore';
 
 /** A smaller difference between the clocks matters to no rule, and is not stored. */
-const CLOCK_TOLERANCE_MS = MINUTE_MS;
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 const serverClockSchema = z.object({
   /** The server's time minus the phone's time. */
@@ -41,9 +41,10 @@ export function createClockSyncingFetch(
     const dateHeader = response.headers.get('Date');
     if (dateHeader !== null && response.status < 400) {
       const serverTimeMs = Date.parse(dateHeader);
-      const sentAtMs = serverTimeMs - serverClock.getState().offsetMs;
+      const repliedAtMs = serverTimeMs - serverClock.getState().offsetMs;
       const isOffsetWrong =
-        sentAtMs < requestedAtMs - CLOCK_TOLERANCE_MS || sentAtMs > Date.now() + CLOCK_TOLERANCE_MS;
+        repliedAtMs < requestedAtMs - CLOCK_TOLERANCE_MS ||
+        repliedAtMs > Date.now() + CLOCK_TOLERANCE_MS;
       if (isOffsetWrong) {
         serverClock.setState({ offsetMs: serverTimeMs - Date.now() });
       }

@@ -119,6 +119,12 @@ describe.each([1, 2])('the storage of release 1.0.0, offline, on launch %i', lau
     expect(getTones(phone)).toEqual(['checkpoint']);
   });
 
+  it('warns of a cached accident', async () => {
+    await phone.drive({ fromKm: 24.5, toKm: 24.6 });
+
+    expect(getTones(phone)).toEqual(['hazard']);
+  });
+
   it('does not repeat the alert that the release had just given', async () => {
     await phone.drive({ fromKm: 2.6, toKm: 2.7 });
 

@@ -46,6 +46,7 @@ interface CheckpointInput {
   settings: AlertSettings;
   alertLog: AlertLogEntry[];
   nowMs: number;
+  alternativeNowMs?: number;
 }
 
 interface CheckpointResult {
@@ -55,9 +56,13 @@ interface CheckpointResult {
   alertLog: AlertLogEntry[];
 }
 
-function isEnabled(checkpoint: Checkpoint, { settings, nowMs }: CheckpointInput): boolean {
+function isEnabled(
+  checkpoint: Checkpoint,
+  { settings, nowMs, alternativeNowMs = nowMs }: CheckpointInput,
+): boolean {
   return (
-    (checkpoint.kind !== 'mobile' || settings.mobileAlerts) && isCheckpointActive(checkpoint, nowMs)
+    (checkpoint.kind !== 'mobile' || settings.mobileAlerts) &&
+    (isCheckpointActive(checkpoint, nowMs) || isCheckpointActive(checkpoint, alternativeNowMs))
   );
 }
 

@@ -36,6 +36,8 @@ interface AlertInput {
   alertLog: AlertLogEntry[];
   /** The server's time, as are all times in `roadData` and `alertLog`. */
   nowMs: number;
+  /** Set while `nowMs` is uncertain. A checkpoint that is active at either time alerts. */
+  alternativeNowMs?: number;
 }
 
 export interface AlertEvaluation {
@@ -75,6 +77,7 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
     settings,
     alertLog,
     nowMs,
+    alternativeNowMs: input.alternativeNowMs,
   };
   const checkpoints = evaluateCheckpoints(ruleState.checkpointPasses, checkpointInput);
   const { timer, zone, isWarningDue } = evaluateZone(ruleState.zoneTimer, {

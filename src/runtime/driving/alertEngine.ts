@@ -19,6 +19,8 @@ import {
 } from '../../domain/tracking/vehicleState';
 import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
+import { getServerNowMs } from '../../store/serverClockStore';
+import { isClockOffsetConfirmed } from '../clockCorrection';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, ZONE_ALERT_ID } from './alertDelivery';
 import { getRoadData, subscribeToRoadData } from './cachedRoadData';
@@ -94,7 +96,7 @@ export function startAlertEngine(
 
   function runRules(): void {
     const nowMs = Date.now();
-    const serverNowMs = nowMs + store.serverClock.getState().offsetMs;
+    const serverNowMs = getServerNowMs(store.serverClock);
     if (!isRoadDataCurrent(roadData, serverNowMs)) {
       roadData = getRoadData(store);
     }
@@ -112,6 +114,7 @@ export function startAlertEngine(
       settings,
       alertLog,
       nowMs: serverNowMs,
+      alternativeNowMs: isClockOffsetConfirmed(store) ? undefined : nowMs,
     });
     ruleState = evaluation.ruleState;
 

@@ -13,6 +13,7 @@ import {
   applyEventChanges,
   applyTravelTimeChanges,
 } from '../../store/roadChangesStore';
+import { getServerNowMs } from '../../store/serverClockStore';
 import { combineUnsubscribes } from '../context';
 
 function getReceivedEvents(store: AppStore): ReceivedEvent[] {
@@ -38,7 +39,7 @@ export function getRoadSources(store: AppStore): RoadSources {
     events: getReceivedEvents(store),
     travelTimes: applyTravelTimeChanges(travelTimes, changes.travelTimes),
     commuteJunctions: store.commute.getState().junctions,
-    nowMs: Date.now() + store.serverClock.getState().offsetMs,
+    nowMs: getServerNowMs(store.serverClock),
   };
 }
 

@@ -2,7 +2,7 @@ import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { startLocationLifecycle } from '../location/locationLifecycle';
 import { createAlertDelivery } from './alertDelivery';
 import { startAlertEngine } from './alertEngine';
-import { startNotifier } from './notifier';
+import type { Notifier } from './notifier';
 import { startRoadChangePush } from './roadChangePush';
 
 export interface DrivingController {
@@ -14,8 +14,7 @@ export interface DrivingController {
 }
 
 /** Starts tracking and alerts. */
-export function startDriving(context: RuntimeContext): DrivingController {
-  const notifier = startNotifier(context);
+export function startDriving(context: RuntimeContext, notifier: Notifier): DrivingController {
   const delivery = createAlertDelivery(context, notifier);
   const engine = startAlertEngine(context.store, delivery);
   const stopPush = startRoadChangePush(context);
@@ -25,6 +24,6 @@ export function startDriving(context: RuntimeContext): DrivingController {
     dismissCheckpointAlert: engine.dismissCheckpointAlert,
     dismissHazardAlert: engine.dismissHazardAlert,
     playTestTone: delivery.playTestTone,
-    stop: combineUnsubscribes(stopLocation, stopPush, engine.stop, notifier.stop),
+    stop: combineUnsubscribes(stopLocation, stopPush, engine.stop),
   };
 }

@@ -1,5 +1,5 @@
 import { combineUnsubscribes, type RuntimeContext } from '../context';
-import { startNotifier } from '../driving/notifier';
+import type { Notifier } from '../driving/notifier';
 import { fetchStatuses } from './fetchStatuses';
 import { startPhotoCleanup } from './photoCleanup';
 import { createReportCommands, type ReportCommands } from './reportCommands';
@@ -18,10 +18,12 @@ export interface SubmissionsController extends ReportCommands, RescueCommands {
 }
 
 /** Sends reports and rescue requests to the server, and follows their statuses. */
-export function startSubmissions(context: RuntimeContext): SubmissionsController {
+export function startSubmissions(
+  context: RuntimeContext,
+  notifier: Notifier,
+): SubmissionsController {
   // The previous launch may have ended before the reply.
   failSendingRescue(context.store.rescue);
-  const notifier = startNotifier(context);
   const reportQueue = startReportQueue(context);
 
   return {
@@ -32,7 +34,6 @@ export function startSubmissions(context: RuntimeContext): SubmissionsController
       return fetchStatuses(context);
     },
     stop: combineUnsubscribes(
-      notifier.stop,
       reportQueue.stop,
       startPhotoCleanup(context),
       // Before the sync, which must not send the change of an expired request.
