@@ -83,7 +83,7 @@ function createDemoEvents(): TrafficEvent[] {
       id: 'accident',
       startKm: 19.2,
       endKm: 19.8,
-      description: 'Two vehicles involved, right lane closed. Recovery is on point.',
+      description: 'Two vehicles involved, right lane closed. Recovery is on site.',
       startedAt: getIsoTime(-24 * MINUTE_MS),
     }),
     createEvent({

@@ -2,6 +2,7 @@ import { createEvent, getIsoTime } from '../../dev/testing/factories';
 import { HOUR_MS } from '../../src/shared/constants/units';
 import { test } from './harness';
 import { testNetworkStates } from './networkStates';
+import { createPlannedEvents } from './plannedEvents';
 
 testNetworkStates('events', 'Events');
 
@@ -20,6 +21,38 @@ test('events on the road, then on the map', async ({ app, page }) => {
 
   await page.getByRole('button', { name: /km 64[.,]0–/ }).click();
   await app.capture('events-row-on-map');
+});
+
+test('events with a subtype, a closed exit and planned ones', async ({ app }) => {
+  app.server.data.events = [
+    createEvent({ type: 'other', subtype: 'stopped_vehicle', branch: 'Pisa', startKm: 66.2, description: 'In the right lane.' }),
+    createEvent({ type: 'closure', scope: 'exit', startKm: 27.5, description: 'Empoli.', endsAt: getIsoTime(4 * HOUR_MS) }),
+  ];
+  app.server.data.plannedEvents = createPlannedEvents();
+  await app.open({ route: 'Events' });
+  await app.capture('events-planned');
+});
+
+test('events with only planned ones', async ({ app }) => {
+  Object.assign(app.server.data, { events: [], plannedEvents: createPlannedEvents() });
+  await app.open({ route: 'Events' });
+  await app.capture('events-only-planned');
+});
+
+test('events after a day offline, then on the map', async ({ app, page }) => {
+  await app.open({ route: 'Events' });
+  await app.setOnline(false);
+  await app.advanceTime(26 * HOUR_MS);
+  await app.capture('events-outdated');
+
+  await page.getByRole('button', { name: /km 19[.,]2–/ }).click();
+  await app.capture('events-outdated-on-map');
+});
+
+test('events unknown', async ({ app }) => {
+  Object.assign(app.server.data, { events: [], staleSections: ['events'] });
+  await app.open({ route: 'Events' });
+  await app.capture('events-unknown');
 });
 
 test('events empty', async ({ app }) => {

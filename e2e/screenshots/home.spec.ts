@@ -67,9 +67,39 @@ test('home with long names, a closure and many events', async ({ app }) => {
   await app.capture('home-long-names');
 });
 
-test('home without a Maps key', async ({ app }) => {
+test('home with colliding events', async ({ app, page }) => {
+  app.server.data.events.push(
+    createEvent({ type: 'other', subtype: 'obstacle', startKm: 21 }),
+    createEvent({ type: 'closure', scope: 'lane', startKm: 23 }),
+    createEvent({ type: 'other', subtype: 'stopped_vehicle', branch: 'Pisa', startKm: 70 }),
+  );
+  await app.open({ commute: { isPromptDismissed: true } });
+  await app.capture('home-shared-marker');
+
+  await page.getByRole('button', { name: app.t('map.marker.count', { count: 3 }) }).click();
+  await app.capture('home-sheet-shared-marker');
+});
+
+test('home sheet of a camera without a picture', async ({ app }) => {
+  app.server.data.cameras.forEach(camera => Object.assign(camera, { capturedAt: null, imageUrl: null, thumbUrl: null }));
+  await app.open({ route: { name: 'Home', params: { selection: SHEETS.camera } } });
+  await app.capture('home-sheet-camera-no-image');
+});
+
+test('home on a road without branches', async ({ app }) => {
+  const { data } = app.server;
+  data.road = { ...data.road, branches: [] };
+  data.segments = data.segments.filter(({ branch }) => branch === null);
+  await app.open();
+  await app.capture('home-no-branch');
+});
+
+test('home without a Maps key', async ({ app, page }) => {
   await app.open({ hasMapsKey: false });
   await app.capture('home-no-maps-key');
+
+  await page.getByRole('button', { name: `${app.t('eventKinds.accident.name')} ·` }).click();
+  await app.capture('home-no-maps-key-sheet');
 });
 
 for (const [name, selection] of Object.entries(SHEETS)) {
@@ -100,7 +130,7 @@ test('home sheet with a long description', async ({ app }) => {
 
 test('home after closing the sheet of a pressed marker', async ({ app, page }) => {
   await app.open();
-  const accidentName = app.t('common.eventType.accident');
+  const accidentName = app.t('eventKinds.accident.name');
 
   await page.getByRole('button', { name: `${accidentName} ·` }).click();
   await expect(page.getByRole('heading', { name: accidentName })).toBeVisible();
@@ -112,7 +142,7 @@ test('home after closing the sheet of a pressed marker', async ({ app, page }) =
 
 test('home zoomed in by a gesture', async ({ app, page }) => {
   await app.open();
-  await page.getByRole('button', { name: `${app.t('common.eventType.accident')} ·` }).hover();
+  await page.getByRole('button', { name: `${app.t('eventKinds.accident.name')} ·` }).hover();
 
   await page.mouse.wheel(0, -300);
 

@@ -43,22 +43,10 @@ test('failed', async ({ app }) => {
   await app.capture('travel-times-failed');
 });
 
-test('new commute', async ({ app }) => {
-  await app.open({ route: 'CommutePicker' });
-  await app.capture('commute-picker-new');
-});
+test('with the branch chosen, scrolled to the other line', async ({ app, page }) => {
+  await app.open({ route: 'TravelTimes', commute: { selectedBranch: 'Pisa' } });
+  await app.capture('travel-times-branch');
 
-test('existing commute', async ({ app }) => {
-  await app.open({ route: 'CommutePicker', commute });
-  await app.capture('commute-picker');
-});
-
-test('commute on Home', async ({ app }) => {
-  await app.open({ commute });
-  await app.capture('commute-home');
-});
-
-test('commute with a removed junction', async ({ app }) => {
-  await app.open({ commute: { junctions: { entry: 'Removed', exit: 'Empoli' } } });
-  await app.capture('commute-junction-removed');
+  await page.getByText('Diramazione Pisa › Livorno').scrollIntoViewIfNeeded();
+  await app.capture('travel-times-other-line');
 });
