@@ -4,7 +4,10 @@ import { test } from './harness';
 import { createPlannedEvents } from './plannedEvents';
 
 const commute = { junctions: { entry: 'Scandicci', exit: 'Empoli' } };
-const longCommute = { junctions: { entry: 'Lastra a Signa', exit: 'Pisa Nord Est' }, selectedBranch: 'Pisa' };
+const longCommute = {
+  junctions: { entry: 'Lastra a Signa', exit: 'Pisa Nord Est' },
+  selectedBranch: 'Pisa',
+};
 
 test('from Home to My commute, and a planned event on the map', async ({ app, page }) => {
   app.server.data.plannedEvents = createPlannedEvents();
@@ -19,7 +22,9 @@ test('from Home to My commute, and a planned event on the map', async ({ app, pa
 });
 
 test('on Home with long names and a stale section', async ({ app }) => {
-  app.server.data.travelTimes.find(({ segmentId }) => segmentId === 'w-lastra-a-signa-ginestra')!.updatedAt = getIsoTime(-HOUR_MS);
+  app.server.data.travelTimes.find(
+    ({ segmentId }) => segmentId === 'w-lastra-a-signa-ginestra',
+  )!.updatedAt = getIsoTime(-HOUR_MS);
   await app.open({ commute: longCommute });
   await app.capture('commute-home-estimated');
 });

@@ -25,8 +25,20 @@ test('events on the road, then on the map', async ({ app, page }) => {
 
 test('events with a subtype, a closed exit and planned ones', async ({ app }) => {
   app.server.data.events = [
-    createEvent({ type: 'other', subtype: 'stopped_vehicle', branch: 'Pisa', startKm: 66.2, description: 'In the right lane.' }),
-    createEvent({ type: 'closure', scope: 'exit', startKm: 27.5, description: 'Empoli.', endsAt: getIsoTime(4 * HOUR_MS) }),
+    createEvent({
+      type: 'other',
+      subtype: 'stopped_vehicle',
+      branch: 'Pisa',
+      startKm: 66.2,
+      description: 'In the right lane.',
+    }),
+    createEvent({
+      type: 'closure',
+      scope: 'exit',
+      startKm: 27.5,
+      description: 'Empoli.',
+      endsAt: getIsoTime(4 * HOUR_MS),
+    }),
   ];
   app.server.data.plannedEvents = createPlannedEvents();
   await app.open({ route: 'Events' });

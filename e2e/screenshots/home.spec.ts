@@ -1,7 +1,7 @@
 import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
 import { createEvent, getIsoTime } from '../../dev/testing/factories';
 import { createStoredRescue } from '../../dev/testing/submissionFactories';
-import { DAY_MS, HOUR_MS } from '../../src/shared/constants/units';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/shared/constants/units';
 import type { MapSelection } from '../../src/shared/types/navigation';
 import { expect, test } from './harness';
 import { testNetworkStates } from './networkStates';
@@ -81,7 +81,9 @@ test('home with colliding events', async ({ app, page }) => {
 });
 
 test('home sheet of a camera without a picture', async ({ app }) => {
-  app.server.data.cameras.forEach(camera => Object.assign(camera, { capturedAt: null, imageUrl: null, thumbUrl: null }));
+  app.server.data.cameras.forEach(camera =>
+    Object.assign(camera, { capturedAt: null, imageUrl: null, thumbUrl: null }),
+  );
   await app.open({ route: { name: 'Home', params: { selection: SHEETS.camera } } });
   await app.capture('home-sheet-camera-no-image');
 });
@@ -138,6 +140,20 @@ test('home after closing the sheet of a pressed marker', async ({ app, page }) =
 
   await app.capture('home');
   await expect(page.getByRole('button', { name: app.t('map.locate') })).toBeVisible();
+});
+
+test('home keeps its sheet after Back', async ({ app, page }) => {
+  await app.open({ route: { name: 'Home', params: { selection: SHEETS.event } } });
+  const cameraRow = page.getByRole('button', { name: app.t('map.event.nearestCamera') });
+  await cameraRow.click();
+  const backButton = page.getByRole('button', { name: app.t('common.back') });
+  await expect(backButton).toBeVisible();
+  await page.clock.runFor(SECOND_MS);
+
+  await backButton.click();
+  await page.clock.runFor(SECOND_MS);
+
+  await expect(cameraRow).toBeInViewport({ ratio: 1 });
 });
 
 test('home zoomed in by a gesture', async ({ app, page }) => {

@@ -2,6 +2,7 @@ import type { Checkpoint, EventScope, TrafficEvent } from '../shared/api/types';
 import type { RoadSection, TravelTotal } from '../shared/types/traffic';
 import { getZones } from './alerts/zones';
 import { isCheckpointActive } from './checkpoints';
+import { getRampJunctions } from './ramps';
 import type { OffsetRange, SegmentSpan } from './road/carriageway';
 import type { RoadNetwork, Route } from './road/network';
 import { findOffsetM, findOffsetRange, getSpanAt, isOverlapping } from './road/offsets';
@@ -43,17 +44,10 @@ export function findCommuteTrip(
   return undefined;
 }
 
-function getNearestJunction(route: Route, { startM, endM }: OffsetRange): string {
-  const offsetM = (startM + endM) / 2;
-  const span = getSpanAt(route, offsetM);
-  const isNearerToStart = offsetM - span.startM <= span.endM - offsetM;
-  return isNearerToStart ? span.segment.fromJunction : span.segment.toJunction;
-}
-
 /** An event on a ramp affects the trip only at its own entry or exit. */
 function isRangeOnTrip(range: OffsetRange, { scope }: TrafficEvent, trip: CommuteTrip): boolean {
   if (scope === 'entry' || scope === 'exit') {
-    return getNearestJunction(trip.route, range) === trip[scope];
+    return getRampJunctions(range, trip.route).includes(trip[scope]);
   }
   return isOverlapping(range, trip);
 }

@@ -75,10 +75,6 @@ export function LeafletMapView({
     onCameraChange(getCamera(target, padding), isGestureRef.current);
   });
   const applyMove = useEffectEvent((target: L.Map, { camera, durationMs }: typeof move) => {
-    // Leaflet cannot move a map that is hidden behind another screen.
-    if (target.getContainer().clientWidth === 0) {
-      return;
-    }
     isGestureRef.current = false;
     target.invalidateSize({ animate: false });
     const center = getContainerCenter(target, camera, padding);

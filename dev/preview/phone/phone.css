@@ -44,6 +44,12 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, a screen that another one covers keeps its layout. The web stack removes it. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no outline around a focused field. */
 input,
 textarea {

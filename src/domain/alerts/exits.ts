@@ -1,5 +1,6 @@
 import type { TrafficEvent } from '../../shared/api/types';
 import { getEventKind } from '../../shared/utils/eventKind';
+import { getRampJunctions } from '../ramps';
 import type { RoadNetwork, Route } from '../road/network';
 import { JUNCTION_TOLERANCE_M } from '../road/offsets';
 import type { Hazard } from './hazardGroups';
@@ -26,15 +27,6 @@ function getForkNames({ routes }: RoadNetwork): string[] {
   );
 }
 
-/** A ramp closure applies to each junction that it covers, or else to the nearest one. */
-function getClosedJunctions({ startM, endM }: Hazard, route: Route): string[] {
-  const distancesM = route.spans.map(span => Math.max(0, startM - span.endM, span.endM - endM));
-  const nearestM = Math.min(...distancesM);
-  return route.spans
-    .filter((_, index) => distancesM[index] === nearestM)
-    .map(({ segment }) => segment.toJunction);
-}
-
 function isInside(offsetM: number, { startM, endM }: Hazard): boolean {
   return startM + JUNCTION_TOLERANCE_M < offsetM && offsetM <= endM + JUNCTION_TOLERANCE_M;
 }
@@ -47,7 +39,7 @@ export function getExits(network: RoadNetwork, route: Route, events: Hazard[]): 
     events
       .filter(({ event }) => getEventKind(event) === 'exit_closure')
       .flatMap(closure =>
-        getClosedJunctions(closure, route).map(name => [name, closure.event] as const),
+        getRampJunctions(closure, route).map(name => [name, closure.event] as const),
       ),
   );
   return route.spans

@@ -49,6 +49,7 @@ export const typography = {
   subtitle: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   rowTitle: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  lead: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 25 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   input: { fontFamily: fonts.regular, fontSize: 17 },
   note: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },

@@ -69,7 +69,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
 
   return (
     <Screen
-      title={t('commute.title')}
+      title={t('commute.pickerTitle')}
       headerAccessory={
         commute.status === 'ready' && (
           <IconButton

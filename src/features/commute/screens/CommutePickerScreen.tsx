@@ -17,7 +17,7 @@ export function CommutePickerScreen(): ReactElement {
     return <CommutePicker segments={staticDataQuery.data.segments} />;
   }
   return (
-    <Screen title={t('commute.title')}>
+    <Screen title={t('commute.pickerTitle')}>
       <QueryPlaceholder status={status} skeleton={<SkeletonCards count={8} />} />
     </Screen>
   );

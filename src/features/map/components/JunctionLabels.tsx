@@ -1,12 +1,13 @@
 import { Fragment, type ReactElement, useMemo } from 'react';
 
 import type { RoadNetwork } from '../../../domain/road/network';
-import { mapColors } from '../../../shared/constants/theme';
+import { colors, withOpacity } from '../../../shared/constants/theme';
 import type { MapComponents } from '../../../shared/services';
 import { layOutJunctionLabels } from '../utils/junctionLabels';
 import { POLYLINE_LAYERS } from './mapLayers';
 
 const LEADER_WIDTH_DP = 1;
+const LEADER_COLOR = withOpacity(colors.textMuted, 0.5);
 
 interface JunctionLabelsProps extends Pick<Required<MapComponents>, 'Label' | 'Polyline'> {
   network: RoadNetwork;
@@ -24,7 +25,7 @@ export function JunctionLabels({
     <Fragment key={name}>
       <Polyline
         coordinates={leaderCoordinates}
-        color={mapColors.road}
+        color={LEADER_COLOR}
         widthDp={LEADER_WIDTH_DP}
         zIndex={POLYLINE_LAYERS.leader}
       />

@@ -32,14 +32,11 @@ interface HomeLayout {
   onFooterLayout: LayoutHandler;
 }
 
-/** Keeps the last size while the view has none, as when another screen hides it. */
 function useMeasuredSize(initialSize: Size): [Size, LayoutHandler] {
   const [size, setSize] = useState(initialSize);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > 0) {
-      setSize({ width: Math.round(layout.width), height: Math.round(layout.height) });
-    }
+    setSize({ width: Math.round(layout.width), height: Math.round(layout.height) });
   }
   return [size, handleLayout];
 }

@@ -13,7 +13,7 @@ export function RescueCard({ onPress }: { onPress: () => void }): ReactElement {
     <Card onPress={onPress} style={styles.card}>
       <Icon name="lifebuoy" size={40} color={colors.white} />
       <View style={styles.texts}>
-        <Text variant="button" color={colors.white} style={styles.title}>
+        <Text variant="subtitle" color={colors.white}>
           {t('rescue.title')}
         </Text>
         <Text variant="caption" color={colors.white}>
@@ -33,5 +33,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
   },
   texts: { flex: 1 },
-  title: { fontSize: 20, lineHeight: 24 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../../shared/constants/theme';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
 import type { PermissionName } from '../../../shared/services';
 import { STEPS } from '../hooks/useOnboarding';
 
@@ -19,7 +19,7 @@ export function StepDots({ step }: { step: PermissionName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', gap: 6 },
+  dots: { flexDirection: 'row', gap: spacing.sm },
   dot: { width: 6, height: 6, borderRadius: radii.round, backgroundColor: colors.border },
   activeDot: { width: 26, backgroundColor: colors.accent },
 });

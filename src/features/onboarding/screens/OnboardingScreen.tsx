@@ -47,7 +47,7 @@ export function OnboardingScreen(): ReactElement {
           <Text role="heading" variant="display">
             {t(`onboarding.${step}.title`)}
           </Text>
-          <Text color={colors.textSecondary} style={styles.message}>
+          <Text variant="lead" color={colors.textSecondary}>
             {t(MESSAGE_KEYS[step])}
           </Text>
         </View>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-  message: { fontSize: 17, lineHeight: 25 },
 });

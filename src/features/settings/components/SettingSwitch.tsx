@@ -7,7 +7,7 @@ import { useSettings } from '../../../hooks/useAppStore';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, MOTION_DURATION_MS, radii } from '../../../shared/constants/theme';
+import { colors, MOTION_DURATION_MS, radii, spacing } from '../../../shared/constants/theme';
 
 const THUMB_TRAVEL_DP = 20;
 
@@ -53,7 +53,12 @@ export function SettingSwitch({ name }: SettingSwitchProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 52, padding: 3, borderRadius: radii.round, backgroundColor: colors.border },
+  track: {
+    width: 52,
+    padding: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
   activeTrack: { backgroundColor: colors.accent },
-  thumb: { width: 26, height: 26, borderRadius: radii.round, backgroundColor: colors.white },
+  thumb: { width: 24, height: 24, borderRadius: radii.round, backgroundColor: colors.white },
 });

@@ -65,6 +65,11 @@ const styles = StyleSheet.create({
   row: { paddingBottom: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  test: { minHeight: MIN_TOUCH_TARGET_DP, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  test: {
+    minHeight: MIN_TOUCH_TARGET_DP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+  },
   slider: { flex: 1, height: MIN_TOUCH_TARGET_DP },
 });

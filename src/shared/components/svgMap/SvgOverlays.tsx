@@ -1,5 +1,11 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import { Image, type ImageSourcePropType, StyleSheet, View } from 'react-native';
+import {
+  Image,
+  type ImageSourcePropType,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { getMarkerImageSizeDp } from '../../constants/markerImages';
 import { colors } from '../../constants/theme';
@@ -66,8 +72,12 @@ export function SvgMarker({
 
 export function SvgLabel({ coordinates, text }: MapLabelProps): ReactElement {
   const frame = useCenteredFrame(coordinates, MAP_LABEL_SIZE_DP.width, MAP_LABEL_SIZE_DP.height);
+  const maxLeft = useWindowDimensions().width - frame.width;
+  // A label that is mostly on screen moves inside it, so that the road's ends stay readable.
+  const visibleLeft = Math.min(maxLeft, Math.max(0, frame.left));
+  const left = Math.abs(visibleLeft - frame.left) < frame.width / 2 ? visibleLeft : frame.left;
   return (
-    <View aria-hidden style={[styles.overlay, styles.passive, frame]}>
+    <View aria-hidden style={[styles.overlay, styles.passive, frame, { left }]}>
       <Text
         variant="footnote"
         color={colors.textSecondary}

@@ -32,13 +32,12 @@ export function CameraThumbnail({
   const camerasQuery = useCamerasQuery();
   const latestCamera = camerasQuery.data?.find(({ id }) => id === camera.id);
   const { capturedAt, onLoad } = useShownFrame(latestCamera?.capturedAt ?? null);
-  const emptyMessage = t(camerasQuery.data ? 'cameras.noImageShort' : 'common.imageUnavailable');
 
   return (
     <RemoteImage
       uri={resolveUrl(latestCamera?.thumbUrl ?? null)}
       label={t('map.camera.image', { name: camera.name })}
-      emptyMessage={camerasQuery.isPending ? undefined : emptyMessage}
+      emptyMessage={camerasQuery.isPending ? undefined : t('cameras.noImageShort')}
       onLoad={onLoad}
       style={style}
     >

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
-  button: { padding: 10, borderRadius: radii.round },
+  button: { padding: spacing.sm, borderRadius: radii.round },
   card: {
     top: 40,
     borderWidth: 1,

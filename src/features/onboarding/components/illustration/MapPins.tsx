@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon, type IconName } from '../../../../shared/components/Icon';
-import { colors, getGlow, radii } from '../../../../shared/constants/theme';
+import { colors, getGlow, radii, spacing } from '../../../../shared/constants/theme';
 
 const PIN_BOX_SIZE = 64;
 const ARROW_SIZE = 64;
@@ -41,7 +41,7 @@ export function IconPin({
   ...pinProps
 }: PinProps & { icon: IconName; color?: string }): ReactElement {
   const eventStyle = color !== undefined && {
-    padding: 7,
+    padding: spacing.sm,
     backgroundColor: color,
     ...getGlow(color),
   };
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   pinAbove: { flexDirection: 'column-reverse' },
   stem: { width: 2, height: 8, backgroundColor: colors.white },
   head: {
-    padding: 6,
+    padding: spacing.sm,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.white,

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { NumberText } from '../../../../shared/components/NumberText';
 import { Text } from '../../../../shared/components/Text';
-import { colors, radii, spacing } from '../../../../shared/constants/theme';
+import { colors, numberSizes, radii, spacing } from '../../../../shared/constants/theme';
 
 interface SceneCardProps {
   leading: ReactNode;
@@ -28,7 +28,12 @@ export function SceneCard({
         <Text variant="rowTitle" color={colors.white} numberOfLines={1} allowFontScaling={false}>
           {title}
         </Text>
-        <NumberText value={value} size={40} color={colors.white} allowFontScaling={false} />
+        <NumberText
+          value={value}
+          size={numberSizes.xxl}
+          color={colors.white}
+          allowFontScaling={false}
+        />
       </View>
       {trailing}
     </View>
@@ -44,7 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 14,
+    padding: spacing.md,
     borderRadius: radii.sheet,
   },
   texts: { flex: 1 },
