@@ -22,9 +22,9 @@ interface RenderAppOptions extends TestPhoneOptions {
 export interface RenderedApp extends TestPhone {
   map: FakeMap;
   user: ReturnType<typeof userEvent.setup>;
-  /** Presses the button with this accessible name, or this element, and settles. No time passes. */
+  /** Presses the button with this accessible name, or this element, and flushes the pending work. No time passes. */
   press: (target: string | RegExp | Element) => Promise<void>;
-  /** Replaces the text of the field with this label, and settles. */
+  /** Replaces the text of the field with this label, and flushes the pending work. */
   enterText: (label: string, text: string) => Promise<void>;
   finishAnimations: () => Promise<void>;
 }
@@ -63,10 +63,10 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
     user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
     press: async (target: string | RegExp | Element) => {
       fireEvent.press(getPressTarget(target));
-      await phone.settle();
+      await phone.flushPendingWork();
     },
     enterText: (label: string, text: string) =>
-      phone.perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
+      phone.runAction(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     finishAnimations: () => phone.advanceTime(ANIMATION_DURATION_MS),
   });
 }

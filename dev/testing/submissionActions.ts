@@ -19,7 +19,7 @@ export async function submitReport(
 ): Promise<string> {
   const content = createReportContent(overrides);
   content.photoIds.forEach(photoId => phone.fakes.photos.storedIds.add(photoId));
-  await phone.perform(() => phone.runtime.submissions.submitReport(content, NEW_DRAFT_KEY));
+  await phone.runAction(() => phone.runtime.submissions.submitReport(content, NEW_DRAFT_KEY));
   return getReports(phone)[0]!.id;
 }
 
@@ -28,6 +28,6 @@ export async function sendRescue(
   phone: TestPhone,
   overrides: Partial<RescueDetails> = {},
 ): Promise<string> {
-  await phone.perform(() => phone.runtime.submissions.sendRescue(createRescueDetails(overrides)));
+  await phone.runAction(() => phone.runtime.submissions.sendRescue(createRescueDetails(overrides)));
   return getRescue(phone)!.id;
 }

@@ -5,16 +5,16 @@ export type StepRunner = (step: () => Promise<void>) => Promise<void>;
 
 export interface TestClock {
   /** Runs `action`, then all the work that needs no time to pass: requests, storage, renders. */
-  perform: (action: () => unknown) => Promise<void>;
-  settle: () => Promise<void>;
-  /** Fires each timer that is due within `durationMs`, and settles after each. */
+  runAction: (action: () => unknown) => Promise<void>;
+  flushPendingWork: () => Promise<void>;
+  /** Fires each timer that is due within `durationMs`, and flushes the pending work after each. */
   advanceTime: (durationMs: number) => Promise<void>;
   /** Fires the same timers in one step, so a screen renders once and no reply arrives meanwhile. */
   skipTime: (durationMs: number) => Promise<void>;
 }
 
 /** Enough for a chain such as a request, a query notification and a second request. */
-const SETTLE_ROUND_COUNT = 3;
+const FLUSH_ROUND_COUNT = 3;
 
 export function createTestClock(server: MockServer, runStep: StepRunner): TestClock {
   async function waitForPendingWork(): Promise<void> {
@@ -30,21 +30,21 @@ export function createTestClock(server: MockServer, runStep: StepRunner): TestCl
     });
   }
 
-  async function settle(): Promise<void> {
-    for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+  async function flushPendingWork(): Promise<void> {
+    for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
       await runAndWait(() => jest.advanceTimersByTime(0));
     }
   }
 
-  async function perform(action: () => unknown): Promise<void> {
+  async function runAction(action: () => unknown): Promise<void> {
     await runAndWait(action);
-    await settle();
+    await flushPendingWork();
   }
 
   return {
-    settle,
-    perform,
-    skipTime: durationMs => perform(() => jest.advanceTimersByTime(durationMs)),
+    flushPendingWork,
+    runAction,
+    skipTime: durationMs => runAction(() => jest.advanceTimersByTime(durationMs)),
     advanceTime: async durationMs => {
       let hasElapsed = false;
       setTimeout(() => {
@@ -53,7 +53,7 @@ export function createTestClock(server: MockServer, runStep: StepRunner): TestCl
       while (!hasElapsed) {
         await runAndWait(() => jest.advanceTimersToNextTimer());
       }
-      await settle();
+      await flushPendingWork();
     },
   };
 }

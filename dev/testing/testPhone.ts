@@ -5,8 +5,8 @@ import { createSettingsStore, type Settings } from '../../src/store/settingsStor
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createMockServer, type MockServer } from '../mock-server/createMockServer';
 import type { MockData } from '../mock-server/mockData';
-import { createFix, type FixOptions } from './factories';
 import { deliverFix } from './deliverFix';
+import { createFix, type FixOptions } from './factories';
 import { getKmEachSecond } from './simulatedDrive';
 import { createTestClock, type StepRunner, type TestClock } from './testClock';
 
@@ -110,13 +110,13 @@ export async function startTestPhone(
   async function launchRuntime(): Promise<Runtime> {
     const runtime = await startRuntime(fakes);
     host.mount?.(runtime);
-    await clock.settle();
+    await clock.flushPendingWork();
     return runtime;
   }
 
   async function stopRuntime(): Promise<void> {
     await host.unmount?.();
-    await clock.perform(phone.runtime.stop);
+    await clock.runAction(phone.runtime.stop);
     // Clearing the timers also resets the fake clock to its initial time.
     const nowMs = Date.now();
     jest.clearAllTimers();
@@ -125,7 +125,7 @@ export async function startTestPhone(
 
   async function emitFix(fixOptions: FixOptions): Promise<void> {
     await clock.advanceTime(SECOND_MS);
-    await clock.perform(() =>
+    await clock.runAction(() =>
       deliverFix(fakes.location, phone.runtime.store, createFix(fixOptions)),
     );
   }
@@ -147,8 +147,9 @@ export async function startTestPhone(
       const { branch, direction, km } = phone.runtime.store.tracking.getState().position ?? {};
       return emitFixes([100, 120, 140].map(offsetM => ({ branch, direction, km, offsetM })));
     },
-    setOnline: isOnline => clock.perform(() => fakes.network.setConnected(isOnline)),
-    setForeground: isForeground => clock.perform(() => fakes.appState.setForeground(isForeground)),
+    setOnline: isOnline => clock.runAction(() => fakes.network.setConnected(isOnline)),
+    setForeground: isForeground =>
+      clock.runAction(() => fakes.appState.setForeground(isForeground)),
     restart: async ({ afterMs = 0 } = {}) => {
       await stopRuntime();
       jest.setSystemTime(Date.now() + afterMs);

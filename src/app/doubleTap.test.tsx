@@ -14,7 +14,7 @@ function tapButton(
 ): Promise<void> {
   tapTimeMs += delayMs;
   const event = { timeStamp: tapTimeMs, nativeEvent: { pageX: 180, pageY } };
-  return app.perform(() => fireEvent.press(screen.getByRole('button', { name }), event));
+  return app.runAction(() => fireEvent.press(screen.getByRole('button', { name }), event));
 }
 
 async function renderRetriedRescue(): Promise<RenderedApp> {

@@ -23,7 +23,7 @@ describe('an event of an unknown type', () => {
     const app = await renderApp();
     await app.drive({ fromKm: 10.96, toKm: 11 });
 
-    await app.perform(() => app.server.publishEvent(createFutureHazard()));
+    await app.runAction(() => app.server.publishEvent(createFutureHazard()));
 
     expect(getTones(app)).toEqual(['hazard']);
   });
@@ -33,7 +33,7 @@ describe('a report with an unknown status', () => {
   it('survives a restart', async () => {
     const app = await renderApp({ route: 'MyReports' });
     const id = await submitReport(app);
-    await app.perform(() => app.server.setReportStatus(id, FUTURE_VALUE));
+    await app.runAction(() => app.server.setReportStatus(id, FUTURE_VALUE));
 
     await app.restart();
 
@@ -43,7 +43,7 @@ describe('a report with an unknown status', () => {
   it('takes the status once the app knows it', async () => {
     const app = await renderApp();
     const id = await submitReport(app);
-    await app.perform(() => app.server.setReportStatus(id, FUTURE_VALUE));
+    await app.runAction(() => app.server.setReportStatus(id, FUTURE_VALUE));
     app.server.data.reports[0]!.status = 'in_progress';
 
     await app.restart();
@@ -55,9 +55,9 @@ describe('a report with an unknown status', () => {
 it('stops saying that help is on the way after an unknown rescue status', async () => {
   const app = await renderApp({ route: 'Rescue' });
   const id = await sendRescue(app);
-  await app.perform(() => app.server.setRescueStatus(id, 'dispatched'));
+  await app.runAction(() => app.server.setRescueStatus(id, 'dispatched'));
 
-  await app.perform(() => app.server.setRescueStatus(id, FUTURE_VALUE));
+  await app.runAction(() => app.server.setRescueStatus(id, FUTURE_VALUE));
 
   expect(screen.getByRole('heading', { name: 'Status unknown' })).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ function getPermissions(phone: TestPhone): Permissions {
 }
 
 function resolveLimitation(phone: TestPhone, limitation: AlertLimitation): Promise<void> {
-  return phone.perform(() => phone.runtime.permissions.resolveLimitation(limitation));
+  return phone.runAction(() => phone.runtime.permissions.resolveLimitation(limitation));
 }
 
 it('stores the answer to a request', async () => {
@@ -138,7 +138,7 @@ describe('the disclosure', () => {
   it('asks for location and then background location when accepted', async () => {
     const phone = await startTestRuntime({ permissions: DENIED_PERMISSIONS });
 
-    await phone.perform(phone.runtime.permissions.acceptDisclosure);
+    await phone.runAction(phone.runtime.permissions.acceptDisclosure);
 
     expect(phone.fakes.permissions.requestedNames).toEqual(['location', 'backgroundLocation']);
   });
@@ -146,7 +146,7 @@ describe('the disclosure', () => {
   it('opens the app settings when accepted while the permission is blocked', async () => {
     const phone = await startTestRuntime({ permissions: { backgroundLocation: 'blocked' } });
 
-    await phone.perform(phone.runtime.permissions.acceptDisclosure);
+    await phone.runAction(phone.runtime.permissions.acceptDisclosure);
 
     expect(phone.fakes.permissions.openedSettingsPages).toEqual(['app']);
   });

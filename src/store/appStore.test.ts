@@ -86,7 +86,7 @@ describe('settings', () => {
     const phone = await startTestRuntime({ settings: { alertDistanceM: 800 } });
     phone.fakes.storage.reads.shouldFail = true;
     await phone.restart();
-    await phone.perform(() => phone.runtime.store.settings.setState({ dataSaver: true }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ dataSaver: true }));
     phone.fakes.storage.reads.shouldFail = false;
 
     await phone.restart();
@@ -119,7 +119,7 @@ describe('language', () => {
   it('changes at once with the setting', async () => {
     const phone = await startTestRuntime();
 
-    await phone.perform(() => phone.runtime.store.settings.setState({ language: 'it' }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ language: 'it' }));
 
     expect(phone.runtime.store.i18n.language).toBe('it');
   });

@@ -82,7 +82,7 @@ describe.each(SCREENS)('the $name screen', ({ route, content, refreshedPath }) =
     const app = await renderScreen();
     const requestCount = app.server.getRequests(refreshedPath).length;
 
-    await app.perform(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    await app.runAction(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 
     expect(app.server.getRequests(refreshedPath)).toHaveLength(requestCount + 1);
   });

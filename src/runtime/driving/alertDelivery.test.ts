@@ -1,5 +1,5 @@
-import { getTones } from '../../../dev/testing/phoneQueries';
 import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import { SECOND_MS } from '../../shared/constants/units';
@@ -107,7 +107,7 @@ describe('the notification', () => {
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
     ['after the pass', phone => phone.emitFix({ km: 10.01 })],
     ['on leaving the road', phone => phone.leaveRoad()],
-    ['on dismissal', phone => phone.perform(phone.runtime.driving.dismissCheckpointAlert)],
+    ['on dismissal', phone => phone.runAction(phone.runtime.driving.dismissCheckpointAlert)],
   ])('is removed %s', async (_name, endAlert) => {
     const phone = await startPhone({ isCallActive: true });
     await approachCheckpoint(phone);
@@ -132,7 +132,7 @@ describe('the notification', () => {
   it('has channels that are renamed with the language', async () => {
     const phone = await startPhone();
 
-    await phone.perform(() => phone.runtime.store.settings.setState({ language: 'it' }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ language: 'it' }));
 
     expect(phone.fakes.notifications.channelNames?.status).toBe('Stato degli avvisi');
   });
@@ -263,7 +263,7 @@ it.each([true, false])('reports whether the test tone played: failure %s', async
   phone.fakes.sound.shouldFail = shouldFail;
 
   const result = phone.runtime.driving.playTestTone();
-  await phone.settle();
+  await phone.flushPendingWork();
 
   await expect(result).resolves.toBe(!shouldFail);
 });

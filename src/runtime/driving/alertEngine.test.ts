@@ -1,5 +1,5 @@
-import { getTones } from '../../../dev/testing/phoneQueries';
 import { createCheckpoint, createEvent } from '../../../dev/testing/factories';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../../dev/testing/testPhone';
 import type { Checkpoint } from '../../shared/api/types';
@@ -68,7 +68,7 @@ describe('dismissal', () => {
   it('hides the overlay', async () => {
     const phone = await startAt(9.6);
 
-    await phone.perform(phone.runtime.driving.dismissCheckpointAlert);
+    await phone.runAction(phone.runtime.driving.dismissCheckpointAlert);
     await phone.emitFix({ km: 9.62 });
 
     expect(getAlerts(phone).checkpointAlert).toBeNull();
@@ -77,7 +77,7 @@ describe('dismissal', () => {
   it('keeps the second tone', async () => {
     const phone = await startAt(9.6);
 
-    await phone.perform(phone.runtime.driving.dismissCheckpointAlert);
+    await phone.runAction(phone.runtime.driving.dismissCheckpointAlert);
     await phone.emitFix({ km: 9.9, speedKmh: 100 });
 
     expect(getTones(phone)).toEqual(['checkpoint', 'overspeed']);
@@ -89,16 +89,16 @@ describe('dismissal', () => {
       createCheckpoint({ km: 10.2 }),
     ]);
 
-    await phone.perform(phone.runtime.driving.dismissCheckpointAlert);
+    await phone.runAction(phone.runtime.driving.dismissCheckpointAlert);
 
     expect(getAlerts(phone).checkpointAlert?.checkpoint.km).toBe(10.2);
   });
 
   it('hides a hazard card for the rest of the pass', async () => {
     const phone = await startAt(11);
-    await phone.perform(() => phone.server.publishEvent(createEvent({ startKm: 12 })));
+    await phone.runAction(() => phone.server.publishEvent(createEvent({ startKm: 12 })));
 
-    await phone.perform(phone.runtime.driving.dismissHazardAlert);
+    await phone.runAction(phone.runtime.driving.dismissHazardAlert);
     await phone.emitFix({ km: 11.02 });
 
     expect(getTones(phone)).toEqual(['hazard']);
@@ -110,7 +110,7 @@ describe('a change between two fixes', () => {
   it('applies a longer alert distance at once', async () => {
     const phone = await startAt(9.3);
 
-    await phone.perform(() => phone.runtime.store.settings.setState({ alertDistanceM: 800 }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ alertDistanceM: 800 }));
 
     expect(getTones(phone)).toEqual(['checkpoint']);
   });
@@ -118,7 +118,7 @@ describe('a change between two fixes', () => {
   it("clears a mobile checkpoint's overlay when mobile alerts are turned off", async () => {
     const phone = await startAt(9.6, [createCheckpoint({ km: 10, kind: 'mobile' })]);
 
-    await phone.perform(() => phone.runtime.store.settings.setState({ mobileAlerts: false }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ mobileAlerts: false }));
 
     expect(getAlerts(phone).checkpointAlert).toBeNull();
   });
@@ -147,7 +147,7 @@ describe('a feed version change during a pass', () => {
   function publishCheckpoints(phone: TestPhone, checkpoints: Checkpoint[]): Promise<void> {
     const { queryClient, queries } = phone.runtime.store;
     phone.server.data.checkpoints = checkpoints;
-    return phone.perform(() => refreshQuery(queryClient, queries.staticData));
+    return phone.runAction(() => refreshQuery(queryClient, queries.staticData));
   }
 
   it('keeps the overlay of an unchanged checkpoint', async () => {

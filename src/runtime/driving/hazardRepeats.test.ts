@@ -32,9 +32,9 @@ it('warns again on the next trip', async () => {
 
 it('warns when a dismissed queue becomes an accident', async () => {
   const phone = await approachQueue();
-  await phone.perform(phone.runtime.driving.dismissHazardAlert);
+  await phone.runAction(phone.runtime.driving.dismissHazardAlert);
 
-  await phone.perform(() => phone.server.publishEvent(createEvent({ id: 'event', startKm: 12 })));
+  await phone.runAction(() => phone.server.publishEvent(createEvent({ id: 'event', startKm: 12 })));
 
   expect(getTones(phone)).toEqual(['hazard', 'hazard']);
   expect(phone.runtime.store.alerts.getState().hazardAlert?.subject?.event.type).toBe('accident');

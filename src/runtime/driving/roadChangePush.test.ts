@@ -1,5 +1,5 @@
-import { getTones } from '../../../dev/testing/phoneQueries';
 import { createCheckpoint, createEvent, createTravelTime } from '../../../dev/testing/factories';
+import { getTones } from '../../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
@@ -20,17 +20,17 @@ function getHazardAlert({ runtime }: TestPhone) {
 }
 
 function setSocketReachable(phone: TestPhone, isReachable: boolean): Promise<void> {
-  return phone.perform(() => phone.fakes.socket.setReachable(isReachable));
+  return phone.runAction(() => phone.fakes.socket.setReachable(isReachable));
 }
 
 /** Emits on the socket only, as if the server's event list were still cached. */
 function pushEvent(phone: TestPhone, event = createEvent()): Promise<void> {
-  return phone.perform(() => phone.fakes.socket.emitAlert(event));
+  return phone.runAction(() => phone.fakes.socket.emitAlert(event));
 }
 
 function pollEvents(phone: TestPhone): Promise<void> {
   const { queryClient, queries } = phone.runtime.store;
-  return phone.perform(() => void refreshQuery(queryClient, queries.events));
+  return phone.runAction(() => void refreshQuery(queryClient, queries.events));
 }
 
 it('is connected only while on the road', async () => {
@@ -90,7 +90,7 @@ it('warns of a pushed delay in the background', async () => {
   await phone.setForeground(false);
   await phone.drive({ fromKm: 8.48, toKm: 8.5 });
 
-  await phone.perform(() =>
+  await phone.runAction(() =>
     phone.server.publishDelay(createTravelTime({ segmentId: 'w-charlie-delta', minutes: 15 })),
   );
 
@@ -104,7 +104,7 @@ describe('a cleared event', () => {
     const event = createEvent({ startKm: 12.6 });
     const phone = await startOnRoad({ data: { events: [event] } });
 
-    await phone.perform(() => phone.server.clearEvent(event.id));
+    await phone.runAction(() => phone.server.clearEvent(event.id));
     await phone.drive({ fromKm: 10.52, toKm: 10.7 });
 
     expect(getTones(phone)).toEqual([]);
@@ -114,7 +114,7 @@ describe('a cleared event', () => {
     const event = createEvent();
     const phone = await startOnRoad({ data: { events: [event] } });
 
-    await phone.perform(() => phone.fakes.socket.emitClear({ eventIds: [event.id] }));
+    await phone.runAction(() => phone.fakes.socket.emitClear({ eventIds: [event.id] }));
     await pollEvents(phone);
 
     expect(getHazardAlert(phone)).toBeNull();
@@ -125,7 +125,7 @@ describe('a pushed checkpoint', () => {
   it('alerts without a poll', async () => {
     const phone = await startOnRoad();
 
-    await phone.perform(() =>
+    await phone.runAction(() =>
       phone.server.publishCheckpoint(createCheckpoint({ km: 10.9, kind: 'mobile' })),
     );
 
@@ -139,7 +139,7 @@ describe('a pushed checkpoint', () => {
       settings: { spokenAlerts: true },
     });
 
-    await phone.perform(() => phone.server.publishCheckpoint({ ...checkpoint, limitKmh: 60 }));
+    await phone.runAction(() => phone.server.publishCheckpoint({ ...checkpoint, limitKmh: 60 }));
     await phone.drive({ fromKm: 10.52, toKm: 10.7 });
 
     expect(phone.fakes.speech.utterances[0]?.text).toContain('limit 60');
@@ -149,7 +149,7 @@ describe('a pushed checkpoint', () => {
     const checkpoint = createCheckpoint({ km: 11.1 });
     const phone = await startOnRoad({ data: { checkpoints: [checkpoint] } });
 
-    await phone.perform(() => phone.server.removeCheckpoint(checkpoint.id));
+    await phone.runAction(() => phone.server.removeCheckpoint(checkpoint.id));
     await phone.drive({ fromKm: 10.52, toKm: 10.7 });
 
     expect(getTones(phone)).toEqual([]);

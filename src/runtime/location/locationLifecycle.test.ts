@@ -49,7 +49,7 @@ describe('the location watch', () => {
   it('starts when the permission is granted', async () => {
     const phone = await startTestRuntime({ permissions: DENIED_PERMISSIONS });
 
-    await phone.perform(() => phone.runtime.permissions.requestPermission('location'));
+    await phone.runAction(() => phone.runtime.permissions.requestPermission('location'));
 
     expect(getActivity(phone)).toEqual(WATCH_ONLY);
   });
@@ -77,7 +77,7 @@ describe('the location watch', () => {
   it('stops with the runtime', async () => {
     const phone = await startTestRuntime();
 
-    await phone.perform(phone.runtime.driving.stop);
+    await phone.runAction(phone.runtime.driving.stop);
 
     expect(getActivity(phone)).toEqual(STOPPED);
   });
@@ -143,7 +143,7 @@ describe('the foreground service', () => {
     async backgroundAlerts => {
       const phone = await startTestRuntime({ settings: { backgroundAlerts: !backgroundAlerts } });
 
-      await phone.perform(() => phone.runtime.store.settings.setState({ backgroundAlerts }));
+      await phone.runAction(() => phone.runtime.store.settings.setState({ backgroundAlerts }));
 
       expect(phone.fakes.foregroundService.isRunning).toBe(backgroundAlerts);
     },
@@ -171,7 +171,7 @@ describe('the foreground service', () => {
     phone.fakes.foregroundService.canStartFromBackground = true;
     await phone.advanceTime(MINUTE_MS);
 
-    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+    await phone.runAction(phone.fakes.foregroundService.stopBySystem);
 
     expect(getActivity(phone)).toEqual(ACTIVE);
   });
@@ -179,7 +179,7 @@ describe('the foreground service', () => {
   it('is restarted on foregrounding after a refused restart', async () => {
     const phone = await startInBackground();
     await phone.advanceTime(MINUTE_MS);
-    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+    await phone.runAction(phone.fakes.foregroundService.stopBySystem);
 
     await phone.setForeground(true);
 
@@ -190,7 +190,7 @@ describe('the foreground service', () => {
   it('takes a new language for its notification', async () => {
     const phone = await startTestRuntime();
 
-    await phone.perform(() => phone.runtime.store.settings.setState({ language: 'it' }));
+    await phone.runAction(() => phone.runtime.store.settings.setState({ language: 'it' }));
 
     expect(phone.fakes.foregroundService.notification?.title).toBe('Avvisi autovelox attivi');
   });
@@ -211,7 +211,7 @@ describe('the foreground service', () => {
     const phone = await startWithFailingService();
     phone.fakes.foregroundService.shouldFail = shouldFail;
 
-    await phone.perform(() =>
+    await phone.runAction(() =>
       phone.runtime.permissions.resolveLimitation('background_service_failed'),
     );
 

@@ -61,7 +61,7 @@ describe('the pause', () => {
 
   it('does not begin while a rescue request is open', async () => {
     const phone = await startInBackground();
-    await phone.perform(() =>
+    await phone.runAction(() =>
       phone.runtime.store.rescue.setState({ request: createStoredRescue() }),
     );
 
@@ -167,7 +167,7 @@ describe('the geofences', () => {
       const phone = await startTestRuntime();
       expect(phone.fakes.geofences.getRegistered()).not.toEqual([]);
 
-      await phone.perform(() => phone.runtime.settings.changeSetting(name, false));
+      await phone.runAction(() => phone.runtime.settings.changeSetting(name, false));
 
       expect(phone.fakes.geofences.getRegistered()).toEqual([]);
     },
@@ -200,7 +200,7 @@ describe('the geofences', () => {
       const phone = await startTestRuntime(options);
       phone.fakes.geofences.shouldFail = false;
 
-      await phone.perform(() =>
+      await phone.runAction(() =>
         phone.runtime.permissions.resolveLimitation('automatic_start_failed'),
       );
 
@@ -214,7 +214,7 @@ describe('the Stop action', () => {
     const phone = await startTestRuntime();
     await phone.setForeground(false);
     await phone.drive({ fromKm: 10, toKm: 10.1 });
-    await phone.perform(phone.fakes.foregroundService.pressStop);
+    await phone.runAction(phone.fakes.foregroundService.pressStop);
     return phone;
   }
 
@@ -248,7 +248,7 @@ describe('the Stop action', () => {
 
   it('does not affect the next trip when it is pressed after parking', async () => {
     const phone = await startInBackground();
-    await phone.perform(phone.fakes.foregroundService.pressStop);
+    await phone.runAction(phone.fakes.foregroundService.pressStop);
     expect(isStopped(phone)).toBe(true);
 
     await phone.emitFix(NEAR_STREET);

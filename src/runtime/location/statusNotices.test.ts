@@ -28,7 +28,7 @@ describe('a foreground service that does not run', () => {
   it('is announced when the system stops it and refuses a restart', async () => {
     const phone = await driveInBackground();
 
-    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+    await phone.runAction(phone.fakes.foregroundService.stopBySystem);
 
     expect(getNotices(phone)).toEqual(['Alerts have stopped (notice)']);
   });
@@ -36,14 +36,14 @@ describe('a foreground service that does not run', () => {
   it('is announced without sound when the alert sound is off', async () => {
     const phone = await driveInBackground({ settings: { soundOn: false } });
 
-    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+    await phone.runAction(phone.fakes.foregroundService.stopBySystem);
 
     expect(getNotices(phone)).toEqual(['Alerts have stopped (silent)']);
   });
 
   it('is started again by the next geofence, which removes the notice', async () => {
     const phone = await driveInBackground();
-    await phone.perform(phone.fakes.foregroundService.stopBySystem);
+    await phone.runAction(phone.fakes.foregroundService.stopBySystem);
 
     await phone.drive({ fromKm: 1.2, toKm: 1.5 });
 
@@ -91,7 +91,7 @@ describe('a gap in the fixes', () => {
   it('names the location switch at once', async () => {
     const phone = await driveInBackground();
 
-    await phone.perform(() => phone.fakes.location.setSwitchedOn(false));
+    await phone.runAction(() => phone.fakes.location.setSwitchedOn(false));
 
     expect(getNotices(phone)).toEqual(['No alerts: location is off (notice)']);
   });

@@ -21,7 +21,7 @@ async function createFailedReport(phone: TestPhone, photoIds: string[] = []): Pr
 
 function submitDraft(phone: TestPhone, draftKey: string, photoIds: string[] = []): Promise<void> {
   const content = createReportContent({ photoIds });
-  return phone.perform(() => phone.runtime.submissions.submitReport(content, draftKey));
+  return phone.runAction(() => phone.runtime.submissions.submitReport(content, draftKey));
 }
 
 describe('submitReport with full storage', () => {
@@ -63,7 +63,7 @@ describe('photo files', () => {
     const id = await submitReport(phone, { photoIds: ['deleted'] });
     await phone.restart();
 
-    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
+    await phone.runAction(() => phone.runtime.submissions.deleteReport(id));
 
     expect([...phone.fakes.photos.storedIds]).toEqual(['kept']);
   });
@@ -81,7 +81,7 @@ describe('photo files', () => {
     const phone = await startTestRuntime();
     const id = await createFailedReport(phone, ['kept']);
 
-    await phone.perform(() => setDraft(phone.runtime.store.reports, id, createDraft([])));
+    await phone.runAction(() => setDraft(phone.runtime.store.reports, id, createDraft([])));
 
     expect([...phone.fakes.photos.storedIds]).toEqual(['kept']);
   });
@@ -91,7 +91,7 @@ describe('photo files', () => {
     const id = await submitReport(phone, { photoIds: ['kept'] });
     phone.fakes.storage.writes.shouldFail = true;
 
-    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
+    await phone.runAction(() => phone.runtime.submissions.deleteReport(id));
 
     expect([...phone.fakes.photos.storedIds]).toEqual(['kept']);
   });

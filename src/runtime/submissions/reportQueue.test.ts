@@ -55,7 +55,7 @@ describe('upload', () => {
     phone.server.setFault({ type: 'delay', delayMs: 5 * SECOND_MS }, '/reports');
     const id = await submitReport(phone);
 
-    await phone.perform(() => phone.runtime.submissions.deleteReport(id));
+    await phone.runAction(() => phone.runtime.submissions.deleteReport(id));
     await phone.advanceTime(MINUTE_MS);
 
     expect(phone.server.data.reports).toEqual([]);
@@ -85,7 +85,7 @@ describe('retry', () => {
 
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
     ['a launch', phone => phone.restart()],
-    ['a pull to refresh', phone => phone.perform(phone.runtime.submissions.refreshReports)],
+    ['a pull to refresh', phone => phone.runAction(phone.runtime.submissions.refreshReports)],
     ['a reconnection', phone => phone.setOnline(false).then(() => phone.setOnline(true))],
   ])('is immediate after %s', async (_name, trigger) => {
     const phone = await startTestRuntime();

@@ -12,11 +12,11 @@ async function startWithSentRescue(): Promise<TestPhone> {
 
 function correctPhoneNumber(phone: TestPhone, phoneNumber: string): Promise<void> {
   const details = createRescueDetails({ phone: phoneNumber });
-  return phone.perform(() => phone.runtime.submissions.correctRescue(details));
+  return phone.runAction(() => phone.runtime.submissions.correctRescue(details));
 }
 
 function cancelRescue(phone: TestPhone): Promise<void> {
-  return phone.perform(phone.runtime.submissions.cancelRescue);
+  return phone.runAction(phone.runtime.submissions.cancelRescue);
 }
 
 describe('a correction', () => {
@@ -112,7 +112,7 @@ describe('a cancellation', () => {
     const phone = await startWithSentRescue();
     await phone.setOnline(false);
     await cancelRescue(phone);
-    await phone.perform(phone.runtime.submissions.keepRescue);
+    await phone.runAction(phone.runtime.submissions.keepRescue);
 
     await phone.setOnline(true);
 

@@ -64,7 +64,7 @@ describe('after a lost reply and Discard', () => {
     const phone = await startTestRuntime();
     phone.server.setFault({ type: 'lost_reply' });
     const id = await sendRescue(phone);
-    await phone.perform(phone.runtime.submissions.dismissRescue);
+    await phone.runAction(phone.runtime.submissions.dismissRescue);
     phone.server.clearFaults();
     return { phone, id };
   }
@@ -101,7 +101,7 @@ it('takes the real status when only the reply was lost', async () => {
 it('keeps the status of the server when a correction fails', async () => {
   const phone = await startTestRuntime();
   const id = await sendRescue(phone, { direction: 'W' });
-  await phone.perform(() => phone.server.setRescueStatus(id, 'dispatched'));
+  await phone.runAction(() => phone.server.setRescueStatus(id, 'dispatched'));
   phone.server.setFault({ type: 'unreachable' });
 
   await sendRescue(phone, { direction: 'E' });
@@ -122,7 +122,7 @@ it('is failed after a restart that interrupted its sending', async () => {
 it('has a new id after the previous request was closed', async () => {
   const phone = await startTestRuntime();
   const id = await sendRescue(phone);
-  await phone.perform(() => phone.server.setRescueStatus(id, 'closed'));
+  await phone.runAction(() => phone.server.setRescueStatus(id, 'closed'));
 
   await sendRescue(phone);
 
@@ -155,7 +155,7 @@ describe('at a later launch', () => {
   it('a dismissed request that the desk has reopened is shown again', async () => {
     const phone = await startTestRuntime();
     const id = await sendRescue(phone);
-    await phone.perform(() => phone.server.setRescueStatus(id, 'closed'));
+    await phone.runAction(() => phone.server.setRescueStatus(id, 'closed'));
     await phone.restart({ afterMs: 2 * HOUR_MS });
     phone.server.setRescueStatus(id, 'acknowledged');
 

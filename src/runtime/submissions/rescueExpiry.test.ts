@@ -27,7 +27,7 @@ it('expires on returning to the foreground after the phone slept', async () => {
 it('makes the next request a new one on the desk', async () => {
   const phone = await startTestRuntime();
   const id = await sendRescue(phone);
-  await phone.perform(() => phone.server.setRescueStatus(id, 'dispatched'));
+  await phone.runAction(() => phone.server.setRescueStatus(id, 'dispatched'));
   await phone.restart({ afterMs: 6 * HOUR_MS });
 
   await sendRescue(phone);

@@ -10,7 +10,7 @@ async function changeStatus(
   const phone = await startTestRuntime();
   const id = await sendRescue(phone);
   await phone.setForeground(isForeground);
-  await phone.perform(() => phone.server.setRescueStatus(id, status));
+  await phone.runAction(() => phone.server.setRescueStatus(id, status));
   return phone;
 }
 

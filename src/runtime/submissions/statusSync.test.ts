@@ -30,7 +30,7 @@ describe('socket', () => {
     const phone = await startTestRuntime();
     const id = await submitReport(phone);
 
-    await phone.perform(() => phone.server.setReportStatus(id, 'in_progress'));
+    await phone.runAction(() => phone.server.setReportStatus(id, 'in_progress'));
 
     expect(getReports(phone)).toMatchObject([{ status: 'in_progress' }]);
   });
@@ -39,7 +39,7 @@ describe('socket', () => {
     const phone = await startTestRuntime();
     const id = await submitReport(phone);
 
-    await phone.perform(() => phone.server.setReportStatus(id, 'closed'));
+    await phone.runAction(() => phone.server.setReportStatus(id, 'closed'));
 
     expect(phone.fakes.socket.isConnected()).toBe(false);
   });
@@ -58,7 +58,7 @@ describe('socket', () => {
     const id = await sendRescue(phone);
     await phone.setForeground(false);
 
-    await phone.perform(() => phone.server.setRescueStatus(id, 'dispatched'));
+    await phone.runAction(() => phone.server.setRescueStatus(id, 'dispatched'));
 
     expect(getRescue(phone)?.status).toBe('dispatched');
   });
@@ -106,13 +106,13 @@ describe('/status', () => {
   it('is not polled once the rescue is closed', async () => {
     const phone = await startTestRuntime();
     const id = await sendRescue(phone);
-    await phone.perform(() => phone.server.setRescueStatus(id, 'closed'));
+    await phone.runAction(() => phone.server.setRescueStatus(id, 'closed'));
 
     expect(await recordPollTimesS(phone)).toEqual([]);
   });
 
   it.each<[string, (phone: TestPhone) => Promise<void>]>([
-    ['a socket connection', phone => phone.perform(() => phone.fakes.socket.setReachable(true))],
+    ['a socket connection', phone => phone.runAction(() => phone.fakes.socket.setReachable(true))],
     ['foregrounding', phone => phone.setForeground(false).then(() => phone.setForeground(true))],
     ['reconnection', phone => phone.setOnline(false).then(() => phone.setOnline(true))],
     ['launch', phone => phone.restart()],
@@ -157,7 +157,7 @@ describe('/status', () => {
     const deletedId = await submitReport(phone);
     phone.runtime.submissions.deleteReport(deletedId);
 
-    await phone.perform(phone.runtime.submissions.refreshReports);
+    await phone.runAction(phone.runtime.submissions.refreshReports);
 
     expect(getReports(phone)).toMatchObject([{ id: keptId }]);
   });
@@ -170,7 +170,7 @@ describe('order of updates', () => {
     const statusUpdatedAt = getIsoTime(SECOND_MS);
     phone.fakes.socket.emitReportStatus({ id, status: 'received', statusUpdatedAt });
 
-    await phone.perform(phone.runtime.submissions.refreshReports);
+    await phone.runAction(phone.runtime.submissions.refreshReports);
 
     expect(getReports(phone)).toMatchObject([{ status: 'received' }]);
   });

@@ -128,7 +128,7 @@ describe('hazard alert', () => {
   it('appears for a pushed accident within 2 km', async () => {
     const app = await openDrivingDisplay(10);
 
-    await app.perform(() => app.server.publishEvent(createEvent({ startKm: 11.5 })));
+    await app.runAction(() => app.server.publishEvent(createEvent({ startKm: 11.5 })));
 
     expect(screen.getByText('Be ready to stop')).toBeOnTheScreen();
   });

@@ -97,7 +97,7 @@ describe('the camera image', () => {
   it('zooms in on a double tap', async () => {
     const app = await renderCamera(createCamera());
 
-    await app.perform(() => fireGestureHandler(getByGestureTestId('zoom-double-tap')));
+    await app.runAction(() => fireGestureHandler(getByGestureTestId('zoom-double-tap')));
 
     expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
   });
@@ -105,7 +105,7 @@ describe('the camera image', () => {
   it('zooms in on a pinch', async () => {
     const app = await renderCamera(createCamera());
 
-    await app.perform(() =>
+    await app.runAction(() =>
       fireGestureHandler(getByGestureTestId('zoom-pinch'), [
         { scale: 1 },
         { scale: 1 },

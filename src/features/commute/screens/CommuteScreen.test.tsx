@@ -44,7 +44,7 @@ async function renderHome(
       }
     },
   });
-  await app.perform(() => app.runtime.commute.saveCommute({ entry: 'Bravo', exit: 'Delta' }));
+  await app.runAction(() => app.runtime.commute.saveCommute({ entry: 'Bravo', exit: 'Delta' }));
   return app;
 }
 

@@ -125,7 +125,7 @@ describe('on a road with a branch', () => {
 describe('with a commute', () => {
   async function openWithCommute(km: number): Promise<void> {
     const app = await openDrivingDisplay(km);
-    await app.perform(() =>
+    await app.runAction(() =>
       app.runtime.store.commute.setState({ junctions: { entry: 'Bravo', exit: 'Echo' } }),
     );
   }
@@ -199,7 +199,7 @@ describe('without GPS', () => {
   it('says that location is off', async () => {
     const app = await openDrivingDisplay(6);
 
-    await app.perform(() => app.fakes.location.setSwitchedOn(false));
+    await app.runAction(() => app.fakes.location.setSwitchedOn(false));
 
     expect(screen.getByText('Location is off')).toBeOnTheScreen();
   });

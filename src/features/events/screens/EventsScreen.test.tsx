@@ -84,7 +84,7 @@ describe('list', () => {
     app.server.data.events = [createEvent({ description: 'Event D' })];
     const { onRefresh } = screen.UNSAFE_getByType(RefreshControl).props as RefreshControlProps;
 
-    await app.perform(() => onRefresh?.());
+    await app.runAction(() => onRefresh?.());
 
     expect(getDescriptions()).toEqual(['Event D']);
   });

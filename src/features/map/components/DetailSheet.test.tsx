@@ -49,7 +49,7 @@ function simulateAndroid(): Set<unknown> {
 /** Android asks the newest listener first, until one handles the press. */
 function pressBackButton(app: RenderedApp, listeners: Set<unknown>): Promise<void> {
   const newestFirst = [...listeners].reverse() as (() => boolean)[];
-  return app.perform(() => newestFirst.some(listener => listener()));
+  return app.runAction(() => newestFirst.some(listener => listener()));
 }
 
 afterEach(() => jest.restoreAllMocks());

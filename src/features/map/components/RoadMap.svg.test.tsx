@@ -49,7 +49,7 @@ it('moves its markers with a drag', async () => {
   const app = await renderHomeWithoutMapsKey();
   const leftDp = getAccidentLeftDp();
 
-  await app.perform(() =>
+  await app.runAction(() =>
     fireGestureHandler(getByGestureTestId('map-pan'), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX: 0 },

@@ -24,7 +24,7 @@ function findDriverMarker({ map }: RenderedApp): MapMarkerProps | undefined {
 
 function moveMapByGesture(app: RenderedApp, km: number, zoom: number): Promise<void> {
   const center = getTestRoadCoordinates('W', km);
-  return app.perform(() => app.map.getViewProps()?.onCameraChange({ center, zoom }, true));
+  return app.runAction(() => app.map.getViewProps()?.onCameraChange({ center, zoom }, true));
 }
 
 function renderPopulatedHome(): Promise<RenderedApp> {

@@ -12,7 +12,7 @@ import { DAY_MS } from '../../../shared/constants/units';
 
 function setCommute(app: RenderedApp): Promise<void> {
   const junctions = { entry: 'Alpha', exit: 'Charlie' };
-  return app.perform(() => app.runtime.store.commute.setState({ junctions }));
+  return app.runAction(() => app.runtime.store.commute.setState({ junctions }));
 }
 
 describe('MoreScreen', () => {
@@ -66,7 +66,7 @@ describe('MoreScreen', () => {
     const app = await renderApp({ route: 'More' });
     const report = createStoredReport();
 
-    await app.perform(() => app.runtime.store.reports.setState({ reports: [report] }));
+    await app.runAction(() => app.runtime.store.reports.setState({ reports: [report] }));
 
     expect(screen.getByText('1 open')).toBeOnTheScreen();
   });

@@ -36,7 +36,7 @@ it('shows a status that the desk sets', async () => {
   const app = await renderApp({ route: 'MyReports' });
   const id = await submitReport(app);
 
-  await app.perform(() => app.server.setReportStatus(id, 'in_progress'));
+  await app.runAction(() => app.server.setReportStatus(id, 'in_progress'));
 
   expect(screen.getByRole('progressbar', { name: 'In progress' })).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ describe('withdrawal', () => {
     const app = await renderApp({ route: 'MyReports' });
     const id = await submitReport(app);
 
-    await app.perform(() => app.server.setReportStatus(id, 'received'));
+    await app.runAction(() => app.server.setReportStatus(id, 'received'));
 
     expect(screen.queryByRole('button', { name: 'Withdraw' })).not.toBeOnTheScreen();
   });

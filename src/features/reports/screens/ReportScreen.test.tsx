@@ -97,9 +97,9 @@ it('ends above the keyboard', async () => {
   const app = await renderApp({ route: 'Report' });
   const layout = { x: 0, y: 0, width: 360, height: 640 };
   const layoutEvent = { nativeEvent: { layout }, persist: jest.fn() };
-  await app.perform(() => fireEvent(screen.getByTestId('form-screen'), 'layout', layoutEvent));
+  await app.runAction(() => fireEvent(screen.getByTestId('form-screen'), 'layout', layoutEvent));
 
-  await app.perform(() =>
+  await app.runAction(() =>
     DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 360, height: 280 } }),
   );
 

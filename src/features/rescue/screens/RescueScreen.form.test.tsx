@@ -104,7 +104,7 @@ describe('phone number', () => {
   it('is remembered for the next request', async () => {
     const app = await renderApp({ route: 'Rescue' });
     const id = await sendRescue(app, { phone: '000111222' });
-    await app.perform(() => app.server.setRescueStatus(id, 'closed'));
+    await app.runAction(() => app.server.setRescueStatus(id, 'closed'));
     await app.restart();
 
     await app.press('New request');

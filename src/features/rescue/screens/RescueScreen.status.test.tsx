@@ -49,7 +49,7 @@ it.each([
   const app = await renderApp({ route: 'Rescue' });
   const id = await sendRescue(app);
 
-  await app.perform(() => app.server.setRescueStatus(id, status));
+  await app.runAction(() => app.server.setRescueStatus(id, status));
 
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(screen.getByRole('button', CALL_BUTTON)).toBeEnabled();
@@ -82,7 +82,7 @@ it.each<[string, (app: RenderedApp) => unknown]>([
 it('does not advise calling 112 for an acknowledged request', async () => {
   const app = await renderApp({ route: 'Rescue' });
   const id = await sendRescue(app);
-  await app.perform(() => app.server.setRescueStatus(id, 'acknowledged'));
+  await app.runAction(() => app.server.setRescueStatus(id, 'acknowledged'));
 
   await app.restart({ afterMs: 5 * MINUTE_MS });
 
@@ -170,7 +170,7 @@ describe('a request that the desk never closed', () => {
   async function renderThreeDaysLater(): Promise<RenderedApp> {
     const app = await renderApp();
     const id = await sendRescue(app);
-    await app.perform(() => app.server.setRescueStatus(id, 'dispatched'));
+    await app.runAction(() => app.server.setRescueStatus(id, 'dispatched'));
     await app.restart({ afterMs: 3 * DAY_MS });
     return app;
   }

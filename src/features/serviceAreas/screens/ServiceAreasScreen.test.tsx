@@ -38,7 +38,7 @@ function hasLowestPrice(name: string): boolean {
 describe('ServiceAreasScreen', () => {
   it("opens on the commute's direction", async () => {
     const app = await renderList(createAreasOnBothSides());
-    await app.perform(() => app.runtime.commute.saveCommute({ entry: 'Delta', exit: 'Bravo' }));
+    await app.runAction(() => app.runtime.commute.saveCommute({ entry: 'Delta', exit: 'Bravo' }));
 
     await app.restart();
 

@@ -63,7 +63,7 @@ describe('the test tone', () => {
   it('plays at the volume just set', async () => {
     const app = await renderApp({ route: 'Settings' });
 
-    await app.perform(() => fireEvent(screen.getByLabelText('Volume'), 'valueChange', 35));
+    await app.runAction(() => fireEvent(screen.getByLabelText('Volume'), 'valueChange', 35));
     await app.press('Test');
 
     expect(app.fakes.sound.playedTones).toMatchObject([{ volume: 0.35 }]);
