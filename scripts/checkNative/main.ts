@@ -5,6 +5,7 @@ import { checkBundleScenarios } from './bundleScenarios';
 import { getErrorMessage, OUTPUT_DIRECTORY } from './common';
 import { checkIosProject } from './iosProject';
 import { checkAutolinking, checkCodegen, checkPatches } from './libraries';
+import { checkLicences } from './licences';
 import { checkReleaseBundle } from './releaseBundle';
 import { checkSyntax } from './syntax';
 
@@ -20,6 +21,7 @@ const CHECKS: Record<string, () => Promise<string> | string | void> = {
   'Android scenarios': () => checkBundleScenarios('android'),
   'iOS release bundle': () => checkReleaseBundle('ios'),
   'iOS scenarios': () => checkBundleScenarios('ios'),
+  Licences: checkLicences,
 };
 
 async function runChecks(): Promise<void> {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { statSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 
 import {
@@ -24,9 +24,13 @@ function getSizeMb(path: string): number {
   return statSync(path).size / BYTES_PER_MB;
 }
 
-function checkBundledModules(sourceMapPath: string): void {
-  const { sources } = readJson<{ sources: string[] }>(sourceMapPath);
-  const modules = sources.map(source => relative('.', source));
+/** The source files in the bundle that `buildReleaseBundle` wrote, relative to the repository. */
+export function readBundledModules(platform: Platform): string[] {
+  const { sources } = readJson<{ sources: string[] }>(`${getBundlePath(platform)}.map`);
+  return sources.map(source => relative('.', source));
+}
+
+function checkBundledModules(modules: string[]): void {
   assert(modules.includes('src/native/createServices.ts'), 'The bundle has no native services');
   const unexpectedModules = modules.filter(path => DEVELOPMENT_ONLY_MODULE.test(path));
   assert(
@@ -35,12 +39,10 @@ function checkBundledModules(sourceMapPath: string): void {
   );
 }
 
-/** Builds with the options of Gradle's and Xcode's release builds, and returns the sizes. */
-export function checkReleaseBundle(platform: Platform): string {
+/** Builds with the options of Gradle's and Xcode's release builds. */
+export function buildReleaseBundle(platform: Platform): void {
   const bundlePath = getBundlePath(platform);
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   runReactNative([
     'bundle',
     `--platform=${platform}`,
@@ -49,10 +51,17 @@ export function checkReleaseBundle(platform: Platform): string {
     '--minify=false',
     `--max-workers=${MAX_WORKER_COUNT}`,
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
+    `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
   ]);
-  checkBundledModules(sourceMapPath);
+}
+
+/** Builds the bundle and its bytecode, and returns their sizes. */
+export function checkReleaseBundle(platform: Platform): string {
+  const bundlePath = getBundlePath(platform);
+  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+  buildReleaseBundle(platform);
+  checkBundledModules(readBundledModules(platform));
 
   const compilerFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];
   runCommand(HERMES_COMPILER, [...compilerFlags, '-out', bytecodePath, bundlePath]);

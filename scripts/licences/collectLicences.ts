@@ -1,25 +1,23 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { NATIVE_LIBRARIES } from './nativeLibraries';
+
 const FONTS_DIRECTORY = 'src/assets/fonts';
 const LICENCE_FILE_PATTERN = /^licen[cs]e(\.md|\.txt)?$/i;
+/** The innermost package of a path. */
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
-interface LicenceEntry {
+export interface LicenceEntry {
   name: string;
-  /** An SPDX identifier. */
+  /** An SPDX identifier, or the name of proprietary terms. */
   licence: string;
   /** Null when the package ships no licence file. */
   text: string | null;
 }
 
-/** The icon package's licence file covers its code, not the font that it ships. */
-const ICON_FONT: LicenceEntry = {
-  name: 'Material Design Icons by Pictogrammers',
-  licence: 'Apache-2.0',
-  text: null,
-};
-
 interface PackageManifest {
+  name: string;
   license: string;
   dependencies: Record<string, string>;
 }
@@ -36,12 +34,12 @@ function readLicenceText(path: string): string {
   return paragraphs.map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 
-function collectPackageLicence(name: string): LicenceEntry {
-  const directory = join('node_modules', name);
+function collectPackageLicence(directory: string): LicenceEntry {
+  const { name, license } = readManifest(directory);
   const fileName = readdirSync(directory).find(entry => LICENCE_FILE_PATTERN.test(entry));
   return {
     name,
-    licence: readManifest(directory).license,
+    licence: license,
     text: fileName ? readLicenceText(join(directory, fileName)) : null,
   };
 }
@@ -59,8 +57,19 @@ function collectFontLicences(): LicenceEntry[] {
   return [...families].sort().map(name => ({ name, licence: 'OFL-1.1', text }));
 }
 
-/** The app's fonts and direct dependencies. Paths are relative to the repository root. */
-export function collectLicences(): LicenceEntry[] {
-  const packageNames = Object.keys(readManifest('.').dependencies);
-  return [...collectFontLicences(), ICON_FONT, ...packageNames.map(collectPackageLicence)];
+/**
+ * The fonts, the native libraries, the direct dependencies and each package that has one of
+ * `bundledModules`. Paths are relative to the repository root.
+ */
+export function collectLicences(bundledModules: string[]): LicenceEntry[] {
+  const directories = new Set([
+    ...Object.keys(readManifest('.').dependencies).map(name => join('node_modules', name)),
+    ...bundledModules.flatMap(path => PACKAGE_DIRECTORY_PATTERN.exec(path)?.[0] ?? []),
+  ]);
+  // Two versions of a package give one entry.
+  const packages = new Map(
+    [...directories].map(collectPackageLicence).map(entry => [entry.name, entry]),
+  );
+  const names = [...packages.keys()].sort();
+  return [...collectFontLicences(), ...names.map(name => packages.get(name)!), ...NATIVE_LIBRARIES];
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../shared/services';
+import { attemptCall } from './driving/serviceCalls';
 import { type Runtime, startRuntime } from './startRuntime';
 
 export interface Launcher {
@@ -16,6 +17,8 @@ export function createLauncher(services: Services): Launcher {
       runtimePromise.catch((error: unknown) => {
         services.logger.warn('Cannot start the runtime', error);
         runtimePromise = null;
+        // After a wake-up, its notification would say that alerts are on.
+        void attemptCall(services.logger, 'stop the service', services.foregroundService.stop);
       });
     }
     return runtimePromise;

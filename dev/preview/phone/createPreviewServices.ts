@@ -65,6 +65,11 @@ export async function createPreviewServices(
   { addEntry }: ActivityLog,
 ): Promise<Services> {
   const { pushGateway, statusChannel } = createSocketServices(fakes.apiBaseUrl);
+  fakes.foregroundService.state.subscribe((notification, previous) => {
+    if (!notification !== !previous) {
+      addEntry(notification ? 'Background service started' : 'Background service stopped');
+    }
+  });
   return {
     ...fakes,
     // Not console.warn: the tests fail on a warning, and a failure while offline is expected.

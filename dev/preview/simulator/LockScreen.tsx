@@ -1,12 +1,18 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useNowMs } from '../../../src/shared/hooks/useNowMs';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { Glyph } from './controls';
 
-function Notification({ title, body }: { title: string; body: string }): ReactElement {
+interface NotificationProps {
+  title: string;
+  body: string;
+  children?: ReactNode;
+}
+
+function Notification({ title, body, children }: NotificationProps): ReactElement {
   return (
     <div className="notification">
       <Glyph name="road-variant" />
@@ -14,6 +20,7 @@ function Notification({ title, body }: { title: string; body: string }): ReactEl
         <b>{title}</b>
         <p>{body}</p>
       </div>
+      {children}
     </div>
   );
 }
@@ -23,7 +30,7 @@ export function LockScreen({ fakes }: { fakes: FakeServices }): ReactElement | n
   const nowMs = useNowMs();
   const isForeground = useStore(fakes.appState.state);
   const notifications = useStore(fakes.notifications.state);
-  const ongoingNotification = fakes.foregroundService.notification;
+  const ongoingNotification = useStore(fakes.foregroundService.state);
   if (isForeground) {
     return null;
   }
@@ -33,7 +40,13 @@ export function LockScreen({ fakes }: { fakes: FakeServices }): ReactElement | n
       {notifications.map(({ id, title, body }) => (
         <Notification key={id} title={title} body={body} />
       ))}
-      {ongoingNotification && <Notification {...ongoingNotification} />}
+      {ongoingNotification && (
+        <Notification title={ongoingNotification.title} body={ongoingNotification.body}>
+          <button onClick={fakes.foregroundService.pressStop}>
+            {ongoingNotification.stopLabel}
+          </button>
+        </Notification>
+      )}
       <button onClick={() => fakes.appState.setForeground(true)}>Open Corsia</button>
     </div>
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { PermissionName } from '../../../src/shared/services';
 import type { PreviewPhone } from '../main';
+import { changeBatterySaver } from './backgroundScenarios';
 import { PanelButton, PanelSection } from './controls';
 import { changePermissions } from './scenarios';
 
@@ -18,10 +19,12 @@ interface PhoneProps {
 }
 
 export function ConditionControls({ phone }: PhoneProps): ReactElement {
-  const { network, appState, callState } = phone.fakes;
+  const { network, appState, callState, power, foregroundService } = phone.fakes;
   const isConnected = useStore(network.state);
   const isForeground = useStore(appState.state);
   const isCallActive = useStore(callState.state);
+  const { isBatterySaverOn } = useStore(power.state);
+  const isServiceRunning = useStore(foregroundService.state) !== null;
   return (
     <PanelSection title="Phone">
       <div className="button-row">
@@ -42,6 +45,20 @@ export function ConditionControls({ phone }: PhoneProps): ReactElement {
           label="In a call"
           isPressed={isCallActive}
           onClick={() => callState.setCallActive(!isCallActive)}
+        />
+      </div>
+      <div className="button-grid">
+        <PanelButton
+          icon="battery-alert-variant-outline"
+          label="Battery Saver"
+          isPressed={isBatterySaverOn}
+          onClick={() => changeBatterySaver(phone, !isBatterySaverOn)}
+        />
+        <PanelButton
+          icon="close-octagon-outline"
+          label="Kill the service"
+          isDisabled={!isServiceRunning}
+          onClick={foregroundService.stopBySystem}
         />
       </div>
     </PanelSection>

@@ -90,7 +90,7 @@ main {
   text-align: center;
 }
 
-.lock-screen button {
+.lock-screen > button {
   margin: auto auto 0;
   padding: 14px 28px;
   border-radius: 24px;
@@ -105,6 +105,11 @@ main {
   border-radius: 20px;
   background: rgb(255 255 255 / 12%);
   font-size: 15px;
+}
+
+.notification button {
+  margin-left: auto;
+  color: var(--accent);
 }
 
 .notification .glyph {

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { OngoingNotification } from '../../shared/services';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { attemptCall, createTaskQueue } from '../driving/serviceCalls';
+import { getUpcomingTexts } from '../driving/upcomingTexts';
 
 interface BackgroundServiceListener {
   /** The service did not start, or did not restart after the system stopped it. */
@@ -33,7 +34,7 @@ export function createBackgroundService(
   }
 
   function getCurrentNotification(): OngoingNotification {
-    return { ...getDefaultNotification() };
+    return { ...getDefaultNotification(), ...getUpcomingTexts(store) };
   }
 
   async function runService(notification: OngoingNotification): Promise<void> {
@@ -48,8 +49,11 @@ export function createBackgroundService(
   }
 
   async function updateNotification(): Promise<void> {
+    if (!isRequested || !shownNotification) {
+      return;
+    }
     const notification = getCurrentNotification();
-    if (isRequested && shownNotification && !shallow(notification, shownNotification)) {
+    if (!shallow(notification, shownNotification)) {
       await runService(notification);
     }
   }

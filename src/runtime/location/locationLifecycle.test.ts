@@ -1,4 +1,5 @@
 import { DENIED_PERMISSIONS } from '../../../dev/fakes/location';
+import { createCheckpoint } from '../../../dev/testing/factories';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
@@ -185,6 +186,26 @@ describe('the foreground service', () => {
 
     expect(getActivity(phone)).toEqual(ACTIVE);
     expect(getPermissionsState(phone).hasBackgroundServiceFailed).toBe(false);
+  });
+
+  it('shows the next checkpoint in its notification', async () => {
+    const phone = await startTestRuntime({ data: { checkpoints: [createCheckpoint({ km: 12 })] } });
+
+    await phone.drive({ fromKm: 9.9, toKm: 10 });
+
+    expect(phone.fakes.foregroundService.notification).toMatchObject({
+      title: 'Fixed checkpoint in 2.0 km',
+      stopLabel: 'Stop',
+    });
+  });
+
+  it('shows no checkpoint after leaving the road', async () => {
+    const phone = await startTestRuntime({ data: { checkpoints: [createCheckpoint({ km: 12 })] } });
+    await phone.drive({ fromKm: 9.9, toKm: 10 });
+
+    await phone.leaveRoad();
+
+    expect(phone.fakes.foregroundService.notification?.title).toBe('Checkpoint alerts are on');
   });
 
   it('takes a new language for its notification', async () => {

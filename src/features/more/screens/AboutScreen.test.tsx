@@ -23,7 +23,7 @@ describe('AboutScreen', () => {
       beforeLaunch: ({ server }) => server.setFault({ type: 'unreachable' }),
     });
 
-    expect(screen.getByText(/only in a report or a rescue request/)).toBeOnTheScreen();
+    expect(screen.getByText(/only in a rescue request/)).toBeOnTheScreen();
   });
 
   it("leads to each licence's text", async () => {
