@@ -1,18 +1,14 @@
 import { isDrivingSpeed } from '../../domain/tracking/fixHistory';
 import { canAlertInBackground } from '../../domain/tracking/locationPolicy';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
+import { HOUR_MS, SECOND_MS } from '../../shared/constants/units';
+import type { Unsubscribe } from '../../shared/services';
 import type { Fix } from '../../shared/types/geo';
-import { getOpenRescue } from '../../store/rescueStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { startGeofenceSync } from './geofenceSync';
+import { createIdleTimer, WAKE_UP_TIMEOUT_MS } from './idleTimer';
 import { getLocationConditions } from './locationConditions';
 import type { StatusNotices } from './statusNotices';
 
-/** After a wake-up that no drive follows, such as a walk. */
-const WAKE_UP_TIMEOUT_MS = 5 * MINUTE_MS;
-const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
-/** Without automatic start, only opening the app ends a pause. */
-const MANUAL_START_IDLE_TIMEOUT_MS = HOUR_MS;
 /** How long wake-ups are ignored after Stop was pressed during a trip. */
 const STOP_DURATION_MS = HOUR_MS;
 /** iOS runs a woken app for 30 s in any case. A later fix proves that it keeps running. */
@@ -25,7 +21,7 @@ export interface PauseControl {
   stopAlerts: () => void;
   handleFix: (fix: Fix) => void;
   /** Follows the wake-ups, the app's visibility and the road until the result is called. */
-  start: () => () => void;
+  start: () => Unsubscribe;
 }
 
 /** Pauses alerts while the phone is idle in the background, and resumes them at a wake-up. */
@@ -36,11 +32,15 @@ export function createPauseControl(
 ): PauseControl {
   const { services, store } = context;
   const geofenceSync = startGeofenceSync(context);
+  const idleTimer = createIdleTimer(context, {
+ isIdle,
+ isAutomaticStartActive: geofenceSync.isAutomaticStartActive,
+ onTimeout: pauseWithNotice,
+});
   // The system also launches the process for other reasons, such as a dismissed notification.
   let isPaused = !isForeground() && !services.appState.wasOpenedByUser();
   let isDrivingNearRoad = false;
   let wokeAtMs: number | null = null;
-  let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isForeground(): boolean {
     return store.session.getState().isForeground;
@@ -50,25 +50,9 @@ export function createPauseControl(
     return store.tracking.getState().position !== null;
   }
 
-  function getIdleTimeoutMs(): number {
-    return geofenceSync.isAutomaticStartActive() ? IDLE_TIMEOUT_MS : MANUAL_START_IDLE_TIMEOUT_MS;
-  }
-
-  function restartIdleTimer(timeoutMs = getIdleTimeoutMs()): void {
-    clearTimeout(idleTimer);
+  function isIdle(): boolean {
     const isRunning = canAlertInBackground(getLocationConditions(store, isPaused));
-    if (isRunning && !isForeground() && !isOnRoad()) {
-      idleTimer = setTimeout(handleIdleTimeout, timeoutMs);
-    }
-  }
-
-  /** A stranded driver is notified of the rescue's status only while the process runs. */
-  function handleIdleTimeout(): void {
-    if (getOpenRescue(store.rescue.getState())) {
-      restartIdleTimer();
-    } else {
-      pauseWithNotice();
-    }
+    return isRunning && !isForeground() && !isOnRoad();
   }
 
   function finishWakeUp(): void {
@@ -80,7 +64,7 @@ export function createPauseControl(
   function pauseAlerts(onRegistered?: () => void): void {
     isPaused = true;
     isDrivingNearRoad = false;
-    clearTimeout(idleTimer);
+    idleTimer.stop();
     onChange();
     finishWakeUp();
     geofenceSync.registerGeofences(onRegistered);
@@ -101,7 +85,7 @@ export function createPauseControl(
     }
     notices.cancelNotice();
     onChange();
-    restartIdleTimer(timeoutMs);
+    idleTimer.restart(timeoutMs);
   }
 
   function stopAlerts(): void {
@@ -115,14 +99,14 @@ export function createPauseControl(
   function handleWakeUp(): void {
     const stoppedAtMs = store.settings.getState().alertsStoppedAtMs;
     const isStopped = stoppedAtMs !== null && Math.abs(Date.now() - stoppedAtMs) < STOP_DURATION_MS;
-    if (isStopped || !geofenceSync.isEnabled()) {
-      pauseAlerts();
-    } else if (isPaused) {
-      wokeAtMs = Date.now();
-      resumeAlerts(WAKE_UP_TIMEOUT_MS);
-    } else {
+    if (!isPaused) {
       finishWakeUp();
       onChange();
+    } else if (isStopped || !geofenceSync.isEnabled()) {
+      pauseAlerts();
+    } else {
+      wokeAtMs = Date.now();
+      resumeAlerts(WAKE_UP_TIMEOUT_MS);
     }
   }
 
@@ -132,7 +116,7 @@ export function createPauseControl(
       resumeAlerts();
     } else {
       onChange();
-      restartIdleTimer();
+      idleTimer.restart();
     }
   }
 
@@ -143,13 +127,13 @@ export function createPauseControl(
     const isDriving = isDrivingSpeed(fix.speedKmh ?? 0);
     isDrivingNearRoad = isDriving && geofenceSync.isNearRoad(fix);
     if (isDrivingNearRoad && geofenceSync.isAutomaticStartActive()) {
-      restartIdleTimer();
+      idleTimer.restart();
     } else if (!isDriving && !isOnRoad()) {
       geofenceSync.followPosition(fix);
     }
   }
 
-  function start(): () => void {
+  function start(): Unsubscribe {
     if (!isPaused) {
       handleVisibilityChange();
     }
@@ -161,12 +145,12 @@ export function createPauseControl(
       }),
       store.tracking.subscribe((tracking, previous) => {
         if ((tracking.position === null) !== (previous.position === null)) {
-          restartIdleTimer();
+          idleTimer.restart();
         }
       }),
       services.geofences.subscribeToWakeUps(handleWakeUp),
       geofenceSync.dispose,
-      () => clearTimeout(idleTimer),
+      idleTimer.stop,
     );
   }
 

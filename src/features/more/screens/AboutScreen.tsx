@@ -16,6 +16,7 @@ import { AppLogo } from '../components/AppLogo';
 
 const PRIVACY_TOPICS = [
   { key: 'location', icon: 'crosshairs-gps' },
+  { key: 'onRoad', icon: 'steering' },
   { key: 'deviceId', icon: 'cellphone-key' },
   { key: 'reports', icon: 'message-alert-outline' },
   { key: 'rescue', icon: 'lifebuoy' },
