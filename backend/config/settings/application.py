@@ -27,6 +27,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "core.middleware.omit_unused_read_headers",
     "django.middleware.security.SecurityMiddleware",
     "core.public_reads.serve_cached_reads",
     "whitenoise.middleware.WhiteNoiseMiddleware",
