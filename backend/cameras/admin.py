@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from django.contrib import admin, messages
 from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
@@ -13,15 +11,19 @@ from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_POST
 
-from cameras.models import Camera, CameraStatus, Frame, ImageQuality, build_latest_frame_prefetch
+from cameras.models import (
+    FRAME_STALE_AFTER,
+    Camera,
+    CameraStatus,
+    Frame,
+    ImageQuality,
+    build_latest_frame_prefetch,
+)
 from cameras.services import hide_camera, unhide_camera
 from cameras.views import create_image_response
 from core.admin import ReadOnlyAdmin
 from core.formatting import format_age_badge, format_badge
 from road.admin_base import DirectionAdmin, DirectionFilter
-
-# The age at which the app marks a picture as stale.
-FRAME_STALE_AFTER = timedelta(minutes=10)
 
 
 def get_status(camera: Camera) -> CameraStatus:

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from pathlib import PurePath
 from typing import Self
 from uuid import uuid4
@@ -10,6 +11,8 @@ from django.utils.translation import gettext_lazy as _
 from road.models import NAME_MAX_LENGTH, RoadPoint
 
 SNAPSHOT_URL_MAX_LENGTH = 2000
+# The age at which the app marks a picture as stale.
+FRAME_STALE_AFTER = timedelta(minutes=10)
 
 
 class ImageQuality(models.TextChoices):

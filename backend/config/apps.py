@@ -2,4 +2,4 @@ from django.contrib.admin import apps
 
 
 class DeskAdminConfig(apps.AdminConfig):
-    default_site = "config.admin.DeskAdminSite"
+    default_site = "control_room.site.DeskAdminSite"

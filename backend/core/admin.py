@@ -51,7 +51,11 @@ class DeskAdmin(admin.ModelAdmin):
         return self._add_merging(super().get_form(*args, **kwargs))
 
     def get_changelist_form(self, *args: Any, **kwargs: Any) -> type[forms.ModelForm]:
-        return self._add_merging(super().get_changelist_form(*args, **kwargs))
+        form_class = self._add_merging(super().get_changelist_form(*args, **kwargs))
+        # A list renders its inputs without labels.
+        for field in form_class.base_fields.values():
+            field.widget.attrs["aria-label"] = field.label
+        return form_class
 
     def _add_merging(self, form_class: type[forms.ModelForm]) -> type[forms.ModelForm]:
         attributes = {"get_warnings": self.get_warnings}

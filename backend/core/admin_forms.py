@@ -101,7 +101,8 @@ class MergingForm(forms.ModelForm):
                 continue
             submitted_text = self._get_submitted_text(name)
             if self.state.warned_texts.get(name) != submitted_text:
-                self.add_error(name, f"{warning} {_('Correct it, or save again to confirm.')}")
+                advice = _("Correct it, or save again to confirm.")
+                self.add_error(name, f"{warning} {advice}")
                 self.state.warned_texts[name] = submitted_text
 
     def _read_stored_texts(self) -> dict[str, str]:

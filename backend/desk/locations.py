@@ -1,8 +1,8 @@
 from typing import Protocol
 
-from django.template.defaultfilters import floatformat
 from django.utils.translation import gettext as _
 
+from core.formatting import format_km
 from road.carriageways import load_carriageways
 from road.labels import get_carriageway_labels
 from road.models import Direction
@@ -17,11 +17,6 @@ class Location(Protocol):
     def km(self) -> float | None: ...
 
 
-def format_km(km: float) -> str:
-    """Round half up to one decimal, as the app does."""
-    return f"km {floatformat(km, 1)}"
-
-
 class LocationFormatter:
     """Describes any number of locations with one reading of the road."""
 
@@ -30,7 +25,7 @@ class LocationFormatter:
         self.carriageways = load_carriageways()
 
     def format_location(self, location: Location) -> str:
-        km_text = _("No km") if location.km is None else format_km(location.km)
+        km_text = _("No km") if location.km is None else f"km {format_km(location.km)}"
         return f"{km_text} · {self.format_direction(location)}"
 
     def format_direction(self, location: Location) -> str:

@@ -1,5 +1,6 @@
-from collections.abc import Mapping, Sequence
-from typing import Any, ClassVar
+from collections.abc import Callable, Mapping, Sequence
+from datetime import timedelta
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
 from django.conf import settings
@@ -11,6 +12,8 @@ from django.utils.translation import gettext_lazy as _
 from road.models import MAIN_LINE, NAME_MAX_LENGTH, Direction
 
 NOTE_MAX_LENGTH = 2000
+# A closed submission keeps its row this long, so that a mistake can be seen and undone.
+CLOSED_ROW_DURATION = timedelta(minutes=1)
 
 
 def build_next_number(sequence_name: str) -> models.Func:
@@ -31,7 +34,7 @@ class StatusChange(models.Model):
         ordering = ["changed_at"]
 
     def __str__(self) -> str:
-        return self.status.replace("_", " ").capitalize()
+        return self.status
 
 
 class Note(models.Model):
@@ -63,6 +66,8 @@ class Submission(models.Model):
     # The reverse relations of the subclass's StatusChange and Note models.
     status_changes: models.Manager[Any]
     notes: models.Manager[Any]
+    # Django generates it from the subclass's choices.
+    get_status_display: Callable[[], str]
 
     # Generated on the phone, so that a retry is recognised.
     id = models.UUIDField(primary_key=True)
@@ -86,6 +91,12 @@ class Submission(models.Model):
             f"admin:{self._meta.app_label}_{self._meta.model_name}_change", args=[self.pk]
         )
 
+    @classmethod
+    def build_open_condition(cls) -> models.Q:
+        """Return the condition for the desk's lists of open submissions."""
+        is_recent = models.Q(status_updated_at__gt=timezone.now() - CLOSED_ROW_DURATION)
+        return ~models.Q(status__in=cls.CLOSED_STATUSES) | is_recent
+
     @property
     def client_id(self) -> UUID:
         """The id under which the phone knows the submission."""
@@ -100,6 +111,10 @@ class Submission(models.Model):
     def is_closed(self) -> bool:
         return self.status in self.CLOSED_STATUSES
 
+    def get_revision(self) -> int:
+        """Return how often the driver has changed the submission."""
+        return 0
+
     def get_desk_transitions(self) -> Sequence[str]:
         if self.erased_at:
             return []
@@ -113,6 +128,9 @@ class Submission(models.Model):
         self.km = None
         self.erased_at = timezone.now()
         self.save()
+
+
+SubmissionT = TypeVar("SubmissionT", bound=Submission)
 
 
 class MailPriority(models.IntegerChoices):

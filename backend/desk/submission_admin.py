@@ -1,134 +1,139 @@
-from collections.abc import Mapping
+import re
 from typing import Any, ClassVar, cast
 from uuid import UUID
 
-from django.contrib import admin, messages
+from django import forms
+from django.contrib import messages
 from django.contrib.auth.models import User
 from django.core.exceptions import PermissionDenied
-from django.db.models import OuterRef, QuerySet, Subquery, Value
-from django.db.models.functions import Concat
+from django.db.models import Q, QuerySet
 from django.http import HttpRequest, HttpResponse
-from django.shortcuts import get_object_or_404, redirect
-from django.template.loader import render_to_string
-from django.urls import URLPattern, path, reverse
-from django.utils import timezone
-from django.utils.html import format_html, format_html_join
-from django.utils.http import url_has_allowed_host_and_scheme
-from django.views.decorators.http import require_POST
+from django.shortcuts import get_object_or_404
+from django.template.response import TemplateResponse
+from django.urls import URLPattern, path
+from django.utils.translation import gettext as _
 
 from core.admin import ReadOnlyAdmin
-from core.formatting import format_age, format_badge, format_with_caption
-from desk.models import Submission
-from desk.services import StatusChangeError, change_status_from_desk
-from road.admin_base import build_direction_label
-from road.models import RoadSegment
+from desk.actions import ActionView, create_action_view, parse_revision
+from desk.history import HistoryEntry, list_history
+from desk.models import NOTE_MAX_LENGTH, Submission
+from desk.rows import RowBuilder
+from desk.services import ActionRefusedError, add_note, change_status_from_desk
+
+NUMBER_PATTERN = re.compile(r"#?([0-9]{1,9})")
+PHONE_SEARCH_PATTERN = re.compile(r"[0-9+\s./()-]{5,}")
 
 
 class SubmissionAdmin(ReadOnlyAdmin):
-    """Shows submissions read-only, open ones first, with a button for each valid status change."""
+    """Shows submissions read-only, with a button for each action that is valid now."""
 
-    # The badge variant of each status.
-    status_variants: ClassVar[Mapping[str, str]]
-    # The label of the button that sets each status.
-    button_labels: ClassVar[Mapping[str, str]]
+    row_builder_class: ClassVar[type[RowBuilder[Any]]]
+    phone_field: ClassVar[str]
 
     actions = None
-    change_form_template = "desk/submission_detail.html"
     change_list_template = "desk/submission_list.html"
-    list_per_page = 50
-    show_facets = admin.ShowFacets.NEVER
-    sortable_by = []
+    fields = ["status"]
+    list_per_page = 100
+    show_full_result_count = False
 
     def has_status_permission(self, request: HttpRequest) -> bool:
-        """The model's change permission covers the status only."""
+        """The model's change permission covers the desk's actions and notes only."""
         return request.user.has_perm(f"{self.opts.app_label}.change_{self.opts.model_name}")
 
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        # Only segments of the carriageway with ascending km match, whatever the direction.
-        sections = RoadSegment.objects.filter(
-            start_km__lte=OuterRef("km"), end_km__gte=OuterRef("km")
-        ).values(name=Concat(Value("Between "), "from_junction", Value(" and "), "to_junction"))
-        submissions = super().get_queryset(request)
-        return submissions.annotate(
-            direction_label=build_direction_label(), section_name=Subquery(sections[:1])
+    def create_row_builder(self, request: HttpRequest, *, is_compact: bool = False) -> Any:
+        return self.row_builder_class(
+            can_change=self.has_status_permission(request),
+            can_publish=request.user.has_perm("traffic.add_trafficevent"),
+            is_compact=is_compact,
         )
 
-    def get_list_display(self, request: HttpRequest) -> list[Any]:
-        columns = list(self.list_display)
-        return [*columns, "show_buttons"] if self.has_status_permission(request) else columns
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet, search_term: str
+    ) -> tuple[QuerySet, bool]:
+        """Also find "#42" by its number, and a phone number however it is spaced."""
+        term = search_term.strip()
+        condition = Q()
+        if match := NUMBER_PATTERN.fullmatch(term):
+            condition |= Q(number=match[1])
+        if PHONE_SEARCH_PATTERN.fullmatch(term):
+            condition |= Q(**{f"{self.phone_field}__contains": re.sub(r"\D", "", term)})
+        if condition:
+            return queryset.filter(condition), False
+        return super().get_search_results(request, queryset, search_term)
 
-    def get_fields(self, request: HttpRequest, obj: Any = None) -> list[Any]:
-        fields = [*super().get_fields(request, obj), "show_history"]
-        return ["show_buttons", *fields] if self.has_status_permission(request) else fields
+    def changelist_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        response = super().changelist_view(request, *args, **kwargs)
+        context = response.context_data if isinstance(response, TemplateResponse) else None
+        if context and "cl" in context:
+            changelist = context["cl"]
+            builder = self.create_row_builder(request)
+            context.update(
+                rows=[builder.build_row(item) for item in changelist.result_list],
+                filters=[
+                    (spec.title, list(spec.choices(changelist))) for spec in changelist.filter_specs
+                ],
+                can_change=self.has_status_permission(request),
+            )
+        return response
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        submission = context["original"]
+        builder = self.create_row_builder(request)
+        context.update(
+            row=builder.build_row(submission),
+            section=builder.formatter.format_section(submission),
+            history=sorted(self.list_history(submission)),
+            can_add_note=self.has_status_permission(request) and not submission.erased_at,
+            note_max_length=NOTE_MAX_LENGTH,
+        )
+        return super().render_change_form(request, context, *args, **kwargs)
+
+    def list_history(self, submission: Any) -> list[HistoryEntry]:
+        return list_history(submission)
 
     def get_urls(self) -> list[URLPattern]:
-        status_url = path(
-            "<uuid:pk>/status/<str:expected_status>/<str:status>/",
-            self.admin_site.admin_view(require_POST(self.change_status)),
-            name=f"{self.opts.model_name}_status",
-        )
-        return [status_url, *super().get_urls()]
+        return [
+            self.build_action_path(
+                "<uuid:pk>/status/<str:expected_status>/<str:status>/", self.change_status, "status"
+            ),
+            self.build_action_path("<uuid:pk>/notes/", self.add_note, "note"),
+            *super().get_urls(),
+        ]
+
+    def build_action_path(self, route: str, action: ActionView, name: str) -> URLPattern:
+        view = self.admin_site.admin_view(create_action_view(action))
+        return path(route, view, name=f"{self.opts.model_name}_{name}")
+
+    def get_action_target(self, request: HttpRequest, pk: UUID | str) -> Any:
+        if not self.has_status_permission(request):
+            raise PermissionDenied
+        return get_object_or_404(self.model, pk=pk)
 
     def change_status(
         self, request: HttpRequest, pk: UUID, expected_status: str, status: str
-    ) -> HttpResponse:
-        if not self.has_status_permission(request):
-            raise PermissionDenied
-        submission = get_object_or_404(self.model, pk=pk)
-        try:
-            change_status_from_desk(
-                submission,
-                expected_status=expected_status,
-                status=status,
-                user=cast(User, request.user),
-            )
-        except StatusChangeError:
-            label = submission.get_status_display().lower()
-            messages.error(
-                request, f"Nothing was changed: this {self.opts.verbose_name} is now {label}."
-            )
-        else:
-            messages.success(request, f"{submission}: {submission.get_status_display().lower()}.")
-
-        referrer = request.headers.get("Referer", "")
-        if url_has_allowed_host_and_scheme(referrer, allowed_hosts=request.get_host()):
-            return redirect(referrer)
-        return redirect(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist")
-
-    @admin.display(description="Next step")
-    def show_buttons(self, submission: Submission) -> str:
-        url_name = f"admin:{self.opts.model_name}_status"
-        buttons = [
-            (
-                reverse(url_name, args=[submission.pk, submission.status, status]),
-                self.button_labels[status],
-            )
-            for status in submission.get_desk_transitions()
-        ]
-        markup = format_html_join("", '<button formaction="{}">{}</button>', buttons)
-        return format_html('<span class="status-buttons">{}</span>', markup)
-
-    @admin.display(description="Status")
-    def show_status(self, submission: Any) -> str:
-        variant = self.status_variants[submission.status]
-        return format_badge(submission.get_status_display(), variant)
-
-    @admin.display(description="Age")
-    def show_age(self, submission: Submission) -> str:
-        received_at = timezone.localtime(submission.received_at)
-        return format_with_caption(format_age(received_at), f"{received_at:%d %b, %H:%M}")
-
-    @admin.display(description="Location")
-    def show_location(self, submission: Any) -> str:
-        km = "No km" if submission.km is None else f"km {submission.km:.1f}"
-        return format_with_caption(
-            f"{km} · {submission.direction_label}", submission.section_name or ""
+    ) -> None:
+        submission = self.get_action_target(request, pk)
+        self.save_status(
+            request,
+            submission,
+            expected_status=expected_status,
+            revision=parse_revision(request.GET.get("revision")),
+            status=status,
         )
+        messages.success(request, f"{submission}: {submission.get_status_display().lower()}.")
 
-    @admin.display(description="History")
-    def show_history(self, submission: Submission) -> str:
-        context = {
-            "submission": submission,
-            "changes": submission.status_changes.select_related("changed_by"),
-        }
-        return render_to_string("desk/status_history.html", context)
+    def save_status(self, request: HttpRequest, submission: Submission, **change: Any) -> None:
+        change_status_from_desk(submission, **change, user=cast(User, request.user))
+
+    def add_note(self, request: HttpRequest, pk: UUID) -> None:
+        submission = self.get_action_target(request, pk)
+        text = request.POST.get("text", "").replace("\r\n", "\n")
+        try:
+            text = forms.CharField(max_length=NOTE_MAX_LENGTH).clean(text)
+        except forms.ValidationError as error:
+            message = _("Write a note of up to %(limit)s characters.") % {"limit": NOTE_MAX_LENGTH}
+            raise ActionRefusedError(message) from error
+        add_note(submission, text=text, user=cast(User, request.user))
+        messages.success(request, _("Note added."))

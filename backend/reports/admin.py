@@ -1,71 +1,60 @@
-from typing import Any
+from contextlib import suppress
+from uuid import UUID
 
 from django.contrib import admin
-from django.db.models import Case, QuerySet, When
-from django.http import HttpRequest
-from django.utils.html import format_html, format_html_join
-from django.utils.text import Truncator
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.urls import URLPattern, reverse
+from django.utils.translation import gettext_lazy as _
 
-from core.formatting import format_phone_link
+from desk.filters import StateFilter
+from desk.services import ActionRefusedError
 from desk.submission_admin import SubmissionAdmin
-from reports.models import Report, ReportStatus
-
-EXCERPT_LENGTH = 90
+from reports.models import Report, ReportCategory, ReportStatus
+from reports.rows import ReportRowBuilder
+from road.admin_base import DirectionFilter
+from road.labels import format_choice
+from traffic.models import EventSubtype, EventType
 
 
 @admin.register(Report)
 class ReportAdmin(SubmissionAdmin):
-    list_display = [
-        "show_status",
-        "category",
-        "show_age",
-        "show_location",
-        "show_excerpt",
-        "show_photos",
-    ]
-    list_display_links = ["category"]
-    fields = [
-        "show_status",
-        "category",
-        "created_at",
-        "show_location",
-        "text",
-        "show_photos",
-        "show_phone",
-    ]
+    change_form_template = "reports/detail.html"
+    list_filter = [StateFilter, "category", "subtype", DirectionFilter]
+    ordering = ["-number"]
+    phone_field = "contact_phone"
+    row_builder_class = ReportRowBuilder
     search_fields = ["text"]
-    status_variants = {
-        ReportStatus.PENDING: "info",
-        ReportStatus.RECEIVED: "warning",
-        ReportStatus.IN_PROGRESS: "success",
-        ReportStatus.CLOSED: "muted",
-        ReportStatus.WITHDRAWN: "muted",
-    }
-    button_labels = {
-        ReportStatus.RECEIVED: "Mark received",
-        ReportStatus.IN_PROGRESS: "Start work",
-        ReportStatus.CLOSED: "Close",
-    }
+    search_help_text = _("Search by report number, phone number or text.")
 
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Report]:
         return super().get_queryset(request).prefetch_related("photos")
 
-    def get_ordering(self, request: HttpRequest) -> list[Any]:
-        open_rank = Case(When(status__in=Report.CLOSED_STATUSES, then=1), default=0)
-        return [open_rank.asc(), "-received_at"]
+    def get_urls(self) -> list[URLPattern]:
+        publish_path = self.build_action_path("<uuid:pk>/publish/", self.open_event_form, "publish")
+        return [publish_path, *super().get_urls()]
 
-    @admin.display(description="Text")
-    def show_excerpt(self, report: Report) -> str:
-        return Truncator(report.text).chars(EXCERPT_LENGTH)
+    def open_event_form(self, request: HttpRequest, pk: UUID) -> HttpResponse:
+        """Mark a new report received, and open a prefilled form. Only its Save publishes."""
+        report = self.get_action_target(request, pk)
+        if report.is_closed:
+            raise ActionRefusedError.for_status(report)
+        # It is refused if the report is already received.
+        with suppress(ActionRefusedError):
+            self.save_status(
+                request, report, expected_status=ReportStatus.PENDING, status=ReportStatus.RECEIVED
+            )
+        return redirect(reverse("admin:traffic_trafficevent_add", query=get_event_values(report)))
 
-    @admin.display(description="Photos")
-    def show_photos(self, report: Report) -> str | None:
-        photos = [(photo.get_absolute_url(), photo) for photo in report.photos.all()]
-        if not photos:
-            return None
-        markup = format_html_join("", '<a href="{0}"><img src="{0}" alt="{1}"></a>', photos)
-        return format_html('<span class="photos">{}</span>', markup)
 
-    @admin.display(description="Phone")
-    def show_phone(self, report: Report) -> str | None:
-        return format_phone_link(report.contact_phone)
+def get_event_values(report: Report) -> dict[str, str]:
+    """The driver's text is left out: it can contain names and numbers."""
+    default_subtype = EventSubtype.OBSTACLE if report.category == ReportCategory.DEBRIS else ""
+    values = {
+        "type": EventType.OTHER,
+        "subtype": report.subtype or default_subtype,
+        "direction": format_choice(report.branch, report.direction) if report.direction else "",
+        "start_km": "" if report.km is None else f"{report.km:g}",
+    }
+    return {name: value for name, value in values.items() if value}

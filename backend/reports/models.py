@@ -44,7 +44,9 @@ class Report(Submission):
         db_default=build_next_number("report_number"), db_index=True
     )
     category = models.CharField(_("category"), max_length=16, choices=ReportCategory)
-    subtype = models.CharField(max_length=20, choices=EventSubtype, null=True, blank=True)
+    subtype = models.CharField(
+        _("kind of danger"), max_length=20, choices=EventSubtype, null=True, blank=True
+    )
     text = models.TextField(_("text"))
     contact_phone = models.CharField(max_length=16, null=True, blank=True)
     # When the driver wrote it, which is before `received_at` if the phone was offline.

@@ -1,86 +1,149 @@
-from typing import Any
+import sys
+from typing import Any, cast
+from uuid import UUID
 
-from django.contrib import admin
-from django.core.exceptions import PermissionDenied
-from django.db.models import Case, When
-from django.http import HttpRequest, JsonResponse
-from django.urls import URLPattern, path
-from django.utils import timezone
-from django.utils.html import format_html
+from django.contrib import admin, messages
+from django.contrib.admin.views.main import ChangeList
+from django.contrib.auth.models import User
+from django.core.exceptions import BadRequest, PermissionDenied
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.urls import URLPattern
+from django.utils.translation import gettext, ngettext
+from django.utils.translation import gettext_lazy as _
 
-from core.formatting import format_phone_link
+from desk.actions import parse_revision
+from desk.filters import OPEN, StateFilter, get_state
+from desk.history import HistoryEntry
+from desk.services import ActionRefusedError
 from desk.submission_admin import SubmissionAdmin
-from rescue.models import Rescue, RescueStatus
+from rescue import desk_services
+from rescue.cameras import build_camera_panel
+from rescue.history import list_rescue_history
+from rescue.models import FAR_FROM_ROAD_M, Rescue, RescueStatus
+from rescue.rows import RescueRowBuilder, prefetch_row_data
+from road.admin_base import DirectionFilter
 
-COLUMNS = ("show_status", "kind", "show_age", "show_location", "show_position", "show_phone")
-MAP_URL = "https://www.google.com/maps/search/?api=1&query="
+
+class PositionFilter(admin.SimpleListFilter):
+    title = _("position")
+    parameter_name = "position"
+
+    def lookups(self, request: HttpRequest, model_admin: admin.ModelAdmin) -> list[tuple[str, str]]:
+        return [("far", gettext("Far from the road"))]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        return queryset.filter(road_distance_m__gt=FAR_FROM_ROAD_M) if self.value() else queryset
+
+
+class RescueChangeList(ChangeList):
+    def get_results(self, request: HttpRequest) -> None:
+        """The open requests are on one page, however many there are."""
+        self.show_all = get_state(request) == OPEN
+        super().get_results(request)
 
 
 @admin.register(Rescue)
 class RescueAdmin(SubmissionAdmin):
-    list_display = COLUMNS
-    list_display_links = ["kind"]
-    fields = COLUMNS
-    status_variants = {
-        RescueStatus.SENT: "alarm",
-        RescueStatus.ACKNOWLEDGED: "warning",
-        RescueStatus.DISPATCHED: "success",
-        RescueStatus.CLOSED: "muted",
-        RescueStatus.CANCELLED: "muted",
-    }
-    button_labels = {
-        RescueStatus.ACKNOWLEDGED: "Acknowledge",
-        RescueStatus.DISPATCHED: "Dispatch",
-        RescueStatus.CLOSED: "Close",
-    }
+    change_form_template = "rescue/detail.html"
+    change_list_template = "rescue/list.html"
+    list_filter = [StateFilter, "kind", DirectionFilter, PositionFilter]
+    list_max_show_all = sys.maxsize
+    phone_field = "phone"
+    row_builder_class = RescueRowBuilder
+    search_fields = ["phone"]
+    search_help_text = _("Search by request number or phone number.")
 
-    def get_ordering(self, request: HttpRequest) -> list[Any]:
-        """Order by status; then the open requests by longest wait, the closed by latest closing."""
-        status_rank = Case(
-            *(When(status=status, then=rank) for rank, status in enumerate(RescueStatus))
-        )
-        closed_at = Case(When(status=RescueStatus.CLOSED, then="status_updated_at"))
-        return [status_rank.asc(), closed_at.desc(), "received_at"]
+    def get_changelist(self, request: HttpRequest, **kwargs: Any) -> type[ChangeList]:
+        return RescueChangeList
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Rescue]:
+        return prefetch_row_data(super().get_queryset(request))
+
+    def get_ordering(self, request: HttpRequest) -> list[str]:
+        """An open request keeps its row whatever happens to it, and new ones follow below."""
+        return ["number"] if get_state(request) == OPEN else ["-number"]
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        context["camera"] = build_camera_panel(context["original"])
+        return super().render_change_form(request, context, *args, **kwargs)
+
+    def list_history(self, submission: Any) -> list[HistoryEntry]:
+        return [*super().list_history(submission), *list_rescue_history(submission)]
 
     def get_urls(self) -> list[URLPattern]:
-        alarm_url = path("alarm/", self.admin_site.admin_view(self.get_alarm), name="rescue_alarm")
-        return [alarm_url, *super().get_urls()]
+        return [
+            self.build_action_path("close/", self.close_selected, "close_selected"),
+            self.build_action_path("<uuid:pk>/confirm/", self.confirm_change, "confirm"),
+            self.build_action_path("<uuid:pk>/warn/", self.warn_drivers, "warn"),
+            self.build_action_path("<uuid:pk>/clear-warning/", self.clear_warning, "clear_warning"),
+            *super().get_urls(),
+        ]
 
-    def get_alarm(self, request: HttpRequest) -> JsonResponse:
-        """Every desk page polls this view."""
-        if not self.has_view_permission(request):
-            raise PermissionDenied
-        count = Rescue.objects.filter(status=RescueStatus.SENT).count()
-        return JsonResponse({"unacknowledgedCount": count})
-
-    @admin.display(description="Position")
-    def show_position(self, rescue: Rescue) -> str | None:
-        if rescue.erased_at:
-            return None
-        coordinates = f"{rescue.lat:.5f},{rescue.lng:.5f}"
-        accuracy = (
-            "Accuracy unknown" if rescue.accuracy_m is None else f"Within {rescue.accuracy_m:.0f} m"
-        )
-        return format_html(
-            '<a href="{0}{1}" target="_blank" rel="noreferrer">{1}</a>'
-            '<span class="caption">{2}</span>',
-            MAP_URL,
-            coordinates,
-            accuracy,
+    def save_status(self, request: HttpRequest, submission: Any, **change: Any) -> None:
+        desk_services.change_rescue_status(
+            submission,
+            **change,
+            user=cast(User, request.user),
+            clears_warning=is_clearing_requested(request),
         )
 
-    @admin.display(description="Status")
-    def show_status(self, submission: Any) -> str:
-        badge = super().show_status(submission)
-        if submission.corrected_at is None:
-            return badge
-        corrected_at = timezone.localtime(submission.corrected_at)
-        return format_html(
-            '{}<span class="caption caption--warning">Corrected at {}</span>',
-            badge,
-            f"{corrected_at:%H:%M}",
-        )
+    def close_selected(self, request: HttpRequest) -> None:
+        """Each `selected` value is "id:status:revision", as the user saw it."""
+        closed_count = 0
+        for pk, expected_status, revision in map(parse_selection, request.POST.getlist("selected")):
+            try:
+                self.save_status(
+                    request,
+                    self.get_action_target(request, pk),
+                    expected_status=expected_status,
+                    revision=revision,
+                    status=RescueStatus.CLOSED,
+                )
+            except ActionRefusedError as error:
+                messages.error(request, str(error))
+            else:
+                closed_count += 1
+        message = ngettext("%(count)s request closed.", "%(count)s requests closed.", closed_count)
+        messages.success(request, message % {"count": closed_count})
 
-    @admin.display(description="Phone")
-    def show_phone(self, rescue: Rescue) -> str | None:
-        return format_phone_link(rescue.phone)
+    def confirm_change(self, request: HttpRequest, pk: UUID) -> None:
+        rescue = self.get_action_target(request, pk)
+        clears_warning = is_clearing_requested(request)
+        desk_services.confirm_change(rescue, **read_action(request), clears_warning=clears_warning)
+        messages.success(request, gettext("%(rescue)s: change confirmed.") % {"rescue": rescue})
+
+    def warn_drivers(self, request: HttpRequest, pk: UUID) -> None:
+        rescue = self.get_action_target(request, pk)
+        require_event_permission(request)
+        desk_services.warn_drivers(rescue, **read_action(request))
+        messages.success(request, gettext("%(rescue)s: drivers are warned.") % {"rescue": rescue})
+
+    def clear_warning(self, request: HttpRequest, pk: UUID) -> None:
+        rescue = self.get_action_target(request, pk)
+        require_event_permission(request)
+        desk_services.stop_warning(rescue, **read_action(request))
+        messages.success(request, gettext("%(rescue)s: warning cleared.") % {"rescue": rescue})
+
+
+def read_action(request: HttpRequest) -> dict[str, Any]:
+    return {"revision": parse_revision(request.GET.get("revision")), "user": request.user}
+
+
+def is_clearing_requested(request: HttpRequest) -> bool:
+    return "clear_warning" in request.POST
+
+
+def require_event_permission(request: HttpRequest) -> None:
+    if not request.user.has_perm("traffic.add_trafficevent"):
+        raise PermissionDenied
+
+
+def parse_selection(value: str) -> tuple[UUID, str, int]:
+    try:
+        pk, status, revision = value.split(":")
+        return UUID(pk), status, int(revision)
+    except ValueError as error:
+        raise BadRequest("Expected `selected` as id:status:revision.") from error

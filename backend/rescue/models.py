@@ -73,6 +73,10 @@ class Rescue(Submission):
     # The events that "Warn drivers" published: two if the direction was unknown.
     warning_events = models.ManyToManyField(TrafficEvent, blank=True, related_name="+")
 
+    # Set by `rescue.rows.prefetch_row_data`.
+    active_warnings: list[TrafficEvent]
+    unconfirmed_corrections: list["RescueCorrection"]
+
     objects = RescueQuerySet.as_manager()
 
     class Meta:
@@ -81,6 +85,10 @@ class Rescue(Submission):
 
     def __str__(self) -> str:
         return gettext("Rescue request #%(number)s") % {"number": self.number}
+
+    @classmethod
+    def build_open_condition(cls) -> models.Q:
+        return super().build_open_condition() | models.Q(has_unconfirmed_change=True)
 
     @property
     def client_id(self) -> UUID:
@@ -93,6 +101,13 @@ class Rescue(Submission):
     @property
     def is_far_from_road(self) -> bool:
         return self.road_distance_m is not None and self.road_distance_m > FAR_FROM_ROAD_M
+
+    @property
+    def is_alarming(self) -> bool:
+        return self.status == RescueStatus.SENT or self.has_unconfirmed_change
+
+    def get_revision(self) -> int:
+        return self.revision
 
     def get_active_warnings(self) -> list[TrafficEvent]:
         return list(self.warning_events.filter_active(timezone.now()))

@@ -13,16 +13,7 @@ from django.utils.translation import gettext_lazy as _
 from core.admin import DeskAdmin
 from road.forms import DecimalField, FloatField
 from road.labels import build_carriageway_label, get_carriageway_choices, parse_choice
-from road.models import Road, get_direction_choices, lock_road
-
-
-def build_direction_label() -> models.Case:
-    """Return a query expression for the label of a row's `direction`."""
-    cases = [
-        models.When(direction=direction, then=models.Value(label))
-        for direction, label in get_direction_choices()
-    ]
-    return models.Case(*cases, default=models.Value("Direction unknown"))
+from road.models import Road, lock_road
 
 
 class DirectionFilter(admin.SimpleListFilter):

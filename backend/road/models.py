@@ -7,6 +7,8 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils.translation import gettext_lazy as _
 
+from core.formatting import format_km
+
 ID_MAX_LENGTH = 100
 NAME_MAX_LENGTH = 100
 SPEED_LIMIT_MIN_KMH = 10
@@ -68,14 +70,6 @@ def lock_road() -> Road | None:
     return Road.objects.select_for_update().first()
 
 
-def get_direction_choices() -> list[tuple[str, str]]:
-    """Return each direction with the label that drivers know it by, its destination."""
-    road = Road.objects.first()
-    if road is None:
-        return [(value, value) for value in Direction.values]
-    return [(value, f"Towards {road.destinations[value]}") for value in Direction.values]
-
-
 class RoadSegment(models.Model):
     """One carriageway between two consecutive junctions, in driving order."""
 
@@ -120,8 +114,11 @@ class RoadPoint(models.Model):
     @property
     def km_label(self) -> str:
         if not self.branch:
-            return f"km {self.km:.1f}"
-        return _("km %(km).1f of the %(branch)s branch") % {"km": self.km, "branch": self.branch}
+            return f"km {format_km(self.km)}"
+        return _("km %(km)s of the %(branch)s branch") % {
+            "km": format_km(self.km),
+            "branch": self.branch,
+        }
 
 
 class CheckpointQuerySet(models.QuerySet["Checkpoint"]):

@@ -9,12 +9,13 @@ from django.utils.formats import date_format
 from django.utils.html import format_html_join
 from django.utils.translation import gettext_lazy as _
 
-from core.formatting import format_badge, format_time_window_badge
+from core.formatting import format_badge, format_km, format_time_window_badge
 from road.admin_base import DirectionAdmin, DirectionFilter, get_past_end_warnings
 from road.models import Source, generate_desk_id
 from traffic import services
 from traffic.forms import NewTrafficEventForm, TrafficEventForm
 from traffic.models import EventScope, EventStatus, TrafficEvent
+from traffic.queues import QUEUE_SOURCE_NAME
 
 
 @admin.register(TrafficEvent)
@@ -91,8 +92,8 @@ class TrafficEventAdmin(DirectionAdmin):
     @admin.display(description="km", ordering="start_km")
     def show_km_range(self, event: TrafficEvent) -> str:
         if event.start_km == event.end_km:
-            return f"{event.start_km:g}"
-        return f"{event.start_km:g}\N{NO-BREAK SPACE}→ {event.end_km:g}"
+            return format_km(event.start_km)
+        return f"{format_km(event.start_km)}\N{NO-BREAK SPACE}→ {format_km(event.end_km)}"
 
     @admin.display(description=_("start and end"), ordering="started_at")
     def show_times(self, event: TrafficEvent) -> str:
@@ -108,4 +109,6 @@ class TrafficEventAdmin(DirectionAdmin):
 
     @admin.display(description=_("source"), ordering="feed_source")
     def show_source(self, event: TrafficEvent) -> str:
+        if event.feed_source == QUEUE_SOURCE_NAME:
+            return str(_("Sensors"))
         return event.feed_source or event.get_source_display()

@@ -14,9 +14,8 @@ import { SECOND_MS } from '../../src/shared/constants/units';
 import { selectLanguage } from '../../src/shared/types/language';
 import { collectConsoleProblems } from '../support/consoleProblems';
 import { type DemoServer, startDemoServer } from './demoServer';
+import { OUTPUT_DIRECTORY, WCAG_TAGS } from './output';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const ANIMATION_DURATION_MS = 600;
 const REQUEST_WAIT_TIMEOUT_MS = 3_000;
 const REQUEST_POLL_INTERVAL_MS = 50;

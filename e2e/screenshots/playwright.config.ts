@@ -9,6 +9,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 430, height: 932 },
 ];
+const DESK_VIEWPORT = { width: 1440, height: 900 };
+const DESK_SPEC = 'desk.spec.ts';
 
 // The specs build their data in Node, which must agree with the browser on the date.
 process.env.TZ = 'Europe/Rome';
@@ -31,10 +33,16 @@ export default defineConfig<ScreenshotOptions>({
     timezoneId: process.env.TZ,
     launchOptions: getChromiumLaunchOptions(),
   },
-  projects: VIEWPORTS.flatMap(viewport =>
-    LANGUAGES.map(language => ({
+  projects: LANGUAGES.flatMap(language => [
+    ...VIEWPORTS.map(viewport => ({
       name: `${viewport.width}x${viewport.height}-${language}`,
+      testIgnore: DESK_SPEC,
       use: { viewport, language },
     })),
-  ),
+    {
+      name: `desk-${language}`,
+      testMatch: DESK_SPEC,
+      use: { viewport: DESK_VIEWPORT, deviceScaleFactor: 1, locale: language },
+    },
+  ]),
 });

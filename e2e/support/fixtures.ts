@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 
 import { collectConsoleProblems } from './consoleProblems';
+import { closeOpenRescues, openDesk, shortenRefreshInterval } from './desk';
 import { runWithStack, type Stack } from './stack';
 
 export { expect };
@@ -20,8 +21,10 @@ interface TestFixtures {
   app: FrameLocator;
   /** The simulator panel beside it. */
   simulator: Locator;
-  /** A second page, signed in to the operator desk. */
+  /** The operator desk's overview, signed in, with no open rescue request. */
   desk: Page;
+  /** A colleague's desk, with a session of its own. */
+  secondDesk: Page;
 }
 
 export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
@@ -30,27 +33,44 @@ export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
   app: async ({ page, stack }, runTest) => {
     const consoleProblems = collectConsoleProblems(page);
     await page.goto(stack.previewUrl);
-    await runTest(page.frameLocator('iframe'));
+    await runTest(getApp(page));
     expect(consoleProblems, 'console problems').toEqual([]);
   },
 
-  simulator: ({ page }, runTest) => runTest(page.getByRole('complementary', { name: 'Simulator' })),
+  simulator: ({ page }, runTest) => runTest(getSimulator(page)),
 
   desk: async ({ browser, stack }, runTest) => {
-    const { baseUrl, env } = stack.server;
-    const desk = await browser.newPage({ baseURL: baseUrl });
-    await desk.goto('/desk/');
-    await desk.getByLabel('Username').fill(env.DEV_DESK_USERNAME);
-    await desk.getByLabel('Password').fill(env.DEV_DESK_PASSWORD);
-    await desk.getByLabel('Password').press('Enter');
-    await desk.waitForURL(url => !url.pathname.includes('login'));
+    const desk = await openDesk(browser, stack.server);
+    await closeOpenRescues(desk);
+    await shortenRefreshInterval(desk);
+    await desk.reload();
     await runTest(desk);
-    await desk.close();
+    await desk.context().close();
+  },
+
+  secondDesk: async ({ browser, stack }, runTest) => {
+    const desk = await openDesk(browser, stack.server);
+    await runTest(desk);
+    await desk.context().close();
   },
 });
 
+export function getApp(page: Page): FrameLocator {
+  return page.frameLocator('iframe');
+}
+
+export function getSimulator(page: Page): Locator {
+  return page.getByRole('complementary', { name: 'Simulator' });
+}
+
 export function pressButton(scope: FrameLocator | Locator, name: string | RegExp): Promise<void> {
   return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Completes onboarding, and leaves the car standing at the start of the road. */
+export async function stopOnRoad(simulator: Locator): Promise<void> {
+  await pressButton(simulator, 'Drive');
+  await pressButton(simulator, 'Stop');
 }
 
 /** Call it before the action that opens the socket, and await it afterwards. */

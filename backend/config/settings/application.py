@@ -1,4 +1,4 @@
-from config.settings.environment import env
+from config.settings.environment import BASE_DIR, env
 
 DEBUG = env.bool("DEBUG", default=False)
 
@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "rescue",
     "feed",
     "health",
+    "control_room",
 ]
 
 MIDDLEWARE = [
@@ -31,6 +32,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "core.public_reads.serve_cached_reads",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "desk.middleware.select_desk_language",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -63,6 +65,8 @@ TEMPLATES = [
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 
 LANGUAGE_CODE = "en-gb"
-USE_I18N = False
+LANGUAGES = [("en-gb", "English"), ("it", "Italiano")]
+LANGUAGE_COOKIE_AGE = 365 * 24 * 60 * 60
+LOCALE_PATHS = [BASE_DIR / "locale"]
 FORMAT_MODULE_PATH = "config.formats"
 TIME_ZONE = env.str("TIME_ZONE", default="Europe/Rome")

@@ -15,6 +15,7 @@ from cameras.tests.factories import CameraFactory, create_frame
 from config.tests.processes import BACKEND_DIRECTORY
 from feed.tests.helpers import create_feed_token
 from reports.tests.factories import ReportPhotoFactory
+from rescue.tests.factories import RescueFactory
 from road.tests.factories import CheckpointFactory, FuelPriceFactory, create_road
 from traffic.tests.factories import TrafficEventFactory
 from weather.tests.factories import ForecastFactory
@@ -50,7 +51,8 @@ def stored_ids(transactional_db, device_id, settings, server_log_path):
     camera = CameraFactory()
     create_frame(camera)
     photo = ReportPhotoFactory(report__device_id=device_id)
-    return {"cameras": camera.id, "reports": str(photo.report_id)}
+    rescue = RescueFactory(device_id=device_id)
+    return {"cameras": camera.id, "reports": str(photo.report_id), "rescue": str(rescue.id)}
 
 
 # Not `schema.parametrize()`: it gives every operation one test id, so xdist would run only one.

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from core.formatting import format_age
+from core.formatting import format_age, format_km
 
 
 @pytest.mark.parametrize(
@@ -18,3 +18,7 @@ from core.formatting import format_age
 )
 def test_age_uses_the_largest_useful_unit(age, expected_text):
     assert format_age(timezone.now() - age) == expected_text
+
+
+def test_km_is_rounded_half_up():
+    assert format_km(23.25) == "23.3"

@@ -1,4 +1,5 @@
 {% extends "desk/notice.html" %}
+{% load i18n %}
 
-{% block heading %}No permission{% endblock %}
-{% block text %}Your account cannot do this. Ask an administrator.{% endblock %}
+{% block heading %}{% translate "No permission" %}{% endblock %}
+{% block text %}{% translate "Your account cannot do this. Ask an administrator." %}{% endblock %}

@@ -1,4 +1,5 @@
 {% extends "desk/notice.html" %}
+{% load i18n %}
 
-{% block heading %}Page not found{% endblock %}
-{% block text %}Check the address.{% endblock %}
+{% block heading %}{% translate "Page not found" %}{% endblock %}
+{% block text %}{% translate "Check the address." %}{% endblock %}

@@ -1,5 +1,5 @@
 {% extends "desk/notice.html" %}
+{% load i18n %}
 
-{% block heading %}The desk is unavailable{% endblock %}
-{% block text %}New rescue requests cannot be shown. This page tries again every 10 seconds.{% endblock %}
-{% block head %}<meta http-equiv="refresh" content="10; url={% url 'admin:index' %}">{% endblock %}
+{% block heading %}{% translate "The desk is unavailable" %}{% endblock %}
+{% block text %}{% translate "The bar above shows when the server answers again." %}{% endblock %}

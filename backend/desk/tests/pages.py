@@ -37,3 +37,31 @@ def read_form(response):
     parser = FormParser()
     parser.feed(response.text)
     return parser.values
+
+
+class ButtonParser(HTMLParser):
+    def __init__(self):
+        super().__init__()
+        self.url_by_label = {}
+        self._url = None
+
+    def handle_starttag(self, tag, attrs):
+        self._url = dict(attrs).get("formaction")
+
+    def handle_data(self, data):
+        if self._url:
+            self.url_by_label[data] = self._url
+            self._url = None
+
+
+def read_buttons(client, submission):
+    """Return the URL of each button on the submission's page, by its label."""
+    parser = ButtonParser()
+    parser.feed(client.get(submission.get_absolute_url()).text)
+    return parser.url_by_label
+
+
+def press_button(client, submission, label, **fields):
+    response = client.post(read_buttons(client, submission)[label], fields, follow=True)
+    submission.refresh_from_db()
+    return response

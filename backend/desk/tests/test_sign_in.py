@@ -47,3 +47,7 @@ def test_lockout_spares_colleagues_at_the_same_address(client):
     fail_sign_in(client, attempt_count=5, username="colleague")
 
     assert sign_in(client).status_code == 302
+
+
+def test_overlong_name_is_an_ordinary_failure(client):
+    assert sign_in(client, username="a" * 400).status_code == 200

@@ -90,7 +90,9 @@ def test_outdated_acknowledge_button_does_not_reopen_a_closed_request(desk_clien
 
     response = desk_client.post(get_acknowledge_path(rescue), follow=True)
 
-    assertContains(response, "Nothing was changed: this rescue request is now closed.")
+    assertContains(
+        response, f"Nothing was changed. Rescue request #{rescue.number} is now: closed."
+    )
     assert Rescue.objects.get().status == "closed"
 
 
@@ -103,8 +105,21 @@ def test_change_returns_to_the_page_that_made_it(desk_client):
     assert response.url == page_url
 
 
-def test_get_request_changes_nothing(desk_client):
-    assert desk_client.get(get_acknowledge_path(RescueFactory())).status_code == 405
+def test_return_from_signing_in_again_changes_nothing(desk_client):
+    response = desk_client.get(get_acknowledge_path(RescueFactory()))
+
+    assert (response.url, Rescue.objects.get().status) == ("/desk/", "sent")
+
+
+def test_script_gets_the_result_without_a_redirect(desk_client):
+    rescue = RescueFactory()
+
+    response = desk_client.post(
+        get_acknowledge_path(rescue), headers={"Accept": "application/json"}
+    )
+
+    expected_text = f"Rescue request #{rescue.number}: acknowledged."
+    assert response.json() == {"messages": [{"level": "success", "text": expected_text}]}
 
 
 @pytest.mark.django_db

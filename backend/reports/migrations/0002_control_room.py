@@ -63,6 +63,7 @@ class Migration(migrations.Migration):
                 ],
                 max_length=20,
                 null=True,
+                verbose_name="kind of danger",
             ),
         ),
         migrations.AlterField(

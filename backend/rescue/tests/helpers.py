@@ -1,4 +1,5 @@
 from rescue.tests.factories import create_rescue_body
+from road.tests.factories import get_position
 
 LIST_PATH = "/desk/rescue/rescue/"
 
@@ -27,3 +28,7 @@ def post_correction(client, rescue, **changes):
 
 def post_cancellation(client, rescue_id):
     return client.post(f"/rescue/{rescue_id}/cancel")
+
+
+def move_rescue(client, rescue, *, km, **changes):
+    return post_correction(client, rescue, km=km, **get_position(km)._asdict(), **changes)

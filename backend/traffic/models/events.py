@@ -6,6 +6,7 @@ from django.utils import timezone
 from django.utils.translation import gettext, pgettext_lazy
 from django.utils.translation import gettext_lazy as _
 
+from core.formatting import format_km
 from road.models import ID_MAX_LENGTH, MAIN_LINE, NAME_MAX_LENGTH, Direction, Source
 
 DESCRIPTION_MAX_LENGTH = 500
@@ -124,7 +125,7 @@ class TrafficEvent(models.Model):
 
     def __str__(self) -> str:
         name = self.get_subtype_display() or self.get_type_display()
-        return gettext("%(name)s at km %(km)s") % {"name": name, "km": f"{self.start_km:g}"}
+        return gettext("%(name)s at km %(km)s") % {"name": name, "km": format_km(self.start_km)}
 
     @property
     def is_hazard(self) -> bool:

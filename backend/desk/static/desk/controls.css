@@ -12,7 +12,6 @@ ul.messagelist li {
 #changelist .results,
 fieldset.module,
 #changelist-filter,
-.dashboard #content .module,
 .submit-row {
   border: 1px solid var(--border);
   border-radius: 12px;
@@ -20,8 +19,7 @@ fieldset.module,
 }
 
 fieldset.module,
-#changelist-filter,
-.dashboard #content .module {
+#changelist-filter {
   overflow: hidden;
 }
 
@@ -59,7 +57,17 @@ fieldset.module,
 }
 
 #changelist #toolbar label {
-  display: none;
+  position: absolute;
+  opacity: 0;
+  pointer-events: none;
+}
+
+.aligned .datetime label {
+  display: inline-block;
+  width: 3rem;
+  min-width: 0;
+  padding: 0;
+  font-weight: 400;
 }
 
 #toolbar #searchbar {
@@ -133,6 +141,38 @@ input.default[type='submit'],
   height: 44px;
 }
 
+.action {
+  min-height: 44px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--surface-raised);
+  color: var(--text);
+  font: 600 0.9375rem var(--font-family-primary);
+  white-space: nowrap;
+  cursor: pointer;
+}
+
+.action--primary {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+.action:hover {
+  filter: brightness(1.2);
+}
+
+.action:active {
+  filter: brightness(0.85);
+}
+
+input[type='checkbox'] {
+  width: 20px;
+  height: 20px;
+  margin-right: 4px;
+  accent-color: var(--accent);
+}
+
 .badge {
   display: inline-block;
   padding: 4px 12px;
@@ -166,6 +206,10 @@ input.default[type='submit'],
 .badge--alarm {
   background: var(--danger);
   color: var(--text);
+}
+
+::placeholder {
+  color: var(--text-secondary);
 }
 
 .thumbnail {

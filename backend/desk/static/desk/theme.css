@@ -26,6 +26,8 @@
   --warning: #ffb020;
   --error: #ff7b74;
   --danger: #d42a2f;
+  --closed: #c79bff;
+  --unknown: #5d6b91;
 
   --font-family-primary: Barlow, system-ui, sans-serif;
   --primary: var(--surface-raised);
@@ -80,85 +82,18 @@ h1 {
   font-weight: 600;
 }
 
+[hidden] {
+  display: none !important;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
 
-#header {
-  padding: 12px 24px;
-  border-bottom: 1px solid var(--border);
-}
-
-#site-name a:any-link {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  color: var(--text-secondary);
-  font-size: 1rem;
-}
-
-#site-name strong {
-  font-weight: 600;
-  color: var(--text);
-  font-size: 1.5rem;
-}
-
-#user-tools,
-#logout-form button {
-  font-size: 0.875rem;
-  letter-spacing: 0;
-  text-transform: none;
-}
-
-div.breadcrumbs {
-  padding: 10px 24px;
-  border-bottom: 1px solid var(--border);
-  font-size: 0.875rem;
-}
-
 #content {
   min-width: 0;
-  padding: 24px;
-}
-
-#nav-sidebar {
-  flex-basis: 168px;
-  left: -169px;
-  margin-left: -169px;
-}
-
-.main.shifted > #nav-sidebar + .content {
-  max-width: calc(100% - 192px);
-}
-
-#nav-sidebar .module {
-  margin: 0;
-}
-
-#nav-sidebar tr {
-  background: none;
-}
-
-#nav-sidebar :is(th, td) {
-  padding-block: 12px;
-  border: 0;
-}
-
-#nav-sidebar th a {
-  color: var(--text);
-  font-weight: 400;
-}
-
-#nav-sidebar .current-model {
-  background: var(--surface-raised);
-  box-shadow: inset 3px 0 var(--accent);
-}
-
-#nav-sidebar caption,
-#nav-sidebar .addlink,
-#nav-filter {
-  display: none;
+  padding: 16px 24px;
 }
 
 .login #container,
@@ -173,6 +108,10 @@ div.breadcrumbs {
   background: var(--background);
 }
 
+.notice {
+  margin: 0;
+}
+
 .notice main {
   max-width: 26rem;
   margin: 15vh auto;
@@ -181,6 +120,6 @@ div.breadcrumbs {
   text-align: center;
 }
 
-.notice a {
+.notice main a {
   color: var(--accent);
 }

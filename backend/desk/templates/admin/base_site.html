@@ -1,5 +1,5 @@
 {% extends "admin/base_site.html" %}
-{% load static %}
+{% load i18n static %}
 
 {# The desk has one theme, defined in theme.css. #}
 {% block dark-mode-vars %}{% endblock %}
@@ -9,21 +9,18 @@
   {{ block.super }}
   <link rel="icon" href="{% static 'desk/logo.svg' %}">
   <link rel="stylesheet" href="{% static 'desk/theme.css' %}">
+  <link rel="stylesheet" href="{% static 'desk/header.css' %}">
   <link rel="stylesheet" href="{% static 'desk/controls.css' %}">
-  <link rel="stylesheet" href="{% static 'desk/submissions.css' %}">
+  <link rel="stylesheet" href="{% static 'desk/rows.css' %}">
+  <link rel="stylesheet" href="{% static 'desk/panels.css' %}">
   <link rel="stylesheet" href="{% static 'desk/monitor.css' %}">
 {% endblock %}
 
-{% block branding %}
-  <div id="site-name">
-    <a href="{% url 'admin:index' %}">
-      <img src="{% static 'desk/logo.svg' %}" alt="" width="36" height="36">
-      <strong>Corsia</strong> Operator desk
-    </a>
-  </div>
+{% block header %}
+  {% include "desk/header.html" %}
+  {% if perms.rescue.view_rescue or perms.reports.view_report %}
+    {% include "desk/monitor.html" %}
+  {% endif %}
 {% endblock %}
 
-{% block header %}
-  {{ block.super }}
-  {% if perms.rescue.view_rescue %}{% include "desk/monitor.html" %}{% endif %}
-{% endblock %}
+{% block nav-breadcrumbs %}{% endblock %}

@@ -1,5 +1,8 @@
 /* global AudioContext, GainNode, OscillatorNode */
-const TONE_FREQUENCIES_HZ = [880, 660, 880, 660];
+export const ALARM_SOUND = { type: 'square', frequenciesHz: [880, 660, 880, 660] };
+export const FAILURE_SOUND = { type: 'sawtooth', frequenciesHz: [330, 220] };
+export const REPORT_SOUND = { type: 'sine', frequenciesHz: [1047] };
+
 const TONE_DURATION_S = 0.3;
 const TONE_GAIN = 0.25;
 
@@ -15,18 +18,20 @@ export function connectSoundButton(button) {
   updateButton();
 }
 
-export function playAlarm() {
+/** Returns whether the browser allowed it. */
+export function playSound({ type, frequenciesHz }) {
   // A suspended context would queue the tones and play them all at once later.
   if (audioContext.state !== 'running') {
-    return;
+    return false;
   }
   const gain = new GainNode(audioContext, { gain: TONE_GAIN });
   gain.connect(audioContext.destination);
-  TONE_FREQUENCIES_HZ.forEach((frequency, index) => {
-    const oscillator = new OscillatorNode(audioContext, { type: 'square', frequency });
+  frequenciesHz.forEach((frequency, index) => {
+    const oscillator = new OscillatorNode(audioContext, { type, frequency });
     const startTimeS = audioContext.currentTime + index * TONE_DURATION_S;
     oscillator.connect(gain);
     oscillator.start(startTimeS);
     oscillator.stop(startTimeS + TONE_DURATION_S);
   });
+  return true;
 }

@@ -1,0 +1,87 @@
+/* global FormData */
+// Buttons with `data-action` act without leaving the page, so that the alarm keeps running.
+import { fetchOrThrow, renewCsrfToken } from './requests.js';
+
+const TOAST_DURATION_MS = { success: 5000, error: 15_000 };
+
+const failureText = document.getElementById('monitor').dataset.actionFailureText;
+const dialog = document.getElementById('confirmation');
+const toasts = document.getElementById('toasts');
+
+let isSending = false;
+
+export function connectActions({ onSent }) {
+  document.addEventListener('submit', async event => {
+    const button = event.submitter;
+    if (!button || !('action' in button.dataset)) {
+      return;
+    }
+    event.preventDefault();
+    if (isSending) {
+      return;
+    }
+    isSending = true;
+    await runAction(event.target, button);
+    await onSent();
+    isSending = false;
+  });
+
+  document.getElementById('select-all')?.addEventListener('change', event => {
+    for (const checkbox of document.getElementsByName('selected')) {
+      checkbox.checked = event.target.checked;
+    }
+  });
+}
+
+async function runAction(form, button) {
+  // Read before the dialog opens: a refresh can replace the button and the selection meanwhile.
+  const url = button.formAction;
+  renewCsrfToken(form);
+  const body = new FormData(form);
+
+  if (button.dataset.confirmation) {
+    const answers = await askConfirmation(button.dataset);
+    if (!answers) {
+      return;
+    }
+    answers.forEach((value, name) => body.append(name, value));
+  }
+
+  try {
+    const headers = { Accept: 'application/json' };
+    const response = await fetchOrThrow(url, { method: 'POST', headers, body });
+    const { messages } = await response.json();
+    showToasts(messages);
+    if (messages.every(({ level }) => level === 'success')) {
+      form.reset();
+    }
+  } catch (error) {
+    console.error('Desk action failed', error);
+    showToasts([{ level: 'error', text: failureText }]);
+  }
+}
+
+/** Resolves to the dialog's fields, or to null if the user went back. */
+function askConfirmation({ confirmation, offersClearing }) {
+  const form = dialog.querySelector('form');
+  const isClearingHidden = offersClearing === undefined;
+  form.reset();
+  form.elements.clear_warning.disabled = isClearingHidden;
+  document.getElementById('confirmation-clearing').hidden = isClearingHidden;
+  document.getElementById('confirmation-question').textContent = confirmation;
+  dialog.returnValue = '';
+  dialog.showModal();
+  return new Promise(resolve => {
+    dialog.onclose = () => resolve(dialog.returnValue === 'confirm' ? new FormData(form) : null);
+  });
+}
+
+function showToasts(messages) {
+  toasts.replaceChildren();
+  for (const { level, text } of messages) {
+    const toast = Object.assign(document.createElement('li'), { className: level });
+    toast.textContent = text;
+    toasts.append(toast);
+    setTimeout(() => toast.remove(), TOAST_DURATION_MS[level]);
+  }
+}

@@ -1,1 +1,0 @@
-{# The desk has one theme, so there is no toggle. #}

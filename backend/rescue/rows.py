@@ -1,0 +1,135 @@
+from django.db.models import Prefetch, QuerySet
+from django.utils import timezone
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext
+
+from core.formatting import format_age, format_phone_link
+from desk.rows import Badge, Button, Row, RowBuilder, build_action_url, build_status_button
+from rescue.models import Rescue, RescueCorrection, RescueKind, RescueStatus
+from traffic.models import TrafficEvent
+
+VARIANT_BY_STATUS: dict[str, str] = {
+    RescueStatus.SENT: "danger",
+    RescueStatus.ACKNOWLEDGED: "warning",
+    RescueStatus.DISPATCHED: "success",
+    RescueStatus.CLOSED: "muted",
+    RescueStatus.CANCELLED: "muted",
+}
+# A driver whose fix is less accurate should be called back.
+MAX_USEFUL_ACCURACY_M = 200
+
+
+def prefetch_row_data(rescues: QuerySet[Rescue]) -> QuerySet[Rescue]:
+    """Load what RescueRowBuilder reads: the unconfirmed corrections and the active warnings."""
+    corrections = RescueCorrection.objects.filter(is_confirmed=False)
+    warnings = TrafficEvent.objects.filter_active(timezone.now())
+    # django-stubs takes the attributes that Rescue declares for them as redefinitions.
+    return rescues.prefetch_related(  # type: ignore[no-redef]
+        Prefetch("corrections", corrections, to_attr="unconfirmed_corrections"),
+        Prefetch("warning_events", warnings, to_attr="active_warnings"),
+    )
+
+
+class RescueRowBuilder(RowBuilder[Rescue]):
+    def build_row(self, rescue: Rescue) -> Row:
+        return Row(
+            submission=rescue,
+            badge=build_badge(rescue),
+            location=self.formatter.format_location(rescue),
+            details=self.list_details(rescue),
+            buttons=self.list_buttons(rescue) if self.can_change else [],
+            is_alarming=rescue.is_alarming,
+            tags=list_tags(rescue),
+        )
+
+    def list_details(self, rescue: Rescue) -> list[str]:
+        details = [
+            format_age(rescue.received_at),
+            self.describe_change(rescue),
+            _("drivers are warned") if rescue.active_warnings else "",
+            format_phone_link(rescue.phone),
+            "" if self.is_compact else self.formatter.format_section(rescue),
+        ]
+        return [detail for detail in details if detail]
+
+    def describe_change(self, rescue: Rescue) -> str:
+        """Name what differs from the values that the desk last confirmed."""
+        if not rescue.has_unconfirmed_change or not rescue.unconfirmed_corrections:
+            return ""
+        old = rescue.unconfirmed_corrections[0]
+        pairs = [
+            (old.get_kind_display(), rescue.get_kind_display()),
+            (self.formatter.format_location(old), self.formatter.format_location(rescue)),
+            (old.phone, rescue.phone),
+        ]
+        old_texts = [old_text for old_text, new_text in pairs if old_text != new_text]
+        if not old_texts:
+            return _("position corrected")
+        return _("was %(values)s") % {"values": ", ".join(old_texts)}
+
+    def list_buttons(self, rescue: Rescue) -> list[Button | None]:
+        warning = self.build_warning_button(rescue)
+        attention = build_attention_button(rescue)
+        dispatch = build_status_button(
+            rescue, RescueStatus.DISPATCHED, _("Dispatch"), is_primary=not rescue.is_alarming
+        )
+        close = build_status_button(
+            rescue,
+            RescueStatus.CLOSED,
+            _("Close…"),
+            confirmation=_("Close rescue request #%(number)s?") % {"number": rescue.number},
+            offers_clearing=bool(rescue.active_warnings),
+        )
+        if self.is_compact:
+            return [warning, attention or dispatch or close]
+        return [warning, attention, dispatch, close]
+
+    def build_warning_button(self, rescue: Rescue) -> Button | None:
+        if not self.can_publish:
+            return None
+        if rescue.active_warnings and (rescue.is_closed or not self.is_compact):
+            question = _("Clear the warning for #%(number)s?") % {"number": rescue.number}
+            url = build_action_url(rescue, "clear_warning")
+            return Button(_("Clear warning…"), url, confirmation=question)
+        if rescue.active_warnings or rescue.is_closed or rescue.km is None:
+            return None
+        return Button(_("Warn drivers"), build_action_url(rescue, "warn"))
+
+
+def build_attention_button(rescue: Rescue) -> Button | None:
+    """Return the button that stops the alarm, or that reopens a closed request."""
+    if rescue.status == RescueStatus.SENT:
+        return build_status_button(
+            rescue, RescueStatus.ACKNOWLEDGED, _("Acknowledge"), is_primary=True
+        )
+    if not rescue.has_unconfirmed_change:
+        return build_status_button(rescue, RescueStatus.ACKNOWLEDGED, _("Reopen"))
+
+    offers_clearing = rescue.status == RescueStatus.CANCELLED and bool(rescue.active_warnings)
+    question = _("The driver cancelled #%(number)s. Confirm it?") % {"number": rescue.number}
+    return Button(
+        _("Confirm change"),
+        build_action_url(rescue, "confirm"),
+        is_primary=True,
+        confirmation=question if offers_clearing else "",
+        offers_clearing=offers_clearing,
+    )
+
+
+def build_badge(rescue: Rescue) -> Badge:
+    if not rescue.has_unconfirmed_change or rescue.status == RescueStatus.SENT:
+        return Badge(rescue.get_status_display(), VARIANT_BY_STATUS[rescue.status])
+    if rescue.status == RescueStatus.CANCELLED:
+        return Badge(rescue.get_status_display(), "danger")
+    return Badge(pgettext("submission", "Changed"), "danger")
+
+
+def list_tags(rescue: Rescue) -> list[Badge]:
+    tags = []
+    if rescue.kind == RescueKind.MEDICAL and not rescue.is_closed:
+        tags.append(Badge(_("Urgent"), "alarm"))
+    if rescue.is_far_from_road:
+        tags.append(Badge(_("Far from the road"), "warning"))
+    elif (rescue.accuracy_m or 0) > MAX_USEFUL_ACCURACY_M:
+        tags.append(Badge(_("Approximate position"), "warning"))
+    return tags
