@@ -32,7 +32,9 @@ export function EditRescueStep({
   usePreventRemove(true, onCancel);
 
   function submitValues(values: RescueFormValues): void {
-    onSubmit({ ...values, direction, position: position ?? request.details.position });
+    if (position) {
+      onSubmit({ ...values, direction, position });
+    }
   }
 
   const footer = (
@@ -40,6 +42,8 @@ export function EditRescueStep({
       <Button
         icon="send"
         label={t(isRescueConfirmed(request) ? 'rescue.editing.send' : 'rescue.confirm.send')}
+        caption={position ? undefined : t('rescue.errors.position')}
+        disabled={!position}
         onPress={() => void handleSubmit(submitValues)()}
       />
       <EmergencyCallButton />

@@ -54,12 +54,7 @@ export function FailedRescue({
           onCorrect={onCorrectPosition}
         />
         <View style={styles.actions}>
-          <Button
-            variant="plain"
-            label={t('rescue.editing.title')}
-            onPress={onEdit}
-            style={styles.action}
-          />
+          <Button variant="plain" label={t('rescue.edit')} onPress={onEdit} style={styles.action} />
           <Button
             variant="plain"
             label={t('rescue.discard')}

@@ -43,7 +43,7 @@ export function RescueProgress({ request, ...editCallbacks }: RescueProgressProp
       status={isConfirmed ? freshness : undefined}
       footer={<EmergencyCallButton isUrgent={phase === 'overdue'} />}
     >
-      <ScrollView ref={scrollRef} contentContainerStyle={screenContentStyle}>
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={screenContentStyle}>
         {isConfirmed && <ChangeNotice request={request} />}
         <StatusCard request={request} phase={phase} />
         {!isCallAdvised && <SafetyAdvice />}

@@ -34,6 +34,11 @@ export function useRescueLocation(request?: StoredRescue): RescueLocation {
   const [selectedDirection, setSelectedDirection] = useState(initialDirection);
   const [followsTracking, setFollowsTracking] = useState(!isConfirmed && initialDirection === null);
 
+  // A newer fix supersedes the selection for good, or it would return when the signal is lost.
+  if (followsGps && gps.current && selectedPosition) {
+    setSelectedPosition(null);
+  }
+
   return {
     position: followsGps ? (gps.current ?? selectedPosition) : selectedPosition,
     lastKnown: gps.lastKnown,

@@ -87,7 +87,7 @@ describe('in a tunnel', () => {
     expect(screen.getByText('No GPS signal. Last position: 2 min ago')).toBeOnTheScreen();
   });
 
-  it('it is sent with an accuracy that covers the distance since', async () => {
+  it('the last known km is sent with an accuracy that covers the distance since', async () => {
     const app = await renderWithoutGps();
     await app.press('Use this one');
 
@@ -96,7 +96,17 @@ describe('in a tunnel', () => {
     expect(app.server.data.rescues).toMatchObject([{ km: 12, direction: 'W', accuracyM: 2005 }]);
   });
 
-  it('it is replaced by the next fix', async () => {
+  it('an earlier choice does not return in the next tunnel', async () => {
+    const app = await renderWithoutGps();
+    await app.press('Use this one');
+    await app.emitFix({ km: 13, speedKmh: 0 });
+
+    await app.skipTime(MINUTE_MS);
+
+    expect(screen.getByText(/· km 13\.0$/)).toBeOnTheScreen();
+  });
+
+  it('the last known km is replaced by the next fix', async () => {
     const app = await renderWithoutGps();
     await app.press('Use this one');
 

@@ -149,7 +149,7 @@ describe('after a failure', () => {
   it('sends an edited request under the same id', async () => {
     const { app, id } = await renderFailedRequest();
     await app.emitFix({ km: 18, speedKmh: 0 });
-    await app.press('Edit request');
+    await app.press('Edit');
     await app.press(screen.getByRole('radio', { name: 'Accident' }));
 
     await app.press('Send request');
