@@ -10,7 +10,7 @@ import { useActiveEvents } from './useRoadData';
 import { useServerNowMs } from './useServerNowMs';
 
 /** The server caches the list and its version separately, so a stored pair can be mismatched. */
-const MAX_LIST_AGE_MS = 6 * HOUR_MS;
+const MAX_LIST_AGE_MS = 12 * HOUR_MS;
 
 export interface PlannedEvents {
   /** By start time. One whose start has passed stays here until it is among the active events. */

@@ -41,6 +41,14 @@ describe('CamerasScreen', () => {
     expect(screen.getByRole('button', { name: 'Recent' })).not.toHaveTextContent(/Stale/);
   });
 
+  it('does not say "Live" when every picture is stale', async () => {
+    const cameras = [createCamera({ capturedAt: getIsoTime(-11 * MINUTE_MS) })];
+
+    await renderApp({ route: 'Cameras', data: { cameras } });
+
+    expect(screen.queryByText('Live')).toBeNull();
+  });
+
   it('mounts only the first thumbnails of a long list', async () => {
     const cameras = Array.from({ length: 220 }, (_, index) => createCamera({ km: index / 10 }));
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { getCoveredSpans } from '../../../domain/coveredSpans';
 import type { RoadNetwork } from '../../../domain/road/network';
-import { getTravelTotal, selectSections } from '../../../domain/travelTimes';
 import type { CommuteSummary } from '../../../hooks/useCommute';
 import { useFreshness } from '../../../hooks/useFreshness';
 import type { TrafficEvent } from '../../../shared/api/types';
@@ -22,6 +21,7 @@ import { formatSegmentsRoute } from '../../../shared/utils/formatRoute';
 import { useEventTimeLabels } from '../../events/hooks/useEventTimeLabels';
 import { formatFreshnessProblem } from '../../events/utils/freshnessText';
 import type { TripEvents } from '../hooks/useTripEvents';
+import { getEventDelays } from '../utils/eventDelays';
 
 interface TripEventListProps extends TripEvents {
   network: RoadNetwork;
@@ -40,6 +40,7 @@ export function TripEventList({
   const { formatPeriod, formatStartDay, formatUntil } = useEventTimeLabels();
   const freshness = useFreshness();
   const problem = formatFreshnessProblem(freshness.events, t);
+  const delaysByEventId = getEventDelays(network, activeEvents, commute.sections);
 
   function showOnMap({ id }: TrafficEvent): void {
     navigation.popTo('Home', { selection: { kind: 'event', id } });
@@ -48,9 +49,7 @@ export function TripEventList({
   function renderActiveEvent(event: TrafficEvent): ReactElement {
     const isOutdated = freshness.isEventOutdated(event);
     const { icon, color } = getEventAppearance(event, isOutdated);
-    const { delayMinutes } = getTravelTotal(
-      selectSections(commute.sections, getCoveredSpans(network, event)),
-    );
+    const delayMinutes = delaysByEventId.get(event.id) ?? 0;
     const details = [
       t('common.km', { km: formatKmRange(event.startKm, event.endKm) }),
       delayMinutes > 0 && t('common.delay', { minutes: delayMinutes }),

@@ -126,6 +126,15 @@ describe('the trip', () => {
     expect(screen.getByRole('button', { name: /^Accident/ })).toHaveTextContent(/km 7.0 · \+7 min/);
   });
 
+  it("counts a section's delay for only one of its events", async () => {
+    await renderCommute({
+      events: [createEvent({ type: 'queue', startKm: 6, endKm: 7 }), createEvent({ startKm: 7 })],
+      travelTimes: createTravelTimes({ 'w-bravo-charlie': { minutes: 10 } }),
+    });
+
+    expect(screen.getByRole('button', { name: /^Queue/ })).not.toHaveTextContent(/min/);
+  });
+
   it('lists only its own planned events', async () => {
     await renderCommute({
       plannedEvents: [createNightClosure(), createNightClosure({ startKm: 20, endKm: 25 })],

@@ -116,6 +116,15 @@ it('puts an event on the branch beside the branch', () => {
   );
 });
 
+it('keeps a marker off the other arm of a fork', () => {
+  // At km 25 the branch is 1 km, or 26 dp, to the right of the main line.
+  const events = [createEvent({ startKm: 25 })];
+
+  const [marker] = layOut({ segments: createForkedTestRoadSegments(), events, zoom: 11.5 });
+
+  expect(marker?.coordinates.lat).toBeLessThan(getTestRoadCoordinates('W', 25, 500).lat);
+});
+
 it('keeps an event beside the selected item', () => {
   const markers = layOut({
     events: [createEvent({ startKm: 10 })],

@@ -3,13 +3,10 @@ import type { RoadPoint } from '../../../domain/road/roadPoint';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
 import { type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
-import { CARRIAGEWAY_OFFSET_DP, CARRIAGEWAY_WIDTH_DP } from './carriageways';
 import { createClearanceGrid } from './clearanceGrid';
 import type { MapItem } from './mapItems';
+import { getMarkerOffsetDp, ROAD_EDGE_DP } from './markerOffset';
 import { findRoadAnchor, getOffsetPoint } from './roadAnchor';
-
-const ROAD_EDGE_DP = CARRIAGEWAY_OFFSET_DP + CARRIAGEWAY_WIDTH_DP / 2;
-const STEM_LENGTH_DP = 7;
 
 /** The least distance from a marker's centre to any other. Minor kinds leave more room. */
 const SPACINGS_DP: Record<MapItem['kind'], number> = {
@@ -46,10 +43,6 @@ interface MarkerLayoutInput {
   zoom: number;
 }
 
-function getMarkerOffsetDp(diameterDp: number): number {
-  return ROAD_EDGE_DP + STEM_LENGTH_DP + diameterDp / 2;
-}
-
 function getDiameterDp(item: MapItem, isSelected: boolean): number {
   if (isSelected) {
     return MARKER_DIAMETERS_DP.selected;
@@ -82,7 +75,8 @@ export function layOutMarkers(input: MarkerLayoutInput): PlacedMarker[] {
     }
     const isSelected = item === selectedItem;
     const spacingDp = isSelected ? SELECTED_SPACING_DP : SPACINGS_DP[item.kind];
-    const offsetDp = getMarkerOffsetDp(getDiameterDp(item, isSelected));
+    const diameterDp = getDiameterDp(item, isSelected);
+    const offsetDp = getMarkerOffsetDp({ network, branch: item.branch, anchor, diameterDp, zoom });
     const candidates = getStackOffsetsDp(item, input).map(stackOffsetDp =>
       getOffsetPoint(anchor, offsetDp + stackOffsetDp),
     );
@@ -117,6 +111,16 @@ export function findSelectedMarkerCoordinates(
   zoom: number,
 ): Coordinates | undefined {
   const anchor = findRoadAnchor(network, roadPoint, zoom);
-  const offsetDp = getMarkerOffsetDp(MARKER_DIAMETERS_DP.selected);
-  return anchor && unprojectPoint(getOffsetPoint(anchor, offsetDp), zoom);
+  if (!anchor) {
+    return undefined;
+  }
+  const diameterDp = MARKER_DIAMETERS_DP.selected;
+  const offsetDp = getMarkerOffsetDp({
+    network,
+    branch: roadPoint.branch,
+    anchor,
+    diameterDp,
+    zoom,
+  });
+  return unprojectPoint(getOffsetPoint(anchor, offsetDp), zoom);
 }
