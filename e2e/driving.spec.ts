@@ -39,7 +39,7 @@ test('a published accident raises the hazard alert without a poll', async ({
   await socketConnection;
   await blockPolling(page, '/events');
 
-  await pressButton(simulator, 'Accident ahead');
+  await pressButton(simulator, 'Publish ahead');
 
   await expect(app.getByText('Be ready to stop', { exact: true })).toBeVisible();
   await expect(simulator.getByText('Tone: hazard')).toHaveCount(1);

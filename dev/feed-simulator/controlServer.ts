@@ -6,7 +6,7 @@ import type { FeedSimulator } from './createFeedSimulator';
 import { MANUAL_KINDS } from './manualKinds';
 
 const entrySchema = z.object({
-  kind: z.enum(MANUAL_KINDS).default('accident'),
+  kind: z.enum(MANUAL_KINDS),
   branch: z.string().nullable().default(null),
   direction: z.enum(['E', 'W']),
   km: z.number(),
@@ -16,7 +16,7 @@ const entrySchema = z.object({
 export function startControlServer(simulator: FeedSimulator, port: number): ServerType {
   const app = new Hono().basePath('/feed-simulator');
   app.get('/health', context => context.body(null, 204));
-  app.on('POST', ['/events', '/accidents'], async context => {
+  app.post('/events', async context => {
     const { kind, ...point } = entrySchema.parse(await context.req.json());
     await simulator.addEntry(kind, point);
     return context.body(null, 204);

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import type { PreviewPhone } from '../main';
 import { PanelButton, PanelSection } from './controls';
+import { HazardControls } from './HazardControls';
 import {
   driveToCheckpoint,
   findCheckpoints,
   findForkRoutes,
-  publishAccidentAhead,
   type Simulation,
   startDriving,
   takeBranch,
@@ -27,11 +27,6 @@ function ScenarioButtons({ simulation }: { simulation: Simulation }): ReactEleme
         onClick={() => driveToCheckpoint(simulation, checkpoints)}
       />
       <PanelButton
-        icon="car-emergency"
-        label="Accident ahead"
-        onClick={() => void publishAccidentAhead(simulation)}
-      />
-      <PanelButton
         icon="timer-outline"
         label="Average-speed zone"
         isDisabled={zoneStarts.length === 0}
@@ -45,6 +40,7 @@ function ScenarioButtons({ simulation }: { simulation: Simulation }): ReactEleme
           onClick={() => takeBranch(simulation, route)}
         />
       ))}
+      <HazardControls simulation={simulation} />
     </div>
   );
 }

@@ -1,3 +1,4 @@
+import { WARNING_DISTANCE_M } from '../../../src/domain/alerts/hazardGroups';
 import { isCheckpointActive } from '../../../src/domain/checkpoints';
 import type { Route } from '../../../src/domain/road/network';
 import { getRoadPointAt } from '../../../src/domain/road/offsets';
@@ -5,14 +6,13 @@ import { getPointsOnRoute } from '../../../src/domain/road/ordering';
 import type { Checkpoint, StaticData } from '../../../src/shared/api/types';
 import type { Permissions } from '../../../src/shared/services';
 import { GRANTED_PERMISSIONS } from '../../fakes/location';
+import type { ManualKind } from '../../feed-simulator/manualKinds';
 import type { PreviewPhone } from '../main';
 import type { Vehicle } from './vehicle';
 
 /** A few seconds of driving before the alert, in which the app detects the road. */
 const RUN_UP_M = 100;
 const FORK_RUN_UP_M = 400;
-/** Just beyond the distance at which a hazard alerts. */
-const ACCIDENT_DISTANCE_M = 2_100;
 
 export interface Simulation {
   phone: PreviewPhone;
@@ -87,14 +87,29 @@ export function takeBranch({ phone, vehicle }: Simulation, route: Route): void {
   }
 }
 
-export async function publishAccidentAhead(simulation: Simulation): Promise<void> {
-  const { phone, vehicle } = simulation;
-  startDriving(simulation);
-  const point = vehicle.getPointAhead(ACCIDENT_DISTANCE_M);
-  const request = { method: 'POST', body: JSON.stringify(point) };
-  const outcome = await fetch('/feed-simulator/accidents', request).then(
-    response => (response.ok ? 'published' : `refused with HTTP status ${response.status}`),
+/** Resolves to the outcome, for the activity log. */
+function sendToFeedSimulator(request: RequestInit): Promise<string> {
+  return fetch('/feed-simulator/events', request).then(
+    response => (response.ok ? 'sent' : `refused with HTTP status ${response.status}`),
     (error: Error) => `not sent: ${error.message}`,
   );
-  phone.activityLog.addEntry(`Accident at km ${point.km.toFixed(1)} ${outcome}`);
+}
+
+export async function publishAhead(
+  simulation: Simulation,
+  kind: ManualKind,
+  label: string,
+): Promise<void> {
+  const { phone, vehicle } = simulation;
+  startDriving(simulation);
+  const { alertDistanceM } = phone.runtime.store.settings.getState();
+  const warningDistanceM = kind === 'checkpoint' ? alertDistanceM : WARNING_DISTANCE_M;
+  const point = vehicle.getPointAhead(warningDistanceM + RUN_UP_M);
+  const body = JSON.stringify({ kind, ...point });
+  const outcome = await sendToFeedSimulator({ method: 'POST', body });
+  phone.activityLog.addEntry(`${label} at km ${point.km.toFixed(1)} ${outcome}`);
+}
+
+export async function clearPublishedEvents({ phone }: Simulation): Promise<void> {
+  phone.activityLog.addEntry(`Clearing ${await sendToFeedSimulator({ method: 'DELETE' })}`);
 }
