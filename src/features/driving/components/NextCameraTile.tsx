@@ -18,21 +18,17 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
   const isForeground = useSession(session => session.isForeground);
   const isCollapsed = useAlerts(alerts => alerts.isCollapsed);
   const hasFullAlert = useHasAlert() && !isCollapsed;
-  const {
-    data: frames,
-    dataUpdatedAt,
-    errorUpdateCount,
-  } = useQuery({
+  const { data: loop, errorUpdateCount } = useQuery({
     ...createCameraFramesQuery(api, camera.id),
     enabled: isForeground,
   });
 
-  if (frames) {
+  if (loop) {
     return (
       <FrameLoop
-        key={dataUpdatedAt}
+        key={loop.loadedAtMs}
         cameraName={camera.name}
-        frames={frames}
+        frames={loop.frames}
         isPlaying={isForeground && !hasFullAlert}
       />
     );
