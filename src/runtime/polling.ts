@@ -8,7 +8,7 @@ import { combineUnsubscribes, type RuntimeContext } from './context';
 const FOREGROUND_INTERVAL_MS = 60 * SECOND_MS;
 const DRIVING_INTERVAL_MS = 180 * SECOND_MS;
 /** The socket delivers each change meanwhile. Travel times must be renewed within 15 min. */
-const PUSHED_BACKGROUND_INTERVAL_MS = 9 * MINUTE_MS;
+const PUSHED_BACKGROUND_INTERVAL_MS = 10 * MINUTE_MS;
 /** Doubles with each successive failure, up to the polling interval. */
 const INITIAL_RETRY_DELAY_MS = 10 * SECOND_MS;
 
