@@ -1,16 +1,7 @@
-import { createEvent, getIsoTime } from '../../dev/testing/factories';
+import { createCheckpoint, createEvent, getIsoTime } from '../../dev/testing/factories';
 import { MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
-import { expect, test as baseTest } from './harness';
-
-const test = baseTest.extend<{ openDisplay: (km: number, speedKmh?: number) => Promise<void> }>({
-  openDisplay: async ({ app, page }, provide) => {
-    await provide(async (km, speedKmh = 84) => {
-      await app.open();
-      await app.drive({ fromKm: km - 0.1, toKm: km, speedKmh });
-      await page.getByRole('button', { name: app.t('map.driving.label') }).click();
-    });
-  },
-});
+import { test } from './drivingHarness';
+import { expect } from './harness';
 
 for (const orientation of ['portrait', 'landscape']) {
   test.describe(orientation, () => {
@@ -49,11 +40,33 @@ test('accident alert', async ({ app, openDisplay }) => {
   await app.capture('driving-accident');
 });
 
+test('outdated event', async ({ app, openDisplay }) => {
+  app.server.data.staleSections = ['events'];
+  await openDisplay(15);
+  await app.capture('driving-outdated-event');
+});
+
+test('location switched off', async ({ app, openDisplay }) => {
+  await openDisplay(40);
+  await app.phone.evaluate(({ fakes }) => fakes.location.setSwitchedOn(false));
+  await app.capture('driving-location-off');
+});
+
 test('start of an average-speed zone, then the running average', async ({ app, openDisplay }) => {
   await openDisplay(28.9);
   await app.capture('driving-average-zone-alert');
   await app.drive({ fromKm: 28.92, toKm: 29.4, speedKmh: 87 });
   await app.capture('driving-average-zone');
+});
+
+test('high average at the end of a zone', async ({ app, openDisplay }) => {
+  app.server.data.checkpoints = [
+    createCheckpoint({ kind: 'average_start', km: 40 }),
+    createCheckpoint({ kind: 'average_end', km: 40.6 }),
+  ];
+  await openDisplay(39.99, 115);
+  await app.drive({ fromKm: 40.02, toKm: 40.2, speedKmh: 115 });
+  await app.capture('driving-average-too-high');
 });
 
 test('last section, with nothing ahead', async ({ app, openDisplay }) => {

@@ -12,7 +12,7 @@ export const EVENT_APPEARANCES: Record<EventKind, EventAppearance> = {
   queue: { icon: 'car-multiple', color: colors.error },
   roadwork: { icon: 'traffic-cone', color: colors.warning },
   closure: { icon: 'minus-circle', color: colors.closed },
-  lane_closure: { icon: 'merge', color: colors.warning },
+  lane_closure: { icon: 'call-merge', color: colors.warning },
   entry_closure: { icon: 'boom-gate', color: colors.closed },
   exit_closure: { icon: 'call-split', color: colors.closed },
   weather: { icon: 'weather-cloudy-alert', color: colors.info },

@@ -94,7 +94,7 @@ describe('below 20 km/h', () => {
     expect(screen.getByText('Keep to the limit')).toBeOnTheScreen();
   });
 
-  it('is a pill with the distance over another screen', async () => {
+  it('is a pill over another screen', async () => {
     const app = await renderApp({ data, route: { name: 'Rescue', params: undefined } });
     await app.drive({ fromKm: 9.56, toKm: 9.6 });
 

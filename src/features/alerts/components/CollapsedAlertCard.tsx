@@ -14,7 +14,7 @@ const TILE_SYMBOL_SIZE_DP = 44;
 const TILE_MIN_HEIGHT_DP = 64;
 
 interface CollapsedAlertCardProps extends AlertCardContent {
-  /** A pill has no title, so that it leaves a screen's header readable. */
+  /** A pill has only the symbol, so that it leaves a screen's header readable. */
   isPill: boolean;
 }
 
@@ -29,22 +29,19 @@ export function CollapsedAlertCard({ isPill, ...content }: CollapsedAlertCardPro
       <View accessible role="img" aria-label={label} style={[styles.row, styles.summary]}>
         {content.renderSymbol(isPill ? PILL_SYMBOL_SIZE_DP : TILE_SYMBOL_SIZE_DP)}
         {!isPill && (
-          <HudText
-            size={hudSizes.body}
-            weight="bold"
-            color={color}
-            numberOfLines={3}
-            style={styles.title}
-          >
-            {title}
-          </HudText>
+          <>
+            <HudText
+              size={hudSizes.subtitle}
+              weight="bold"
+              color={color}
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </HudText>
+            <HudNumber {...figure} size={hudSizes.value} color={color} unitColor={color} />
+          </>
         )}
-        <HudNumber
-          {...figure}
-          size={isPill ? hudSizes.subtitle : hudSizes.value}
-          color={color}
-          unitColor={color}
-        />
       </View>
       <Touchable
         aria-label={t('alerts.dismiss')}

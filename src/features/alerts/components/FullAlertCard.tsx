@@ -19,13 +19,14 @@ const TRACK_HEIGHT_DP = 8;
 const DISMISS_HEIGHT_DP = 52;
 /** Longer texts take a smaller size, so that they fit a small phone without being cut. */
 const MAX_LARGE_TITLE_LENGTH = 17;
-const MAX_LARGE_ADVICE_LENGTH = 18;
+const MAX_LARGE_ADVICE_LINE_LENGTH = 16;
 
 export function FullAlertCard(content: AlertCardContent): ReactElement {
   const { t } = useTranslation();
   const { backgroundColor, color, title, branchLabel, adviceCaption, advice } = content;
   const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
-  const isAdviceLong = advice.length > MAX_LARGE_ADVICE_LENGTH;
+  const adviceLineCount = adviceCaption === undefined ? 2 : 1;
+  const isAdviceLong = advice.length > MAX_LARGE_ADVICE_LINE_LENGTH * adviceLineCount;
 
   return (
     <View style={[styles.card, { backgroundColor }, getGlow(backgroundColor)]}>
@@ -40,12 +41,7 @@ export function FullAlertCard(content: AlertCardContent): ReactElement {
           >
             {title}
           </HudText>
-          <HudNumber
-            {...content.figure}
-            size={isTitleLong ? hudSizes.largeValue : hudSizes.display}
-            color={color}
-            unitColor={color}
-          />
+          <HudNumber {...content.figure} size={hudSizes.display} color={color} unitColor={color} />
         </View>
       </View>
       <View style={styles.row}>
@@ -71,7 +67,7 @@ export function FullAlertCard(content: AlertCardContent): ReactElement {
             </HudText>
           )}
           <HudText
-            size={isAdviceLong ? hudSizes.body : hudSizes.title}
+            size={isAdviceLong ? hudSizes.subtitle : hudSizes.title}
             weight="bold"
             color={color}
             numberOfLines={3}

@@ -30,7 +30,7 @@ function useHeadline(alert: HazardAlert): Headline {
   if (!subject || delayMinutes !== null) {
     return {
       title: subject ? describeEventAhead(subject, t, formatDistance) : t('alerts.slowTraffic'),
-      figure: { value: t('common.delay', { minutes: Math.round(delayMinutes ?? 0) }) },
+      figure: { value: `+${Math.round(delayMinutes ?? 0)}`, unit: t('common.minutesUnit') },
     };
   }
   const name = getHazardName(subject, t);

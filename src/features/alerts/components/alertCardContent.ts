@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Quantity } from '../../../shared/utils/formatter';
-
 /** `full` is the card. At low speed it is a `tile` on the driving display, and a `pill` elsewhere. */
 export type AlertCardLayout = 'full' | 'tile' | 'pill';
 
@@ -11,7 +9,7 @@ export interface AlertCardContent {
   renderSymbol: (sizeDp: number) => ReactNode;
   title: string;
   /** The large figure: a distance or a delay. */
-  figure: Partial<Quantity> & { value: string };
+  figure: { value: string; unit?: string };
   branchLabel: string | null;
   /** A smaller line above `advice`. */
   adviceCaption?: string;

@@ -13,7 +13,8 @@ const SIGN_SIZE_DP = 46;
 export function AverageSpeed({ zone }: { zone: AverageSpeedZone }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useDistanceAhead();
-  const distance = formatDistance(zone.remainingM);
+  // A no-break space keeps the unit with its number when the caption wraps.
+  const distance = formatDistance(zone.remainingM).replace(' ', '\u00a0');
   const averageKmh = zone.averageKmh === null ? null : Math.round(zone.averageKmh);
   const isOverLimit = averageKmh !== null && averageKmh > zone.limitKmh;
 

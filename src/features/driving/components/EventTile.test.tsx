@@ -46,3 +46,11 @@ it('names the clear route when the other one has an event', async () => {
 
   expect(screen.getByText('No events towards Westport')).toBeOnTheScreen();
 });
+
+it('does not say that there are no events while the position is unknown', async () => {
+  const app = await openDrivingDisplay(6);
+
+  await app.runAction(() => app.fakes.location.setSwitchedOn(false));
+
+  expect(screen.getByText('Position unknown')).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { useFreshness } from '../../../hooks/useFreshness';
 import { useActiveEvents } from '../../../hooks/useRoadData';
 import type { Road, TrafficEvent } from '../../../shared/api/types';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
-import { Icon } from '../../../shared/components/Icon';
+import { Icon, type IconName } from '../../../shared/components/Icon';
 import { getEventAppearance } from '../../../shared/constants/eventAppearance';
 import { colors, getTint, hudSizes, radii, spacing } from '../../../shared/constants/theme';
 import { getEventName } from '../../../shared/utils/eventTexts';
@@ -21,14 +21,16 @@ const MIN_HEIGHT_DP = 64;
 /** A longer name takes two lines of a smaller size. */
 const MAX_LARGE_NAME_LENGTH = 9;
 
-function NoEventTile({ isClear, text }: { isClear: boolean; text: string }): ReactElement {
+interface NoEventTileProps {
+  icon: IconName;
+  color?: string;
+  text: string;
+}
+
+function NoEventTile({ icon, color = colors.textMuted, text }: NoEventTileProps): ReactElement {
   return (
     <View accessible style={styles.tile}>
-      <Icon
-        name={isClear ? 'check-circle-outline' : 'cloud-off-outline'}
-        size={ICON_SIZE_DP}
-        color={isClear ? colors.success : colors.textMuted}
-      />
+      <Icon name={icon} size={ICON_SIZE_DP} color={color} />
       <HudText
         size={hudSizes.title}
         color={colors.textSecondary}
@@ -49,7 +51,6 @@ interface NearestEventTileProps {
 function NearestEventTile({ nearest, isOutdated }: NearestEventTileProps): ReactElement {
   const { t } = useTranslation();
   const { getDistanceQuantity } = useDistanceAhead();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
   const { icon, color } = getEventAppearance(nearest.item, isOutdated);
   const textColor = isOutdated ? colors.textSecondary : colors.text;
   const name = getEventName(nearest.item, t);
@@ -75,7 +76,7 @@ function NearestEventTile({ nearest, isOutdated }: NearestEventTileProps): React
           </HudText>
         )}
       </View>
-      {!isSignalLost && <HudNumber {...distance} size={hudSizes.largeValue} color={textColor} />}
+      <HudNumber {...distance} size={hudSizes.largeValue} color={textColor} />
     </View>
   );
 }
@@ -90,15 +91,19 @@ export function EventTile({
   const { t } = useTranslation();
   const events = useActiveEvents();
   const { events: state, isEventOutdated } = useFreshness();
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
   // An outdated event must not hide a current one behind it.
   const currentEvents = events.filter(event => !isEventOutdated(event));
   const nearest = findDrivingEvent(currentEvents, position) ?? findDrivingEvent(events, position);
 
+  if (isSignalLost) {
+    return <NoEventTile icon="crosshairs-question" text={t('driving.positionUnknown')} />;
+  }
   if (nearest) {
     return <NearestEventTile nearest={nearest} isOutdated={isEventOutdated(nearest.item)} />;
   }
   if (state !== 'live') {
-    return <NoEventTile isClear={false} text={t('common.eventsUnknown')} />;
+    return <NoEventTile icon="cloud-off-outline" text={t('common.eventsUnknown')} />;
   }
   const hasEventOnOtherRoute = position.possibleRoutes.some(
     route => getEventsAhead(events, { ...position, route }).length > 0,
@@ -106,7 +111,7 @@ export function EventTile({
   const text = hasEventOnOtherRoute
     ? t('driving.noEventTowards', { destination: getDestination(road, position.route) })
     : t('driving.noEvent');
-  return <NoEventTile isClear text={text} />;
+  return <NoEventTile icon="check-circle-outline" color={colors.success} text={text} />;
 }
 
 const styles = StyleSheet.create({
