@@ -12,7 +12,7 @@ import type { FakeForegroundService } from './foregroundService';
 const MAX_GEOFENCE_COUNT = 20;
 const FALLBACK_NOTIFICATION_ID = 'geofence-fallback';
 
-export interface FakeGeofences extends GeofenceService, Failable {
+interface FakeGeofences extends GeofenceService, Failable {
   getRegistered: () => Geofence[];
   /** The time from a boundary crossing to its event. */
   eventDelayMs: number;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PowerRestrictions, PowerService } from '../../src/shared/services';
 
-export interface FakePower extends PowerService {
+interface FakePower extends PowerService {
   /** Like the phone's settings: the app sees a change at its next check. */
   state: StoreApi<PowerRestrictions>;
 }

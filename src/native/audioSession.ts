@@ -3,7 +3,7 @@ import Sound from 'react-native-sound';
 import NativeAudioAndroid from './specs/NativeAudioAndroid';
 
 /** Deactivating the iOS session is asynchronous, and would stop a phrase that follows its tone. */
-export const IOS_DEACTIVATION_DELAY_MS = 300;
+const IOS_DEACTIVATION_DELAY_MS = 300;
 
 /** The only owner of Android's audio focus and the iOS audio session. Both lower other audio. */
 export interface AudioSession {

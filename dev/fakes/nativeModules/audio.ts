@@ -3,7 +3,7 @@ import { createModuleEvent, EVENT_EMITTER_METHODS, type Host } from './system';
 const TONE_DURATION_MS = 2_000;
 const PHRASE_DURATION_MS = 3_000;
 
-export interface Playback {
+interface Playback {
   /** A tone's file, or a phrase. */
   name: string;
   hasLoweredMusic: boolean;

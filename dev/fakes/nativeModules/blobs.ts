@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export interface BlobData {
+interface BlobData {
   blobId: string;
   offset: number;
   size: number;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { PreviewPhone } from '../main';
+import { showAutomaticStart } from './backgroundScenarios';
 import { PanelButton, PanelSection } from './controls';
 import { HazardControls } from './HazardControls';
 import {
@@ -31,6 +32,12 @@ function ScenarioButtons({ simulation }: { simulation: Simulation }): ReactEleme
         label="Average-speed zone"
         isDisabled={zoneStarts.length === 0}
         onClick={() => driveToCheckpoint(simulation, zoneStarts)}
+      />
+      <PanelButton
+        icon="map-marker-radius"
+        label="Automatic start"
+        isDisabled={checkpoints.length === 0}
+        onClick={() => showAutomaticStart(simulation, checkpoints)}
       />
       {findForkRoutes(simulation).map(route => (
         <PanelButton

@@ -109,6 +109,7 @@ main {
 
 .notification button {
   margin-left: auto;
+  background: none;
   color: var(--accent);
 }
 

@@ -15,7 +15,7 @@ import { attemptCall, createTaskQueue } from '../driving/serviceCalls';
 import { getLocationConditions } from './locationConditions';
 import { getNoticeChannel } from './statusNotices';
 
-export interface GeofenceSync {
+interface GeofenceSync {
   /** Whether the settings and the permissions ask for automatic start. */
   isEnabled: () => boolean;
   /** Whether a geofence will start alerts again after a pause. */

@@ -14,7 +14,7 @@ const STOP_DURATION_MS = HOUR_MS;
 /** iOS runs a woken app for 30 s in any case. A later fix proves that it keeps running. */
 const WAKE_UP_CONFIRMATION_MS = 40 * SECOND_MS;
 
-export interface PauseControl {
+interface PauseControl {
   isPaused: () => boolean;
   pauseAlerts: () => void;
   /** Pauses at the driver's request. During a trip, the next geofences do not undo it. */
@@ -33,10 +33,10 @@ export function createPauseControl(
   const { services, store } = context;
   const geofenceSync = startGeofenceSync(context);
   const idleTimer = createIdleTimer(context, {
- isIdle,
- isAutomaticStartActive: geofenceSync.isAutomaticStartActive,
- onTimeout: pauseWithNotice,
-});
+    isIdle,
+    isAutomaticStartActive: geofenceSync.isAutomaticStartActive,
+    onTimeout: pauseWithNotice,
+  });
   // The system also launches the process for other reasons, such as a dismissed notification.
   let isPaused = !isForeground() && !services.appState.wasOpenedByUser();
   let isDrivingNearRoad = false;
