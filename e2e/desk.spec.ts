@@ -1,4 +1,4 @@
-import { findRow, recordTones, REPORTS_PATH, signIn } from './support/desk';
+import { findRescueRow, findRow, recordTones, REPORTS_PATH, signIn } from './support/desk';
 import { sendReport, sendRescue } from './support/driver';
 import { expect, pressButton, test } from './support/fixtures';
 
@@ -8,7 +8,7 @@ test('a rescue request shows without a reload, until it is acknowledged', async 
   const { number } = await sendRescue(desk.request);
 
   await expect(alarm).toBeVisible();
-  await pressButton(findRow(desk, number), 'Acknowledge');
+  await pressButton(findRescueRow(desk, number), 'Acknowledge');
   await expect(alarm).toBeHidden();
 });
 
@@ -57,7 +57,7 @@ test('clicks that meet a lost server leave the alarm on screen', async ({ desk }
   await desk.context().setOffline(true);
 
   await desk.getByRole('link', { name: 'Events', exact: true }).click();
-  await pressButton(findRow(desk, number), 'Acknowledge');
+  await pressButton(findRescueRow(desk, number), 'Acknowledge');
 
   await expect(desk.getByText('The server did not answer.')).toBeVisible();
   await expect(desk.getByText('1 new rescue request')).toBeVisible();
@@ -79,7 +79,7 @@ test("the open page's buttons work after signing in again", async ({ desk, stack
   await desk.getByRole('link', { name: 'Sign in again' }).click();
   await signIn(await signInTab, stack.server);
 
-  await pressButton(findRow(desk, number), 'Acknowledge');
+  await pressButton(findRescueRow(desk, number), 'Acknowledge');
 
-  await expect(findRow(desk, number)).toContainText('Acknowledged');
+  await expect(findRescueRow(desk, number)).toContainText('Acknowledged');
 });

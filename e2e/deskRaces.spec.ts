@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { findRow, RESCUES_PATH } from './support/desk';
-import { sendRescue } from './support/driver';
+import { findRescueRow, findRow, RESCUES_PATH } from './support/desk';
+import { sendReport, sendRescue } from './support/driver';
 import { expect, pressButton, test } from './support/fixtures';
 
 const EVENTS_PATH = '/desk/traffic/trafficevent/';
@@ -25,15 +25,15 @@ test('the row under the pointer stays while a colleague works', async ({ desk, s
   const first = await sendRescue(desk.request);
   const second = await sendRescue(desk.request);
   await Promise.all([desk.goto(RESCUES_PATH), secondDesk.goto(RESCUES_PATH)]);
-  const button = findRow(desk, second.number).getByRole('button', { name: 'Dispatch' });
+  const button = findRescueRow(desk, second.number).getByRole('button', { name: 'Dispatch' });
   await button.hover();
   const originalBox = await button.boundingBox();
 
-  await pressButton(findRow(secondDesk, first.number), 'Dispatch');
+  await pressButton(findRescueRow(secondDesk, first.number), 'Dispatch');
   const third = await sendRescue(desk.request, { kind: 'medical' });
 
-  await expect(findRow(desk, first.number)).toContainText('Dispatched');
-  await expect(findRow(desk, third.number)).toBeVisible();
+  await expect(findRescueRow(desk, first.number)).toContainText('Dispatched');
+  await expect(findRescueRow(desk, third.number)).toBeVisible();
   expect(await button.boundingBox()).toEqual(originalBox);
 });
 
@@ -41,24 +41,35 @@ test('a row that leaves the list keeps its space under the pointer', async ({ de
   const first = await sendRescue(desk.request, { kind: 'other' });
   const second = await sendRescue(desk.request, { kind: 'other' });
   await desk.goto(`${RESCUES_PATH}?kind__exact=other`);
-  const row = findRow(desk, second.number);
+  const row = findRescueRow(desk, second.number);
   await row.hover();
   const originalBox = await row.boundingBox();
 
   await first.correct({ kind: 'accident' });
 
-  await expect(desk.locator('.is-departed')).toHaveCount(1);
+  await expect(desk.locator('.is-removed')).toHaveCount(1);
   expect(await row.boundingBox()).toEqual(originalBox);
+});
+
+test('a new request appears without moving the report under the pointer', async ({ desk }) => {
+  const reportRow = findRow(desk, await sendReport(desk.request)).filter({ hasText: 'Debris' });
+  await reportRow.hover();
+  const originalBox = await reportRow.boundingBox();
+
+  const { number } = await sendRescue(desk.request);
+
+  await expect(findRescueRow(desk, number)).toBeAttached();
+  expect(await reportRow.boundingBox()).toEqual(originalBox);
 });
 
 test("a click after a colleague's changes nothing, and says so", async ({ desk, secondDesk }) => {
   const { number } = await sendRescue(desk.request);
   await freezeList(desk);
   await secondDesk.goto(RESCUES_PATH);
-  await pressButton(findRow(secondDesk, number), 'Dispatch');
-  await expect(findRow(secondDesk, number)).toContainText('Dispatched');
+  await pressButton(findRescueRow(secondDesk, number), 'Dispatch');
+  await expect(findRescueRow(secondDesk, number)).toContainText('Dispatched');
 
-  await pressButton(findRow(desk, number), 'Acknowledge');
+  await pressButton(findRescueRow(desk, number), 'Acknowledge');
 
   await expect(desk.getByText(`Rescue request #${number} is now: dispatched.`)).toBeVisible();
 });
@@ -66,7 +77,7 @@ test("a click after a colleague's changes nothing, and says so", async ({ desk, 
 test('a double click on Acknowledge does not dispatch', async ({ desk }) => {
   const { number } = await sendRescue(desk.request);
   await desk.reload();
-  const row = findRow(desk, number);
+  const row = findRescueRow(desk, number);
 
   await row.getByRole('button', { name: 'Acknowledge' }).dblclick({ delay: 150 });
 
@@ -77,7 +88,7 @@ test('a double click on Acknowledge does not dispatch', async ({ desk }) => {
 test('a correction during the Close dialog keeps the request open', async ({ desk }) => {
   const { number, correct } = await sendRescue(desk.request);
   await desk.goto(RESCUES_PATH);
-  await pressButton(findRow(desk, number), 'Close…');
+  await pressButton(findRescueRow(desk, number), 'Close…');
   await correct({ direction: 'E', km: 30 });
 
   await pressButton(

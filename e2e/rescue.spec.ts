@@ -22,7 +22,7 @@ async function requestRescue(app: FrameLocator, phone: string): Promise<void> {
   await expect(app.getByText('Request sent', { exact: true })).toBeVisible();
 }
 
-async function findRescueRow(desk: Page, phone: string): Promise<Locator> {
+async function findRowByPhone(desk: Page, phone: string): Promise<Locator> {
   await desk.goto(RESCUES_PATH);
   return desk.getByRole('row').filter({ hasText: phone });
 }
@@ -45,7 +45,7 @@ test("the desk's change of a rescue's status reaches the app over the socket", a
   await socketConnection;
   await blockPolling(page, '/status');
 
-  await pressButton(await findRescueRow(desk, phone), 'Dispatch');
+  await pressButton(await findRowByPhone(desk, phone), 'Dispatch');
 
   await expect(app.getByRole('heading', { name: 'Help is on the way' })).toBeVisible();
 });
@@ -71,7 +71,7 @@ test('Warn drivers turns one phone’s rescue request into a tone on the phone b
   await socketConnection;
   await blockPolling(pageBehind, '/events');
 
-  await pressButton(await findRescueRow(desk, phone), 'Warn drivers');
+  await pressButton(await findRowByPhone(desk, phone), 'Warn drivers');
 
   await expect(
     getApp(pageBehind)

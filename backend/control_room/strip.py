@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 from django.utils.translation import pgettext_lazy
 
 from control_room.strip_layout import WIDTH, StripLayout
-from control_room.strip_markers import Marker, place_markers
+from control_room.strip_markers import Marker, lay_out_markers
 from core.formatting import format_km
 from reports.models import Report
 from rescue.models import Rescue
@@ -78,7 +78,7 @@ def build_strip(rescues: list[Rescue], reports: list[Report]) -> Strip | None:
         stretches=list_stretches(layout),
         junction_labels=list_junction_labels(layout),
         branch_labels=list_branch_labels(layout),
-        markers=place_markers(layout, rescues, reports),
+        markers=lay_out_markers(layout, rescues, reports),
     )
 
 

@@ -42,12 +42,12 @@ class Marker:
     descriptions: list[str] = field(default_factory=list)
 
 
-def place_markers(
+def lay_out_markers(
     layout: StripLayout, rescues: list[Rescue], reports: list[Report]
 ) -> list[Marker]:
     """Markers that would overlap share the most urgent one, which counts and names them."""
     formatter = LocationFormatter()
-    placed_markers: list[Marker] = []
+    visible_markers: list[Marker] = []
     for marker in list_markers(rescues, reports):
         branch, direction, km = (
             marker.location.branch,
@@ -59,11 +59,11 @@ def place_markers(
         point = layout.get_point(branch, direction, km)
         marker.x = round(point.x)
         marker.y = round(point.y + layout.get_side(direction) * MARKER_OFFSET_Y)
-        cover = next((other for other in placed_markers if is_overlap(marker, other)), marker)
+        cover = next((other for other in visible_markers if is_overlap(marker, other)), marker)
         cover.descriptions.append(f"{marker.name} · {formatter.format_location(marker.location)}")
         if cover is marker:
-            placed_markers.append(marker)
-    return placed_markers
+            visible_markers.append(marker)
+    return visible_markers
 
 
 def is_overlap(marker: Marker, other: Marker) -> bool:

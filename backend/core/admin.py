@@ -51,11 +51,14 @@ class DeskAdmin(admin.ModelAdmin):
         return self._add_merging(super().get_form(*args, **kwargs))
 
     def get_changelist_form(self, *args: Any, **kwargs: Any) -> type[forms.ModelForm]:
-        form_class = self._add_merging(super().get_changelist_form(*args, **kwargs))
+        return self._add_merging(super().get_changelist_form(*args, **kwargs))
+
+    def get_changelist_formset(self, *args: Any, **kwargs: Any) -> Any:
+        formset_class = super().get_changelist_formset(*args, **kwargs)
         # A list renders its inputs without labels.
-        for field in form_class.base_fields.values():
+        for field in formset_class.form.base_fields.values():
             field.widget.attrs["aria-label"] = field.label
-        return form_class
+        return formset_class
 
     def _add_merging(self, form_class: type[forms.ModelForm]) -> type[forms.ModelForm]:
         attributes = {"get_warnings": self.get_warnings}

@@ -3,6 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
+from celery.exceptions import SoftTimeLimitExceeded
 from django.conf import settings
 from django.core.mail import get_connection, send_mail
 from django.db import transaction
@@ -41,6 +42,8 @@ def send_next_mail(rejected_submission_ids: set[UUID]) -> bool:
     with get_connection() as connection:
         try:
             send_mail(mail.subject, mail.body, None, settings.DESK_EMAILS, connection=connection)
+        except SoftTimeLimitExceeded:
+            raise
         except Exception:
             # Each mail backend has its own exception types.
             mail.failure_count += 1

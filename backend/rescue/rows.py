@@ -69,7 +69,7 @@ class RescueRowBuilder(RowBuilder[Rescue]):
 
     def list_buttons(self, rescue: Rescue) -> list[Button | None]:
         warning = self.build_warning_button(rescue)
-        attention = build_attention_button(rescue)
+        acknowledgement = build_acknowledgement_button(rescue)
         dispatch = build_status_button(
             rescue, RescueStatus.DISPATCHED, _("Dispatch"), is_primary=not rescue.is_alarming
         )
@@ -81,8 +81,8 @@ class RescueRowBuilder(RowBuilder[Rescue]):
             offers_clearing=bool(rescue.active_warnings),
         )
         if self.is_compact:
-            return [warning, attention or dispatch or close]
-        return [warning, attention, dispatch, close]
+            return [warning, acknowledgement or dispatch or close]
+        return [warning, acknowledgement, dispatch, close]
 
     def build_warning_button(self, rescue: Rescue) -> Button | None:
         if not self.can_publish:
@@ -96,7 +96,7 @@ class RescueRowBuilder(RowBuilder[Rescue]):
         return Button(_("Warn drivers"), build_action_url(rescue, "warn"))
 
 
-def build_attention_button(rescue: Rescue) -> Button | None:
+def build_acknowledgement_button(rescue: Rescue) -> Button | None:
     """Return the button that stops the alarm, or that reopens a closed request."""
     if rescue.status == RescueStatus.SENT:
         return build_status_button(

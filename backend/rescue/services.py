@@ -15,7 +15,7 @@ from desk.services import get_or_create_submission, lock_submission, save_status
 from rescue.corrections import apply_correction, is_real_change
 from rescue.mail import queue_cancellation_mail, queue_request_mail
 from rescue.models import Rescue, RescueStatus
-from rescue.placement import place_on_road
+from rescue.road_matching import match_to_road
 from road.models import MAIN_LINE
 
 # A repeat replaces the whole request: an old km must not stay beside new coordinates.
@@ -30,7 +30,7 @@ def submit_rescue(
     *, client_id: UUID, device_id: UUID, fields: Mapping[str, Any]
 ) -> tuple[Rescue, bool]:
     """Return the request and whether it is new. A repeat corrects a request that is open."""
-    fields = place_on_road({**OPTIONAL_FIELD_DEFAULTS, **fields})
+    fields = match_to_road({**OPTIONAL_FIELD_DEFAULTS, **fields})
     acquire_lock(f"rescue-device-{device_id}")
     device_rescues = Rescue.objects.select_for_update().filter(device_id=device_id)
 

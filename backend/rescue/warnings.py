@@ -23,13 +23,17 @@ def publish_warning(rescue: Rescue, *, user: User) -> None:
 
 
 def move_warning(rescue: Rescue, *, user: User) -> None:
-    """Bring an active warning to the request's position, or clear it if that is off the road."""
+    """Bring an active warning to the request's position, if it has one on the road.
+
+    Without one, the warning stays where it is, unless the vehicle is known to be far from the road.
+    """
     if not rescue.get_active_warnings():
         return
     try:
         write_events(rescue, user=user)
     except ValidationError:
-        clear_warning(rescue, user=user)
+        if rescue.is_far_from_road:
+            clear_warning(rescue, user=user)
 
 
 def clear_warning(rescue: Rescue, *, user: User) -> None:

@@ -29,7 +29,7 @@ const test = baseTest.extend<{ desk: Page }, { server: IsolatedServer }>({
 
 async function capture(desk: Page, name: string): Promise<void> {
   await desk.waitForLoadState('networkidle');
-  await expect(desk.locator('.is-settling')).toHaveCount(0);
+  await expect(desk.locator('.is-click-blocked')).toHaveCount(0);
   const file = path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`);
   await desk.screenshot({ path: file });
 

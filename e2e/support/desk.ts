@@ -51,6 +51,11 @@ export function findRow(desk: Page, number: number): Locator {
   return desk.getByRole('row').filter({ has: numberLink });
 }
 
+/** On the overview, a report can have the same number as a rescue request. */
+export function findRescueRow(desk: Page, number: number): Locator {
+  return findRow(desk, number).filter({ has: desk.locator(`a[href^="${RESCUES_PATH}"]`) });
+}
+
 /** The waveform of each tone from now on: square (alarm), sawtooth (failure) or sine (report). */
 export async function recordTones(desk: Page): Promise<() => Promise<OscillatorType[]>> {
   const tones: JSHandle<OscillatorType[]> = await desk.evaluateHandle(() => {

@@ -2,7 +2,9 @@ import pytest
 from pytest_django.asserts import assertContains, assertNotContains
 
 from cameras.tests.factories import CameraFactory
+from control_room.sources import SECTION_LABELS
 from core.tests.helpers import count_get_queries, get_time
+from feed.section_types import SECTION_TYPES
 from feed.services import apply_feed
 from reports.tests.factories import ReportFactory
 from rescue.tests.factories import RescueFactory
@@ -98,6 +100,10 @@ def test_stopped_source_is_shown(desk_client):
     apply_feed({"generatedAt": get_time(hours=-2).isoformat(), "events": []}, source_name="feed")
 
     assertContains(desk_client.get(OVERVIEW_PATH), "Stale: 2 h 0 min ago")
+
+
+def test_every_feed_section_has_a_label():
+    assert set(SECTION_LABELS) == set(SECTION_TYPES)
 
 
 def test_failed_health_check_is_shown(desk_client, settings):

@@ -94,6 +94,14 @@ def test_correction_off_the_road_clears_the_warning(desk_client, device_client, 
     assert list_event_points() == []
 
 
+def test_correction_without_a_km_leaves_the_warning(desk_client, device_client, warned_rescue):
+    post_correction(device_client, warned_rescue, accuracyM=3000, km=None)
+
+    press_button(desk_client, warned_rescue, "Confirm change")
+
+    assert list_event_points() == [("W", 3)]
+
+
 def test_correction_does_not_revive_a_cleared_warning(desk_client, device_client, warned_rescue):
     TrafficEvent.objects.update(status="cleared")
     move_rescue(device_client, warned_rescue, km=12)

@@ -8,7 +8,8 @@ const failureText = document.getElementById('monitor').dataset.actionFailureText
 const dialog = document.getElementById('confirmation');
 const toasts = document.getElementById('toasts');
 
-let isSending = false;
+// The rows and forms with an action in progress, which ignore a second click.
+const busyElements = new Set();
 
 export function connectActions({ onSent }) {
   document.addEventListener('submit', async event => {
@@ -17,13 +18,14 @@ export function connectActions({ onSent }) {
       return;
     }
     event.preventDefault();
-    if (isSending) {
+    const element = button.closest('tr, form');
+    if (busyElements.has(element)) {
       return;
     }
-    isSending = true;
+    busyElements.add(element);
     await runAction(event.target, button);
     await onSent();
-    isSending = false;
+    busyElements.delete(element);
   });
 
   document.getElementById('select-all')?.addEventListener('change', event => {

@@ -1,7 +1,7 @@
 // Brings the page up to date without moving a button under the pointer.
 
 // Longer than a double click, and than the time from deciding on a click to making it.
-const SETTLE_TIME_MS = 1000;
+const CLICK_BLOCK_DURATION_MS = 1000;
 
 const regions = [...document.querySelectorAll('[data-live-region]')];
 const lists = [...document.querySelectorAll('[data-live-list]')];
@@ -14,9 +14,11 @@ export function updateLiveContent(page) {
   const hoveredIndex = lists.findIndex(list => list.matches(':hover'));
 
   lists.forEach((list, index) => {
-    // A list that grew would push down the one under the pointer, so it scrolls instead.
-    list.style.height = index < hoveredIndex ? `${list.offsetHeight}px` : '';
+    const panel = list.closest('.panel');
+    // A panel that grew would push down the one under the pointer, so it scrolls instead.
+    panel.style.height = index < hoveredIndex ? `${panel.offsetHeight}px` : '';
     mergeRows(list, page.getElementById(list.id), { keepsOrder: index === hoveredIndex });
+    panel.scrollTop = panel.scrollHeight;
   });
   for (const region of regions) {
     updateContent(region, page.getElementById(region.id));
@@ -42,10 +44,10 @@ function mergeRows(list, newList, { keepsOrder }) {
   const newRows = [...newList.rows];
   const newIds = new Set(newRows.map(row => row.id));
   for (const row of [...list.rows]) {
-    const isDeparted = !newIds.has(row.id);
-    row.classList.toggle('is-departed', isDeparted);
-    row.inert = isDeparted;
-    if (isDeparted && !keepsOrder) {
+    const isRemoved = !newIds.has(row.id);
+    row.classList.toggle('is-removed', isRemoved);
+    row.inert = isRemoved;
+    if (isRemoved && !keepsOrder) {
       row.remove();
     }
   }
@@ -80,6 +82,6 @@ function updateContent(element, newElement) {
 }
 
 function ignoreClicksBriefly(element) {
-  element.classList.add('is-settling');
-  setTimeout(() => element.classList.remove('is-settling'), SETTLE_TIME_MS);
+  element.classList.add('is-click-blocked');
+  setTimeout(() => element.classList.remove('is-click-blocked'), CLICK_BLOCK_DURATION_MS);
 }

@@ -10,6 +10,7 @@
   align-items: center;
   gap: 24px;
   min-height: 52px;
+  line-height: 24px;
   padding: 0 24px;
   border-block: 1px solid var(--border);
   background: var(--surface);
@@ -42,6 +43,10 @@
   flex-wrap: wrap;
   align-items: baseline;
   column-gap: 24px;
+}
+
+#monitor #monitor-alarm:not(:has(a)) {
+  margin-right: -24px;
 }
 
 #monitor-alarm a {

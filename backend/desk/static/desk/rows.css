@@ -8,7 +8,6 @@
 
 .rows tbody {
   display: block;
-  overflow-y: auto;
 }
 
 .rows tbody tr,
@@ -128,12 +127,12 @@
 }
 
 /* Its buttons have just moved or changed, so a click was aimed at something else. */
-.is-settling :is(button, input) {
+.is-click-blocked :is(button, input) {
   opacity: 0.6;
   pointer-events: none;
 }
 
-.is-departed {
+.is-removed {
   opacity: 0.4;
   pointer-events: none;
 }

@@ -17,7 +17,7 @@ LINE_TOLERANCE_M = 100
 MAX_ACCURACY_M = 500
 
 
-def place_on_road(fields: Mapping[str, Any]) -> dict[str, Any]:
+def match_to_road(fields: Mapping[str, Any]) -> dict[str, Any]:
     """Return `fields` with `road_distance_m`, and with a branch and km that fit the coordinates."""
     carriageways = load_carriageways()
     if not any(carriageways):
@@ -25,14 +25,14 @@ def place_on_road(fields: Mapping[str, Any]) -> dict[str, Any]:
 
     position = Position(fields["lat"], fields["lng"])
     nearest = carriageways.find_nearest(position, direction=fields["direction"])
-    placed_fields = {**fields, "road_distance_m": nearest.distance_m}
+    matched_fields = {**fields, "road_distance_m": nearest.distance_m}
     if is_stated_point_plausible(fields, nearest, carriageways):
-        return placed_fields
+        return matched_fields
     if nearest.distance_m > FAR_FROM_ROAD_M:
-        return {**placed_fields, "branch": MAIN_LINE, "km": None}
+        return {**matched_fields, "branch": MAIN_LINE, "km": None}
     is_accurate = fields["km"] is not None or (fields["accuracy_m"] or 0) <= MAX_ACCURACY_M
     km = nearest.km if is_accurate else None
-    return {**placed_fields, "branch": nearest.carriageway.branch, "km": km}
+    return {**matched_fields, "branch": nearest.carriageway.branch, "km": km}
 
 
 def is_stated_point_plausible(
