@@ -53,6 +53,10 @@
   grid-template-columns: repeat(3, auto);
 }
 
+.button-row + .button-grid {
+  margin-top: 6px;
+}
+
 .panel-button,
 .panel select {
   display: flex;
