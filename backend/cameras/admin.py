@@ -43,9 +43,9 @@ class CameraAdmin(ReadOnlyAdmin, DirectionAdmin):
         "show_button",
         "show_direction",
         "km",
-        "id",
     ]
     list_filter = [DirectionFilter]
+    sortable_by = []
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Camera]:
         cameras = super().get_queryset(request).select_related("status")
@@ -119,4 +119,4 @@ class CameraAdmin(ReadOnlyAdmin, DirectionAdmin):
         else:
             url_name, label = "admin:camera_hide", _("Hide")
         url = reverse(url_name, args=[camera.pk])
-        return format_html('<button class="button" formaction="{}">{}</button>', url, label)
+        return format_html('<button class="action" formaction="{}">{}</button>', url, label)
