@@ -22,6 +22,12 @@ test('weather below zero', async ({ app }) => {
   await app.capture('weather-below-zero');
 });
 
+test('weather with a failing server', async ({ app }) => {
+  app.server.setFault({ type: 'refuse', status: 503 }, '/forecasts');
+  await app.open({ route: 'Weather' });
+  await app.capture('weather-server-failure');
+});
+
 test('weather empty', async ({ app }) => {
   app.server.data.forecasts = [];
   await app.open({ route: 'Weather' });

@@ -8,7 +8,7 @@ export interface Junction extends RoadPoint {
 }
 
 /** The main line or a branch. */
-export interface JunctionLine {
+interface JunctionLine {
   carriageway: Carriageway;
   /** In the driving order of `carriageway`. */
   junctions: Junction[];

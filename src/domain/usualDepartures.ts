@@ -15,7 +15,7 @@ export interface Departure {
   minutes: number | null;
 }
 
-export interface BetterDeparture {
+interface BetterDeparture {
   timeMs: number;
   savedMinutes: number;
 }

@@ -6,7 +6,7 @@ import { formatDirection } from '../domain/roadLabels';
 import { useFormatter } from '../shared/hooks/useFormatter';
 import { useStaticDataQuery } from './useRoadData';
 
-export interface RoadLabels {
+interface RoadLabels {
   /** "Towards Pisa" or "From Pisa". Empty until the road has loaded. */
   formatDirection: (key: CarriagewayKey) => string;
   /** "Towards Pisa · km 66.2" */

@@ -3,7 +3,7 @@ const MINUTES_PER_HOUR = 60;
 const DAYS_PER_WEEK = 7;
 
 /** What the calendar and the clock show in some time zone. */
-export interface ZonedTime {
+interface ZonedTime {
   /** "2026-05-12" */
   date: string;
   /** 1 for Monday to 7 for Sunday. */

@@ -14,7 +14,7 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import type { CameraFeed } from '../hooks/useCameraFeed';
-import { type CameraRow, type CameraSection, getCameraSections } from '../utils/cameraOrder';
+import { type CameraRow, type CameraGroup, getCameraGroups } from '../utils/cameraOrder';
 import { CameraTileRow } from './CameraTileRow';
 
 // Every mounted row downloads its thumbnails, so the list mounts little beyond the viewport.
@@ -33,11 +33,11 @@ export function CameraList({ feed, status }: CameraListProps): ReactElement {
   const { cameras, refreshedAtMs } = feed;
   const { formatDirection } = useRoadLabels();
   const network = getRoadNetwork(feed.staticData.segments);
-  const sections = useMemo(() => getCameraSections(cameras, network), [cameras, network]);
+  const groups = useMemo(() => getCameraGroups(cameras, network), [cameras, network]);
 
   return (
-    <SectionList<CameraRow, CameraSection>
-      sections={sections}
+    <SectionList<CameraRow, CameraGroup>
+      sections={groups}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE_VIEWPORTS}
       stickySectionHeadersEnabled

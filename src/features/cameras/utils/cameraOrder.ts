@@ -9,7 +9,7 @@ export interface CameraRow {
   second: Camera | undefined;
 }
 
-export interface CameraSection extends CarriagewayKey {
+export interface CameraGroup extends CarriagewayKey {
   key: string;
   data: CameraRow[];
 }
@@ -30,8 +30,8 @@ function getCamerasOnRoute(cameras: Camera[], network: RoadNetwork, key: Carriag
   return route ? getPointsOnRoute(cameras, route).map(({ item }) => item) : [];
 }
 
-/** One section for each carriageway that has cameras, in driving order, two cameras a row. */
-export function getCameraSections(cameras: Camera[], network: RoadNetwork): CameraSection[] {
+/** One group for each carriageway that has cameras, in driving order, two cameras a row. */
+export function getCameraGroups(cameras: Camera[], network: RoadNetwork): CameraGroup[] {
   return network.directions
     .flatMap(direction => [null, ...network.branches].map(branch => ({ branch, direction })))
     .map(key => {
@@ -39,7 +39,7 @@ export function getCameraSections(cameras: Camera[], network: RoadNetwork): Came
       const data = groupIntoRows(getCamerasOnRoute(ownCameras, network, key));
       return { ...key, key: `${key.direction}:${key.branch}`, data };
     })
-    .filter(section => section.data.length > 0);
+    .filter(group => group.data.length > 0);
 }
 
 /** The cameras that a driver passes just before and just after `camera`. */

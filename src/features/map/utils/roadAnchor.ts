@@ -32,7 +32,7 @@ export function getOffsetPoint({ point, normal }: RoadAnchor, offsetDp: number):
   return { x: point.x + normal.x * offsetDp, y: point.y + normal.y * offsetDp };
 }
 
-export function getRoadAnchor(carriageway: Carriageway, offsetM: number, zoom: number): RoadAnchor {
+function getRoadAnchor(carriageway: Carriageway, offsetM: number, zoom: number): RoadAnchor {
   const location = getLocationAt(carriageway, offsetM);
   const stepM = TANGENT_HALF_LENGTH_DP * getMetresPerDp(location.lat, zoom);
   const behind = getLocationAt(carriageway, offsetM - stepM);
