@@ -107,12 +107,14 @@ export function HomeActions({ isCompact }: { isCompact: boolean }): ReactElement
 const styles = StyleSheet.create({
   compactButton: { minHeight: MIN_TOUCH_TARGET_DP },
   tiles: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
+  // The tiles are equal unless a label needs more than `minWidth`.
+  column: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
   tile: {
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
