@@ -57,6 +57,19 @@ test('a report written offline is sent once after a reload', async ({
   await expect(await findDeskRows(desk, text)).toHaveCount(1);
 });
 
+test('a preset reaches the desk with its kind of danger', async ({ app, desk, simulator }) => {
+  await stopOnRoad(simulator);
+  await pressButton(app, 'Report to operator');
+  await app.getByRole('checkbox', { name: 'Stopped vehicle' }).click();
+
+  await pressButton(app, 'Send report');
+
+  await expect(app.getByRole('progressbar', { name: 'Pending' })).toBeVisible();
+  await expect(await findDeskRows(desk, 'A vehicle has stopped on the road.')).toContainText(
+    'Stopped vehicle',
+  );
+});
+
 test("a report's photos reach the desk at full size", async ({ app, desk, page, simulator }) => {
   const text = 'A crate is lying in the left lane.';
   await stopOnRoad(simulator);

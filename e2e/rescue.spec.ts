@@ -50,6 +50,36 @@ test("the desk's change of a rescue's status reaches the app over the socket", a
   await expect(app.getByRole('heading', { name: 'Help is on the way' })).toBeVisible();
 });
 
+test('a correction made offline reaches the desk on reconnection', async ({
+  app,
+  desk,
+  simulator,
+}) => {
+  const correctedPhone = '0000000004';
+  await stopOnRoad(simulator);
+  await requestRescue(app, '+390000000003');
+  await pressButton(simulator, 'Offline');
+  await app.getByRole('button', { name: 'Edit', exact: true }).click();
+  await app.getByRole('textbox', { name: 'Number to call you back' }).fill('000/0000004');
+  await app.getByRole('button', { name: 'Send changes' }).press('Enter');
+  await expect(app.getByText(/^The operator may not have your change yet/)).toBeVisible();
+
+  await pressButton(simulator, 'Offline');
+
+  await expect(app.getByText(/^Your change reached the operator/)).toBeVisible();
+  await expect(await findRescueRow(desk, correctedPhone)).toHaveCount(1);
+});
+
+test("the server confirms the driver's cancellation", async ({ app, simulator }) => {
+  await stopOnRoad(simulator);
+  await requestRescue(app, '+390000000005');
+
+  await pressButton(app, 'Cancel request');
+  await app.getByRole('button', { name: 'I no longer need help' }).press('Enter');
+
+  await expect(app.getByRole('heading', { name: 'Request cancelled' })).toBeVisible();
+});
+
 test('Warn drivers turns one phone’s rescue request into a tone on the phone behind', async ({
   app,
   browser,

@@ -5,7 +5,7 @@ import type { RoadNetwork } from './road/network';
 /** The server's limits, which apply while the phone has no road data. */
 const DEFAULT_KM_RANGE = { minKm: 0, maxKm: 2000 };
 
-export interface KmRange {
+interface KmRange {
   minKm: number;
   maxKm: number;
 }

@@ -28,7 +28,6 @@ export type UsualTravelTimes = Schemas['UsualTravelTimes'];
 export type SpeedState = Schemas['SpeedState'];
 export type Trend = Schemas['Trend'];
 export type Forecast = WithUnknown<Schemas['Forecast'], 'icon'>;
-export type ForecastIcon = Schemas['ForecastIcon'];
 export type Report = Schemas['Report'];
 export type ReportRequest = Schemas['ReportRequest'];
 export type ReportCategory = Schemas['ReportCategory'];
