@@ -25,7 +25,7 @@ it("says that the feed has stopped when the phone's clock is an hour slow", asyn
     beforeLaunch: ({ fakes }) => setServerClockOffset(fakes, HOUR_MS),
   });
 
-  expect(screen.getByRole('button', { name: /No active events/ })).toHaveTextContent(/stopped/);
+  expect(screen.getByRole('button', { name: /stopped updating/ })).toBeOnTheScreen();
 });
 
 it("marks an old image as stale when the phone's clock is an hour slow", async () => {

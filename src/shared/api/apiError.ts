@@ -1,13 +1,11 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 /** Something answered, but not with the expected success. */
 export class ApiError extends Error {
   readonly status: number;
 
-  constructor(response: Response, cause?: unknown) {
-    super(`Unexpected response with HTTP status ${response.status} from ${response.url}`, {
-      cause,
-    });
+  constructor(response: Response, reason = 'Unexpected response') {
+    super(`${reason} with HTTP status ${response.status} from ${response.url}`);
     this.name = 'ApiError';
     this.status = response.status;
   }
@@ -43,7 +41,7 @@ export function getDataOrThrow<Data>({ data, response }: ApiResult<Data>): Data 
 export function parseReply<Data>(schema: ZodType<Data>, result: ApiResult): Data {
   const { success, data, error } = schema.safeParse(getDataOrThrow(result));
   if (!success) {
-    throw new ApiError(result.response, error);
+    throw new ApiError(result.response, `Invalid body (${z.prettifyError(error)})`);
   }
   return data;
 }
