@@ -67,7 +67,7 @@ test('a correction made offline reaches the desk on reconnection', async ({
   await pressButton(simulator, 'Offline');
 
   await expect(app.getByText(/^Your change reached the operator/)).toBeVisible();
-  await expect(await findRescueRow(desk, correctedPhone)).toHaveCount(1);
+  await expect(await findRowByPhone(desk, correctedPhone)).toHaveCount(1);
 });
 
 test("the server confirms the driver's cancellation", async ({ app, simulator }) => {
