@@ -75,7 +75,7 @@ test('a desk whose session has ended says so and sounds', async ({ desk }) => {
 test("the open page's buttons work after signing in again", async ({ desk, stack }) => {
   const { number } = await sendRescue(desk.request);
   await desk.context().clearCookies({ name: 'sessionid' });
-  const signInTab = desk.context().waitForEvent('page');
+  const signInTab = desk.waitForEvent('popup');
   await desk.getByRole('link', { name: 'Sign in again' }).click();
   await signIn(await signInTab, stack.server);
 

@@ -4,7 +4,13 @@ import path from 'node:path';
 
 import { createFeedSimulator } from '../../dev/feed-simulator/createFeedSimulator';
 import { type IsolatedServer, startIsolatedServer } from '../../dev/server/startIsolatedServer';
-import { findRow, openDesk, REPORTS_PATH, RESCUES_PATH } from '../support/desk';
+import {
+  createDeskPage,
+  createDeskSession,
+  findRow,
+  REPORTS_PATH,
+  RESCUES_PATH,
+} from '../support/desk';
 import { sendReport, sendRescue } from '../support/driver';
 import { OUTPUT_DIRECTORY, WCAG_TAGS } from './output';
 
@@ -21,7 +27,8 @@ const test = baseTest.extend<{ desk: Page }, { server: IsolatedServer }>({
     { scope: 'worker', timeout: SERVER_TIMEOUT_MS },
   ],
   desk: async ({ browser, server }, runTest) => {
-    const desk = await openDesk(browser, server);
+    const desk = await createDeskPage(browser, server, await createDeskSession(browser, server));
+    await desk.goto('/desk/');
     await runTest(desk);
     await desk.context().close();
   },

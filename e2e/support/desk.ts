@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, JSHandle, Locator, Page } from '@playwright/test';
+import type { Browser, BrowserContext, JSHandle, Locator, Page } from '@playwright/test';
 
 import type { IsolatedServer } from '../../dev/server/startIsolatedServer';
 
@@ -13,17 +13,29 @@ export async function signIn(page: Page, { env }: IsolatedServer): Promise<void>
   await page.waitForURL(url => !url.pathname.includes('login'));
 }
 
-/** Returns the overview, signed in, in a browser context of its own. */
-export async function openDesk(
+export type DeskSession = Awaited<ReturnType<BrowserContext['storageState']>>;
+
+/** Signs in once, for any number of pages: checking a password takes about a second. */
+export async function createDeskSession(
   browser: Browser,
   server: IsolatedServer,
-  options: BrowserContextOptions = {},
+): Promise<DeskSession> {
+  const page = await browser.newPage({ baseURL: server.baseUrl });
+  await page.goto('/desk/');
+  await signIn(page, server);
+  const session = await page.context().storageState();
+  await page.close();
+  return session;
+}
+
+/** Returns a blank, signed-in page in a browser context of its own. */
+export async function createDeskPage(
+  browser: Browser,
+  server: IsolatedServer,
+  session: DeskSession,
 ): Promise<Page> {
-  const context = await browser.newContext({ ...options, baseURL: server.baseUrl });
-  const desk = await context.newPage();
-  await desk.goto('/desk/');
-  await signIn(desk, server);
-  return desk;
+  const context = await browser.newContext({ baseURL: server.baseUrl, storageState: session });
+  return context.newPage();
 }
 
 /** Closes every open rescue request and clears its warning, as "Close selected" does. */
@@ -38,7 +50,7 @@ export async function closeOpenRescues(desk: Page): Promise<void> {
   await desk.request.post(`${RESCUES_PATH}close/`, { multipart: form, failOnStatusCode: true });
 }
 
-/** From the next page load. It only shortens the tests' waits for a refresh or a tone. */
+/** Call it before the page loads. It only shortens the tests' waits for a refresh or a tone. */
 export async function shortenRefreshInterval(desk: Page): Promise<void> {
   const body = `setInterval(() => postMessage('tick'), ${REFRESH_INTERVAL_MS});`;
   await desk

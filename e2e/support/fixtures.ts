@@ -7,7 +7,13 @@ import {
 } from '@playwright/test';
 
 import { collectConsoleProblems } from './consoleProblems';
-import { closeOpenRescues, openDesk, shortenRefreshInterval } from './desk';
+import {
+  closeOpenRescues,
+  createDeskPage,
+  createDeskSession,
+  type DeskSession,
+  shortenRefreshInterval,
+} from './desk';
 import { runWithStack, type Stack } from './stack';
 
 export { expect };
@@ -23,12 +29,18 @@ interface TestFixtures {
   simulator: Locator;
   /** The operator desk's overview, signed in, with no open rescue request. */
   desk: Page;
-  /** A colleague's desk, with a session of its own. */
+  /** A colleague's blank page, signed in, in another browser context. */
   secondDesk: Page;
 }
 
-export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
+export const test = baseTest.extend<TestFixtures, { stack: Stack; deskSession: DeskSession }>({
   stack: [({}, runTests) => runWithStack(runTests), { scope: 'worker', timeout: STACK_TIMEOUT_MS }],
+
+  deskSession: [
+    async ({ browser, stack }, runTests) =>
+      runTests(await createDeskSession(browser, stack.server)),
+    { scope: 'worker' },
+  ],
 
   app: async ({ page, stack }, runTest) => {
     const consoleProblems = collectConsoleProblems(page);
@@ -39,17 +51,17 @@ export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
 
   simulator: ({ page }, runTest) => runTest(getSimulator(page)),
 
-  desk: async ({ browser, stack }, runTest) => {
-    const desk = await openDesk(browser, stack.server);
+  desk: async ({ browser, deskSession, stack }, runTest) => {
+    const desk = await createDeskPage(browser, stack.server, deskSession);
     await closeOpenRescues(desk);
     await shortenRefreshInterval(desk);
-    await desk.reload();
+    await desk.goto('/desk/');
     await runTest(desk);
     await desk.context().close();
   },
 
-  secondDesk: async ({ browser, stack }, runTest) => {
-    const desk = await openDesk(browser, stack.server);
+  secondDesk: async ({ browser, deskSession, stack }, runTest) => {
+    const desk = await createDeskPage(browser, stack.server, deskSession);
     await runTest(desk);
     await desk.context().close();
   },
