@@ -28,7 +28,7 @@ export interface PollResult<Data> {
   isError: boolean;
 }
 
-export interface FreshnessInput {
+interface FreshnessInput {
   feedStatus: PollResult<{ staleSections: string[] }>;
   events: PollResult<unknown>;
   travelTimes: PollResult<TravelTime[]>;

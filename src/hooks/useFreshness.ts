@@ -7,7 +7,7 @@ import { useNowMs } from '../shared/hooks/useNowMs';
 import { useAppStore, useSession } from './useAppStore';
 import { useServerClockOffsetMs } from './useServerNowMs';
 
-export interface Freshness extends RoadFreshness {
+interface Freshness extends RoadFreshness {
   /** True when `event` may have ended long ago, so that it must not look current. */
   isEventOutdated: (event: TrafficEvent) => boolean;
 }

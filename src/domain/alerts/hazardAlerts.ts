@@ -71,11 +71,11 @@ function hasReachedHazard(
   warning: HazardWarning,
   vehicle: VehicleState,
 ): boolean {
-  const hasHadTimeToRead =
+  const canClose =
     pass.initialDistanceM > 0 ||
     vehicle.position.offsetM - pass.firedAtOffsetM > INSIDE_CARD_DISTANCE_M;
   const isInside = vehicle.signal === 'measured' && warning.distanceM === 0;
-  return isInside && hasHadTimeToRead && !isWrongWayAlert(warning);
+  return isInside && canClose && !isWrongWayAlert(warning);
 }
 
 function continuePass(
@@ -95,7 +95,7 @@ function continuePass(
 }
 
 /** A pass outlives a poll that lacks its event, and a short excursion from the road. */
-function isWorthKeeping(pass: HazardPass, { vehicle, nowMs }: HazardInput): boolean {
+function shouldKeepPass(pass: HazardPass, { vehicle, nowMs }: HazardInput): boolean {
   const measured = vehicle?.trip.position;
   const isBehind =
     measured?.direction === pass.direction && measured.offsetM > pass.endM + PASSED_DISTANCE_M;
@@ -115,7 +115,7 @@ function compareByUrgency(first: HazardAlert, second: HazardAlert): number {
 
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
   const { vehicle, hazards, settings, nowMs } = input;
-  let idlePasses = previousPasses.filter(pass => isWorthKeeping(pass, input));
+  let idlePasses = previousPasses.filter(pass => shouldKeepPass(pass, input));
   if (!vehicle || !settings.hazardAlerts) {
     return { passes: idlePasses, firedAlerts: [], openAlerts: [] };
   }

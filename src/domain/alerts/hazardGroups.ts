@@ -6,6 +6,9 @@ import type { Route } from '../road/network';
 import { findOffsetRange } from '../road/offsets';
 
 export const WARNING_DISTANCE_M = 2_000;
+const WRONG_WAY_WARNING_DISTANCE_M = 15_000;
+/** An open card outlasts this much position jitter beyond the warning distance. */
+export const RANGE_TOLERANCE_M = 100;
 /** Hazards that start within this distance are one hazard to a driver. */
 export const SAME_HAZARD_DISTANCE_M = 500;
 
@@ -23,6 +26,19 @@ export type HazardGroup = Hazard[];
 
 export function isWrongWayDriver({ event }: Hazard): boolean {
   return getEventKind(event) === 'wrong_way_driver';
+}
+
+export function getWarningDistanceM(hazard: Hazard): number {
+  return isWrongWayDriver(hazard) ? WRONG_WAY_WARNING_DISTANCE_M : WARNING_DISTANCE_M;
+}
+
+/** The offsets at which the warning of `group` can apply. */
+export function getWarningRange(group: HazardGroup): OffsetRange {
+  const warningOffsetsM = group.map(hazard => hazard.startM - getWarningDistanceM(hazard));
+  return {
+    startM: Math.min(...warningOffsetsM) - RANGE_TOLERANCE_M,
+    endM: Math.max(...group.map(({ endM }) => endM)),
+  };
 }
 
 /** In driving order. */

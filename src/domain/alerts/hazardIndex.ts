@@ -6,20 +6,22 @@ import { type ExitAdvice, getExitAdvice } from './exitAdvice';
 import { type Exit, getExits } from './exits';
 import {
   getEventsOnRoute,
+  getWarningRange,
   groupHazards,
   type Hazard,
   type HazardGroup,
   isOnCarriageway,
 } from './hazardGroups';
+import { createRangeIndex, type RangeIndex } from './rangeIndex';
 
-export interface RouteHazards {
-  groups: HazardGroup[];
+interface RouteHazards {
+  groups: RangeIndex<HazardGroup>;
   exitAdvice: ExitAdvice[];
 }
 
 export type HazardIndex = Map<Route, RouteHazards>;
 
-export interface HazardSources {
+interface HazardSources {
   /** Only those that are active and recent enough to warn of. */
   events: TrafficEvent[];
   sections: RoadSection[];
@@ -45,8 +47,11 @@ function indexRoute(network: RoadNetwork, route: Route, sources: HazardSources):
     sources.sections.map(section => [section.segment.id, section]),
   );
   const groups = groupHazards(events.filter(isOnCarriageway));
+  if (closedCommuteExit) {
+    groups.push([closedCommuteExit]);
+  }
   return {
-    groups: closedCommuteExit ? [...groups, [closedCommuteExit]] : groups,
+    groups: createRangeIndex(groups, getWarningRange),
     exitAdvice: getExitAdvice({ route, exits, events, sectionsBySegmentId, closedCommuteExit }),
   };
 }

@@ -5,18 +5,18 @@ import type { RoadPosition } from '../road/position';
 import type { ExitAdvice } from './exitAdvice';
 import {
   findMostSerious,
+  getWarningDistanceM,
   type Hazard,
   type HazardGroup,
   isWrongWayDriver,
+  RANGE_TOLERANCE_M,
   SAME_HAZARD_DISTANCE_M,
   WARNING_DISTANCE_M,
 } from './hazardGroups';
 import type { HazardIndex } from './hazardIndex';
+import { getItemsNear } from './rangeIndex';
 import type { EventAhead, HazardContent } from './types';
 
-const WRONG_WAY_WARNING_DISTANCE_M = 15_000;
-/** An open card outlasts this much position jitter beyond the warning distance. */
-const RANGE_TOLERANCE_M = 100;
 /** A driver who is this fast inside a hazard's range has not met the hazard yet. */
 const MIN_UNAWARE_SPEED_KMH = 50;
 const EXIT_SEVERITIES: Record<ExitAdvice['reason'], number> = {
@@ -57,10 +57,6 @@ function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarn
     delayMinutes,
     location,
   };
-}
-
-function getWarningDistanceM(hazard: Hazard): number {
-  return isWrongWayDriver(hazard) ? WRONG_WAY_WARNING_DISTANCE_M : WARNING_DISTANCE_M;
 }
 
 function canFire(hazard: Hazard, { offsetM, speedKmh }: RoadPosition): boolean {
@@ -119,7 +115,12 @@ function findGroupWarning(
 /** On every possible route, so a hazard before the fork appears once for each of them. */
 export function getHazardWarnings(index: HazardIndex, position: RoadPosition): HazardWarning[] {
   return position.possibleRoutes.flatMap(route => {
-    const { groups = [], exitAdvice = [] } = index.get(route) ?? {};
+    const hazards = index.get(route);
+    if (!hazards) {
+      return [];
+    }
+    const groups = getItemsNear(hazards.groups, position.offsetM);
+    const { exitAdvice } = hazards;
     return [
       ...groups.map(group => findGroupWarning(group, exitAdvice, position)),
       ...exitAdvice.map(advice => findExitWarning(advice, position)),

@@ -20,7 +20,7 @@ export interface AlertTexts {
   phrase: string;
 }
 
-export interface AlertTextOptions {
+interface AlertTextOptions {
   language: Language;
   t: TFunction;
   /** "Towards Pisa", for an alert that applies on one side of the fork only. */
