@@ -1,3 +1,4 @@
+import { createEvent } from '../../dev/testing/factories';
 import { getRequestTimesS } from '../../dev/testing/phoneQueries';
 import { startTestRuntime } from '../../dev/testing/startTestRuntime';
 import type { TestPhone } from '../../dev/testing/testPhone';
@@ -128,21 +129,27 @@ describe('in the background', () => {
     expect(paths).toContain('/feed/version');
   });
 
-  it.each([
-    { isReachable: true, expected: [0, 2, 33, 602] },
-    { isReachable: false, expected: [0, 2, 182, 362, 542] },
-  ])(
-    'polls every 10 min with the socket, and every 180 s without: reachable $isReachable',
-    async ({ isReachable, expected }) => {
-      const phone = await startTestRuntime();
-      phone.fakes.socket.setReachable(isReachable);
-      await phone.setForeground(false);
+  it('polls the events every 180 s, and the travel times every 9 min', async () => {
+    const phone = await startTestRuntime();
+    phone.fakes.socket.setReachable(false);
+    await phone.setForeground(false);
 
-      await phone.drive({ fromKm: 1, toKm: 15 });
+    await phone.drive({ fromKm: 1, toKm: 14 });
 
-      expect(getRequestTimesS(phone, '/events')).toEqual(expected);
-    },
-  );
+    expect(getRequestTimesS(phone, '/events')).toEqual([0, 2, 182, 362, 542]);
+    expect(getRequestTimesS(phone, '/traveltimes')).toEqual([0, 542]);
+  });
+
+  it('skips a poll only while pushes arrive', async () => {
+    const phone = await startTestRuntime();
+    await phone.setForeground(false);
+    await phone.drive({ fromKm: 1, toKm: 3 });
+
+    phone.server.publishEvent(createEvent({ startKm: 25 }));
+    await phone.drive({ fromKm: 3.02, toKm: 10 });
+
+    expect(getRequestTimesS(phone, '/events')).toEqual([0, 2, 33, 362]);
+  });
 });
 
 describe('static data', () => {

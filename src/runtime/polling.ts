@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 import type { Unsubscribe } from '../shared/services';
+import { isWithinAge } from '../shared/utils/isWithinAge';
 import type { AppStore } from '../store/appStore';
 import { refreshQuery } from '../store/queries';
 import { isLocatedOnRoad } from '../store/trackingStore';
@@ -7,27 +8,55 @@ import { combineUnsubscribes, type RuntimeContext } from './context';
 
 const FOREGROUND_INTERVAL_MS = 60 * SECOND_MS;
 const DRIVING_INTERVAL_MS = 180 * SECOND_MS;
-/** The socket delivers each change meanwhile. Travel times must be renewed within 15 min. */
-const PUSHED_BACKGROUND_INTERVAL_MS = 10 * MINUTE_MS;
+/** Reached at every third background poll, before a travel time is stale at 15 min. */
+const MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS = 8 * MINUTE_MS;
+/** Reached at every fifth background poll, well before events expire at 30 min. */
+const MAX_PUSHED_DATA_AGE_MS = 14 * MINUTE_MS;
 /** Doubles with each successive failure, up to the polling interval. */
 const INITIAL_RETRY_DELAY_MS = 10 * SECOND_MS;
 
 /** Null in the background off the road, where nothing is polled. */
 function getPollingIntervalMs(store: AppStore): number | null {
-  const { isForeground, isDrivingDisplayOpen, isPushConnected } = store.session.getState();
+  const { isForeground, isDrivingDisplayOpen } = store.session.getState();
   if (isForeground) {
     return isDrivingDisplayOpen ? DRIVING_INTERVAL_MS : FOREGROUND_INTERVAL_MS;
   }
-  if (!isLocatedOnRoad(store.tracking.getState())) {
-    return null;
-  }
-  return isPushConnected ? PUSHED_BACKGROUND_INTERVAL_MS : DRIVING_INTERVAL_MS;
+  return isLocatedOnRoad(store.tracking.getState()) ? DRIVING_INTERVAL_MS : null;
+}
+
+function isRecentEnoughForBackground(
+  { queryClient, session }: AppStore,
+  { queryKey }: { queryKey: string[] },
+  maxAgeMs: number,
+): boolean {
+  const state = queryClient.getQueryState(queryKey);
+  return (
+    !session.getState().isForeground &&
+    state?.status === 'success' &&
+    isWithinAge(state.dataUpdatedAt, Date.now(), maxAgeMs)
+  );
+}
+
+/** A push shows that changes arrive. An open socket does not: the server may have lost Redis. */
+function hasRecentPush({ roadChanges }: AppStore): boolean {
+  return [...roadChanges.getState().events.values()].some(({ receivedAtMs }) =>
+    isWithinAge(receivedAtMs, Date.now(), DRIVING_INTERVAL_MS),
+  );
 }
 
 /** Resolves to false when a query that alerts depend on has failed. */
-async function refreshRoadData({ queryClient, queries }: AppStore): Promise<boolean> {
+async function refreshRoadData(store: AppStore): Promise<boolean> {
+  const { queryClient, queries } = store;
   const { feedStatus, staticData, events, travelTimes } = queries;
-  void refreshQuery(queryClient, travelTimes);
+  if (!isRecentEnoughForBackground(store, travelTimes, MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS)) {
+    void refreshQuery(queryClient, travelTimes);
+  }
+  const isRecent = [staticData, events].every(query =>
+    isRecentEnoughForBackground(store, query, MAX_PUSHED_DATA_AGE_MS),
+  );
+  if (isRecent && hasRecentPush(store)) {
+    return true;
+  }
   await Promise.all([
     refreshQuery(queryClient, feedStatus),
     refreshQuery(queryClient, staticData),

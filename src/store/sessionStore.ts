@@ -5,8 +5,6 @@ import type { EventFilter } from '../shared/types/listFilters';
 export interface SessionState {
   isForeground: boolean;
   isConnected: boolean;
-  /** The socket is open, so that road changes arrive without a poll. */
-  isPushConnected: boolean;
   isDrivingDisplayOpen: boolean;
   /** The filter that Events had when it closed to show an event on the map, until it reopens. */
   savedEventFilter: EventFilter | null;
@@ -16,7 +14,6 @@ export function createSessionStore(isForeground: boolean): StoreApi<SessionState
   return createStore<SessionState>(() => ({
     isForeground,
     isConnected: true,
-    isPushConnected: false,
     isDrivingDisplayOpen: false,
     savedEventFilter: null,
   }));

@@ -98,7 +98,6 @@ export function startRoadChangePush({ services, store }: RuntimeContext): Unsubs
   /** The first replies may have been cached before the connection opened, so they are repeated. */
   function handleConnectionChange(isConnected: boolean): void {
     clearTimeout(catchUpTimer);
-    store.session.setState({ isPushConnected: isConnected });
     if (isConnected && isOnRoad()) {
       fetchMissedChanges();
       catchUpTimer = setTimeout(fetchMissedChanges, SECOND_CATCH_UP_DELAY_MS);

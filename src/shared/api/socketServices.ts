@@ -60,7 +60,7 @@ export function createSocketServices(baseUrl: string): SocketServices {
     rejectionCount = 0;
   });
 
-  /** The returned function is idempotent, because a disconnection's listener may call it again. */
+  /** The returned function is idempotent. */
   function retainConnection(deviceId: string): Unsubscribe {
     const reference = Symbol();
     references.add(reference);
