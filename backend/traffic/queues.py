@@ -1,7 +1,7 @@
 """Keeps one event for each queue that the measurements show."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from itertools import product
 from secrets import token_hex
 
@@ -16,9 +16,6 @@ from traffic.snapshots import EventRecord, apply_event_snapshot
 QUEUE_SOURCE_NAME = "Sensor queues"
 # A range this near to an event's previous range is the same queue, moved.
 MAX_QUEUE_GAP_KM = 1
-# Each change is pushed to every phone on the road. Only a tail that moves upstream endangers a
-# driver, so other changes of the range are limited to one in this interval.
-MIN_RESIZE_INTERVAL = timedelta(minutes=3)
 
 
 def update_queues() -> None:
@@ -31,23 +28,17 @@ def update_queues() -> None:
     )
 
     records = []
-    resized_ids = []
     for carriageway in carriageways:
         key = (carriageway.branch, carriageway.direction)
         ranges = ranges_by_carriageway[key]
         event_by_range = _match_ranges(
             ranges, [event for event in events if (event.branch, event.direction) == key]
         )
-        for km_range in ranges:
-            event = event_by_range.get(km_range)
-            if event and _is_resize(event, km_range, ranges, carriageway):
-                if event.resized_at and now - event.resized_at < MIN_RESIZE_INTERVAL:
-                    km_range = _get_range(event)
-                else:
-                    resized_ids.append(event.id)
-            records.append(_build_record(carriageway, km_range, event, now))
+        records += [
+            _build_record(carriageway, km_range, event_by_range.get(km_range), now)
+            for km_range in ranges
+        ]
     apply_event_snapshot(records, source_name=QUEUE_SOURCE_NAME)
-    TrafficEvent.objects.filter(id__in=resized_ids).update(resized_at=now)
 
 
 def _match_ranges(
@@ -68,26 +59,10 @@ def _match_ranges(
     return event_by_range
 
 
-def _is_resize(
-    event: TrafficEvent, km_range: KmRange, ranges: Sequence[KmRange], carriageway: Carriageway
-) -> bool:
-    """Whether the range changed, other than by a split or by its tail moving upstream."""
-    if carriageway.is_km_descending:
-        is_tail_upstream = km_range.high_km > event.start_km
-    else:
-        is_tail_upstream = km_range.low_km < event.start_km
-    is_split = any(_get_overlap_km(other, event) > 0 for other in ranges if other != km_range)
-    return km_range != _get_range(event) and not is_tail_upstream and not is_split
-
-
-def _get_range(event: TrafficEvent) -> KmRange:
-    return KmRange(*sorted((event.start_km, event.end_km)))
-
-
 def _get_overlap_km(km_range: KmRange, event: TrafficEvent) -> float:
     """A gap between the ranges is a negative overlap."""
-    event_range = _get_range(event)
-    return min(km_range.high_km, event_range.high_km) - max(km_range.low_km, event_range.low_km)
+    low_km, high_km = sorted((event.start_km, event.end_km))
+    return min(km_range.high_km, high_km) - max(km_range.low_km, low_km)
 
 
 def _build_record(

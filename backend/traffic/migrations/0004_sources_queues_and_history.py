@@ -114,15 +114,6 @@ class Migration(migrations.Migration):
         ),
         migrations.AddField(
             model_name="trafficevent",
-            name="resized_at",
-            field=models.DateTimeField(
-                editable=False,
-                help_text="When a sensor queue's range last changed without its tail moving upstream.",
-                null=True,
-            ),
-        ),
-        migrations.AddField(
-            model_name="trafficevent",
             name="updated_at",
             field=models.DateTimeField(
                 default=django.utils.timezone.now,

@@ -110,11 +110,6 @@ class TrafficEvent(models.Model):
     feed_ends_at = models.DateTimeField(
         null=True, editable=False, help_text="The end time in the record of `feed_digest`."
     )
-    resized_at = models.DateTimeField(
-        null=True,
-        editable=False,
-        help_text="When a sensor queue's range last changed without its tail moving upstream.",
-    )
 
     objects = TrafficEventQuerySet.as_manager()
 
