@@ -12,6 +12,7 @@ from feed.records.base import RecordSerializer
 from feed.results import FeedError
 from road.validation import FieldValues
 
+MAX_RECORD_COUNT = 50_000
 UNIDENTIFIED_RECORD_NOTE = "A snapshot with a record that has no valid id clears nothing."
 
 
@@ -25,7 +26,7 @@ class Batch:
     errors: list[FeedError] = field(default_factory=list)
     rejected_count: int = 0
     rejected_ids: set[str] = field(default_factory=set)
-    # True if a rejected record of a snapshot has no valid id, so that it could be any stored one.
+    # True if a record was not read, or was rejected without a valid id: it could be any stored one.
     has_unidentified_record: bool = False
 
     @property
@@ -40,9 +41,14 @@ class Batch:
 
 
 def validate_batch(
-    section_name: str, items: list[Any], serializer: RecordSerializer, generated_at: datetime
+    section_name: str, items: Any, serializer: RecordSerializer, generated_at: datetime
 ) -> Batch:
     batch = Batch(generated_at, serializer.context["feed"])
+    if message := _find_array_error(items):
+        batch.errors.append(FeedError(section_name, message))
+        batch.has_unidentified_record = True
+        return batch
+
     index_by_id: dict[str, int] = {}
     for index, item in enumerate(items):
         try:
@@ -64,6 +70,14 @@ def validate_batch(
             batch.records.append(record)
         batch.errors += [FeedError(section_name, text, index, name) for name, text in messages]
     return batch
+
+
+def _find_array_error(items: Any) -> str | None:
+    if not isinstance(items, list):
+        return "Expected an array of records."
+    if len(items) > MAX_RECORD_COUNT:
+        return f"Expected at most {MAX_RECORD_COUNT} records; received {len(items)}."
+    return None
 
 
 def _read_id(item: Any, serializer: RecordSerializer) -> str | None:

@@ -1,3 +1,5 @@
+from collections.abc import Set
+from dataclasses import dataclass
 from functools import cached_property
 
 from feed.models import FeedSource
@@ -6,13 +8,14 @@ from road.models import Checkpoint, Road, RoadSegment, ServiceArea, Source
 from traffic.models import TrafficEvent
 
 
+@dataclass
 class FeedContext:
-    """The stored data that feed records are validated against, each part loaded at most once."""
+    """One document's source, and the stored data that its records are validated against."""
 
-    def __init__(self, road: Road, source: FeedSource, *, is_document_usable: bool) -> None:
-        self.road = road
-        self.source = source
-        self.is_document_usable = is_document_usable
+    road: Road
+    source: FeedSource
+    is_document_usable: bool
+    kept_event_ids: Set[str]
 
     @cached_property
     def segment_by_id(self) -> dict[str, RoadSegment]:

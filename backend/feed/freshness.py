@@ -3,10 +3,12 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.conf import settings
 from django.utils import timezone
 
-from feed.models import FeedSection
+from feed.models import FeedSection, FeedSource
 from feed.section_types import SECTION_TYPES
+from feed.source_names import DATEX_PULL_SOURCE_NAME, JSON_PULL_SOURCE_NAME
 
 
 @dataclass(frozen=True)
@@ -24,10 +26,22 @@ class SourceStatus:
 
 
 def list_source_statuses() -> list[SourceStatus]:
-    return [get_status(section) for section in FeedSection.objects.select_related("source")]
+    """A pull address that has never been read has a stale `events` section."""
+    sections = list(FeedSection.objects.select_related("source"))
+    read_names = {section.source.name for section in sections}
+    url_by_name = {
+        DATEX_PULL_SOURCE_NAME: settings.DATEX2_URL,
+        JSON_PULL_SOURCE_NAME: settings.OPERATOR_FEED_URL,
+    }
+    sections += [
+        FeedSection(source=FeedSource(name=name), name="events")
+        for name, url in url_by_name.items()
+        if url and name not in read_names
+    ]
+    return [_build_status(section) for section in sections]
 
 
-def get_status(section: FeedSection) -> SourceStatus:
+def _build_status(section: FeedSection) -> SourceStatus:
     oldest_fresh_time = timezone.now() - SECTION_TYPES[section.name].stale_after
     return SourceStatus(
         source_name=section.source.name,

@@ -50,3 +50,4 @@ SECTION_TYPES = {
         max_age=timedelta(days=1),
     ),
 }
+SECTION_NAMES = ", ".join(SECTION_TYPES)

@@ -1,6 +1,7 @@
 """The one entry point for feed documents, in any format, pushed or pulled."""
 
 import reprlib
+from collections.abc import Set
 from dataclasses import asdict
 from datetime import datetime
 from typing import Any
@@ -15,20 +16,26 @@ from feed.exceptions import RoadNotImportedError
 from feed.models import FeedSection, FeedSource
 from feed.operator_serializers import FeedHeaderSerializer
 from feed.results import FeedError, FeedResult, truncate_errors
-from feed.section_types import SECTION_TYPES
+from feed.section_types import SECTION_NAMES, SECTION_TYPES
 from road.models import lock_road
 from traffic.broadcasts import broadcast_changes
 from traffic.queues import update_queues
 
-MAX_RECORD_COUNT = 50_000
 STORED_ERROR_COUNT = 20
 
 
 @transaction.atomic
-def apply_feed(document: Any, *, source_name: str, is_usable: bool = True) -> FeedResult:
+def apply_feed(
+    document: Any,
+    *,
+    source_name: str,
+    is_usable: bool = True,
+    kept_event_ids: Set[str] = frozenset(),
+) -> FeedResult:
     """Store the valid records of `document`, report the others, and tell the drivers.
 
-    Without `is_usable`, the document does not make its source count as fresh.
+    Without `is_usable`, the document does not make its source count as fresh. The source's events
+    with `kept_event_ids` are not cleared if it omits them.
     Raises ValidationError, and changes nothing, if it is not an object or `generatedAt` is invalid.
     """
     header = FeedHeaderSerializer(data=document)
@@ -42,7 +49,7 @@ def apply_feed(document: Any, *, source_name: str, is_usable: bool = True) -> Fe
     # Left by a pull that failed before the source had published anything.
     source.sections.filter(generated_at=None).delete()
 
-    feed = FeedContext(road, source, is_document_usable=is_usable)
+    feed = FeedContext(road, source, is_document_usable=is_usable, kept_event_ids=kept_event_ids)
     result = FeedResult()
     for name, items in document.items():
         if name not in header.fields:
@@ -55,8 +62,9 @@ def apply_feed(document: Any, *, source_name: str, is_usable: bool = True) -> Fe
 
 
 def _apply_section(name: str, items: Any, generated_at: datetime, feed: FeedContext) -> FeedResult:
-    if error := _find_section_error(name, items):
-        return FeedResult(errors=[error])
+    if name not in SECTION_TYPES:
+        message = f"Unknown section {reprlib.repr(name)}; expected one of {SECTION_NAMES}."
+        return FeedResult(errors=[FeedError(None, message)])
     section_type = SECTION_TYPES[name]
     section = feed.source.sections.filter(name=name).first()
     section = section or FeedSection(source=feed.source, name=name)
@@ -72,19 +80,6 @@ def _apply_section(name: str, items: Any, generated_at: datetime, feed: FeedCont
         _save_outcome(section, batch)
         adopt_section(name, feed.source)
     return FeedResult(len(batch.records), batch.errors)
-
-
-def _find_section_error(name: str, items: Any) -> FeedError | None:
-    if name not in SECTION_TYPES:
-        expected = ", ".join(SECTION_TYPES)
-        return FeedError(None, f"Unknown section {reprlib.repr(name)}; expected one of {expected}.")
-    if not isinstance(items, list):
-        return FeedError(name, "Expected an array of records.")
-    if len(items) > MAX_RECORD_COUNT:
-        return FeedError(
-            name, f"Expected at most {MAX_RECORD_COUNT} records; received {len(items)}."
-        )
-    return None
 
 
 def _save_outcome(section: FeedSection, batch: Batch) -> None:

@@ -3,6 +3,7 @@
 JSON_PULL_SOURCE_NAME = "Pulled JSON feed"
 DATEX_PULL_SOURCE_NAME = "Pulled DATEX II"
 DATEX_REPLAY_SOURCE_NAME = "Replayed DATEX II"
+PRICE_FILE_SOURCE_NAME = "Fuel price file"
 # Owns the records that were stored before records had owners, until their source claims them.
 UNKNOWN_SOURCE_NAME = "Unknown source"
 

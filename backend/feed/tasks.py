@@ -12,10 +12,11 @@ from core.errors import flatten_messages
 from core.parsers import parse_json
 from core.tables import TableError
 from feed.datex.services import apply_publication
-from feed.price_file.importer import PRICE_FILE_SOURCE_NAME, apply_price_file
+from feed.price_file.importer import apply_price_file
 from feed.price_file.schedule import is_pull_due
+from feed.section_types import SECTION_NAMES, SECTION_TYPES
 from feed.services import apply_feed
-from feed.source_names import DATEX_PULL_SOURCE_NAME, JSON_PULL_SOURCE_NAME
+from feed.source_names import DATEX_PULL_SOURCE_NAME, JSON_PULL_SOURCE_NAME, PRICE_FILE_SOURCE_NAME
 from feed.sources import record_pull_error
 
 RETRY_OPTIONS: dict[str, Any] = {
@@ -40,7 +41,11 @@ def pull_feed() -> None:
             max_bytes=settings.OPERATOR_FEED_MAX_BYTES,
             headers=_build_headers("application/json", settings.OPERATOR_FEED_AUTHORIZATION),
         )
-        errors = apply_feed(parse_json(content), source_name=JSON_PULL_SOURCE_NAME).errors
+        document = parse_json(content)
+        errors = apply_feed(document, source_name=JSON_PULL_SOURCE_NAME).errors
+    if SECTION_TYPES.keys().isdisjoint(document):
+        message = f"The document has none of the sections {SECTION_NAMES}."
+        record_pull_error(JSON_PULL_SOURCE_NAME, message)
     if errors:
         logger.warning("The pulled feed has errors. First: %s", errors[0])
 

@@ -23,7 +23,8 @@ def compute_record_digest(record: FieldValues) -> str:
 def write_events(batch: Batch) -> None:
     source = batch.feed.source
     adopt_records(TrafficEvent.objects.all(), source, batch.listed_ids)
-    kept_ids = batch.rejected_ids - {record["id"] for record in batch.records}
+    accepted_ids = {record["id"] for record in batch.records}
+    kept_ids = (batch.rejected_ids - accepted_ids).union(batch.feed.kept_event_ids)
     if batch.has_unidentified_record:
         owned_events = TrafficEvent.objects.filter(feed_source=source.name)
         kept_ids = set(owned_events.values_list("feed_id", flat=True))

@@ -37,18 +37,20 @@ class Converter:
         self.record_count = 0
         self.unlocated_count = 0
         self.skipped_counts: Counter[str] = Counter()
+        self._unlocated_id_prefixes: set[str] = set()
 
     def add_situation(
         self, situation: Element, *, language: str, now: datetime, time_shift: timedelta
     ) -> None:
         """Add its events as they are at `now`, with `time_shift` added to their times."""
+        records = list_children(situation, "situationRecord")
         candidates = []
-        for record in list_children(situation, "situationRecord"):
-            self.record_count += 1
+        unlocated_count = 0
+        for record in records:
             try:
                 candidates += self._read_record(situation, record, language, now)
             except UnusableLocationError as error:
-                self.unlocated_count += 1
+                unlocated_count += 1
                 self.skipped_counts[str(error)] += 1
             except SkippedRecordError as error:
                 self.skipped_counts[str(error)] += 1
@@ -56,6 +58,14 @@ class Converter:
             _build_event(situation, candidate, time_shift)
             for candidate in merge_candidates(candidates, now)
         ]
+        self.record_count += len(records)
+        self.unlocated_count += unlocated_count
+        if 0 < unlocated_count == len(records):
+            self._unlocated_id_prefixes.add(_get_id_prefix(situation))
+
+    def is_unlocated(self, event_id: str) -> bool:
+        """Whether the situation of an earlier event is listed without any usable coordinates."""
+        return event_id.rpartition("-")[0] in self._unlocated_id_prefixes
 
     def _read_record(
         self, situation: Element, record: Element, language: str, now: datetime
@@ -108,13 +118,16 @@ def _assign_keys(record: Element, spans: list[Span]) -> list[tuple[list[str], Sp
     return keyed_spans
 
 
+def _get_id_prefix(situation: Element) -> str:
+    return situation.get("id", "")[:SITUATION_ID_MAX_LENGTH]
+
+
 def _build_event(situation: Element, candidate: Candidate, time_shift: timedelta) -> dict[str, Any]:
-    situation_id = situation.get("id", "")
-    digest = compute_json_digest([situation_id, candidate.key])[:ID_DIGEST_LENGTH]
+    digest = compute_json_digest([situation.get("id", ""), candidate.key])[:ID_DIGEST_LENGTH]
     kind, span, (start, end) = candidate.kind, candidate.span, candidate.interval
     description = " ".join(dict.fromkeys(candidate.comments))
     return {
-        "id": f"{situation_id[:SITUATION_ID_MAX_LENGTH]}-{digest}",
+        "id": f"{_get_id_prefix(situation)}-{digest}",
         "type": kind.type,
         "subtype": kind.subtype,
         "scope": span.ramp or kind.scope,

@@ -15,6 +15,7 @@ from feed.results import FeedError
 from feed.services import STORED_ERROR_COUNT, apply_feed
 from road.carriageways import load_carriageways
 from road.validation import validate_not_in_future
+from traffic.models import TrafficEvent
 
 MAX_SKIP_REASON_COUNT = 20
 
@@ -64,11 +65,15 @@ def _read_publication_time(header: Header) -> datetime:
 def _store_events(
     converter: Converter, source_name: str, generated_at: datetime
 ) -> PublicationResult:
+    stored_ids = TrafficEvent.objects.filter(feed_source=source_name).values_list(
+        "feed_id", flat=True
+    )
     result = apply_feed(
         {"generatedAt": generated_at.isoformat(), "events": converter.events},
         source_name=source_name,
         # If no record has usable coordinates, the absence of events says nothing about the road.
         is_usable=not 0 < converter.record_count == converter.unlocated_count,
+        kept_event_ids=set(filter(converter.is_unlocated, stored_ids)),
     )
     errors = [_name_event(error, converter) for error in result.errors]
     skipped_counts = dict(converter.skipped_counts.most_common(MAX_SKIP_REASON_COUNT))

@@ -8,9 +8,8 @@ from core.input_errors import InputError, format_input_errors
 from core.tables import TableError
 from feed.price_file.rows import PriceRow, read_price_rows
 from feed.services import apply_feed
+from feed.source_names import PRICE_FILE_SOURCE_NAME
 from road.models import FuelPrice, ServiceArea
-
-PRICE_FILE_SOURCE_NAME = "Fuel price file"
 
 
 @dataclass(frozen=True)

@@ -3,8 +3,8 @@ from datetime import timedelta
 from django.utils import timezone
 
 from feed.models import FeedSection
-from feed.price_file.importer import PRICE_FILE_SOURCE_NAME
 from feed.price_file.rows import FILE_TIME_ZONE
+from feed.source_names import PRICE_FILE_SOURCE_NAME
 
 # The file has the prices in force at 08:00, and is published after that.
 PULL_HOUR = 10

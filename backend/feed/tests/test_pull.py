@@ -99,6 +99,21 @@ def test_address_that_has_never_been_read_makes_events_stale(feed_route):
     assert read_stale_sections() == ["events"]
 
 
+@pytest.mark.parametrize("name", ["OPERATOR_FEED_URL", "DATEX2_URL"])
+def test_events_are_stale_until_the_first_pull(settings, name):
+    setattr(settings, name, FEED_URL)
+
+    assert read_stale_sections() == ["events"]
+
+
+def test_desk_names_a_document_that_has_no_section(feed_route, desk_client):
+    feed_route.respond(json={"Events": [build_event()]})
+
+    pull_feed()
+
+    assert "none of the sections events" in desk_client.get(FEED_SECTIONS_PATH).text
+
+
 def test_desk_shows_why_the_latest_pull_failed(feed_route, desk_client):
     feed_route.respond(404)
 

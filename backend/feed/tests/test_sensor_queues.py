@@ -122,7 +122,9 @@ def test_longest_part_of_a_split_queue_keeps_its_id(measure):
 
 
 @pytest.mark.parametrize(
-    "km_range", [(3, 9), (5, 9), (4, 10), (4, 8)], ids=["tail up", "tail down", "head down", "head up"]
+    "km_range",
+    [(3, 9), (5, 9), (4, 10), (4, 8)],
+    ids=["tail up", "tail down", "head down", "head up"],
 )
 def test_each_change_of_the_range_is_published_at_once(measure, km_range):
     measure((3, 10))

@@ -118,6 +118,11 @@ class TestStaleSections:
 
         assert read_stale_sections() == ["events"]
 
+    def test_section_that_is_not_an_array_is_not_fresh(self, publish):
+        publish(events={"id": "x"})
+
+        assert read_stale_sections() == ["events"]
+
     def test_desk_is_never_stale(self, publish, time_machine):
         TrafficEventFactory()
 

@@ -132,6 +132,22 @@ def test_publication_in_which_nothing_can_be_located_is_not_fresh(publish):
     assert read_stale_sections() == ["events"]
 
 
+def test_situation_that_loses_its_coordinates_keeps_its_event(publish):
+    publish(build_record(location=build_line(2, 4)))
+
+    publish(build_record(location=ALERT_C))
+
+    assert read_locations() == [("W", 2, 4)]
+
+
+def test_situation_without_coordinates_does_not_keep_the_event_of_another(publish):
+    publish(build_record(), situation_id="s1")
+
+    publish(build_record(location=ALERT_C), situation_id="s2")
+
+    assert read_locations() == []
+
+
 def test_diversion_route_is_no_location(publish):
     diversion = build_element("alternativeRoute", build_line())
 
