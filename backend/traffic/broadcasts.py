@@ -1,8 +1,7 @@
 """Pushes the differences between the stored road data and what the phones were last told."""
 
 from collections.abc import Callable, Mapping
-from datetime import datetime, timedelta
-from typing import Any
+from datetime import datetime
 
 from django.db import transaction
 from django.utils import timezone
@@ -10,20 +9,16 @@ from django.utils import timezone
 from core.persistence import upsert_rows
 from core.public_reads import clear_read_cache_on_commit
 from devices.realtime import emit_on_commit
+from road.carriageways import load_carriageways
 from road.models import Checkpoint, RoadSegment, lock_road
 from road.serializers import CheckpointSerializer
+from traffic.deferral import State, can_defer_push
 from traffic.models import Broadcast, BroadcastKind, SpeedState, TrafficEvent, TravelTime
 from traffic.selectors import list_current_travel_times
 from traffic.serializers import MINUTES_DECIMALS, TrafficEventSerializer, TravelTimeSerializer
 from traffic.travel_times import TRAVEL_TIME_MAX_AGE
 
 MIN_WARNED_DELAY_MINUTES = 10
-# Some sources keep an event's end a fixed time ahead of the clock. That alone is pushed once in
-# END_TIME_PUSH_INTERVAL, or END_TIME_MARGIN before the end that the phones have.
-END_TIME_PUSH_INTERVAL = timedelta(minutes=15)
-END_TIME_MARGIN = timedelta(minutes=1)
-
-State = dict[str, Any]
 
 
 @transaction.atomic
@@ -47,29 +42,21 @@ def has_due_events() -> bool:
 
 
 def _broadcast_events(now: datetime) -> None:
-    events = TrafficEventSerializer(TrafficEvent.objects.filter_active(now), many=True).data
-    event_by_id = {event["id"]: event for event in events}
+    event_by_id = TrafficEvent.objects.filter_active(now).in_bulk()
+    states = TrafficEventSerializer(list(event_by_id.values()), many=True).data
+    state_by_id = {state["id"]: state for state in states}
+    carriageways = load_carriageways()
+
+    def can_defer(sent: Broadcast, state: State) -> bool:
+        return can_defer_push(event_by_id[sent.object_id], state, sent, carriageways, now)
+
     changed_ids, removed_ids = _record_states(
-        BroadcastKind.EVENT, event_by_id, now, can_wait=_is_rolling_end
+        BroadcastKind.EVENT, state_by_id, now, can_defer=can_defer
     )
     for event_id in changed_ids:
-        emit_on_commit("road:alert", event_by_id[event_id])
+        emit_on_commit("road:alert", state_by_id[event_id])
     if removed_ids:
         emit_on_commit("road:clear", {"eventIds": removed_ids})
-
-
-def _is_rolling_end(sent: Broadcast, event: State, now: datetime) -> bool:
-    sent_end, end = sent.state["endsAt"], event["endsAt"]
-    if not (sent_end and end) or sent.state != {**event, "endsAt": sent_end}:
-        return False
-    sent_ends_at = datetime.fromisoformat(sent_end)
-    postponement = datetime.fromisoformat(end) - sent_ends_at
-    elapsed = now - sent.sent_at
-    return (
-        timedelta() < postponement <= elapsed + END_TIME_MARGIN
-        and elapsed < END_TIME_PUSH_INTERVAL
-        and sent_ends_at > now + END_TIME_MARGIN
-    )
 
 
 def _broadcast_checkpoints(now: datetime) -> None:
@@ -118,14 +105,14 @@ def _record_states(
     state_by_id: Mapping[str, State],
     now: datetime,
     *,
-    can_wait: Callable[[Broadcast, State, datetime], bool] = lambda sent, state, now: False,
+    can_defer: Callable[[Broadcast, State], bool] = lambda sent, state: False,
 ) -> tuple[list[str], list[str]]:
     """Store the states as sent, and return the new or changed ids and the removed ids."""
     sent_by_id = {row.object_id: row for row in Broadcast.objects.filter(kind=kind)}
     changed = []
     for object_id, state in state_by_id.items():
         sent = sent_by_id.pop(object_id, None)
-        if sent is None or (sent.state != state and not can_wait(sent, state, now)):
+        if sent is None or (sent.state != state and not can_defer(sent, state)):
             changed.append(Broadcast(kind=kind, object_id=object_id, state=state, sent_at=now))
     upsert_rows(Broadcast, changed, unique_fields=["kind", "object_id"])
     Broadcast.objects.filter(kind=kind, object_id__in=sent_by_id).delete()

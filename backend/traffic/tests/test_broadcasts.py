@@ -5,6 +5,7 @@ from road.models import Checkpoint
 from road.tests.factories import CheckpointFactory
 from traffic.broadcasts import broadcast_changes
 from traffic.models import EventType, TrafficEvent
+from traffic.queues import QUEUE_SOURCE_NAME
 from traffic.tasks import broadcast_due_changes
 from traffic.tests.factories import TrafficEventFactory
 from traffic.tests.helpers import SEGMENT_ID, store_explicit_time
@@ -125,6 +126,33 @@ class TestEvents:
         TrafficEvent.objects.update(ends_at=get_time(minutes=minutes))
 
         assert len(broadcast("road:alert")) == 1
+
+
+class TestSensorQueues:
+    """The test road has a junction at km 6."""
+
+    @pytest.fixture(autouse=True)
+    def _sent_queue(self, frozen_time, broadcast):
+        TrafficEventFactory(type="queue", start_km=3, end_km=9, feed_source=QUEUE_SOURCE_NAME)
+        broadcast()
+
+    @pytest.mark.parametrize(
+        "changes", [{"start_km": 2}, {"start_km": 4}, {"end_km": 10}, {"end_km": 6}], ids=str
+    )
+    def test_change_that_can_affect_a_warning_is_sent_at_once(self, broadcast, changes):
+        TrafficEvent.objects.update(**changes)
+
+        assert broadcast("road:alert") == read_json("/events")
+
+    @pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(179, 0), (180, 1)])
+    def test_head_that_recedes_within_its_segment_is_sent_after_three_minutes(
+        self, broadcast, time_machine, elapsed_seconds, expected_count
+    ):
+        TrafficEvent.objects.update(end_km=8)
+
+        time_machine.shift(elapsed_seconds)
+
+        assert len(broadcast("road:alert")) == expected_count
 
 
 class TestCheckpoints:
