@@ -14,7 +14,7 @@ const DEFAULT_RESCUE = {
   km: 2,
 } as const;
 
-export interface SentRescue {
+interface SentRescue {
   number: number;
   correct: (changes: RescueValues) => Promise<unknown>;
 }
