@@ -1,9 +1,12 @@
+from functools import partial
+
 import pytest
 from django.core.management import CommandError, call_command
 
 from feed.tests.road_files import build_point, get_coordinates, get_vertices, swap_axes
 from road.models import Source
 from road.tests.factories import CheckpointFactory
+from traffic.tests.factories import TrafficEventFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -148,6 +151,21 @@ def test_refuses_pieces_that_do_not_join(run_import, features, second_piece, pro
     split_westbound_carriageway(features, [0, 5], second_piece, **properties)
 
     with pytest.raises(CommandError, match=pattern):
+        run_import(features)
+
+
+@pytest.mark.parametrize(
+    "create_record",
+    [partial(TrafficEventFactory, start_km=9, end_km=10), partial(CheckpointFactory, km=9)],
+    ids=["event", "checkpoint"],
+)
+def test_refuses_to_leave_a_current_record_beyond_the_road(run_import, features, create_record):
+    run_import(features)
+    create_record(id="live", source=Source.FEED)
+    for name in ("Charlie", "camera", "area"):
+        del features[name]
+
+    with pytest.raises(CommandError, match=r"'live'\): In the file, the road has only km 0 to 6"):
         run_import(features)
 
 
