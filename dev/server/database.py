@@ -76,15 +76,31 @@ def create_test_accounts() -> None:
     Token.objects.create(user=feed_user, key=os.environ["DEV_OPERATOR_TOKEN"])
 
 
+def clear_invented_traffic() -> None:
+    """The previous run's events may lie on another road, which would block the import."""
+    from feed.models import FeedSource
+    from feed.source_names import DATEX_REPLAY_SOURCE_NAME
+    from feed.sources import remove_source
+    from traffic.models import SensorReading, TravelTime
+    from traffic.tasks import expire_queues
+
+    for source in FeedSource.objects.filter(name__in=[FEED_USERNAME, DATEX_REPLAY_SOURCE_NAME]):
+        remove_source(source)
+    SensorReading.objects.all().delete()
+    TravelTime.objects.filter(is_derived=True).delete()
+    expire_queues()
+
+
 def prepare_database(road_file: Path) -> None:
     check_redis()
     create_database_if_missing()
     django.setup()
     call_command("migrate", verbosity=0)
+    clear_invented_traffic()
     try:
         call_command("import_road", road_file)
     except CommandError as error:
-        sys.exit(f"Cannot import ROAD_FILE. {error}")
+        sys.exit(f"Cannot import ROAD_FILE. {error}\nOr use a new DATABASE_URL.")
     create_test_accounts()
 
 
