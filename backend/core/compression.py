@@ -2,6 +2,8 @@ import gzip
 import zlib
 from io import BytesIO
 
+GZIP_SIGNATURE = b"\x1f\x8b"
+
 
 class DecompressionError(Exception):
     pass
@@ -16,3 +18,8 @@ def decompress_gzip(content: bytes, *, max_bytes: int) -> bytes:
     if len(decompressed) > max_bytes:
         raise DecompressionError(f"The decompressed content exceeds {max_bytes} bytes.")
     return decompressed
+
+
+def decompress_if_gzipped(content: bytes, *, max_bytes: int) -> bytes:
+    is_gzipped = content.startswith(GZIP_SIGNATURE)
+    return decompress_gzip(content, max_bytes=max_bytes) if is_gzipped else content

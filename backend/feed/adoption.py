@@ -1,4 +1,4 @@
-"""Hands the records of UNKNOWN_SOURCE_NAME to the source that published them.
+"""Assigns the records of UNKNOWN_SOURCE_NAME to the source that published them.
 
 Until records had owners, each snapshot section had to come from one system. That system is one
 of the sources that have a `migrated_at`.
@@ -22,10 +22,10 @@ def adopt_records(rows: QuerySet, source: FeedSource, listed_ids: Collection[str
     unowned_rows = rows.filter(feed_source=UNKNOWN_SOURCE_NAME)
     if not unowned_rows.exists() or not _is_candidate(source):
         return
-    silent_candidates = FeedSource.objects.exclude(name=source.name).filter(
+    pending_candidates = FeedSource.objects.exclude(name=source.name).filter(
         migrated_at__gt=timezone.now() - CLAIM_TIMEOUT, sections=None
     )
-    if unowned_rows.filter(feed_id__in=listed_ids).exists() or not silent_candidates.exists():
+    if unowned_rows.filter(feed_id__in=listed_ids).exists() or not pending_candidates.exists():
         unowned_rows.update(feed_source=source.name)
 
 

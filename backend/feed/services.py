@@ -32,7 +32,7 @@ def apply_feed(
     is_usable: bool = True,
     kept_event_ids: Set[str] = frozenset(),
 ) -> FeedResult:
-    """Store the valid records of `document`, report the others, and tell the drivers.
+    """Store the valid records of `document`, report the others, and push the changes.
 
     Without `is_usable`, the document does not make its source count as fresh. The source's events
     with `kept_event_ids` are not cleared if it omits them.

@@ -55,16 +55,13 @@ def pull_fuel_prices() -> None:
     """Apply the file at FUEL_PRICES_URL, if that is set, once a day. Beat repeats a failure."""
     if not settings.FUEL_PRICES_URL or not is_pull_due():
         return
-    try:
+    with _record_failure(PRICE_FILE_SOURCE_NAME, section_name="fuelPrices"):
         content = download_bytes(
             settings.FUEL_PRICES_URL,
             timeout_seconds=settings.FUEL_PRICES_TIMEOUT_SECONDS,
             max_bytes=settings.FUEL_PRICES_MAX_BYTES,
         )
         apply_price_file(content)
-    except (DownloadError, TableError) as error:
-        record_pull_error(PRICE_FILE_SOURCE_NAME, str(error), section_name="fuelPrices")
-        raise
 
 
 @shared_task(**RETRY_OPTIONS)
@@ -89,13 +86,14 @@ def _build_headers(accept: str, authorization: str) -> dict[str, str]:
 
 
 @contextmanager
-def _record_failure(source_name: str) -> Iterator[None]:
+def _record_failure(source_name: str, *, section_name: str = "events") -> Iterator[None]:
     """Store the cause of a failed download or a refused document for the desk, and re-raise it."""
     try:
         yield
-    except DownloadError as error:
-        record_pull_error(source_name, str(error))
+    except (DownloadError, TableError) as error:
+        record_pull_error(source_name, str(error), section_name=section_name)
         raise
     except APIException as error:
-        record_pull_error(source_name, " ".join(flatten_messages(error.detail)))
+        message = " ".join(flatten_messages(error.detail))
+        record_pull_error(source_name, message, section_name=section_name)
         raise

@@ -14,10 +14,9 @@ from core.tables import TableError, normalize_decimal, read_table
 from history.services import Sample, get_oldest_date, store_samples
 from road.models import RoadSegment
 from road.validation import MAX_CLOCK_SKEW
+from traffic.travel_times import MAX_MINUTES, MIN_MINUTES
 
 COLUMNS = ["segmentId", "updatedAt", "minutes"]
-MIN_MINUTES = 0.01
-MAX_MINUTES = 24 * 60
 
 
 @dataclass

@@ -8,7 +8,13 @@ from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
-from road.geometry import KM_DECIMALS, WGS84, MeasuredLine, Position, get_cumulative_lengths_m
+from road.geometry import (
+    KM_DECIMALS,
+    MeasuredLine,
+    Position,
+    get_bearing_degrees,
+    get_cumulative_lengths_m,
+)
 from road.models import Road, RoadSegment
 
 # A bearing is measured over this distance on each side of its km.
@@ -27,6 +33,10 @@ class Carriageway:
         self.min_km = self.segments[0].km_range[0]
         self.max_km = self.segments[-1].km_range[1]
         self.is_km_descending = self.segments[0].start_km > self.segments[0].end_km
+        # In driving order.
+        self.start_km, self.end_km = sorted(
+            (self.min_km, self.max_km), reverse=self.is_km_descending
+        )
 
     @cached_property
     def line(self) -> MeasuredLine:
@@ -61,8 +71,7 @@ class Carriageway:
         end = self.line.interpolate(min(km + BEARING_RADIUS_KM, self.max_km))
         if self.is_km_descending:
             start, end = end, start
-        azimuth_degrees, _, _ = WGS84.inv(start.lng, start.lat, end.lng, end.lat)
-        return azimuth_degrees % 360
+        return get_bearing_degrees(start, end)
 
 
 class RoadMatch(NamedTuple):

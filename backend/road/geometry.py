@@ -41,6 +41,20 @@ def get_cumulative_lengths_m(positions: Sequence[Position]) -> list[float]:
     return list(accumulate(WGS84.line_lengths(lngs, lats), initial=0.0))
 
 
+def get_distance_m(start: Position, end: Position) -> float:
+    return WGS84.inv(start.lng, start.lat, end.lng, end.lat)[2]
+
+
+def get_bearing_degrees(start: Position, end: Position) -> float:
+    """Return the direction from `start` to `end`, clockwise from north, from 0 to 360."""
+    return WGS84.inv(start.lng, start.lat, end.lng, end.lat)[0] % 360
+
+
+def get_angle_degrees(first_bearing: float, second_bearing: float) -> float:
+    """Return the angle between two bearings, from 0 to 180."""
+    return abs((first_bearing - second_bearing + 180) % 360 - 180)
+
+
 class MeasuredLine:
     """A polyline whose vertices carry non-decreasing measures, such as metres or km posts."""
 

@@ -1,4 +1,4 @@
-"""Pushes the differences between the stored road data and what the phones were last told."""
+"""Pushes the differences between the stored road data and the latest pushes."""
 
 from collections.abc import Callable, Mapping
 from datetime import datetime

@@ -6,8 +6,8 @@ from django.db.models import Prefetch
 from road.models import RoadSegment, Source
 from traffic.models import EventScope, EventType, SpeedState, TrafficEvent, TravelTime
 
-# Shorter than the 15 min after which the app shows a travel time as stale, so that sensors take
-# over from a silent source of explicit times without a gap.
+# Shorter than the 15 min after which the app shows a travel time as stale, so that sensors
+# replace a stopped source of explicit times without a gap.
 EXPLICIT_TIME_PRECEDENCE = timedelta(minutes=10)
 # A closure "from a junction" can start this far before it, by rounding or on another map.
 JUNCTION_TOLERANCE_KM = 0.05
@@ -49,7 +49,7 @@ def _get_closure_time(
 ) -> datetime:
     """Return the latest time at which `closure` is known to have held."""
     if closure.source == Source.DESK:
-        # Without any measurements, no system exists whose silence could outdate the desk's entry.
+        # Without any measurements, the desk is the only source, and it is never stale.
         confirmed_times = update_times or [now.replace(second=0, microsecond=0)]
     else:
         confirmed_times = [closure.updated_at, *update_times]

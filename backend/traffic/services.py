@@ -68,7 +68,7 @@ def clear_events(*, event_ids: Iterable[str], author: str) -> int:
 
 @transaction.atomic
 def save_desk_events(events: Sequence[TrafficEvent], *, author: str) -> None:
-    """Store new or edited events, and tell the drivers."""
+    """Store new or edited events, and push the changes."""
     lock_road()
     save_events(events, author=author)
     broadcast_changes()

@@ -13,6 +13,9 @@ SLOW_MIN_SPEED_RATIO = 0.35
 QUEUE_END_SPEED_RATIO = 0.5
 # The age at which the app shows a travel time as stale.
 TRAVEL_TIME_MAX_AGE = timedelta(minutes=15)
+# The range of a stated travel time.
+MIN_MINUTES = 0.01
+MAX_MINUTES = 24 * 60
 
 TREND_LOOKBACK_SECONDS = 10 * 60
 TREND_LOOKBACK_TOLERANCE_SECONDS = 5 * 60

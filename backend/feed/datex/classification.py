@@ -55,7 +55,7 @@ def classify_record(record: Element, *, has_comment: bool) -> Kind | None:
     kind = _apply_lanes(kind, record)
     if kind.type == EventType.OTHER and kind.subtype is None:
         kind = _refine_other(kind, record)
-    # A record of an unlisted type, without a comment, would tell a driver nothing.
+    # A record of an unlisted type, without a comment, has no content for drivers.
     return kind if rule or has_comment or kind != kinds.OTHER else None
 
 

@@ -5,7 +5,14 @@ from itertools import pairwise, product
 
 from feed.datex.spans import Span, create_span, join_spans
 from road.carriageways import Carriageway, Carriageways, RoadMatch, get_match_cost
-from road.geometry import METERS_PER_KM, WGS84, Position, get_cumulative_lengths_m
+from road.geometry import (
+    METERS_PER_KM,
+    Position,
+    get_angle_degrees,
+    get_bearing_degrees,
+    get_cumulative_lengths_m,
+    get_distance_m,
+)
 from road.validation import MAX_DISTANCE_FROM_ROAD_M
 
 # The distance within which the app, too, takes a position to be on a carriageway.
@@ -19,14 +26,6 @@ MAX_GAP_KM = 0.5
 # A line that mostly lies elsewhere, such as a diverging road, must follow the road for this long.
 MIN_PARTIAL_LENGTH_KM = 0.5
 MIN_LENGTH_AT_ROAD_END_KM = 0.1
-
-
-def get_angle_degrees(first_bearing: float, second_bearing: float) -> float:
-    return abs((first_bearing - second_bearing + 180) % 360 - 180)
-
-
-def get_bearing_degrees(start: Position, end: Position) -> float:
-    return WGS84.inv(start.lng, start.lat, end.lng, end.lat)[0]
 
 
 def match_line(positions: Sequence[Position], carriageways: Carriageways) -> list[Span]:
@@ -64,7 +63,7 @@ def _match_edge(start: Position, end: Position, first: RoadMatch, second: RoadMa
         return []
     legs = _list_legs(first, second)
     progresses_km = [_get_progress_km(*leg) for leg in legs]
-    chord_km = get_cumulative_lengths_m([start_on_road, end_on_road])[-1] / METERS_PER_KM
+    chord_km = get_distance_m(start_on_road, end_on_road) / METERS_PER_KM
     is_following = (
         min(progresses_km, default=-1) >= 0
         and MIN_PROGRESS_RATIO * chord_km < sum(progresses_km) <= MAX_PROGRESS_RATIO * chord_km
@@ -77,11 +76,10 @@ def _clip_to_road(position: Position, match: RoadMatch) -> Position | None:
     carriageway = match.carriageway
     if match.distance_m <= MAX_DISTANCE_M:
         return position
-    start_km, end_km = _get_end_kms(carriageway)
-    if match.km not in (start_km, end_km):
+    if match.km not in (carriageway.start_km, carriageway.end_km):
         return None
     road_end = carriageway.line.interpolate(match.km)
-    edge = (position, road_end) if match.km == start_km else (road_end, position)
+    edge = (position, road_end) if match.km == carriageway.start_km else (road_end, position)
     angle = get_angle_degrees(get_bearing_degrees(*edge), carriageway.get_bearing_degrees(match.km))
     return road_end if angle <= MAX_ANGLE_DEGREES else None
 
@@ -94,21 +92,16 @@ def _list_legs(first: RoadMatch, second: RoadMatch) -> list[tuple[Carriageway, f
     if origin.direction != destination.direction or bool(origin.branch) == bool(destination.branch):
         return []
     if origin.branch:
-        leave_km = _get_end_kms(origin)[1]
+        leave_km = origin.end_km
         fork = destination.project(origin.line.interpolate(leave_km))
         enter_km = fork.km
     else:
-        enter_km = _get_end_kms(destination)[0]
+        enter_km = destination.start_km
         fork = origin.project(destination.line.interpolate(enter_km))
         leave_km = fork.km
     if fork.distance_m > MAX_DISTANCE_FROM_ROAD_M:
         return []
     return [(origin, first.km, leave_km), (destination, enter_km, second.km)]
-
-
-def _get_end_kms(carriageway: Carriageway) -> list[float]:
-    """In driving order."""
-    return sorted((carriageway.min_km, carriageway.max_km), reverse=carriageway.is_km_descending)
 
 
 def _get_progress_km(carriageway: Carriageway, from_km: float, to_km: float) -> float:

@@ -5,17 +5,17 @@ from dataclasses import replace
 
 import shapely
 
-from feed.datex.line_matching import (
-    MAX_ANGLE_DEGREES,
-    MAX_DISTANCE_M,
-    get_angle_degrees,
-    get_bearing_degrees,
-    match_line,
-)
+from feed.datex.line_matching import MAX_ANGLE_DEGREES, MAX_DISTANCE_M, match_line
 from feed.datex.locations import Location, RoadPart
 from feed.datex.spans import Span, create_span, join_spans
 from road.carriageways import Carriageways, RoadMatch, get_match_cost
-from road.geometry import MeasuredLine, Position, get_cumulative_lengths_m
+from road.geometry import (
+    MeasuredLine,
+    Position,
+    get_angle_degrees,
+    get_bearing_degrees,
+    get_cumulative_lengths_m,
+)
 from road.models import Direction
 from traffic.models import EventScope
 
@@ -60,13 +60,10 @@ class RoadMatcher:
         positions = location.positions
         if location.part == RoadPart.OTHER:
             return []
+        is_point = len(positions) == 1
         if location.part != RoadPart.MAIN:
-            return (
-                self._match_ramp_line(location)
-                if positions[1:]
-                else self._match_ramp_point(location)
-            )
-        if len(positions) == 1:
+            return self._match_ramp_point(location) if is_point else self._match_ramp_line(location)
+        if is_point:
             return self._match_point(location)
         spans = match_line(positions, self._carriageways)
         if location.is_both_directions:
@@ -74,7 +71,7 @@ class RoadMatcher:
         return spans
 
     def _match_point(self, location: Location) -> list[Span]:
-        """A point without a direction is on both carriageways: which is nearer is noise."""
+        """A point without a direction is on both carriageways: their gap is within map error."""
         position = location.positions[0]
         matches = [
             self._carriageways.find_nearest(position, direction=item) for item in Direction.values

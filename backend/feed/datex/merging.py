@@ -28,7 +28,7 @@ def merge_candidates(candidates: list[Candidate], now: datetime) -> list[Candida
     """Let the most serious candidate absorb those within its span, for as long as it lasts."""
     merged: list[Candidate] = []
     for candidate in sorted(_remove_wrong_directions(candidates), key=_get_sort_key):
-        if not _absorb(candidate, merged, now):
+        if not _absorb_candidate(candidate, merged, now):
             merged.append(candidate)
     return merged
 
@@ -42,14 +42,14 @@ def _remove_wrong_directions(candidates: list[Candidate]) -> list[Candidate]:
             other.carriageway.direction
             for other in directed
             if other.carriageway.branch == span.carriageway.branch
-            and _contains(other, span._replace(carriageway=other.carriageway))
+            and _contains_span(other, span._replace(carriageway=other.carriageway))
         }
         return span.is_directed or not directions or span.carriageway.direction in directions
 
     return [candidate for candidate in candidates if has_possible_direction(candidate.span)]
 
 
-def _contains(outer: Span, inner: Span) -> bool:
+def _contains_span(outer: Span, inner: Span) -> bool:
     return outer.contains(inner, tolerance_km=SAME_LOCATION_TOLERANCE_KM)
 
 
@@ -78,12 +78,12 @@ def _get_rank(kind: Kind) -> int:
     return conditions.index(True)
 
 
-def _absorb(candidate: Candidate, merged: list[Candidate], now: datetime) -> bool:
+def _absorb_candidate(candidate: Candidate, merged: list[Candidate], now: datetime) -> bool:
     """Postpone `candidate` until each event that covers it ends. Return True if nothing is left."""
     for event in sorted(merged, key=lambda item: item.interval):
         start, end = max(candidate.interval.start, now), candidate.interval.end
         if (
-            _contains(event.span, candidate.span)
+            _contains_span(event.span, candidate.span)
             and event.interval.start <= start < event.interval.end
         ):
             event.kind = _merge_kinds(event.kind, candidate.kind)

@@ -8,10 +8,9 @@ from django.conf import settings
 from lxml import etree
 from rest_framework.exceptions import ParseError
 
-from core.compression import DecompressionError, decompress_gzip
+from core.compression import DecompressionError, decompress_if_gzipped
 from feed.datex.elements import Element, get_name, get_text, get_type
 
-GZIP_MAGIC = b"\x1f\x8b"
 PUBLICATION_TYPE = "SituationPublication"
 # These send only what changed. Read as a snapshot, they would clear every other event.
 PARTIAL_UPDATE_METHODS = {"allElementUpdate", "singleElementUpdate", "deltaPull", "deltaPush"}
@@ -31,7 +30,7 @@ def iterate_situations(content: bytes, header: Header) -> Iterator[Element]:
 
     Raises ParseError, at the latest after the last one, unless `content` is a whole snapshot.
     """
-    for element in _iterate_elements(_decompress(content)):
+    for element in _iterate_elements(_decompress_publication(content)):
         name, parent = get_name(element), element.getparent()
         if get_text(element) in PARTIAL_UPDATE_METHODS:
             raise ParseError(f"{name} is {get_text(element)}. Send a snapshot of all situations.")
@@ -46,11 +45,9 @@ def iterate_situations(content: bytes, header: Header) -> Iterator[Element]:
         raise ParseError(f"The XML has no DATEX II {PUBLICATION_TYPE} with a publicationTime.")
 
 
-def _decompress(content: bytes) -> bytes:
-    if not content.startswith(GZIP_MAGIC):
-        return content
+def _decompress_publication(content: bytes) -> bytes:
     try:
-        return decompress_gzip(content, max_bytes=settings.DATEX2_MAX_BYTES)
+        return decompress_if_gzipped(content, max_bytes=settings.DATEX2_MAX_BYTES)
     except DecompressionError as error:
         raise ParseError(str(error)) from error
 

@@ -71,11 +71,11 @@ def _store_events(
     result = apply_feed(
         {"generatedAt": generated_at.isoformat(), "events": converter.events},
         source_name=source_name,
-        # If no record has usable coordinates, the absence of events says nothing about the road.
+        # If no record has usable coordinates, an empty snapshot is not evidence of a clear road.
         is_usable=not 0 < converter.record_count == converter.unlocated_count,
         kept_event_ids=set(filter(converter.is_unlocated, stored_ids)),
     )
-    errors = [_name_event(error, converter) for error in result.errors]
+    errors = [_add_event_id(error, converter) for error in result.errors]
     skipped_counts = dict(converter.skipped_counts.most_common(MAX_SKIP_REASON_COUNT))
     FeedSection.objects.filter(source=source_name, generated_at=generated_at).update(
         skipped_counts=skipped_counts,
@@ -84,7 +84,7 @@ def _store_events(
     return PublicationResult(converter.record_count, result.accepted_count, skipped_counts, errors)
 
 
-def _name_event(error: FeedError, converter: Converter) -> FeedError:
+def _add_event_id(error: FeedError, converter: Converter) -> FeedError:
     """Replace the index by the event's id, which starts with its situation's id."""
     if error.index is None:
         return error

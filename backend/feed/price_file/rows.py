@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from django.conf import settings
 
-from core.compression import DecompressionError, decompress_gzip
+from core.compression import DecompressionError, decompress_if_gzipped
 from core.input_errors import InputError, format_input_errors
 from core.tables import TableError, normalize_decimal, read_table, remove_zero_fraction
 from road.models import Fuel
@@ -25,7 +25,6 @@ IS_ATTENDED_BY_IS_SELF = {"0": True, "1": False}
 FILE_TIME_ZONE = ZoneInfo("Europe/Rome")
 # Day first. A spreadsheet that saves the file drops the seconds.
 TIME_PATTERN = re.compile(r"(\d\d?)/(\d\d?)/(\d{4}) (\d\d?):(\d\d)(?::(\d\d))?")
-GZIP_SIGNATURE = b"\x1f\x8b"
 
 
 class PriceRow(NamedTuple):
@@ -43,7 +42,7 @@ def read_price_rows(
     """Return the standard fuels of the given stations. No other row is validated."""
     rows = []
     errors = []
-    for line_number, cells in read_table(_decompress(content), required=COLUMNS):
+    for line_number, cells in read_table(_decompress_file(content), required=COLUMNS):
         area_ids = area_ids_by_station_id.get(remove_zero_fraction(cells.get("idImpianto", "")))
         fuel = FUEL_BY_NAME.get(cells.get("descCarburante", "").casefold())
         if not area_ids or not fuel:
@@ -64,11 +63,9 @@ def read_price_rows(
     return rows
 
 
-def _decompress(content: bytes) -> bytes:
-    if not content.startswith(GZIP_SIGNATURE):
-        return content
+def _decompress_file(content: bytes) -> bytes:
     try:
-        return decompress_gzip(content, max_bytes=settings.FUEL_PRICES_MAX_BYTES)
+        return decompress_if_gzipped(content, max_bytes=settings.FUEL_PRICES_MAX_BYTES)
     except DecompressionError as error:
         raise TableError(str(error)) from error
 

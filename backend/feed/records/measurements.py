@@ -10,9 +10,9 @@ from feed.records.fields import LatitudeField, LongitudeField
 from road.fields import BranchField
 from road.validation import FieldValues, clean_road_point, validate_not_in_future
 from traffic.models import SensorReading, TravelTime
-from traffic.travel_times import get_speed_state
+from traffic.travel_times import MAX_MINUTES, MIN_MINUTES, get_speed_state
 
-MINUTES_RANGE: dict[str, Any] = {"min_value": 0.01, "max_value": 24 * 60}
+MINUTES_RANGE: dict[str, Any] = {"min_value": MIN_MINUTES, "max_value": MAX_MINUTES}
 MAX_SENSOR_SPEED_KMH = 300
 SEGMENT_ID_MAX_LENGTH = 255
 

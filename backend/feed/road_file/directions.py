@@ -6,15 +6,20 @@ from collections.abc import Sequence
 from feed.road_file.features import Feature, RoadFileError
 from feed.road_file.lines import RoadLine, find_fork
 from road.carriageways import Carriageway, Carriageways
-from road.geometry import WGS84, get_cumulative_lengths_m
+from road.geometry import (
+    get_angle_degrees,
+    get_bearing_degrees,
+    get_cumulative_lengths_m,
+    get_distance_m,
+)
 from road.models import MAIN_LINE, Direction
 
-AZIMUTH_DEGREES_BY_DIRECTION = {Direction.EAST: 90, Direction.WEST: 270}
+BEARING_DEGREES_BY_DIRECTION = {Direction.EAST: 90, Direction.WEST: 270}
 # The share of its length that a line may advance against its compass direction. A road that runs
 # north to south, or in a ring, stays below it, and may use either label for either carriageway.
 MAX_REVERSE_PROGRESS_RATIO = 0.5
-# A branch's heading is measured this far from the fork, beyond the ramps of the interchange.
-FORK_HEADING_DISTANCE_KM = 1
+# A branch's bearing is measured this far from the fork, beyond the ramps of the interchange.
+FORK_BEARING_DISTANCE_KM = 1
 MAX_FORK_ANGLE_DEGREES = 120
 
 
@@ -60,8 +65,11 @@ def _check_fork_angle(branch: RoadLine, fork: Feature, carriageways: Carriageway
             continue
         main_carriageway = carriageways[MAIN_LINE, direction]
         fork_km = main_carriageway.project(fork.positions[0]).km
-        angle = _get_start_heading(carriageway) - main_carriageway.get_bearing_degrees(fork_km)
-        if math.cos(math.radians(angle)) < math.cos(math.radians(MAX_FORK_ANGLE_DEGREES)):
+        main_bearing = main_carriageway.get_bearing_degrees(fork_km)
+        if (
+            get_angle_degrees(_get_start_bearing(carriageway), main_bearing)
+            > MAX_FORK_ANGLE_DEGREES
+        ):
             raise RoadFileError(
                 f"{feature.label} leaves the main line against its traffic. Give it the direction "
                 "of the carriageway that it leaves, and draw each line in its driving direction."
@@ -72,21 +80,18 @@ def _get_start_junction(carriageway: Carriageway) -> str:
     return carriageway.segments[-1 if carriageway.is_km_descending else 0].from_junction
 
 
-def _get_start_heading(carriageway: Carriageway) -> float:
-    """Return the azimuth, in degrees, of the first FORK_HEADING_DISTANCE_KM of `carriageway`."""
-    distance_km = min(FORK_HEADING_DISTANCE_KM, carriageway.max_km - carriageway.min_km)
-    start_km, end_km = carriageway.min_km, carriageway.min_km + distance_km
-    if carriageway.is_km_descending:
-        start_km, end_km = carriageway.max_km, carriageway.max_km - distance_km
-    start, end = carriageway.line.interpolate(start_km), carriageway.line.interpolate(end_km)
-    azimuth_degrees, _, _ = WGS84.inv(start.lng, start.lat, end.lng, end.lat)
-    return azimuth_degrees
+def _get_start_bearing(carriageway: Carriageway) -> float:
+    """Return the bearing, in degrees, of the first FORK_BEARING_DISTANCE_KM of `carriageway`."""
+    distance_km = min(FORK_BEARING_DISTANCE_KM, carriageway.max_km - carriageway.min_km)
+    end_km = carriageway.start_km + (-distance_km if carriageway.is_km_descending else distance_km)
+    line = carriageway.line
+    return get_bearing_degrees(line.interpolate(carriageway.start_km), line.interpolate(end_km))
 
 
 def _get_progress_ratio(carriageway: Feature) -> float:
     """Return how far the line advances in its compass direction, relative to its length."""
     start, end = carriageway.positions[0], carriageway.positions[-1]
-    azimuth_degrees, _, distance_m = WGS84.inv(start.lng, start.lat, end.lng, end.lat)
-    expected_degrees = AZIMUTH_DEGREES_BY_DIRECTION[carriageway.values["direction"]]
-    progress_m = distance_m * math.cos(math.radians(azimuth_degrees - expected_degrees))
+    expected_degrees = BEARING_DEGREES_BY_DIRECTION[carriageway.values["direction"]]
+    angle_degrees = get_angle_degrees(get_bearing_degrees(start, end), expected_degrees)
+    progress_m = get_distance_m(start, end) * math.cos(math.radians(angle_degrees))
     return progress_m / get_cumulative_lengths_m(carriageway.positions)[-1]

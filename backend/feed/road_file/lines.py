@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from feed.road_file.features import Feature, RoadFile, RoadFileError, require_unique
 from feed.road_file.pieces import join_pieces
-from road.geometry import get_cumulative_lengths_m
+from road.geometry import get_distance_m
 from road.models import MAIN_LINE, Direction
 from road.validation import describe_line
 
@@ -62,7 +62,7 @@ def find_fork(branch: RoadLine, main_line: RoadLine) -> Feature:
             "must have the branch's lowest or highest km."
         )
     main_junction = main_junction_by_name[fork.values["name"]]
-    distance_m = get_cumulative_lengths_m(fork.positions + main_junction.positions)[-1]
+    distance_m = get_distance_m(fork.positions[0], main_junction.positions[0])
     if distance_m > MAX_FORK_DISTANCE_M:
         raise RoadFileError(
             f"{fork.label} is {distance_m:.0f} m from {main_junction.label} of the main line; "

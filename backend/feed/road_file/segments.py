@@ -12,7 +12,6 @@ from feed.road_file.lines import RoadLine
 from road.geometry import (
     KM_DECIMALS,
     METERS_PER_KM,
-    MINUTES_PER_HOUR,
     MeasuredLine,
     Position,
     get_cumulative_lengths_m,
@@ -28,10 +27,11 @@ LENGTH_TOLERANCE_RATIO = 0.2
 
 
 class MeasuredJunction(NamedTuple):
-    """A junction's distance from the start of one carriageway."""
+    """A junction's distance and free-flow time from the start of one carriageway."""
 
     junction: Feature
     measure_m: float
+    free_flow_minutes: float
 
 
 def build_segments(lines: Sequence[RoadLine]) -> list[RoadSegment]:
@@ -50,8 +50,13 @@ def _split_carriageway(carriageway: Feature, road_line: RoadLine) -> list[RoadSe
     """Return the segments in driving order."""
     line = MeasuredLine(carriageway.positions, get_cumulative_lengths_m(carriageway.positions))
     _check_junctions_are_near(carriageway, line, road_line)
+    timed_line = MeasuredLine(carriageway.positions, carriageway.values["free_flow_minutes"])
     junctions = [
-        MeasuredJunction(item, line.project(item.positions[0]).measure)
+        MeasuredJunction(
+            item,
+            measure_m=line.project(item.positions[0]).measure,
+            free_flow_minutes=timed_line.project(item.positions[0]).measure,
+        )
         for item in road_line.junctions
     ]
     if junctions[0].measure_m > junctions[-1].measure_m:
@@ -95,8 +100,6 @@ def _build_segment(
     _check_length(positions, start, end)
     direction = carriageway.values["direction"]
     from_junction, to_junction = start.junction.values, end.junction.values
-    length_km = (end.measure_m - start.measure_m) / METERS_PER_KM
-    minutes = MINUTES_PER_HOUR * length_km / carriageway.values["free_flow_speed_kmh"]
     return RoadSegment(
         id=slugify(f"{direction} {from_junction['name']} {to_junction['name']}"),
         branch=branch,
@@ -107,7 +110,7 @@ def _build_segment(
         end_km=round(to_junction["km"], KM_DECIMALS),
         # groupby drops the consecutive duplicates that rounding creates.
         polyline=[list(vertex) for vertex, _ in groupby(map(Position.round, positions))],
-        free_flow_minutes=round(minutes, MINUTES_DECIMALS),
+        free_flow_minutes=round(end.free_flow_minutes - start.free_flow_minutes, MINUTES_DECIMALS),
     )
 
 

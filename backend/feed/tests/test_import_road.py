@@ -4,7 +4,7 @@ from django.core.management import CommandError
 from cameras.models import Camera
 from cameras.tests.factories import create_frame
 from core.tests.helpers import read_json
-from feed.tests.road_files import get_vertices, swap_axes
+from feed.tests.road_files import build_carriageway, get_vertices, swap_axes
 from road.geometry import WGS84
 from road.models import RoadSegment, Source
 from road.tests.factories import ORIGIN, CheckpointFactory, FuelPriceFactory, get_position
@@ -269,6 +269,16 @@ class TestFileFromGisTools:
         run_import(features)
 
         assert read_json("/static") == expected
+
+    def test_each_piece_has_its_own_free_flow_speed(self, run_import, features):
+        features["west"] = build_carriageway("W", "Charlie", [0, 3], offset_m=5)
+        features["slow piece"] = build_carriageway("W", "Charlie", [3, 15], offset_m=5)
+        features["slow piece"]["properties"]["freeFlowSpeedKmh"] = 60
+
+        run_import(features)
+
+        segments = RoadSegment.objects.filter(direction="W")
+        assert [segment.free_flow_minutes for segment in segments] == [2 + 3, 9]
 
     def test_may_start_with_a_byte_order_mark(self, run_import, features):
         run_import(features, encoding="utf-8-sig")

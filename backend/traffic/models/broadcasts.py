@@ -8,7 +8,7 @@ class BroadcastKind(models.TextChoices):
 
 
 class Broadcast(models.Model):
-    """What the phones were last told about an active event, a checkpoint or a delayed segment."""
+    """The latest push of an active event, a checkpoint or a delayed segment."""
 
     kind = models.CharField(max_length=10, choices=BroadcastKind)
     object_id = models.CharField(max_length=255)

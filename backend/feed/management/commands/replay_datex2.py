@@ -4,6 +4,7 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from rest_framework.exceptions import APIException
 
+from core.input_errors import read_input_file
 from feed.datex.services import apply_publication
 from feed.source_names import DATEX_REPLAY_SOURCE_NAME
 
@@ -19,10 +20,8 @@ class Command(BaseCommand):
     def handle(self, *args: Any, file: Path, **options: Any) -> None:
         try:
             result = apply_publication(
-                file.read_bytes(), source_name=DATEX_REPLAY_SOURCE_NAME, is_replay=True
+                read_input_file(file), source_name=DATEX_REPLAY_SOURCE_NAME, is_replay=True
             )
-        except OSError as error:
-            raise CommandError(f"Cannot read {file}: {error.strerror}.") from error
         except APIException as error:
             raise CommandError(f"{error.detail} Nothing changed.") from error
         self.stdout.write(f"Records: {result.record_count}. Events: {result.accepted_count}.")
