@@ -6,8 +6,10 @@ import path from 'node:path';
 import { DEMO_ROAD_FILE } from './demo-data/demoRoad';
 import {
   BACKEND_DIRECTORY,
+  DATA_DIRECTORY,
   type Environment,
   loadEnvironment,
+  MEDIA_DIRECTORY,
   PROJECT_ROOT,
 } from './server/environment';
 import { probePort, waitUntilResponding } from './server/network';
@@ -18,7 +20,6 @@ import {
   UVICORN_ARGUMENTS,
 } from './server/python';
 
-const DATA_DIRECTORY = path.join(PROJECT_ROOT, '.dev-data');
 const PORT_VARIABLES = [
   'SERVER_PORT',
   'METRO_PORT',
@@ -103,7 +104,7 @@ async function runProcesses(env: Environment): Promise<void> {
 async function main(): Promise<void> {
   const defaults = loadEnvironment();
   const env: Environment = {
-    MEDIA_ROOT: path.join(DATA_DIRECTORY, 'media'),
+    MEDIA_ROOT: MEDIA_DIRECTORY,
     PUBLIC_URL: `http://localhost:${defaults.SERVER_PORT}`,
     ...defaults,
   };

@@ -4,6 +4,8 @@ import { parseEnv } from 'node:util';
 
 export const PROJECT_ROOT = path.join(__dirname, '../..');
 export const BACKEND_DIRECTORY = path.join(PROJECT_ROOT, 'backend');
+export const DATA_DIRECTORY = path.join(PROJECT_ROOT, '.dev-data');
+export const MEDIA_DIRECTORY = path.join(DATA_DIRECTORY, 'media');
 
 type VariableName =
   | 'DATABASE_URL'
