@@ -11,6 +11,8 @@ from traffic.models import EventScope, EventType, SpeedState, TrafficEvent, Trav
 EXPLICIT_TIME_PRECEDENCE = timedelta(minutes=10)
 # A closure "from a junction" can start this far before it, by rounding or on another map.
 JUNCTION_TOLERANCE_KM = 0.05
+# A closure "up to a junction" ends where its entry ramp joins, at most this far after it.
+MAX_ENTRY_RAMP_LENGTH_KM = 0.5
 
 
 def list_current_travel_times(now: datetime) -> list[TravelTime]:
@@ -73,4 +75,8 @@ def _is_closed_by(segment: RoadSegment, closure: TrafficEvent) -> bool:
     overlap_km = min(high_km, closure_high_km) - max(low_km, closure_low_km)
     center_km = (closure.start_km + closure.end_km) / 2
     contains_center = low_km < center_km < high_km or center_km == segment.start_km
-    return contains_center or overlap_km > JUNCTION_TOLERANCE_KM
+    has_started_upstream = closure_low_km < segment.start_km < closure_high_km
+    has_end_in_segment = low_km < closure.end_km < high_km
+    is_downstream_end = has_started_upstream and has_end_in_segment
+    tolerance_km = MAX_ENTRY_RAMP_LENGTH_KM if is_downstream_end else JUNCTION_TOLERANCE_KM
+    return contains_center or overlap_km > tolerance_km

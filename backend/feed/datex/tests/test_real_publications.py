@@ -29,6 +29,13 @@ def test_a12_is_closed_eastbound_up_to_km_28_5(a12_events):
     assert closed_kms == [km / 2 for km in range(58)]
 
 
+def test_a12_is_open_from_the_entry_at_km_28_5(a12_events):
+    rows = read_json("/traveltimes")
+
+    closed_ids = [row["segmentId"] for row in rows if row["speedState"] == "closed"]
+    assert closed_ids[-1] == "e-maarsbergen-veenendaal-west"
+
+
 def test_a12_has_one_closed_exit_and_three_closed_entries(a12_events):
     ramps = [
         (event["scope"], round(event["startKm"]))
