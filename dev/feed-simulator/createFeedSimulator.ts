@@ -39,18 +39,28 @@ export interface FeedSimulator {
   clearEntries: () => Promise<void>;
 }
 
+interface SimulatorOptions {
+  hasFuelPrices?: boolean;
+  /** Without them, the only events are those of `addEntry`. */
+  hasAutomaticEvents?: boolean;
+}
+
 /** Publishes through the operator API, for whichever road the server holds. */
 export function createFeedSimulator(
   baseUrl: string,
   token: string,
-  { hasFuelPrices = true }: { hasFuelPrices?: boolean } = {},
+  { hasFuelPrices = true, hasAutomaticEvents = true }: SimulatorOptions = {},
 ): FeedSimulator {
   const client = createClient<paths>({ baseUrl, headers: { Authorization: `Token ${token}` } });
   const api = createRoadApi(client);
   let entries: ManualEntry[] = [];
 
+  function getAutomaticEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
+    return hasAutomaticEvents ? getRecurringEvents(segments, nowMs) : [];
+  }
+
   function getActiveEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
-    return [...getRecurringEvents(segments, nowMs), ...getManualEvents(segments, entries)];
+    return [...getAutomaticEvents(segments, nowMs), ...getManualEvents(segments, entries)];
   }
 
   /** The API gives the free-flow speed only through travel times, which an empty server lacks. */
@@ -71,7 +81,7 @@ export function createFeedSimulator(
     const freeFlowSpeedKmh = await fetchFreeFlowSpeedKmh(segments);
     // Manual events slow no traffic, so that each raises its own warning and not a queue's.
     const slowdowns = [
-      ...getEventSlowdowns(segments, getRecurringEvents(segments, nowMs)),
+      ...getEventSlowdowns(segments, getAutomaticEvents(segments, nowMs)),
       ...getManualSlowdowns(segments, entries, nowMs),
     ];
     return getSensorReadings({ segments, slowdowns, freeFlowSpeedKmh, nowMs });
@@ -106,9 +116,10 @@ export function createFeedSimulator(
     const { road, segments, serviceAreas } = await api.getStaticData();
     const nowMs = Date.now();
     entries = entries.filter(entry => nowMs - entry.createdAtMs < MANUAL_ENTRY_DURATION_MS);
+    const plannedEvents = hasAutomaticEvents ? getPlannedEvents(segments, nowMs) : [];
     await sendDocument({
       sensorReadings: await measureSpeeds(segments, nowMs),
-      events: [...getActiveEvents(segments, nowMs), ...getPlannedEvents(segments, nowMs)],
+      events: [...getActiveEvents(segments, nowMs), ...plannedEvents],
       checkpoints: [getMobileCheckpoint(segments, nowMs), ...getManualCheckpoints(entries)],
       fuelPrices: hasFuelPrices ? getFuelPrices(serviceAreas, nowMs) : undefined,
       forecasts: getForecasts(road.provinces, nowMs),

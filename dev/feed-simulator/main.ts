@@ -24,9 +24,10 @@ async function retryUntilSuccess(publish: () => Promise<void>): Promise<void> {
 async function main(): Promise<void> {
   const env = loadEnvironment();
   const serverUrl = `http://127.0.0.1:${env.SERVER_PORT}`;
-  // Invented prices are recent, so they would replace the imported prices of a real road.
   const simulator = createFeedSimulator(serverUrl, env.DEV_OPERATOR_TOKEN, {
-    hasFuelPrices: !process.env.ROAD_FILE,
+    // Invented prices are recent, so they would replace the imported prices of a real road.
+    hasFuelPrices: !env.ROAD_FILE,
+    hasAutomaticEvents: env.DEMO_EVENTS !== 'false',
   });
 
   async function publishAll(): Promise<void> {
