@@ -11,6 +11,7 @@ const hazardPassSchema = z.object({
   keys: z.array(z.string()),
   severity: z.number(),
   direction: z.enum(['E', 'W']),
+  startM: z.number(),
   endM: z.number(),
   firedAtOffsetM: z.number(),
   initialDistanceM: z.number(),

@@ -131,6 +131,18 @@ describe('a delay', () => {
     expect(evaluateHazardSteps([], [{ km: 9 }], { travelTimes }).firedAtKms).toEqual([]);
   });
 
+  it.each([
+    ['becomes an accident', { type: 'accident' }],
+    ['grows back to the exit', { startKm: 10.1 }],
+  ] as const)('warns again before the exit when its queue %s', (_name, change) => {
+    const queue = createEvent({ type: 'queue', startKm: 14, endKm: 15 });
+    const steps = [{ km: 8 }, { km: 9, events: [{ ...queue, ...change }] }, { km: 9.5 }];
+
+    const { firedAtKms } = evaluateHazardSteps([queue], steps, { travelTimes: createDelays(18) });
+
+    expect(firedAtKms).toEqual([8, 9]);
+  });
+
   it('warns again when the road closes', () => {
     const steps = [{ km: 8 }, { km: 9, events: [createEvent({ type: 'closure', startKm: 14 })] }];
 

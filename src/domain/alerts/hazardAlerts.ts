@@ -2,6 +2,7 @@ import type { Direction } from '../../shared/api/types';
 import { MINUTE_MS } from '../../shared/constants/units';
 import type { VehicleState } from '../tracking/vehicleState';
 import { isTooRecentToRepeat } from './alertLog';
+import { SAME_HAZARD_DISTANCE_M, WARNING_DISTANCE_M } from './hazardGroups';
 import type { HazardIndex } from './hazardIndex';
 import { getHazardWarnings, type HazardWarning } from './hazardWarnings';
 import type { AlertSettings, HazardAlert } from './types';
@@ -19,6 +20,8 @@ export interface HazardPass {
   keys: string[];
   severity: number;
   direction: Direction;
+  /** The hazard's start when the warning fired. */
+  startM: number;
   endM: number;
   firedAtOffsetM: number;
   initialDistanceM: number;
@@ -51,13 +54,27 @@ function isAbout(pass: HazardPass, warning: HazardWarning): boolean {
   return pass.keys.some(key => warning.keys.includes(key));
 }
 
+/** True when the hazard's start is so far from the announced one that the driver is misinformed. */
+function hasStartMoved(pass: HazardPass, { startM }: HazardWarning, offsetM: number): boolean {
+  return startM < pass.startM
+    ? pass.startM - startM > SAME_HAZARD_DISTANCE_M && offsetM < pass.startM
+    : startM - pass.startM > WARNING_DISTANCE_M && offsetM < startM;
+}
+
+function isCoveredBy(pass: HazardPass, warning: HazardWarning, vehicle: VehicleState): boolean {
+  return (
+    pass.severity >= warning.severity && !hasStartMoved(pass, warning, vehicle.position.offsetM)
+  );
+}
+
 function startPass(warning: HazardWarning, { position }: VehicleState, nowMs: number): HazardPass {
-  const { keys, severity, endM, distanceM } = warning;
+  const { keys, severity, startM, endM, distanceM } = warning;
   return {
     id: `${keys[0]}:${nowMs}`,
     keys,
     severity,
     direction: position.direction,
+    startM,
     endM,
     firedAtOffsetM: position.offsetM,
     initialDistanceM: distanceM,
@@ -131,7 +148,7 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
       continue;
     }
     const earlierPasses = idlePasses.filter(pass => isAbout(pass, warning));
-    const coveringPass = earlierPasses.find(pass => pass.severity >= warning.severity);
+    const coveringPass = earlierPasses.find(pass => isCoveredBy(pass, warning, vehicle));
     if (!coveringPass && (!warning.canFire || vehicle.signal === 'lost')) {
       continue;
     }

@@ -19,10 +19,11 @@ import type { EventAhead, HazardContent } from './types';
 
 /** A driver who is this fast inside a hazard's range has not met the hazard yet. */
 const MIN_UNAWARE_SPEED_KMH = 50;
-const EXIT_SEVERITIES: Record<ExitAdvice['reason'], number> = {
+/** Added to the severity of the cause, which is below 100, so that the reason ranks first. */
+const REASON_SEVERITIES: Record<ExitAdvice['reason'], number> = {
   delay: 0,
-  commute_exit_closed: 1,
-  closure: 2,
+  commute_exit_closed: 100,
+  closure: 200,
 };
 
 export interface HazardWarning extends HazardContent {
@@ -30,6 +31,8 @@ export interface HazardWarning extends HazardContent {
   keys: string[];
   /** A greater one on the same subject warns again. */
   severity: number;
+  /** The offset at which the driver meets the subject. */
+  startM: number;
   /** The offset beyond which the subject is behind the driver. */
   endM: number;
   canFire: boolean;
@@ -47,7 +50,8 @@ function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarn
   }
   return {
     keys: [`exit:${position.direction}:${exit.name}:${location.branch ?? ''}`],
-    severity: EXIT_SEVERITIES[reason],
+    severity: REASON_SEVERITIES[reason] + (cause ? getSeverity(cause.event) : 0),
+    startM: Math.max(exit.offsetM, cause?.startM ?? 0),
     endM: exit.offsetM,
     canFire: distanceM <= WARNING_DISTANCE_M,
     distanceM,
@@ -101,6 +105,7 @@ function findGroupWarning(
   return {
     keys: group.map(({ event }) => `event:${event.id}`),
     severity: getSeverity(subject.event),
+    startM: Math.min(...group.map(({ startM }) => startM)),
     endM: Math.max(...group.map(({ endM }) => endM)),
     canFire: canFire(first, position),
     distanceM: nearest.distanceM,

@@ -39,3 +39,14 @@ it('warns when a dismissed queue becomes an accident', async () => {
   expect(getTones(phone)).toEqual(['hazard', 'hazard']);
   expect(phone.runtime.store.alerts.getState().hazardAlert?.subject?.event.type).toBe('accident');
 });
+
+it('warns when the tail of a dismissed queue moves to 400 m ahead', async () => {
+  const phone = await approachQueue();
+  await phone.runAction(phone.runtime.driving.dismissHazardAlert);
+  const queue = createEvent({ id: 'event', type: 'queue', startKm: 10.9, endKm: 12 });
+
+  await phone.runAction(() => phone.server.publishEvent(queue));
+
+  expect(getTones(phone)).toEqual(['hazard', 'hazard']);
+  expect(phone.runtime.store.alerts.getState().hazardAlert?.distanceM).toBeCloseTo(400, -1);
+});
