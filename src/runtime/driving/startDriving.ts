@@ -2,6 +2,7 @@ import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { startLocationLifecycle } from '../location/locationLifecycle';
 import { createAlertDelivery } from './alertDelivery';
 import { startAlertEngine } from './alertEngine';
+import { startHazardOutageNotice } from './hazardOutage';
 import type { Notifier } from './notifier';
 import { startRoadChangePush } from './roadChangePush';
 
@@ -18,12 +19,13 @@ export function startDriving(context: RuntimeContext, notifier: Notifier): Drivi
   const delivery = createAlertDelivery(context, notifier);
   const engine = startAlertEngine(context.store, delivery);
   const stopPush = startRoadChangePush(context);
+  const stopOutageNotice = startHazardOutageNotice(context, notifier);
   const stopLocation = startLocationLifecycle(context, engine, notifier);
 
   return {
     dismissCheckpointAlert: engine.dismissCheckpointAlert,
     dismissHazardAlert: engine.dismissHazardAlert,
     playTestTone: delivery.playTestTone,
-    stop: combineUnsubscribes(stopLocation, stopPush, engine.stop),
+    stop: combineUnsubscribes(stopLocation, stopOutageNotice, stopPush, engine.stop),
   };
 }

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { OngoingNotification } from '../../shared/services';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
+import { getHazardOutage } from '../driving/hazardOutage';
 import { attemptCall, createTaskQueue } from '../driving/serviceCalls';
 import { getUpcomingTexts } from '../driving/upcomingTexts';
 
@@ -34,7 +35,11 @@ export function createBackgroundService(
   }
 
   function getCurrentNotification(): OngoingNotification {
-    return { ...getDefaultNotification(), ...getUpcomingTexts(store) };
+    const notification = { ...getDefaultNotification(), ...getUpcomingTexts(store) };
+    const outage = getHazardOutage(store);
+    return outage
+      ? { ...notification, body: store.i18n.t(`alertStatus.${outage}.title`) }
+      : notification;
   }
 
   async function runService(notification: OngoingNotification): Promise<void> {
