@@ -49,8 +49,9 @@ describe('a fix', () => {
 it.each([
   [0, MINUTE_MS, 5],
   [90, MINUTE_MS, 1505],
+  [null, MINUTE_MS, 1505],
   [90, 20 * MINUTE_MS, 5005],
-])('a fix at %i km/h that is %i ms old is accurate to %i m', (speedKmh, ageMs, expectedM) => {
+])('a fix at %p km/h that is %i ms old is accurate to %i m', (speedKmh, ageMs, expectedM) => {
   expect(getLastKnownPosition(network, createFix({ speedKmh }), ageMs).accuracyM).toBe(expectedM);
 });
 

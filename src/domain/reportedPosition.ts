@@ -14,6 +14,8 @@ const WHOLE_KM_ACCURACY_M = 500;
 const FRACTIONAL_KM_ACCURACY_M = 100;
 /** The most that a car is assumed to have moved since its last fix: the length of a long tunnel. */
 const MAX_UNOBSERVED_DISTANCE_M = 5_000;
+/** For a fix without a speed. */
+const ASSUMED_SPEED_KMH = 90;
 
 /** A position as it is sent to the operator. */
 export interface ReportedPosition extends Coordinates {
@@ -55,7 +57,7 @@ export function getLastKnownPosition(
   fix: Fix,
   ageMs: number,
 ): ReportedPosition {
-  const drivenM = ((fix.speedKmh ?? 0) * METRES_PER_KM * ageMs) / HOUR_MS;
+  const drivenM = ((fix.speedKmh ?? ASSUMED_SPEED_KMH) * METRES_PER_KM * ageMs) / HOUR_MS;
   const accuracyM = Math.round(fix.accuracyM + Math.min(drivenM, MAX_UNOBSERVED_DISTANCE_M));
   return { ...getFixPosition(network, fix), accuracyM };
 }

@@ -12,7 +12,7 @@ export function canAlertInBackground({
   permissions,
   backgroundAlerts,
   isPaused,
-}: LocationConditions): boolean {
+}: Omit<LocationConditions, 'isForeground'>): boolean {
   const isPermitted =
     permissions.location === 'granted' && permissions.backgroundLocation === 'granted';
   return isPermitted && backgroundAlerts && !isPaused;

@@ -54,6 +54,21 @@ describe('a correction', () => {
     expect(phone.server.data.rescues).toMatchObject([{ phone: '000222222' }]);
   });
 
+  it('that met a closed request is sent again when the desk reopens it', async () => {
+    const phone = await startWithSentRescue();
+    const { id } = getRescue(phone)!;
+    phone.server.setFault({ type: 'delay', delayMs: SECOND_MS }, '/rescue');
+    await correctPhoneNumber(phone, '000111222');
+    phone.server.clearFaults();
+    await phone.runAction(() => phone.server.setRescueStatus(id, 'closed'));
+    await phone.advanceTime(2 * SECOND_MS);
+
+    phone.server.setRescueStatus(id, 'acknowledged');
+    await phone.restart();
+
+    expect(phone.server.data.rescues).toMatchObject([{ phone: '000111222' }]);
+  });
+
   it('is not sent when nothing changed', async () => {
     const phone = await startWithSentRescue();
 

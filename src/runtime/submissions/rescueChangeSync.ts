@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../../shared/services';
 import {
   applyRescueStatus,
   getOpenRescue,
+  hasRescueEnded,
   isRescueConfirmed,
   type RescueState,
   type StoredRescue,
@@ -35,7 +36,8 @@ export function startRescueChangeSync(
   async function sendCorrection({ id, details }: StoredRescue): Promise<void> {
     const update = await store.api.requestRescue(createRescueRequestBody(id, details));
     applyRescueStatus(store.rescue, update);
-    if (store.rescue.getState().request?.details === details) {
+    // The server ignores the correction of an ended request, so it stays unsent for a reopening.
+    if (!hasRescueEnded(update) && store.rescue.getState().request?.details === details) {
       updateRescue(store.rescue, { hasUnsentCorrection: false, correctedAtMs: Date.now() });
     }
   }

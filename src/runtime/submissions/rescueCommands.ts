@@ -79,7 +79,7 @@ export function createRescueCommands(
     store.rescue.setState({ request: attempt, expiredRequest: null, phone: details.phone });
     try {
       const update = await store.api.requestRescue(createRescueRequestBody(id, details));
-      if (isLatestAttempt()) {
+      if (isLatestAttempt() && !hasRescueEnded(update)) {
         updateRescue(store.rescue, { hasUnsentCorrection: false });
       }
       applyRescueStatus(store.rescue, update);

@@ -22,6 +22,7 @@ it.each([
   ['acknowledged', []],
   ['dispatched', ['Help is on the way']],
   ['closed', ['Rescue request closed']],
+  ['cancelled', ['Rescue request cancelled']],
 ] as const)('for the status %s in the background shows %j', async (status, expectedTitles) => {
   expect(getVisibleTitles(await changeStatus(status))).toEqual(expectedTitles);
 });

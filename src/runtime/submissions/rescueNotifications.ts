@@ -5,7 +5,13 @@ import { combineUnsubscribes, type RuntimeContext } from '../context';
 import type { Notifier } from '../driving/notifier';
 
 const NOTIFICATION_ID = 'rescue-status';
-const NOTIFIED_STATUSES: StoredRescue['status'][] = ['dispatched', 'closed', 'unknown'];
+/** A cancellation whose reply was lost can take effect after the driver has kept the request. */
+const NOTIFIED_STATUSES: StoredRescue['status'][] = [
+  'dispatched',
+  'closed',
+  'cancelled',
+  'unknown',
+];
 
 /** Notifies of a status change in the background. The notification holds no personal data. */
 export function startRescueNotifications(

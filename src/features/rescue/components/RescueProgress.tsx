@@ -8,6 +8,7 @@ import { isRescueConfirmed, type StoredRescue } from '../../../store/rescueStore
 import { type RescuePhase, useRescuePhase } from '../hooks/useRescuePhase';
 import { ChangeNotice } from './ChangeNotice';
 import { EmergencyCallButton } from './EmergencyCallButton';
+import { KeepOpenNotice } from './KeepOpenNotice';
 import { RequestActions } from './RequestActions';
 import { RequestDetails } from './RequestDetails';
 import { SafetyAdvice } from './SafetyAdvice';
@@ -47,6 +48,7 @@ export function RescueProgress({ request, ...editCallbacks }: RescueProgressProp
         {isConfirmed && <ChangeNotice request={request} />}
         <StatusCard request={request} phase={phase} />
         {!isCallAdvised && <SafetyAdvice />}
+        {!isCallAdvised && <KeepOpenNotice />}
         <RequestDetails details={request.details} {...(canEdit && editCallbacks)} />
         {canEdit && <RequestActions onEdit={editCallbacks.onEdit} />}
         {isCallAdvised && <SafetyAdvice />}

@@ -30,6 +30,16 @@ it('shows the sending state with the emergency call', async () => {
   expect(screen.getByRole('button', CALL_BUTTON)).toBeEnabled();
 });
 
+it.each([
+  [{}, 0],
+  [{ settings: { backgroundAlerts: false } }, 1],
+  [{ permissions: { notifications: 'denied' } }, 1],
+] as const)('asks to keep the app open only if it cannot notify: %j', async (options, count) => {
+  await sendRescue(await renderApp({ route: 'Rescue', ...options }));
+
+  expect(screen.queryAllByText(/Keep Corsia open/)).toHaveLength(count);
+});
+
 it('shows the age of the status once the server stops answering', async () => {
   const app = await renderApp({ route: 'Rescue' });
   await sendRescue(app);
