@@ -510,6 +510,9 @@ paths:
 
         A device has one current request. While it is open and under 5 hours old, a new `id`
         continues it: the reply is 200, and the request goes by that `id` from then on.
+
+        The device raises `detailsVersion` with each change. A call with a lower one than the
+        stored request's was delayed in the network, and changes nothing.
       tags:
       - rescue
       requestBody:
@@ -1457,6 +1460,7 @@ components:
           readOnly: true
         subtype:
           readOnly: true
+          title: Kind of danger
           oneOf:
           - $ref: '#/components/schemas/EventSubtype'
           - $ref: '#/components/schemas/Null'
@@ -1526,6 +1530,7 @@ components:
         category:
           $ref: '#/components/schemas/ReportCategory'
         subtype:
+          title: Kind of danger
           oneOf:
           - $ref: '#/components/schemas/EventSubtype'
           - $ref: '#/components/schemas/Null'
@@ -1698,6 +1703,10 @@ components:
         id:
           type: string
           format: uuid
+        detailsVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
         kind:
           allOf:
           - $ref: '#/components/schemas/RescueKind'

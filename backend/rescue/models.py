@@ -55,6 +55,8 @@ class Rescue(Submission):
     )
     # The ids under which the device sent this request again, oldest first.
     later_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    # The greatest `detailsVersion` that the device has sent under `client_id`.
+    details_version = models.PositiveIntegerField(default=0)
     kind = models.CharField(_("type"), max_length=16, choices=RescueKind)
     # The position and phone number are null only after erasure.
     lat = models.FloatField(null=True)

@@ -26,7 +26,7 @@ class RescueRequestSerializer(CamelCaseModelSerializer):
 
     class Meta:
         model = Rescue
-        fields = ["id", *DETAIL_FIELDS]
+        fields = ["id", "detailsVersion", *DETAIL_FIELDS]
         extra_kwargs = {
             "lat": build_coordinate_options(MAX_LATITUDE),
             "lng": build_coordinate_options(MAX_LONGITUDE),

@@ -19,7 +19,13 @@ from rescue.road_matching import match_to_road
 from road.models import MAIN_LINE
 
 # A repeat replaces the whole request: an old km must not stay beside new coordinates.
-OPTIONAL_FIELD_DEFAULTS = {"accuracy_m": None, "branch": MAIN_LINE, "direction": None, "km": None}
+OPTIONAL_FIELD_DEFAULTS = {
+    "accuracy_m": None,
+    "branch": MAIN_LINE,
+    "direction": None,
+    "km": None,
+    "details_version": 0,
+}
 # Below the 6 hours after which the app offers a new form, which must create a new request.
 CURRENT_REQUEST_MAX_AGE = timedelta(hours=5)
 MAX_LATER_ID_COUNT = 100
@@ -48,9 +54,19 @@ def submit_rescue(
         queue_request_mail(rescue)
         return rescue, True
 
-    if accepts_driver_change(rescue, client_id) and is_real_change(rescue, fields):
-        apply_correction(rescue, fields)
+    if accepts_driver_change(rescue, client_id):
+        update_details(rescue, fields)
     return rescue, False
+
+
+def update_details(rescue: Rescue, fields: Mapping[str, Any]) -> None:
+    """Apply `fields`, unless a later `details_version` has overtaken them."""
+    if fields["details_version"] < rescue.details_version:
+        return
+    rescue.details_version = fields["details_version"]
+    rescue.save(update_fields=["details_version"])
+    if is_real_change(rescue, fields):
+        apply_correction(rescue, fields)
 
 
 def continue_current_request(*, client_id: UUID, device_id: UUID) -> Rescue | None:
@@ -68,7 +84,8 @@ def continue_current_request(*, client_id: UUID, device_id: UUID) -> Rescue | No
     if Rescue.objects.filter(id=client_id).exists():
         raise Conflict("This id belongs to another device.")
     rescue.later_ids = [*rescue.later_ids, client_id][-MAX_LATER_ID_COUNT:]
-    rescue.save(update_fields=["later_ids"])
+    rescue.details_version = 0
+    rescue.save(update_fields=["later_ids", "details_version"])
     return rescue
 
 

@@ -30,6 +30,9 @@ class RescueViewSet(GenericViewSet):
 
         A device has one current request. While it is open and under 5 hours old, a new `id`
         continues it: the reply is 200, and the request goes by that `id` from then on.
+
+        The device raises `detailsVersion` with each change. A call with a lower one than the
+        stored request's was delayed in the network, and changes nothing.
         """
         serializer = RescueRequestSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)

@@ -18,6 +18,7 @@ const MAX_CURRENT_AGE_MS = 5 * HOUR_MS;
 
 const rescueRequestSchema = z.object({
   ...submissionShape,
+  detailsVersion: z.int().nonnegative().default(0),
   kind: z.enum(rescueKindValues),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
@@ -33,6 +34,7 @@ function isCurrent(rescue: Rescue): boolean {
 export function createRescueRoutes(data: MockData): Hono {
   const routes = new Hono();
   const rescuesByFormerId = new Map<string, Rescue>();
+  const detailsVersionsById = new Map<string, number>();
 
   function findRescue(id: string): Rescue | undefined {
     return data.rescues.find(rescue => rescue.id === id) ?? rescuesByFormerId.get(id);
@@ -53,18 +55,25 @@ export function createRescueRoutes(data: MockData): Hono {
     if (!request.success) {
       return sendValidationError(context, request.error);
     }
-    const { id } = request.data;
+    const { detailsVersion, ...fields } = request.data;
+    const { id } = fields;
+    const latestVersion = Math.max(detailsVersion, detailsVersionsById.get(id) ?? 0);
+    detailsVersionsById.set(id, latestVersion);
     const storedRescue = findRescue(id) ?? continueCurrentRescue(id);
     if (storedRescue) {
-      if (storedRescue.id === id && !hasRescueEnded(storedRescue)) {
-        Object.assign(storedRescue, request.data);
+      if (
+        storedRescue.id === id &&
+        !hasRescueEnded(storedRescue) &&
+        detailsVersion === latestVersion
+      ) {
+        Object.assign(storedRescue, fields);
       }
       return context.json(storedRescue, 200);
     }
     const now = new Date().toISOString();
     const number = data.rescues.length + 1;
     const rescue: Rescue = {
-      ...request.data,
+      ...fields,
       number,
       createdAt: now,
       status: 'sent',

@@ -55,6 +55,7 @@ export function createStoredRescue(overrides: Partial<StoredRescue> = {}): Store
     id: randomUUID(),
     number: isLocal ? null : 41,
     details: createRescueDetails(),
+    detailsVersion: 0,
     status: 'sent',
     statusUpdatedAt: isLocal ? null : new Date().toISOString(),
     requestedAtMs: Date.now(),

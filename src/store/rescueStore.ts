@@ -32,6 +32,8 @@ const storedRescueSchema = z.object({
   /** The short number that the desk uses. Null until the server has given it. */
   number: z.number().nullable().default(null),
   details: rescueDetailsSchema,
+  /** Rises with each attempt and correction, so that the server can ignore a delayed one. */
+  detailsVersion: z.number().default(0),
   status: z.enum([...rescueStatusValues, 'sending', 'failed', 'unknown']).catch('unknown'),
   /** Null until the server has confirmed the request. */
   statusUpdatedAt: z.string().nullable(),

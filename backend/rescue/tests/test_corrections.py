@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from rescue.tests.factories import RescueFactory
@@ -42,6 +44,23 @@ def test_small_movements_add_up_to_a_change(device_client, rescue):
         post_correction(device_client, rescue, lat=45 + distance_m * LATITUDE_DEGREES_PER_M)
 
     assert rescue.has_unconfirmed_change
+
+
+@pytest.mark.parametrize("latest_km", [9, 2.5])
+def test_delayed_call_does_not_undo_a_later_one(device_client, rescue, latest_km):
+    post_correction(device_client, rescue, km=latest_km, detailsVersion=2)
+
+    post_correction(device_client, rescue, km=5, detailsVersion=1)
+
+    assert rescue.km == latest_km
+
+
+def test_new_id_restarts_the_details_version(device_client, rescue):
+    post_correction(device_client, rescue, km=5, detailsVersion=2)
+
+    post_correction(device_client, rescue, id=str(uuid4()), km=9, detailsVersion=0)
+
+    assert rescue.km == 9
 
 
 def test_old_values_are_kept(device_client, rescue):

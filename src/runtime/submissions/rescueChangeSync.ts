@@ -21,10 +21,7 @@ function findChangedRescue(state: RescueState): StoredRescue | null {
   return hasChange && isRescueConfirmed(request) ? request : null;
 }
 
-/**
- * Sends the correction or cancellation of a confirmed request until it arrives.
- * It sends one at a time, so that an older correction does not overtake a newer one.
- */
+/** Sends each correction or cancellation of a confirmed request in turn, until it arrives. */
 export function startRescueChangeSync(
   { services, store }: RuntimeContext,
   reportQueue: ReportQueue,
@@ -33,11 +30,11 @@ export function startRescueChangeSync(
   let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function sendCorrection({ id, details }: StoredRescue): Promise<void> {
-    const update = await store.api.requestRescue(createRescueRequestBody(id, details));
+  async function sendCorrection(request: StoredRescue): Promise<void> {
+    const update = await store.api.requestRescue(createRescueRequestBody(request));
     applyRescueStatus(store.rescue, update);
     // The server ignores the correction of an ended request, so it stays unsent for a reopening.
-    if (!hasRescueEnded(update) && store.rescue.getState().request?.details === details) {
+    if (!hasRescueEnded(update) && store.rescue.getState().request?.details === request.details) {
       updateRescue(store.rescue, { hasUnsentCorrection: false, correctedAtMs: Date.now() });
     }
   }

@@ -45,6 +45,7 @@ function createAttempt(previous: StoredRescue | null, details: RescueDetails): S
     id: unconfirmed?.id ?? createUuid(),
     number: null,
     details,
+    detailsVersion: unconfirmed ? unconfirmed.detailsVersion + 1 : 0,
     status: 'sending',
     statusUpdatedAt: null,
     requestedAtMs: Date.now(),
@@ -66,7 +67,13 @@ export function createRescueCommands(
     const request = getOpenRescue(store.rescue.getState());
     if (request && !hasSameDetails(request.details, details)) {
       store.rescue.setState({
-        request: { ...request, details, hasUnsentCorrection: true, hasChangeFailed: false },
+        request: {
+          ...request,
+          details,
+          detailsVersion: request.detailsVersion + 1,
+          hasUnsentCorrection: true,
+          hasChangeFailed: false,
+        },
         phone: details.phone,
       });
     }
@@ -78,7 +85,7 @@ export function createRescueCommands(
     const resumeUploads = reportQueue.suspendUploads();
     store.rescue.setState({ request: attempt, expiredRequest: null, phone: details.phone });
     try {
-      const update = await store.api.requestRescue(createRescueRequestBody(id, details));
+      const update = await store.api.requestRescue(createRescueRequestBody(attempt));
       if (isLatestAttempt() && !hasRescueEnded(update)) {
         updateRescue(store.rescue, { hasUnsentCorrection: false });
       }
