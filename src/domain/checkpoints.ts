@@ -32,3 +32,10 @@ export function isCheckpointActive(checkpoint: Checkpoint, nowMs: number): boole
   const hasEnded = !!checkpoint.activeTo && Date.parse(checkpoint.activeTo) < nowMs;
   return hasStarted && !hasEnded;
 }
+
+/** Lowest limit first, so that of two checkpoints at one location the stricter one is shown. */
+export function getActiveCheckpoints(checkpoints: Checkpoint[], nowMs: number): Checkpoint[] {
+  return checkpoints
+    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
+    .sort((first, second) => first.limitKmh - second.limitKmh);
+}

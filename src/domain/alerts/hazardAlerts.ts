@@ -50,7 +50,7 @@ export function isWrongWayAlert({ subject }: Pick<HazardAlert, 'subject'>): bool
   return subject?.event.subtype === 'wrong_way_driver';
 }
 
-function isAbout(pass: HazardPass, warning: HazardWarning): boolean {
+function hasSameSubject(pass: HazardPass, warning: HazardWarning): boolean {
   return pass.keys.some(key => warning.keys.includes(key));
 }
 
@@ -132,9 +132,9 @@ function compareByUrgency(first: HazardAlert, second: HazardAlert): number {
 
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
   const { vehicle, hazards, settings, nowMs } = input;
-  let idlePasses = previousPasses.filter(pass => shouldKeepPass(pass, input));
+  let inactivePasses = previousPasses.filter(pass => shouldKeepPass(pass, input));
   if (!vehicle || !settings.hazardAlerts) {
-    return { passes: idlePasses, firedAlerts: [], openAlerts: [] };
+    return { passes: inactivePasses, firedAlerts: [], openAlerts: [] };
   }
 
   const activePasses: HazardPass[] = [];
@@ -144,10 +144,10 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
     (first, second) => second.severity - first.severity,
   );
   for (const warning of warnings) {
-    if (activePasses.some(pass => isAbout(pass, warning))) {
+    if (activePasses.some(pass => hasSameSubject(pass, warning))) {
       continue;
     }
-    const earlierPasses = idlePasses.filter(pass => isAbout(pass, warning));
+    const earlierPasses = inactivePasses.filter(pass => hasSameSubject(pass, warning));
     const coveringPass = earlierPasses.find(pass => isCoveredBy(pass, warning, vehicle));
     if (!coveringPass && (!warning.canFire || vehicle.signal === 'lost')) {
       continue;
@@ -156,7 +156,7 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
       ? continuePass(coveringPass, warning, vehicle, nowMs)
       : startPass(warning, vehicle, nowMs);
     activePasses.push(pass);
-    idlePasses = idlePasses.filter(other => !earlierPasses.includes(other));
+    inactivePasses = inactivePasses.filter(other => !earlierPasses.includes(other));
     if (!coveringPass) {
       firedAlerts.push(createAlert(pass, warning));
     }
@@ -165,7 +165,7 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
     }
   }
   return {
-    passes: [...activePasses, ...idlePasses],
+    passes: [...activePasses, ...inactivePasses],
     firedAlerts: firedAlerts.sort(compareByUrgency),
     openAlerts: openAlerts.sort(compareByUrgency),
   };

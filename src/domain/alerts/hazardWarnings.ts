@@ -18,7 +18,7 @@ import { getItemsNear } from './rangeIndex';
 import type { EventAhead, HazardContent } from './types';
 
 /** A driver who is this fast inside a hazard's range has not met the hazard yet. */
-const MIN_UNAWARE_SPEED_KMH = 50;
+const MIN_APPROACH_SPEED_KMH = 50;
 /** Added to the severity of the cause, which is below 100, so that the reason ranks first. */
 const REASON_SEVERITIES: Record<ExitAdvice['reason'], number> = {
   delay: 0,
@@ -63,12 +63,12 @@ function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarn
   };
 }
 
-function canFire(hazard: Hazard, { offsetM, speedKmh }: RoadPosition): boolean {
+function canFireWarning(hazard: Hazard, { offsetM, speedKmh }: RoadPosition): boolean {
   if (hazard.startM >= offsetM || isWrongWayDriver(hazard)) {
     return hazard.startM - offsetM <= getWarningDistanceM(hazard);
   }
   // A queue's tail can jump past the driver, and a driver can join the road inside a hazard.
-  return speedKmh >= MIN_UNAWARE_SPEED_KMH && hazard.endM - offsetM >= SAME_HAZARD_DISTANCE_M;
+  return speedKmh >= MIN_APPROACH_SPEED_KMH && hazard.endM - offsetM >= SAME_HAZARD_DISTANCE_M;
 }
 
 /** The warning at the last exit has named this hazard, so the next one waits for that exit. */
@@ -93,7 +93,7 @@ function findGroupWarning(
   const inRange = remaining
     .filter(hazard => hazard.startM - offsetM <= getWarningDistanceM(hazard) + RANGE_TOLERANCE_M)
     .filter(hazard => !isAnnouncedAtExit(hazard, exitAdvice, offsetM));
-  const first = inRange.find(hazard => canFire(hazard, position)) ?? inRange[0];
+  const first = inRange.find(hazard => canFireWarning(hazard, position)) ?? inRange[0];
   const mostSerious = first && findMostSerious(remaining);
   if (!first || !mostSerious) {
     return undefined;
@@ -107,7 +107,7 @@ function findGroupWarning(
     severity: getSeverity(subject.event),
     startM: Math.min(...group.map(({ startM }) => startM)),
     endM: Math.max(...group.map(({ endM }) => endM)),
-    canFire: canFire(first, position),
+    canFire: canFireWarning(first, position),
     distanceM: nearest.distanceM,
     subject: isSubjectFurther ? subject : { ...subject, distanceM: nearest.distanceM },
     precedingEvent: isSubjectFurther ? first.event : null,

@@ -1,7 +1,7 @@
 import { describeEventAhead } from '../../domain/alerts/alertLabels';
 import { isOnCarriageway } from '../../domain/alerts/hazardGroups';
 import { getCurrentEvents } from '../../domain/alerts/roadData';
-import { isCheckpointActive } from '../../domain/checkpoints';
+import { getActiveCheckpoints } from '../../domain/checkpoints';
 import { getEventsAhead } from '../../domain/events';
 import { getPointsAhead } from '../../domain/road/position';
 import { METRES_PER_KM } from '../../shared/constants/units';
@@ -38,11 +38,9 @@ export function getUpcomingTexts(store: AppStore): UpcomingTexts | null {
     return signal === 'measured' ? distance : t('alerts.approximate', { distance });
   }
 
-  // Of two checkpoints at one location, the one with the lower limit comes first.
-  const checkpoints = sources.checkpoints
-    .filter(checkpoint => isCheckpointActive(checkpoint, sources.nowMs))
-    .filter(checkpoint => mobileAlerts || checkpoint.kind !== 'mobile')
-    .sort((first, second) => first.limitKmh - second.limitKmh);
+  const checkpoints = getActiveCheckpoints(sources.checkpoints, sources.nowMs).filter(
+    checkpoint => mobileAlerts || checkpoint.kind !== 'mobile',
+  );
   const hazards = getCurrentEvents(sources)
     .filter(received => hazardAlerts && isOnCarriageway(received))
     .map(({ event }) => event);

@@ -1,4 +1,4 @@
-import { isCheckpointActive } from '../../../domain/checkpoints';
+import { getActiveCheckpoints } from '../../../domain/checkpoints';
 import { getEventsAhead } from '../../../domain/events';
 import { getPointsAhead, type RoadPosition } from '../../../domain/road/position';
 import type { StaticData, TrafficEvent } from '../../../shared/api/types';
@@ -38,10 +38,7 @@ export function getUpcomingItems(
   position: RoadPosition,
   nowMs: number,
 ): UpcomingItem[] {
-  // Of two checkpoints at one location, the one with the lower limit comes first.
-  const checkpoints = staticData.checkpoints
-    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
-    .sort((first, second) => first.limitKmh - second.limitKmh);
+  const checkpoints = getActiveCheckpoints(staticData.checkpoints, nowMs);
   const candidates = [
     ...getEventsAhead(events, position).map(({ item, distanceM }) =>
       createItem(item.id, { kind: 'event', event: item }, distanceM),
