@@ -112,24 +112,26 @@ def clean_road_point(values: FieldValues, carriageways: Carriageways) -> FieldVa
             _validate_position_at_km(position, km, carriageway, carriageways)
     elif position is not None:
         if not carriageway.branch:
-            carriageway = _select_line(position, carriageway, carriageways)
+            carriageway = select_line(position, carriageway, carriageways)
         km = project_to_km(position, carriageway, field="lat")
     else:
         raise ValidationError({"km": "Either km, or both lat and lng, are required."})
     return {**values, "branch": carriageway.branch, "km": km, **position.round()._asdict()}
 
 
-def _select_line(position: Position, main: Carriageway, carriageways: Carriageways) -> Carriageway:
-    """Return the line that `position` is on, or `main` if it is near none."""
-    match = carriageways.find_nearest(position, direction=main.direction)
-    return match.carriageway if match.distance_m <= MAX_DISTANCE_FROM_ROAD_M else main
+def select_line(
+    position: Position, default: Carriageway, carriageways: Carriageways
+) -> Carriageway:
+    """Return the line that `position` is on in the direction of `default`, or else `default`."""
+    match = carriageways.find_nearest(position, direction=default.direction)
+    return match.carriageway if match.distance_m <= MAX_DISTANCE_FROM_ROAD_M else default
 
 
 def _validate_position_at_km(
     position: Position, km: float, carriageway: Carriageway, carriageways: Carriageways
 ) -> None:
     if not carriageway.branch and not is_near_line(position, carriageway.line):
-        branch = _select_line(position, carriageway, carriageways).branch
+        branch = select_line(position, carriageway, carriageways).branch
         if branch:
             raise ValidationError({"branch": f"lat and lng are on the {branch} branch: name it."})
     projected_km = project_to_km(position, carriageway, field="lat")

@@ -11,7 +11,7 @@ from feed.datex.elements import (
     list_descendants,
     list_texts,
 )
-from feed.datex.kinds import RULE_BY_RECORD_TYPE, Kind, Rule
+from feed.datex.kinds import RULE_BY_RECORD_TYPE, EventKind, MappingRule
 from traffic.models import EventScope, EventType
 
 PUBLIC_COMMENT_TYPES = {"", "description", "warning", "other"}
@@ -41,7 +41,7 @@ def read_comments(record: Element, language: str) -> list[str]:
     return comments
 
 
-def classify_record(record: Element, *, has_comment: bool) -> Kind | None:
+def classify_record(record: Element, *, has_comment: bool) -> EventKind | None:
     """Return None if the record is no event for drivers."""
     if find_text(record, "operatorActionStatus") in UNAPPROVED_ACTION_STATUSES:
         return None
@@ -59,7 +59,7 @@ def classify_record(record: Element, *, has_comment: bool) -> Kind | None:
     return kind if rule or has_comment or kind != kinds.OTHER else None
 
 
-def _find_rule(record: Element) -> Rule | None:
+def _find_rule(record: Element) -> MappingRule | None:
     if get_type(record) != "GenericSituationRecord":
         return RULE_BY_RECORD_TYPE.get(get_type(record))
     # Such a record has its detail in `cause`.
@@ -67,7 +67,7 @@ def _find_rule(record: Element) -> Rule | None:
     return next((rule for rule in rules if find_text(record, rule.field)), None)
 
 
-def _apply_rule(rule: Rule, record: Element) -> Kind | None:
+def _apply_rule(rule: MappingRule, record: Element) -> EventKind | None:
     values = set(list_texts(record, rule.field))
     for kind, names in rule.values_by_kind.items():
         if values.intersection(names.split()):
@@ -84,7 +84,7 @@ def _applies_to_cars(record: Element) -> bool:
     )
 
 
-def _apply_lanes(kind: Kind, record: Element) -> Kind:
+def _apply_lanes(kind: EventKind, record: Element) -> EventKind:
     """Correct `kind` by the lanes that the record names or counts."""
     lanes = set(list_texts(record, "lane", "laneUsage", "laneNumber"))
     restricted_count = find_text(record, "numberOfLanesRestricted")
@@ -107,7 +107,7 @@ def _apply_lanes(kind: Kind, record: Element) -> Kind:
     return kind
 
 
-def _refine_other(kind: Kind, record: Element) -> Kind:
+def _refine_other(kind: EventKind, record: Element) -> EventKind:
     is_maintenance_vehicle = "constructionOrMaintenanceVehicle" in list_texts(record, "vehicleType")
     if is_maintenance_vehicle or find_text(record, "causeType") in (
         "roadMaintenance",

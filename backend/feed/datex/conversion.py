@@ -13,7 +13,7 @@ from feed.datex.coordinates import UnusableLocationError
 from feed.datex.elements import Element, find_descendant, list_children
 from feed.datex.locations import read_locations
 from feed.datex.matching import RoadMatcher
-from feed.datex.merging import Candidate, merge_candidates
+from feed.datex.merging import EventCandidate, merge_candidates
 from feed.datex.spans import Span
 from feed.datex.times import NO_END, Interval, InvalidTimeError
 from feed.datex.validity import list_intervals
@@ -28,7 +28,7 @@ class SkippedRecordError(Exception):
     """The message is the reason under which the record is counted."""
 
 
-class Converter:
+class PublicationConverter:
     """Collects the events of one publication, one situation at a time."""
 
     def __init__(self, carriageways: Carriageways) -> None:
@@ -69,7 +69,7 @@ class Converter:
 
     def _read_record(
         self, situation: Element, record: Element, language: str, now: datetime
-    ) -> list[Candidate]:
+    ) -> list[EventCandidate]:
         spans = self._matcher.match_locations(read_locations(record))
         if not spans:
             raise SkippedRecordError("elsewhere")
@@ -81,7 +81,7 @@ class Converter:
             raise SkippedRecordError("no event for drivers")
 
         candidates = [
-            Candidate(key, kind, span, Interval(now, NO_END), comments)
+            EventCandidate(key, kind, span, Interval(now, NO_END), comments)
             for key, span in _assign_keys(record, spans)
         ]
         try:
@@ -122,7 +122,9 @@ def _get_id_prefix(situation: Element) -> str:
     return situation.get("id", "")[:SITUATION_ID_MAX_LENGTH]
 
 
-def _build_event(situation: Element, candidate: Candidate, time_shift: timedelta) -> dict[str, Any]:
+def _build_event(
+    situation: Element, candidate: EventCandidate, time_shift: timedelta
+) -> dict[str, Any]:
     digest = compute_json_digest([situation.get("id", ""), candidate.key])[:ID_DIGEST_LENGTH]
     kind, span, (start, end) = candidate.kind, candidate.span, candidate.interval
     description = " ".join(dict.fromkeys(candidate.comments))

@@ -5,44 +5,44 @@ from typing import NamedTuple
 from traffic.models import EventScope, EventSubtype, EventType
 
 
-class Kind(NamedTuple):
+class EventKind(NamedTuple):
     type: EventType
     subtype: EventSubtype | None = None
     scope: EventScope = EventScope.CARRIAGEWAY
 
 
-ACCIDENT = Kind(EventType.ACCIDENT)
-QUEUE = Kind(EventType.QUEUE)
-ROADWORK = Kind(EventType.ROADWORK)
-CLOSURE = Kind(EventType.CLOSURE)
-LANE_CLOSURE = Kind(EventType.CLOSURE, scope=EventScope.LANE)
-WEATHER = Kind(EventType.WEATHER)
-ICE = Kind(EventType.WEATHER, EventSubtype.ICE)
-FOG = Kind(EventType.WEATHER, EventSubtype.FOG)
-FLOODING = Kind(EventType.WEATHER, EventSubtype.FLOODING)
-OTHER = Kind(EventType.OTHER)
-STOPPED_VEHICLE = Kind(EventType.OTHER, EventSubtype.STOPPED_VEHICLE)
-WRONG_WAY_DRIVER = Kind(EventType.OTHER, EventSubtype.WRONG_WAY_DRIVER)
-OBSTACLE = Kind(EventType.OTHER, EventSubtype.OBSTACLE)
-PERSON_OR_ANIMAL = Kind(EventType.OTHER, EventSubtype.PERSON_OR_ANIMAL)
+ACCIDENT = EventKind(EventType.ACCIDENT)
+QUEUE = EventKind(EventType.QUEUE)
+ROADWORK = EventKind(EventType.ROADWORK)
+CLOSURE = EventKind(EventType.CLOSURE)
+LANE_CLOSURE = EventKind(EventType.CLOSURE, scope=EventScope.LANE)
+WEATHER = EventKind(EventType.WEATHER)
+ICE = EventKind(EventType.WEATHER, EventSubtype.ICE)
+FOG = EventKind(EventType.WEATHER, EventSubtype.FOG)
+FLOODING = EventKind(EventType.WEATHER, EventSubtype.FLOODING)
+OTHER = EventKind(EventType.OTHER)
+STOPPED_VEHICLE = EventKind(EventType.OTHER, EventSubtype.STOPPED_VEHICLE)
+WRONG_WAY_DRIVER = EventKind(EventType.OTHER, EventSubtype.WRONG_WAY_DRIVER)
+OBSTACLE = EventKind(EventType.OTHER, EventSubtype.OBSTACLE)
+PERSON_OR_ANIMAL = EventKind(EventType.OTHER, EventSubtype.PERSON_OR_ANIMAL)
 
 
-class Rule(NamedTuple):
+class MappingRule(NamedTuple):
     """`field` is the element with the record type's detail. A kind of None is no event."""
 
     field: str
-    default: Kind | None
+    default: EventKind | None
     # The values of `field` that give another kind than `default`, separated by spaces.
-    values_by_kind: dict[Kind | None, str] = {}
+    values_by_kind: dict[EventKind | None, str] = {}
 
 
 RULE_BY_RECORD_TYPE = {
-    "Accident": Rule("accidentType", ACCIDENT),
-    "AbnormalTraffic": Rule("abnormalTrafficType", QUEUE, {OTHER: "heavyTraffic"}),
-    "MaintenanceWorks": Rule("roadMaintenanceType", ROADWORK),
-    "ConstructionWorks": Rule("constructionWorkType", ROADWORK),
-    "Roadworks": Rule("roadworksScale", ROADWORK),
-    "RoadOrCarriagewayOrLaneManagement": Rule(
+    "Accident": MappingRule("accidentType", ACCIDENT),
+    "AbnormalTraffic": MappingRule("abnormalTrafficType", QUEUE, {OTHER: "heavyTraffic"}),
+    "MaintenanceWorks": MappingRule("roadMaintenanceType", ROADWORK),
+    "ConstructionWorks": MappingRule("constructionWorkType", ROADWORK),
+    "Roadworks": MappingRule("roadworksScale", ROADWORK),
+    "RoadOrCarriagewayOrLaneManagement": MappingRule(
         "roadOrCarriagewayOrLaneManagementType",
         OTHER,
         {
@@ -55,7 +55,7 @@ RULE_BY_RECORD_TYPE = {
             "tidalFlowLaneInOperation useOfSpecifiedLanesOrCarriagewaysAllowed",
         },
     ),
-    "VehicleObstruction": Rule(
+    "VehicleObstruction": MappingRule(
         "vehicleObstructionType",
         OTHER,
         {
@@ -65,7 +65,7 @@ RULE_BY_RECORD_TYPE = {
             "vehicleOnFire vehicleStuck vehicleStuckUnderBridge",
         },
     ),
-    "GeneralObstruction": Rule(
+    "GeneralObstruction": MappingRule(
         "obstructionType",
         OBSTACLE,
         {
@@ -75,8 +75,8 @@ RULE_BY_RECORD_TYPE = {
             "industrialAccident railCrash recklessDriver",
         },
     ),
-    "AnimalPresenceObstruction": Rule("animalPresenceType", PERSON_OR_ANIMAL),
-    "EnvironmentalObstruction": Rule(
+    "AnimalPresenceObstruction": MappingRule("animalPresenceType", PERSON_OR_ANIMAL),
+    "EnvironmentalObstruction": MappingRule(
         "environmentalObstructionType",
         OBSTACLE,
         {
@@ -84,13 +84,13 @@ RULE_BY_RECORD_TYPE = {
             OTHER: "forestFire grassFire seriousFire smokeOrFumes",
         },
     ),
-    "InfrastructureDamageObstruction": Rule(
+    "InfrastructureDamageObstruction": MappingRule(
         "infrastructureDamageType", OTHER, {OBSTACLE: "fallenPowerCables"}
     ),
-    "NonWeatherRelatedRoadConditions": Rule(
+    "NonWeatherRelatedRoadConditions": MappingRule(
         "nonWeatherRelatedRoadConditionType", OTHER, {OBSTACLE: "oilOnRoad petrolOnRoad"}
     ),
-    "WeatherRelatedRoadConditions": Rule(
+    "WeatherRelatedRoadConditions": MappingRule(
         "weatherRelatedRoadConditionType",
         WEATHER,
         {
@@ -100,11 +100,11 @@ RULE_BY_RECORD_TYPE = {
             None: "dry moist notDry wet",
         },
     ),
-    "PoorEnvironmentConditions": Rule(
+    "PoorEnvironmentConditions": MappingRule(
         "poorEnvironmentType", WEATHER, {FOG: "denseFog fog freezingFog moderateFog patchyFog"}
     ),
     # The location of a diversion is where it starts, and the other two are not on the lanes.
-    "ReroutingManagement": Rule("reroutingManagementType", None),
-    "SpeedManagement": Rule("speedManagementType", None),
-    "RoadsideAssistance": Rule("roadsideAssistanceType", None),
+    "ReroutingManagement": MappingRule("reroutingManagementType", None),
+    "SpeedManagement": MappingRule("speedManagementType", None),
+    "RoadsideAssistance": MappingRule("roadsideAssistanceType", None),
 }

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from feed.datex.kinds import Kind
+from feed.datex.kinds import EventKind
 from feed.datex.spans import Span
 from feed.datex.times import Interval
 from traffic.models import EventScope, EventSubtype, EventType
@@ -13,27 +13,27 @@ SAME_LOCATION_TOLERANCE_KM = 0.1
 
 
 @dataclass
-class Candidate:
+class EventCandidate:
     """One record on one span during one interval."""
 
     # Distinguishes it from the situation's other candidates, and is the same in each publication.
     key: list[str]
-    kind: Kind
+    kind: EventKind
     span: Span
     interval: Interval
     comments: list[str]
 
 
-def merge_candidates(candidates: list[Candidate], now: datetime) -> list[Candidate]:
+def merge_candidates(candidates: list[EventCandidate], now: datetime) -> list[EventCandidate]:
     """Let the most serious candidate absorb those within its span, for as long as it lasts."""
-    merged: list[Candidate] = []
+    merged: list[EventCandidate] = []
     for candidate in sorted(_remove_wrong_directions(candidates), key=_get_sort_key):
         if not _absorb_candidate(candidate, merged, now):
             merged.append(candidate)
     return merged
 
 
-def _remove_wrong_directions(candidates: list[Candidate]) -> list[Candidate]:
+def _remove_wrong_directions(candidates: list[EventCandidate]) -> list[EventCandidate]:
     """A point without a direction takes that of the situation's other records at its km."""
     directed = [candidate.span for candidate in candidates if candidate.span.is_directed]
 
@@ -53,7 +53,7 @@ def _contains_span(outer: Span, inner: Span) -> bool:
     return outer.contains(inner, tolerance_km=SAME_LOCATION_TOLERANCE_KM)
 
 
-def _get_sort_key(candidate: Candidate) -> tuple[int, float, datetime, list[str]]:
+def _get_sort_key(candidate: EventCandidate) -> tuple[int, float, datetime, list[str]]:
     return (
         _get_rank(candidate.kind),
         -candidate.span.length_km,
@@ -62,7 +62,7 @@ def _get_sort_key(candidate: Candidate) -> tuple[int, float, datetime, list[str]
     )
 
 
-def _get_rank(kind: Kind) -> int:
+def _get_rank(kind: EventKind) -> int:
     """0 is the most serious."""
     conditions = [
         kind.type == EventType.CLOSURE and kind.scope == EventScope.CARRIAGEWAY,
@@ -78,7 +78,9 @@ def _get_rank(kind: Kind) -> int:
     return conditions.index(True)
 
 
-def _absorb_candidate(candidate: Candidate, merged: list[Candidate], now: datetime) -> bool:
+def _absorb_candidate(
+    candidate: EventCandidate, merged: list[EventCandidate], now: datetime
+) -> bool:
     """Postpone `candidate` until each event that covers it ends. Return True if nothing is left."""
     for event in sorted(merged, key=lambda item: item.interval):
         start, end = max(candidate.interval.start, now), candidate.interval.end
@@ -95,7 +97,7 @@ def _absorb_candidate(candidate: Candidate, merged: list[Candidate], now: dateti
     return False
 
 
-def _merge_kinds(kind: Kind, absorbed: Kind) -> Kind:
+def _merge_kinds(kind: EventKind, absorbed: EventKind) -> EventKind:
     if kind.type == EventType.CLOSURE:
         return kind._replace(subtype=kind.subtype or absorbed.subtype)
     return kind._replace(scope=EventScope.LANE) if absorbed.scope == EventScope.LANE else kind

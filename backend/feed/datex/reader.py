@@ -18,14 +18,14 @@ READ_NAMES = ["publicationTime", "situation", "updateMethod", "codedExchangeProt
 
 
 @dataclass
-class Header:
+class PublicationHeader:
     """Filled in while `iterate_situations` runs. The standard puts it before the situations."""
 
     publication_time: str = ""
     language: str = ""
 
 
-def iterate_situations(content: bytes, header: Header) -> Iterator[Element]:
+def iterate_situations(content: bytes, header: PublicationHeader) -> Iterator[Element]:
     """Yield each situation, which is valid until the next one is requested.
 
     Raises ParseError, at the latest after the last one, unless `content` is a whole snapshot.

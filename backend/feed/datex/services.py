@@ -6,8 +6,8 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import ParseError
 
-from feed.datex.conversion import Converter
-from feed.datex.reader import Header, iterate_situations
+from feed.datex.conversion import PublicationConverter
+from feed.datex.reader import PublicationHeader, iterate_situations
 from feed.datex.times import InvalidTimeError, parse_time
 from feed.exceptions import RoadNotImportedError
 from feed.models import FeedSection
@@ -40,7 +40,7 @@ def apply_publication(
     if not list(carriageways):
         raise RoadNotImportedError
     now = timezone.now().replace(microsecond=0)
-    header, converter = Header(), Converter(carriageways)
+    header, converter = PublicationHeader(), PublicationConverter(carriageways)
     for situation in iterate_situations(content, header):
         shift = now - _read_publication_time(header) if is_replay else timedelta()
         converter.add_situation(
@@ -50,7 +50,7 @@ def apply_publication(
     return _store_events(converter, source_name, generated_at)
 
 
-def _read_publication_time(header: Header) -> datetime:
+def _read_publication_time(header: PublicationHeader) -> datetime:
     try:
         publication_time = parse_time(header.publication_time)
         validate_not_in_future(publication_time)
@@ -63,7 +63,7 @@ def _read_publication_time(header: Header) -> datetime:
 
 @transaction.atomic
 def _store_events(
-    converter: Converter, source_name: str, generated_at: datetime
+    converter: PublicationConverter, source_name: str, generated_at: datetime
 ) -> PublicationResult:
     stored_ids = TrafficEvent.objects.filter(feed_source=source_name).values_list(
         "feed_id", flat=True
@@ -84,7 +84,7 @@ def _store_events(
     return PublicationResult(converter.record_count, result.accepted_count, skipped_counts, errors)
 
 
-def _add_event_id(error: FeedError, converter: Converter) -> FeedError:
+def _add_event_id(error: FeedError, converter: PublicationConverter) -> FeedError:
     """Replace the index by the event's id, which starts with its situation's id."""
     if error.index is None:
         return error

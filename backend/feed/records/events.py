@@ -5,7 +5,7 @@ from core.fields import CaseInsensitiveChoiceField, NumberField
 from feed.context import FeedContext
 from feed.records.base import RecordSerializer
 from feed.records.fields import EndTimeField, LatitudeField, LongitudeField, StartTimeField
-from road.carriageways import Carriageways
+from road.carriageways import Carriageway, Carriageways
 from road.fields import BranchField, IdField
 from road.geometry import Position
 from road.models import MAIN_LINE, Direction
@@ -13,14 +13,12 @@ from road.validation import (
     MAX_CLOCK_SKEW,
     FieldValues,
     clean_road_point,
+    is_near_line,
     project_to_km,
     select_carriageway,
+    select_line,
 )
-from traffic.models import (
-    EventScope,
-    EventStatus,
-    TrafficEvent,
-)
+from traffic.models import EventScope, EventStatus, TrafficEvent
 from traffic.snapshots import EventRecord
 from traffic.validation import clean_event, is_incident
 
@@ -114,5 +112,13 @@ def _convert_coordinates(values: FieldValues, carriageways: Carriageways) -> Fie
         if end_lat is None or end_lng is None:
             raise ValidationError({"end_lat": "endLat and endLng must be given together."})
         carriageway = select_carriageway(values, carriageways)
-        values["end_km"] = project_to_km(Position(end_lat, end_lng), carriageway, field="end_lat")
+        values["end_km"] = _project_end(Position(end_lat, end_lng), carriageway, carriageways)
     return values
+
+
+def _project_end(end: Position, carriageway: Carriageway, carriageways: Carriageways) -> float:
+    end_branch = select_line(end, carriageway, carriageways).branch
+    if end_branch != carriageway.branch and not is_near_line(end, carriageway.line):
+        message = "The start and the end are on different lines. Publish one record for each line."
+        raise ValidationError({"end_lat": message})
+    return project_to_km(end, carriageway, field="end_lat")

@@ -47,6 +47,14 @@ class TestLocation:
 
         assert (read_event()["startKm"], read_event()["endKm"]) == pytest.approx((4, 9), abs=0.005)
 
+    def test_coordinates_on_both_sides_of_a_fork_are_reported_as_such(self, publish):
+        create_branch()
+        end = get_branch_position(3)
+
+        result = publish(events=[build_event(endKm=None, endLat=end.lat, endLng=end.lng)])
+
+        assert "on different lines" in result["errors"][0]["message"]
+
     def test_coordinates_select_the_nearest_line(self, publish):
         create_branch()
 

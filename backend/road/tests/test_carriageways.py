@@ -4,19 +4,9 @@ from road.carriageways import load_carriageways
 from road.models import MAIN_LINE, RoadSegment
 from road.tests.factories import (
     BRANCH,
-    create_branch,
-    create_road,
     get_branch_position,
     get_position,
 )
-
-pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture(autouse=True)
-def _road():
-    create_road()
-    create_branch()
 
 
 @pytest.mark.parametrize("direction", ["E", "W"])

@@ -5,20 +5,10 @@ from road.carriageways import load_carriageways
 from road.models import MAIN_LINE
 from road.tests.factories import (
     BRANCH,
-    create_branch,
-    create_road,
     get_branch_position,
     get_position,
 )
 from road.validation import clean_road_point
-
-pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture(autouse=True)
-def _road():
-    create_road()
-    create_branch()
 
 
 def clean_point(**values):
