@@ -2,11 +2,7 @@ import pytest
 
 from road.carriageways import load_carriageways
 from road.models import MAIN_LINE, RoadSegment
-from road.tests.factories import (
-    BRANCH,
-    get_branch_position,
-    get_position,
-)
+from road.tests.factories import BRANCH, get_branch_position, get_position
 
 
 @pytest.mark.parametrize("direction", ["E", "W"])

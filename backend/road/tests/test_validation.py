@@ -3,11 +3,7 @@ from django.core.exceptions import ValidationError
 
 from road.carriageways import load_carriageways
 from road.models import MAIN_LINE
-from road.tests.factories import (
-    BRANCH,
-    get_branch_position,
-    get_position,
-)
+from road.tests.factories import BRANCH, get_branch_position, get_position
 from road.validation import clean_road_point
 
 
