@@ -11,6 +11,8 @@ const VIEWPORTS = [
 ];
 const DESK_VIEWPORT = { width: 1440, height: 900 };
 const DESK_SPEC = 'desk.spec.ts';
+/** Chromium would otherwise load two hidden address bar pages for each test's window. */
+const DISABLE_OMNIBOX_ARGUMENT = '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup';
 
 // The specs build their data in Node, which must agree with the browser on the date.
 process.env.TZ = 'Europe/Rome';
@@ -31,7 +33,7 @@ export default defineConfig<ScreenshotOptions>({
     actionTimeout: 15_000,
     deviceScaleFactor: 2,
     timezoneId: process.env.TZ,
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions([DISABLE_OMNIBOX_ARGUMENT]),
   },
   projects: LANGUAGES.flatMap(language => [
     ...VIEWPORTS.map(viewport => ({
