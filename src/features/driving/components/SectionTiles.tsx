@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSpanAt } from '../../../domain/road/offsets';
 import type { RoadPosition } from '../../../domain/road/position';
 import { selectSections } from '../../../domain/travelTimes';
+import { useTracking } from '../../../hooks/useAppStore';
 import { useSections } from '../../../hooks/useRoadData';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
@@ -38,6 +39,14 @@ function SectionValue({ section: { state, minutes } }: { section: RoadSection })
   );
 }
 
+function TileLabel({ label }: { label: string }): ReactElement {
+  return (
+    <HudText size={hudSizes.label} color={colors.textMuted} style={typography.label}>
+      {label}
+    </HudText>
+  );
+}
+
 interface SectionTileProps {
   label: string;
   /** Undefined after the last section. */
@@ -49,9 +58,7 @@ function SectionTile({ label, section }: SectionTileProps): ReactElement {
   const borderColor = section ? SECTION_STATE_COLORS[section.state] : colors.border;
   return (
     <View accessible style={[styles.tile, { borderColor }]}>
-      <HudText size={hudSizes.label} color={colors.textMuted} style={typography.label}>
-        {label}
-      </HudText>
+      <TileLabel label={label} />
       {section ? (
         <SectionValue section={section} />
       ) : (
@@ -68,16 +75,29 @@ function SectionTile({ label, section }: SectionTileProps): ReactElement {
   );
 }
 
+function UnknownSectionTile({ label }: { label: string }): ReactElement {
+  return (
+    <View accessible style={[styles.tile, { borderColor: colors.border }]}>
+      <TileLabel label={label} />
+      <HudNumber value="–" size={hudSizes.display} color={colors.textMuted} />
+      <View style={styles.junction} />
+    </View>
+  );
+}
+
+/** Without a signal the car may be in any section, so no section's time is shown. */
 export function SectionTiles({ position }: { position: RoadPosition }): ReactElement {
   const { t } = useTranslation();
   const { route, offsetM } = position;
   const index = route.spans.indexOf(getSpanAt(route, offsetM));
   const [current, next] = selectSections(useSections(), route.spans.slice(index, index + 2));
+  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const Tile = isSignalLost ? UnknownSectionTile : SectionTile;
 
   return (
     <View style={styles.row}>
-      <SectionTile label={t('driving.thisSection')} section={current} />
-      <SectionTile label={t('driving.nextSection')} section={next} />
+      <Tile label={t('driving.thisSection')} section={current} />
+      <Tile label={t('driving.nextSection')} section={next} />
     </View>
   );
 }

@@ -221,6 +221,14 @@ describe('without GPS', () => {
     expect(screen.getByText('Weak GPS signal')).toBeOnTheScreen();
   });
 
+  it("hides the sections' times once the estimate has expired", async () => {
+    const app = await openDrivingDisplay(6);
+
+    await app.skipTime(301 * SECOND_MS);
+
+    expect(screen.queryByText(/^\d+ min$/)).not.toBeOnTheScreen();
+  });
+
   it('hides distances once the estimate has expired', async () => {
     const app = await openDrivingDisplay(6, {
       data: {
