@@ -9,3 +9,10 @@ it.each([
 ])('on the morning of 12 May, calls %s %s', (time, expectedDay) => {
   expect(findRelativeDay(Date.parse(time), Date.parse('2026-05-12T08:00'))).toBe(expectedDay);
 });
+
+it.each([
+  ['2026-05-12T01:00', 'tonight'],
+  ['2026-05-13T01:00', 'tomorrow'],
+])('at 00:30 on 12 May, calls %s %s', (time, expectedDay) => {
+  expect(findRelativeDay(Date.parse(time), Date.parse('2026-05-12T00:30'))).toBe(expectedDay);
+});

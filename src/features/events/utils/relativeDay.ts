@@ -16,7 +16,8 @@ export function findRelativeDay(
       : 'today';
   }
   if (time.subtract(1, 'day').isSame(nowMs, 'day')) {
-    return isBeforeDawn ? 'tonight' : 'tomorrow';
+    // After midnight, "tonight at 01:00" would be read as the night in progress.
+    return isBeforeDawn && dayjs(nowMs).hour() >= NIGHT_END_HOUR ? 'tonight' : 'tomorrow';
   }
   return undefined;
 }
