@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     boxShadow: `0 -4px 18px ${withOpacity(colors.accent, 0.12)}`,
   },
-  compactPanel: { gap: spacing.xs, paddingTop: spacing.sm },
+  compactPanel: { paddingTop: spacing.sm },
 });

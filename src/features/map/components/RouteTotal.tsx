@@ -59,6 +59,7 @@ export function RouteTotalColumn({
       <View style={styles.line}>
         <Text
           variant="captionStrong"
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
           style={styles.fill}
         >

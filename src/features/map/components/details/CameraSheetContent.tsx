@@ -26,7 +26,7 @@ export function CameraSheetContent({
         subtitle={locationLabel}
         onClose={onClose}
       />
-      <CameraThumbnail key={camera.id} camera={camera} isAgeVisible />
+      <CameraThumbnail key={camera.id} camera={camera} />
       <Button
         icon="fullscreen"
         label={t('map.camera.open')}

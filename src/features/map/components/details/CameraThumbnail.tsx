@@ -15,14 +15,15 @@ import { useShownFrame } from '../../../cameras/hooks/useShownFrame';
 
 interface CameraThumbnailProps {
   camera: Camera;
-  isAgeVisible?: boolean;
+  /** Too small for the picture's age or a message. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the frame that /cameras names: the one in the static data may be long gone. */
 export function CameraThumbnail({
   camera,
-  isAgeVisible = false,
+  isCompact = false,
   style,
 }: CameraThumbnailProps): ReactElement {
   const { t } = useTranslation();
@@ -37,12 +38,12 @@ export function CameraThumbnail({
     <RemoteImage
       uri={resolveUrl(latestCamera?.thumbUrl ?? null)}
       label={t('map.camera.image', { name: camera.name })}
-      emptyMessage={camerasQuery.isPending ? undefined : t('cameras.noImageShort')}
+      emptyMessage={isCompact || camerasQuery.isPending ? undefined : t('cameras.noImageShort')}
       onLoad={onLoad}
       style={style}
     >
       <StalePill capturedAt={capturedAt} nowMs={nowMs} />
-      {isAgeVisible && capturedAt !== null && (
+      {!isCompact && capturedAt !== null && (
         <Text variant="captionStrong" style={styles.age}>
           {formatAge(capturedAt, nowMs)}
         </Text>
