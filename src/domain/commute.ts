@@ -1,7 +1,9 @@
 import type { Checkpoint, EventScope, TrafficEvent } from '../shared/api/types';
+import { MINUTE_MS } from '../shared/constants/units';
 import type { RoadSection, TravelTotal } from '../shared/types/traffic';
 import { getZones } from './alerts/zones';
 import { isCheckpointActive } from './checkpoints';
+import { hasEnded } from './events';
 import { getRampJunctions } from './ramps';
 import type { OffsetRange, SegmentSpan } from './road/carriageway';
 import type { RoadNetwork, Route } from './road/network';
@@ -66,6 +68,16 @@ export function getEventsOnTrip(events: TrafficEvent[], trip: CommuteTrip): Traf
 /** True for a closure that makes a trip impossible, as opposed to that of one lane. */
 export function isBlockingClosure(event: TrafficEvent): event is BlockingClosure {
   return event.type === 'closure' && event.scope !== 'lane';
+}
+
+/** True when `event` is active at any time of a trip that takes `minutes` from `departureMs`. */
+export function isActiveDuringTrip(
+  event: TrafficEvent,
+  departureMs: number,
+  minutes: number,
+): boolean {
+  const arrivalMs = departureMs + minutes * MINUTE_MS;
+  return Date.parse(event.startedAt) < arrivalMs && !hasEnded(event, departureMs);
 }
 
 /** The points that `trip` passes, in driving order. */

@@ -1,6 +1,7 @@
 import type { TrafficEvent, UsualTravelTimes } from '../shared/api/types';
 import { MINUTE_MS } from '../shared/constants/units';
 import { getZonedTime } from '../shared/utils/zonedTime';
+import { isActiveDuringTrip } from './commute';
 import type { SegmentSpan } from './road/carriageway';
 
 const QUARTER_MINUTES = 15;
@@ -51,11 +52,6 @@ export function getUsualDeparture(
   return { timeMs: departureMs, minutes: Math.max(1, Math.round(minutes)) };
 }
 
-function meetsClosure(departureMs: number, minutes: number, closure: TrafficEvent): boolean {
-  const endMs = closure.endsAt === null ? Infinity : Date.parse(closure.endsAt);
-  return Date.parse(closure.startedAt) < departureMs + minutes * MINUTE_MS && endMs > departureMs;
-}
-
 interface BetterDepartureInput {
   departures: Departure[];
   nowMs: number;
@@ -83,7 +79,7 @@ export function findBetterDeparture({
   for (const { timeMs, minutes } of departures) {
     const isCandidate =
       timeMs > nowMs && minutes !== null && currentMinutes - minutes >= MIN_SAVING_MINUTES;
-    if (isCandidate && !closures.some(closure => meetsClosure(timeMs, minutes, closure))) {
+    if (isCandidate && !closures.some(closure => isActiveDuringTrip(closure, timeMs, minutes))) {
       return { timeMs, savedMinutes: currentMinutes - minutes };
     }
   }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { hasEnded } from '../domain/events';
@@ -17,7 +17,9 @@ export interface PlannedEvents {
   events: TrafficEvent[];
   /** True when the list is the one that the latest poll announced. */
   isCurrent: boolean;
-  query: UseQueryResult;
+  /** True when a failed fetch has left the list missing or out of date. */
+  hasFailed: boolean;
+  retry: () => void;
 }
 
 export function compareByStartTime(first: TrafficEvent, second: TrafficEvent): number {
@@ -29,11 +31,10 @@ export function usePlannedEvents({ shouldFetch }: { shouldFetch: boolean }): Pla
   const { queries } = useAppStore();
   const isForeground = useSession(session => session.isForeground);
   const { data: feedStatus, dataUpdatedAt: polledAtMs } = useQuery(queries.feedStatus);
-  const query = useQuery(queries.plannedEvents);
+  const { data, dataUpdatedAt, isError, refetch } = useQuery(queries.plannedEvents);
   const activeEvents = useActiveEvents();
   const nowMs = useServerNowMs();
 
-  const { data, dataUpdatedAt, refetch } = query;
   const isCurrent =
     data !== undefined &&
     data.version === feedStatus?.plannedVersion &&
@@ -54,5 +55,5 @@ export function usePlannedEvents({ shouldFetch }: { shouldFetch: boolean }): Pla
       .sort(compareByStartTime);
   }, [data, activeEvents, nowMs]);
 
-  return { events, isCurrent, query };
+  return { events, isCurrent, hasFailed: isError && !isCurrent, retry: () => void refetch() };
 }

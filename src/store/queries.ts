@@ -5,6 +5,8 @@ import type { StaticData } from '../shared/api/types';
 import { DAY_MS, MINUTE_MS } from '../shared/constants/units';
 
 const CAMERAS_STALE_TIME_MS = MINUTE_MS;
+/** A weekday's times, first loaded on the evening before, last until that day ends. */
+const USUAL_TIMES_STALE_TIME_MS = 2 * DAY_MS;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const FORECASTS_STALE_TIME_MS = 30 * MINUTE_MS;
 
@@ -76,7 +78,7 @@ export function createQueries(api: RoadApi) {
       queryOptions({
         queryKey: ['usualTravelTimes', String(weekday)],
         queryFn: () => api.getUsualTravelTimes(weekday),
-        staleTime: DAY_MS,
+        staleTime: USUAL_TIMES_STALE_TIME_MS,
         refetchInterval: ({ state }) => state.status === 'error' && MINUTE_MS,
         retryOnMount: true,
       }),

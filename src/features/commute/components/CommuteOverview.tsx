@@ -1,28 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { getPointsOnTrip, isBlockingClosure } from '../../../domain/commute';
-import { getRoadNetwork } from '../../../domain/road/network';
+import { getPointsOnTrip } from '../../../domain/commute';
 import { useSettings } from '../../../hooks/useAppStore';
 import type { CommuteSummary } from '../../../hooks/useCommute';
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { StaticData } from '../../../shared/api/types';
 import { renderRefreshControl } from '../../../shared/components/renderRefreshControl';
-import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { spacing } from '../../../shared/constants/theme';
-import { MINUTE_MS } from '../../../shared/constants/units';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { CameraTileRow } from '../../cameras/components/CameraTileRow';
 import { useCameraFeed } from '../../cameras/hooks/useCameraFeed';
 import { groupIntoRows } from '../../cameras/utils/cameraOrder';
-import { PlannedEventsFailure } from '../../events/components/PlannedEventsFailure';
-import { useTripEvents } from '../hooks/useTripEvents';
-import { CommuteCard } from './CommuteCard';
-import { TripEventList } from './TripEventList';
-import { UsualTimesCard } from './UsualTimesCard';
+import { TripSummary } from './TripSummary';
 
 // Every mounted row downloads its thumbnails, so the list mounts little beyond the viewport.
 const INITIAL_ROW_COUNT = 1;
@@ -31,39 +21,7 @@ const WINDOW_SIZE_VIEWPORTS = 2;
 interface CommuteOverviewProps {
   commute: CommuteSummary;
   staticData: StaticData;
-}
-
-function TripSummary({ commute, staticData }: CommuteOverviewProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatter();
-  const nowMs = useServerNowMs();
-  const { activeEvents, planned } = useTripEvents(commute);
-  const { minutes, hasClosedSection } = commute.total;
-
-  const isBlocked = hasClosedSection || activeEvents.some(isBlockingClosure);
-  const arrival =
-    minutes === null || isBlocked
-      ? undefined
-      : t('commute.arrival', { time: formatTime(nowMs + minutes * MINUTE_MS) });
-
-  return (
-    <View style={styles.summary}>
-      <CommuteCard commute={commute} details={isBlocked ? t('commute.blocked') : arrival} />
-      <UsualTimesCard
-        commute={commute}
-        closures={[...activeEvents, ...planned.events].filter(isBlockingClosure)}
-        timeZone={staticData.road.timeZone}
-      />
-      <SectionLabel>{t('commute.onYourTrip')}</SectionLabel>
-      <TripEventList
-        network={getRoadNetwork(staticData.segments)}
-        commute={commute}
-        activeEvents={activeEvents}
-        planned={planned}
-      />
-      <PlannedEventsFailure planned={planned} />
-    </View>
-  );
+  status: QueryStatus;
 }
 
 /** The trip's time, usual times and events, above its cameras. */
@@ -71,7 +29,7 @@ export function CommuteOverview({
   commute,
   staticData,
   status,
-}: CommuteOverviewProps & { status: QueryStatus }): ReactElement {
+}: CommuteOverviewProps): ReactElement {
   const navigation = useNavigation();
   const autoRefresh = useSettings(settings => !settings.dataSaver);
   const { feed, status: cameraStatus } = useCameraFeed({ autoRefresh });
@@ -102,5 +60,4 @@ export function CommuteOverview({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  summary: { gap: spacing.md, paddingBottom: spacing.md },
 });

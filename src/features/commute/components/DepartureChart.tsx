@@ -101,7 +101,7 @@ export function DepartureChart({
           fontFamily={fonts.bold}
           fill={colors.accent}
         >
-          {t('common.now')}
+          {t('commute.usual.now')}
         </SvgText>
         <SvgText {...AXIS_LABEL_PROPS} x="100%" textAnchor="end">
           {timeLabels.at(-1)}

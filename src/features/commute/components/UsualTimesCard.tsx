@@ -26,7 +26,10 @@ interface UsualTimesCardProps {
 export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
-  const { nowMs, departures, placeholder, retry } = useUsualDepartures(commute, timeZone);
+  const { nowMs, departures, placeholder, hasAllDays, retry } = useUsualDepartures(
+    commute,
+    timeZone,
+  );
   const liveMinutes = isTotalEstimated(commute.total) ? null : commute.total.minutes;
   const better = findBetterDeparture({ departures, nowMs, liveMinutes, closures });
   const weekday = formatDate(getZonedTime(nowMs, timeZone).date, 'dddd');
@@ -39,10 +42,7 @@ export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardPr
       });
     }
     const hasGap = departures.some(({ timeMs, minutes }) => timeMs >= nowMs && minutes === null);
-    if (hasGap) {
-      return t('commute.usual.partialHistory');
-    }
-    return t('commute.usual.byDeparture');
+    return t(hasGap && hasAllDays ? 'commute.usual.partialHistory' : 'commute.usual.byDeparture');
   }
 
   function renderContent(): ReactElement {

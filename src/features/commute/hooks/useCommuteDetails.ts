@@ -8,6 +8,7 @@ import {
 } from '../../../domain/commute';
 import { countMostSeriousKind } from '../../../domain/eventCounts';
 import { useFreshness } from '../../../hooks/useFreshness';
+import type { PlannedEvents } from '../../../hooks/usePlannedEvents';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { TrafficEvent } from '../../../shared/api/types';
@@ -28,33 +29,48 @@ function formatEventCount(events: TrafficEvent[], t: TFunction): string | undefi
     : t('commute.eventCount', { count });
 }
 
-/** "1 accident · 2 checkpoints". A closure within a day, or old data, replaces the checkpoints. */
-export function useCommuteDetails(trip: CommuteTrip): string {
+/** A closure that starts within a day, or that the plans are unknown. Otherwise undefined. */
+function usePlannedText({ events, hasFailed }: PlannedEvents): string | undefined {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { formatStartDay } = useEventTimeLabels();
-  const { canReportNoEvents } = useFreshness();
-  const { activeEvents, planned } = useTripEvents(trip);
-  const checkpoints = useStaticDataQuery().data?.checkpoints ?? [];
   const nowMs = useServerNowMs();
 
-  const closure = planned.events
+  const closure = events
     .filter(isBlockingClosure)
     .find(event => Date.parse(event.startedAt) - nowMs <= DAY_MS);
-  const closureText =
-    closure &&
-    t(`commute.plannedClosure.${closure.scope}`, {
+  if (closure) {
+    return t(`commute.plannedClosure.${closure.scope}`, {
       day: formatStartDay(closure),
       time: formatTime(closure.startedAt),
     });
-  const eventCountText = formatEventCount(activeEvents, t);
-
-  if (!canReportNoEvents) {
-    return [eventCountText, t('commute.eventsUnknown'), closureText].filter(Boolean).join(' · ');
   }
-  const count = countCheckpointsOnTrip(checkpoints, trip, nowMs);
-  return [
-    eventCountText ?? t('commute.noEvents'),
-    closureText ?? t('commute.checkpointCount', { count }),
-  ].join(' · ');
+  return hasFailed ? t('commute.plannedUnknown') : undefined;
+}
+
+/** "1 accident · 2 checkpoints". The checkpoints are omitted when there is more to report. */
+export function useCommuteDetails(trip: CommuteTrip): string {
+  const { t } = useTranslation();
+  const { canReportNoEvents } = useFreshness();
+  const { activeEvents, planned } = useTripEvents(trip);
+  const plannedText = usePlannedText(planned);
+  const checkpoints = useStaticDataQuery().data?.checkpoints ?? [];
+  const nowMs = useServerNowMs();
+
+  // Counted apart, so that "2 events" never stands for a closure that blocks the trip.
+  const closures: TrafficEvent[] = activeEvents.filter(isBlockingClosure);
+  const otherEvents = activeEvents.filter(event => !closures.includes(event));
+  const parts = [
+    formatEventCount(closures, t),
+    formatEventCount(otherEvents, t),
+    canReportNoEvents && activeEvents.length === 0 && t('commute.noEvents'),
+    !canReportNoEvents && t('commute.eventsUnknown'),
+    plannedText,
+  ].filter(Boolean);
+
+  if (canReportNoEvents && parts.length === 1) {
+    const count = countCheckpointsOnTrip(checkpoints, trip, nowMs);
+    parts.push(t('commute.checkpointCount', { count }));
+  }
+  return parts.join(' · ');
 }

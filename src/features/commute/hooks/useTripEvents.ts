@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { type CommuteTrip, getEventsOnTrip } from '../../../domain/commute';
 import {
   compareByStartTime,
@@ -15,7 +17,8 @@ export interface TripEvents {
 
 export function useTripEvents(trip: CommuteTrip): TripEvents {
   const activeEvents = getEventsOnTrip(useActiveEvents(), trip);
-  const planned = usePlannedEvents({ shouldFetch: true });
+  // Home stays mounted under the driving display, which needs no planned events.
+  const planned = usePlannedEvents({ shouldFetch: useIsFocused() });
   const events = getEventsOnTrip(planned.events, trip).sort(compareByStartTime);
   return { activeEvents, planned: { ...planned, events } };
 }

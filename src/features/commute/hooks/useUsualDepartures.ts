@@ -22,6 +22,8 @@ interface UsualDepartures {
   departures: Departure[];
   /** Undefined once today's times have loaded. */
   placeholder: 'loading' | 'failed' | undefined;
+  /** False while the times of a day that a departure reaches have not loaded. */
+  hasAllDays: boolean;
   retry: () => void;
 }
 
@@ -64,6 +66,7 @@ export function useUsualDepartures(
     nowMs,
     departures,
     placeholder: days.some(({ weekday }) => weekday === today) ? undefined : missingState,
+    hasAllDays: days.length === dayQueries.length,
     retry: () => dayQueries.forEach(query => void queryClient.prefetchQuery(query)),
   };
 }

@@ -16,6 +16,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../shared/constants/units';
 /** The tests start on a Tuesday at 08:00, local time. */
 const LOCAL_ROAD = { ...TEST_ROAD, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
 const COMMUTE_BUTTON = { name: /Bravo › Delta/ };
+const BLOCKED_TEXT = 'If you leave now, you will meet a closure.';
 
 /** Each section takes 8 min until 09:00, and 3 min from then. */
 function createTuesdayTimes(): UsualTravelTimes {
@@ -61,6 +62,30 @@ describe('on Home', () => {
     expect(screen.getByText('no events · closed tonight at 22:00')).toBeOnTheScreen();
   });
 
+  it('names a closed exit apart from the other events', async () => {
+    const exitClosure = createEvent({ type: 'closure', scope: 'exit', startKm: 15 });
+
+    await renderHome({ events: [createEvent({ startKm: 7 }), exitClosure] });
+
+    expect(screen.getByText('1 closed exit · 1 accident')).toBeOnTheScreen();
+  });
+
+  it('says that planned closures are unknown when they failed to load', async () => {
+    await renderHome({}, '/events/planned');
+
+    expect(screen.getByText('no events · planned closures unknown')).toBeOnTheScreen();
+  });
+
+  it('downloads no changed plans while another screen covers it', async () => {
+    const app = await renderHome();
+    await app.press('More');
+    app.server.data.plannedEvents = [createNightClosure()];
+
+    await app.skipTime(3 * MINUTE_MS);
+
+    expect(app.server.getRequests('/events/planned')).toHaveLength(1);
+  });
+
   it('counts an average-speed zone as one checkpoint', async () => {
     const checkpoints = [
       createCheckpoint({ kind: 'average_start', km: 6 }),
@@ -103,7 +128,23 @@ describe('the trip', () => {
   it('gives no arrival time while its exit is closed', async () => {
     await renderCommute({ events: [createEvent({ type: 'closure', scope: 'exit', startKm: 15 })] });
 
-    expect(screen.getByText('10 km · closure on your trip')).toBeOnTheScreen();
+    expect(screen.getByText(BLOCKED_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByText(/arrive about/)).toBeNull();
+  });
+
+  it('gives no arrival time when a planned closure starts before the arrival', async () => {
+    const closure = createNightClosure({ startedAt: getIsoTime(2 * MINUTE_MS) });
+
+    await renderCommute({ plannedEvents: [closure] });
+
+    expect(screen.getByText(BLOCKED_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByText(/arrive about/)).toBeNull();
+  });
+
+  it('gives the arrival time when a planned closure starts after it', async () => {
+    await renderCommute({ plannedEvents: [createNightClosure()] });
+
+    expect(screen.getByText(/arrive about/)).toBeOnTheScreen();
   });
 
   it("reverses with one tap, to the other direction's times", async () => {
@@ -183,6 +224,16 @@ describe('usual times', () => {
 
     expect(screen.getByText(/too little history yet/)).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Usual minutes/ })).toBeNull();
+  });
+
+  it("does not blame the history when tomorrow's times failed to load", async () => {
+    const data = { usualTravelTimes: [createTuesdayTimes()] };
+    const app = await renderHome(data, '/traveltimes/usual/3');
+
+    await app.restart({ afterMs: 15 * HOUR_MS });
+    await app.press(COMMUTE_BUTTON.name);
+
+    expect(screen.getByText('Minutes for your trip, by departure time')).toBeOnTheScreen();
   });
 
   it('recovers from a failed load', async () => {
