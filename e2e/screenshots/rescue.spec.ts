@@ -136,6 +136,12 @@ for (const status of ['closed', 'cancelled', 'unknown'] as const) {
   });
 }
 
+test('rescue without background alerts', async ({ app }) => {
+  const request = createStoredRescue({ status: 'acknowledged' });
+  await app.open({ route: 'Rescue', rescue: { request }, settings: { backgroundAlerts: false } });
+  await app.capture('rescue-keep-open');
+});
+
 test('rescue that the desk never closed', async ({ app }) => {
   const request = createStoredRescue({
     status: 'dispatched',
