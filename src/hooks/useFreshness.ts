@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { getRoadFreshness, isExpired, type RoadFreshness } from '../domain/freshness';
 import type { TrafficEvent } from '../shared/api/types';
 import { useNowMs } from '../shared/hooks/useNowMs';
+import { findChange } from '../store/roadChangesStore';
 import { useAppStore, useSession } from './useAppStore';
 import { useServerClockOffsetMs } from './useServerNowMs';
 
@@ -27,7 +28,7 @@ export function useFreshness(): Freshness {
   });
 
   function isEventOutdated(event: TrafficEvent): boolean {
-    const change = eventChanges.get(event.id);
+    const change = findChange(eventChanges, event.id);
     return change ? isExpired(change.receivedAtMs, nowMs) : freshness.isEventListOutdated;
   }
 

@@ -20,7 +20,7 @@ export function useStaticDataQuery(): UseQueryResult<StaticData> {
   const changes = useStore(roadChanges, state => state.checkpoints);
   const select = useCallback(
     (data: StaticData) =>
-      changes.size === 0
+      changes.length === 0
         ? data
         : { ...data, checkpoints: applyCheckpointChanges(data.checkpoints, changes) },
     [changes],

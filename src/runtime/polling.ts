@@ -39,9 +39,9 @@ function isRecentEnoughForBackground(
 
 /** A push shows that changes arrive. An open socket does not: the server may have lost Redis. */
 function hasRecentPush({ roadChanges }: AppStore): boolean {
-  return [...roadChanges.getState().events.values()].some(({ receivedAtMs }) =>
-    isWithinAge(receivedAtMs, Date.now(), DRIVING_INTERVAL_MS),
-  );
+  return roadChanges
+    .getState()
+    .events.some(({ receivedAtMs }) => isWithinAge(receivedAtMs, Date.now(), DRIVING_INTERVAL_MS));
 }
 
 /** Resolves to false when a query that alerts depend on has failed. */

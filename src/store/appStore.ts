@@ -41,7 +41,7 @@ export interface AppStore {
   permissions: StoreApi<PermissionsState>;
   reports: PersistedStore<ReportsState>;
   rescue: PersistedStore<RescueState>;
-  roadChanges: StoreApi<RoadChanges>;
+  roadChanges: PersistedStore<RoadChanges>;
   serverClock: ServerClockStore;
   session: StoreApi<SessionState>;
   settings: PersistedStore<Settings>;
@@ -63,6 +63,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     permissions,
     reports,
     rescue,
+    roadChanges,
     serverClock,
     settings,
     statusFetch,
@@ -74,6 +75,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     createPermissionsStore(services),
     createReportsStore(services),
     createRescueStore(services),
+    createRoadChangesStore(services),
     createServerClockStore(services),
     createSettingsStore(services),
     createStatusFetchStore(services),
@@ -98,7 +100,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     permissions,
     reports,
     rescue,
-    roadChanges: createRoadChangesStore(),
+    roadChanges,
     serverClock,
     session: createSessionStore(services.appState.isForeground()),
     settings,

@@ -12,6 +12,7 @@ import {
   applyCheckpointChanges,
   applyEventChanges,
   applyTravelTimeChanges,
+  findChange,
 } from '../../store/roadChangesStore';
 import { getServerNowMs } from '../../store/serverClockStore';
 import { combineUnsubscribes } from '../context';
@@ -22,7 +23,8 @@ function getReceivedEvents(store: AppStore): ReceivedEvent[] {
   const { offsetMs } = store.serverClock.getState();
   return applyEventChanges(poll?.data ?? [], changes).map(event => ({
     event,
-    receivedAtMs: (changes.get(event.id)?.receivedAtMs ?? poll?.dataUpdatedAt ?? 0) + offsetMs,
+    receivedAtMs:
+      (findChange(changes, event.id)?.receivedAtMs ?? poll?.dataUpdatedAt ?? 0) + offsetMs,
   }));
 }
 
