@@ -51,7 +51,7 @@ function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarn
   return {
     keys: [`exit:${position.direction}:${exit.name}:${location.branch ?? ''}`],
     severity: REASON_SEVERITIES[reason] + (cause ? getSeverity(cause.event) : 0),
-    startM: Math.max(exit.offsetM, cause?.startM ?? 0),
+    startM: Math.max(exit.offsetM, cause?.startM ?? exit.offsetM),
     endM: exit.offsetM,
     canFire: distanceM <= WARNING_DISTANCE_M,
     distanceM,
