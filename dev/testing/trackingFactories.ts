@@ -2,7 +2,7 @@ import { findRoute, getRoadNetwork } from '../../src/domain/road/network';
 import { findOffsetM, getRoutesThrough } from '../../src/domain/road/offsets';
 import type { RoadPosition } from '../../src/domain/road/position';
 import type { RoadPoint } from '../../src/domain/road/roadPoint';
-import { isDrivingSpeed } from '../../src/domain/tracking/fixHistory';
+import { isDrivingSpeed } from '../../src/domain/tracking/sample';
 import type { TrackedRoad } from '../../src/domain/tracking/routeMatch';
 import { INITIAL_TRACKER, type Tracker, trackFix } from '../../src/domain/tracking/tracker';
 import { startTrip } from '../../src/domain/tracking/trip';

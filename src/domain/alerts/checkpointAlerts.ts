@@ -147,10 +147,11 @@ function startPasses(ongoing: CheckpointResult, input: CheckpointInput): Checkpo
   return result;
 }
 
-function isOverspeedDue(pass: CheckpointPass, { position }: VehicleState): boolean {
+function isOverspeedDue(pass: CheckpointPass, { position, trip }: VehicleState): boolean {
   const isInRange = pass.distanceM >= 0 && pass.distanceM <= OVERSPEED_DISTANCE_M;
   return (
     isInRange &&
+    trip.sample.isDriving &&
     isAboveLimit(position.speedKmh, pass.checkpoint.limitKmh) &&
     !pass.isUnconfirmed &&
     !pass.isSuppressed &&

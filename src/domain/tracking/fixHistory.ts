@@ -1,89 +1,45 @@
-import { KMH_PER_MPS, SECOND_MS } from '../../shared/constants/units';
+import { SECOND_MS } from '../../shared/constants/units';
 import type { Coordinates, Fix } from '../../shared/types/geo';
 import { getDistanceBetweenM } from '../road/geometry';
+import { deriveSpeedKmh, isDrivingSpeed, isDrivingTrack, isOutlier, type Sample } from './sample';
 
 const MAX_ACCURACY_M = 50;
-const MIN_DRIVING_SPEED_KMH = 20;
+/** The rules count fixes, so a faster receiver is reduced to about one fix a second. */
+const MIN_FIX_INTERVAL_MS = 750;
 const SPEED_WINDOW_MS = 5 * SECOND_MS;
 const MAX_OUT_OF_ORDER_FIX_COUNT = 3;
-/** The least ratio of the speed window's displacement to the length of its path. */
-const MIN_STRAIGHTNESS_RATIO = 0.7;
-/** Delayed fixes catch up with the vehicle at up to 400 km/h. */
-const MAX_PLAUSIBLE_SPEED_KMH = 500;
 /** After this many outliers in a row, the previous position is the one that was wrong. */
-export const MAX_OUTLIER_COUNT = 3;
-/** The weight of one sample in `averagePosition`. */
-const AVERAGE_WEIGHT = 0.04;
-/** At one fix a second, a vehicle stays this near to its average position below 15 km/h. */
+export const MAX_OUTLIER_COUNT = 5;
+/** The time constant of `averagePosition`. */
+const AVERAGE_PERIOD_MS = 25 * SECOND_MS;
+/** Below 15 km/h, a vehicle stays this near to its average position. */
 const STATIONARY_RADIUS_M = 100;
-
-/** A fix that is accurate enough to move the position. */
-export interface Sample extends Coordinates {
-  /** The fix's timestamp, corrected so that it still increases after the clock is set back. */
-  timeMs: number;
-  /** Reported or derived. Zero for a first fix without a speed. */
-  speedKmh: number;
-  accuracyM: number;
-  /** Above 20 km/h, by a speed that drift or multipath at a standstill cannot have given. */
-  isDriving: boolean;
-}
 
 export interface FixHistory {
   /** Never an outlier. */
   lastFix: Fix | null;
   lastReceivedAtMs: number;
+  /** Of the last fix that was not ignored, outliers included. */
+  lastTimestampMs: number;
   outOfOrderCount: number;
   outlierCount: number;
   clockOffsetMs: number;
   /** The exponential moving average of the samples, in which drift and multipath cancel out. */
   averagePosition: Coordinates | null;
-  /** The samples of the speed window, oldest first. */
+  /** The samples of the speed window, oldest first. It reaches back at least one sample. */
   samples: Sample[];
 }
 
 export const EMPTY_FIX_HISTORY: FixHistory = {
   lastFix: null,
   lastReceivedAtMs: 0,
+  lastTimestampMs: -Infinity,
   outOfOrderCount: 0,
   outlierCount: 0,
   clockOffsetMs: 0,
   averagePosition: null,
   samples: [],
 };
-
-function isAccurate(fix: Fix): boolean {
-  return fix.accuracyM <= MAX_ACCURACY_M;
-}
-
-export function isDrivingSpeed(speedKmh: number): boolean {
-  return speedKmh > MIN_DRIVING_SPEED_KMH;
-}
-
-function deriveSpeedKmh(origin: Sample | undefined, to: Coordinates, timeMs: number): number {
-  if (!origin) {
-    return 0;
-  }
-  const elapsedSeconds = (timeMs - origin.timeMs) / SECOND_MS;
-  return (getDistanceBetweenM(origin, to) / elapsedSeconds) * KMH_PER_MPS;
-}
-
-/**
- * True when `samples` and `fix` form a straight track whose last step is at driving speed. It is
- * false for noise around a stationary receiver, and after one multipath jump.
- */
-function isDrivingTrack(samples: Sample[], fix: Fix, timeMs: number): boolean {
-  const [first] = samples;
-  if (!first || !isDrivingSpeed(deriveSpeedKmh(samples[samples.length - 1], fix, timeMs))) {
-    return false;
-  }
-  let pathLengthM = 0;
-  let previous: Coordinates = first;
-  for (const point of [...samples, fix]) {
-    pathLengthM += getDistanceBetweenM(previous, point);
-    previous = point;
-  }
-  return getDistanceBetweenM(first, fix) >= MIN_STRAIGHTNESS_RATIO * pathLengthM;
-}
 
 /** True for a vehicle that stands or crawls, for a walk, and for the first 100 m of fixes. */
 export function isNearAveragePosition(
@@ -103,30 +59,34 @@ function isDuplicate(fix: Fix, lastFix: Fix | null): boolean {
   );
 }
 
-function isOutlier(previous: Sample | undefined, fix: Fix, timeMs: number): boolean {
-  // Over less than a second, ordinary noise implies any speed.
-  return (
-    previous !== undefined &&
-    deriveSpeedKmh(previous, fix, Math.max(timeMs, previous.timeMs + SECOND_MS)) >
-      MAX_PLAUSIBLE_SPEED_KMH
-  );
+function isTooSoon(fix: Fix, { lastTimestampMs }: FixHistory): boolean {
+  const elapsedMs = fix.timestampMs - lastTimestampMs;
+  return elapsedMs > 0 && elapsedMs < MIN_FIX_INTERVAL_MS;
 }
 
-function updateAverage(average: Coordinates | null, { lat, lng }: Coordinates): Coordinates {
-  return average
-    ? {
-        lat: average.lat + (lat - average.lat) * AVERAGE_WEIGHT,
-        lng: average.lng + (lng - average.lng) * AVERAGE_WEIGHT,
-      }
-    : { lat, lng };
+function updateAverage(
+  { averagePosition: average, samples }: FixHistory,
+  sample: Sample,
+): Coordinates {
+  const { lat, lng, timeMs } = sample;
+  const last = samples[samples.length - 1];
+  if (!average || !last) {
+    return { lat, lng };
+  }
+  // The limit keeps the first fix after a gap from replacing the average.
+  const weight = Math.min(timeMs - last.timeMs, SPEED_WINDOW_MS) / AVERAGE_PERIOD_MS;
+  return {
+    lat: average.lat + (lat - average.lat) * weight,
+    lng: average.lng + (lng - average.lng) * weight,
+  };
 }
 
 function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord {
-  const { samples, averagePosition } = history;
-  const recentSamples = samples.filter(sample => timeMs - sample.timeMs <= SPEED_WINDOW_MS);
-  // After a gap, the last sample before it is the only origin.
-  const origin = recentSamples[0] ?? samples[samples.length - 1];
-  const speedKmh = fix.speedKmh ?? deriveSpeedKmh(origin, fix, timeMs);
+  const { samples } = history;
+  const recentSamples = samples.filter(
+    (sample, index) => timeMs - sample.timeMs <= SPEED_WINDOW_MS || index === samples.length - 1,
+  );
+  const speedKmh = fix.speedKmh ?? deriveSpeedKmh(recentSamples[0], fix, timeMs);
   const { lat, lng, accuracyM } = fix;
   const isSpeedReliable =
     fix.speedKmh !== null ||
@@ -140,7 +100,7 @@ function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord 
       ...history,
       outlierCount: 0,
       samples: [...recentSamples, sample],
-      averagePosition: updateAverage(averagePosition, fix),
+      averagePosition: updateAverage(history, sample),
     },
   };
 }
@@ -152,7 +112,7 @@ type FixRecord =
 
 export function recordFix(history: FixHistory, fix: Fix, nowMs: number): FixRecord {
   const { lastFix, outOfOrderCount, outlierCount, samples } = history;
-  if (!hasFiniteValues(fix) || isDuplicate(fix, lastFix)) {
+  if (!hasFiniteValues(fix) || isDuplicate(fix, lastFix) || isTooSoon(fix, history)) {
     return { status: 'ignored', history };
   }
 
@@ -166,21 +126,26 @@ export function recordFix(history: FixHistory, fix: Fix, nowMs: number): FixReco
     clockOffsetMs += lastFix.timestampMs + elapsedMs - fix.timestampMs;
   }
 
+  const lastTimestampMs = fix.timestampMs;
   const next = {
     ...history,
+    lastTimestampMs,
     lastFix: fix,
     lastReceivedAtMs: nowMs,
     outOfOrderCount: 0,
     clockOffsetMs,
   };
   const timeMs = fix.timestampMs + clockOffsetMs;
-  if (!isAccurate(fix)) {
+  if (fix.accuracyM > MAX_ACCURACY_M) {
     return { status: 'unusable', history: next };
   }
-  if (!isOutlier(samples[samples.length - 1], fix, timeMs)) {
+  if (!isOutlier(samples, fix, timeMs)) {
     return appendSample(next, fix, timeMs);
   }
   return outlierCount < MAX_OUTLIER_COUNT
-    ? { status: 'unusable', history: { ...history, outlierCount: outlierCount + 1 } }
+    ? {
+        status: 'unusable',
+        history: { ...history, lastTimestampMs, outlierCount: outlierCount + 1 },
+      }
     : appendSample({ ...next, samples: [], averagePosition: null }, fix, timeMs);
 }

@@ -7,7 +7,7 @@ import {
 import type { RoadNetwork } from '../road/network';
 import type { RoadPosition } from '../road/position';
 import { getOppositeDirection } from '../road/roadPoint';
-import type { Sample } from './fixHistory';
+import type { Sample } from './sample';
 import { findPosition, type TrackedRoad } from './routeMatch';
 
 export const MAX_ENTRY_DISTANCE_M = 40;

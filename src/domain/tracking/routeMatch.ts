@@ -4,7 +4,7 @@ import { findMatches, type RoadMatch } from '../road/geometry';
 import { findCarriageway, type RoadNetwork, type Route } from '../road/network';
 import { findNetworkOffsetM, findOffsetM } from '../road/offsets';
 import type { RoadPosition } from '../road/position';
-import type { Sample } from './fixHistory';
+import type { Sample } from './sample';
 
 /** A line stays possible until another is nearer by this much, or by the fix's accuracy if more. */
 const MIN_FORK_MARGIN_M = 15;

@@ -1,7 +1,8 @@
 /** Tells a car that is parked beside the road from one that stands in a queue on it. */
 import { findNearestRoadPoint, getDistanceBetweenM } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
-import { type FixHistory, isNearAveragePosition, type Sample } from './fixHistory';
+import { type FixHistory, isNearAveragePosition } from './fixHistory';
+import { type Sample } from './sample';
 import { MAX_ENTRY_DISTANCE_M } from './roadEntry';
 import type { Trip } from './trip';
 

@@ -1,12 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../shared/constants/units';
 import type { Fix } from '../../shared/types/geo';
-import {
-  EMPTY_FIX_HISTORY,
-  type FixHistory,
-  isNearAveragePosition,
-  recordFix,
-  type Sample,
-} from './fixHistory';
+import { EMPTY_FIX_HISTORY, type FixHistory, isNearAveragePosition, recordFix } from './fixHistory';
+import { type Sample } from './sample';
 import { findEntryMatch, findEntryPosition } from './roadEntry';
 import type { TrackedRoad } from './routeMatch';
 import { canResumeTrip, isParked } from './standstill';

@@ -3,7 +3,7 @@ import { findNearestRoadPoint } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
 import type { RoadPosition } from '../road/position';
 import { getOppositeDirection } from '../road/roadPoint';
-import { isDrivingSpeed, type Sample } from './fixHistory';
+import { isDrivingSpeed, type Sample } from './sample';
 import { findEntryMatch, isAlongRoad } from './roadEntry';
 import { findPosition, type TrackedRoad } from './routeMatch';
 

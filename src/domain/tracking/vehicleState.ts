@@ -2,7 +2,7 @@ import { KMH_PER_MPS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units'
 import { getRoadPointAt } from '../road/offsets';
 import { findDistanceAheadM, type RoadPosition } from '../road/position';
 import type { RoadPoint } from '../road/roadPoint';
-import { isDrivingSpeed } from './fixHistory';
+import { isDrivingSpeed } from './sample';
 import type { Trip } from './trip';
 
 const ESTIMATE_DELAY_MS = 2 * SECOND_MS;

@@ -1,4 +1,4 @@
-import { isDrivingSpeed } from '../../domain/tracking/fixHistory';
+import { isDrivingSpeed } from '../../domain/tracking/sample';
 import { canAlertInBackground } from '../../domain/tracking/locationPolicy';
 import { HOUR_MS, SECOND_MS } from '../../shared/constants/units';
 import type { Unsubscribe } from '../../shared/services';
