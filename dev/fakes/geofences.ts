@@ -36,6 +36,8 @@ export function createFakeGeofences(
   service: FakeForegroundService,
   notifications: NotificationService,
 ): FakeGeofences {
+  // Read now, because the system's timers are not paused with the app's.
+  const startSystemTimer = setTimeout;
   const listeners = new Set<() => void>();
   let registered: Geofence[] = [];
   let wakeUpNotifications: WakeUpNotifications | undefined;
@@ -68,7 +70,7 @@ export function createFakeGeofences(
       const previous = phonePosition ?? position;
       phonePosition = { lat: position.lat, lng: position.lng };
       if (registered.some(geofence => hasCrossed(geofence, previous, position))) {
-        setTimeout(receiveEvent, geofences.eventDelayMs);
+        startSystemTimer(receiveEvent, geofences.eventDelayMs);
       }
     },
     setGeofences: async (newGeofences, newNotifications) => {

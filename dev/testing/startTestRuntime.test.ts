@@ -11,6 +11,19 @@ describe('startTestRuntime', () => {
     expect(statuses).toEqual([200, 304, 304, 304]);
   });
 
+  it('holds a timer in the background without the service, until the app is visible', async () => {
+    const phone = await startTestRuntime({ settings: { backgroundAlerts: false } });
+    const callback = jest.fn();
+    setTimeout(callback, MINUTE_MS);
+
+    await phone.setForeground(false);
+    await phone.advanceTime(2 * MINUTE_MS);
+    expect(callback).not.toHaveBeenCalled();
+
+    await phone.setForeground(true);
+    expect(callback).toHaveBeenCalledTimes(1);
+  });
+
   it('ends a drive exactly at the requested km', async () => {
     const phone = await startTestRuntime();
 

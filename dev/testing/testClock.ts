@@ -1,3 +1,5 @@
+import type { FakeServices } from '../fakes/createFakeServices';
+import { createPausableTimers } from '../fakes/pausableTimers';
 import type { MockServer } from '../mock-server/createMockServer';
 
 /** Wraps each step. A rendered app passes React's `act`. */
@@ -11,12 +13,33 @@ export interface TestClock {
   advanceTime: (durationMs: number) => Promise<void>;
   /** Fires the same timers in one step, so a screen renders once and no reply arrives meanwhile. */
   skipTime: (durationMs: number) => Promise<void>;
+  /** Drops every timer, as the end of the process does. */
+  clearTimers: () => void;
 }
 
 /** Enough for a chain such as a request, a query notification and a second request. */
 const FLUSH_ROUND_COUNT = 3;
 
-export function createTestClock(server: MockServer, runStep: StepRunner): TestClock {
+/** Android pauses the timers of an app that is neither visible nor running its service. */
+function installPausableTimers({ appState, foregroundService }: FakeServices) {
+  const timers = createPausableTimers(
+    { setTimeout, setInterval, clearTimeout },
+    () => !appState.isForeground() && !foregroundService.isRunning,
+  );
+  // Testing Library recognises fake timers by the properties of `setTimeout`.
+  Object.assign(timers.globals.setTimeout, setTimeout);
+  Object.assign(globalThis, timers.globals);
+  return timers;
+}
+
+export function createTestClock(
+  server: MockServer,
+  fakes: FakeServices,
+  runStep: StepRunner,
+): TestClock {
+  const startUnpausedTimer = setTimeout;
+  const timers = installPausableTimers(fakes);
+
   async function waitForPendingWork(): Promise<void> {
     do {
       await new Promise(resolve => setImmediate(resolve));
@@ -26,6 +49,7 @@ export function createTestClock(server: MockServer, runStep: StepRunner): TestCl
   function runAndWait(action: () => unknown): Promise<void> {
     return runStep(async () => {
       action();
+      timers.runOverdue();
       await waitForPendingWork();
     });
   }
@@ -44,10 +68,17 @@ export function createTestClock(server: MockServer, runStep: StepRunner): TestCl
   return {
     flushPendingWork,
     runAction,
+    clearTimers: () => {
+      // Clearing the timers also resets the fake clock to its initial time.
+      const nowMs = Date.now();
+      jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
+      timers.clearOverdue();
+    },
     skipTime: durationMs => runAction(() => jest.advanceTimersByTime(durationMs)),
     advanceTime: async durationMs => {
       let hasElapsed = false;
-      setTimeout(() => {
+      startUnpausedTimer(() => {
         hasElapsed = true;
       }, durationMs);
       while (!hasElapsed) {

@@ -99,7 +99,7 @@ export async function startTestPhone(
     fetch: server.fetch,
     map: host.map,
   });
-  const clock = createTestClock(server, host.runStep);
+  const clock = createTestClock(server, fakes, host.runStep);
 
   fakes.permissions.setPermissions(options.permissions ?? {});
   const settingsStore = await createSettingsStore(fakes);
@@ -117,10 +117,7 @@ export async function startTestPhone(
   async function stopRuntime(): Promise<void> {
     await host.unmount?.();
     await clock.runAction(phone.runtime.stop);
-    // Clearing the timers also resets the fake clock to its initial time.
-    const nowMs = Date.now();
-    jest.clearAllTimers();
-    jest.setSystemTime(nowMs);
+    clock.clearTimers();
   }
 
   async function emitFix(fixOptions: FixOptions): Promise<void> {

@@ -10,7 +10,7 @@ import { createNetworkingModules } from '../../../dev/fakes/nativeModules/networ
 import { createNotificationModules } from '../../../dev/fakes/nativeModules/notifications';
 import type { Host, System } from '../../../dev/fakes/nativeModules/system';
 import { createWebSocketModules } from '../../../dev/fakes/nativeModules/webSocket';
-import { createPausableTimers } from './pausableTimers';
+import { createPausableTimers } from '../../../dev/fakes/pausableTimers';
 
 const CLOCK_STEP_MS = 250;
 const MIN_WARNING_LOG_LEVEL = 2;
