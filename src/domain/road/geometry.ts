@@ -18,7 +18,7 @@ export interface RoadMatch extends RoadPoint {
   distanceM: number;
 }
 
-export interface RoadLocation extends Coordinates {
+interface RoadLocation extends Coordinates {
   /** The driving direction, in degrees clockwise from north. */
   bearingDeg: number;
 }

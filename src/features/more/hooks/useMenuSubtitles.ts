@@ -8,7 +8,7 @@ import { isTotalEstimated } from '../../../shared/components/TravelTotalParts';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatRoute } from '../../../shared/utils/formatRoute';
 
-/** The commute, with its time only when that needs no caveat. */
+/** The commute, with its time unless that is unknown or estimated. */
 export function useTravelTimesSubtitle(): string {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatter();
