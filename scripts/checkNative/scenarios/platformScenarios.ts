@@ -100,6 +100,15 @@ export const IOS_SCENARIOS: Scenarios = {
     assertNotification(phone, /Tap to start alerts/, true);
   },
 
+  'a second region event does not cancel the one-tap notification': async phone => {
+    const app = await launchByGeofence(phone);
+
+    app.location.beginIosWakeUp();
+    await app.advanceTime(MINUTE_MS + SECOND_MS);
+
+    assertNotification(phone, /Tap to start alerts/, true);
+  },
+
   'a wake-up with fixes cancels the one-tap notification': async phone => {
     const app = await launchByGeofence(phone);
 

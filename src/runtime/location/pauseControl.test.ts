@@ -59,6 +59,28 @@ describe('the pause', () => {
     expect(isRunning(phone)).toBe(isPostponed);
   });
 
+  it('is postponed by driving near the road on a receiver that reports no speed', async () => {
+    const phone = await startInBackground();
+    await phone.advanceTime(9 * MINUTE_MS);
+    for (let second = 0; second < 20; second += 1) {
+      await phone.emitFix({ ...NEAR_HOME, offsetM: 2_000 - 14 * second, speedKmh: null });
+    }
+
+    await phone.advanceTime(9 * MINUTE_MS);
+
+    expect(isRunning(phone)).toBe(true);
+  });
+
+  it('is not postponed by the speed of an inaccurate fix', async () => {
+    const phone = await startInBackground();
+    await phone.advanceTime(9 * MINUTE_MS);
+    await phone.emitFix({ ...NEAR_HOME, speedKmh: 50, accuracyM: 120 });
+
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(isStopped(phone)).toBe(true);
+  });
+
   it('does not begin while a rescue request is open', async () => {
     const phone = await startInBackground();
     await phone.runAction(() =>

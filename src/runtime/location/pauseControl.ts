@@ -1,5 +1,6 @@
-import { isDrivingSpeed } from '../../domain/tracking/sample';
+import { EMPTY_FIX_HISTORY, recordFix } from '../../domain/tracking/fixHistory';
 import { canAlertInBackground } from '../../domain/tracking/locationPolicy';
+import type { Sample } from '../../domain/tracking/sample';
 import { HOUR_MS, SECOND_MS } from '../../shared/constants/units';
 import type { Unsubscribe } from '../../shared/services';
 import type { Fix } from '../../shared/types/geo';
@@ -41,6 +42,7 @@ export function createPauseControl(
   let isPaused = !isForeground() && !services.appState.wasOpenedByUser();
   let isDrivingNearRoad = false;
   let wokeAtMs: number | null = null;
+  let fixHistory = EMPTY_FIX_HISTORY;
 
   function isForeground(): boolean {
     return store.session.getState().isForeground;
@@ -100,7 +102,10 @@ export function createPauseControl(
     const stoppedAtMs = store.settings.getState().alertsStoppedAtMs;
     const isStopped = stoppedAtMs !== null && Math.abs(Date.now() - stoppedAtMs) < STOP_DURATION_MS;
     if (!isPaused) {
-      finishWakeUp();
+      // An event of an overlapping geofence must not end the wait for confirmation.
+      if (wokeAtMs === null) {
+        finishWakeUp();
+      }
       onChange();
     } else if (isStopped || !geofenceSync.isEnabled()) {
       pauseAlerts();
@@ -124,12 +129,21 @@ export function createPauseControl(
     if (wokeAtMs !== null && Date.now() - wokeAtMs >= WAKE_UP_CONFIRMATION_MS) {
       finishWakeUp();
     }
-    const isDriving = isDrivingSpeed(fix.speedKmh ?? 0);
-    isDrivingNearRoad = isDriving && geofenceSync.isNearRoad(fix);
+    const record = recordFix(fixHistory, fix, Date.now());
+    fixHistory = record.history;
+    // Indoors, inaccurate fixes and outliers can report any speed.
+    if (record.status === 'usable') {
+      handleSample(record.sample);
+    }
+  }
+
+  function handleSample(sample: Sample): void {
+    const { isDriving } = sample;
+    isDrivingNearRoad = isDriving && geofenceSync.isNearRoad(sample);
     if (isDrivingNearRoad && geofenceSync.isAutomaticStartActive()) {
       idleTimer.restart();
     } else if (!isDriving && !isOnRoad()) {
-      geofenceSync.followPosition(fix);
+      geofenceSync.followPosition(sample);
     }
   }
 
