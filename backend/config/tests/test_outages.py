@@ -1,3 +1,5 @@
+import re
+
 """PostgreSQL and Redis fail behind loopback proxies, under one server that never restarts."""
 
 from concurrent.futures import ThreadPoolExecutor
@@ -186,4 +188,4 @@ def test_mail_worker_resumes_after_both_outages(
             proxy.restore_service()
         request_rescue_and_wait_for_mail("medical")
 
-    assert "Subject: RESCUE REQUEST: Medical" in log_path.read_text()
+    assert re.search(r"Subject: RESCUE REQUEST #\d+: Medical", log_path.read_text())
