@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getRoadNetwork } from '../../../domain/road/network';
 import { getDestination, getDivergingBranches } from '../../../domain/roadLabels';
@@ -7,9 +8,17 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useSelectedRoutes } from '../../../hooks/useSelectedRoutes';
 import type { StaticData } from '../../../shared/api/types';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Text } from '../../../shared/components/Text';
+import { colors, spacing } from '../../../shared/constants/theme';
+
+interface BranchSwitchProps {
+  staticData: StaticData;
+  /** Precedes the switch, to distinguish it from a direction control beside it. */
+  title?: string;
+}
 
 /** Chooses the branch for totals, by its destination. Nothing on a road without branches. */
-export function BranchSwitch({ staticData }: { staticData: StaticData }): ReactElement | null {
+export function BranchSwitch({ staticData, title }: BranchSwitchProps): ReactElement | null {
   const { t } = useTranslation();
   const { selectBranch } = useRuntime().commute;
   const network = getRoadNetwork(staticData.segments);
@@ -24,11 +33,25 @@ export function BranchSwitch({ staticData }: { staticData: StaticData }): ReactE
     label: getDestination(staticData.road, key),
   }));
   return (
-    <SegmentedControl
-      label={t('common.branch')}
-      options={options}
-      value={selectedRoute?.branch ?? null}
-      onChange={selectBranch}
-    />
+    <View style={styles.row}>
+      {title !== undefined && (
+        <Text variant="label" color={colors.textMuted}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.control}>
+        <SegmentedControl
+          label={t('common.branch')}
+          options={options}
+          value={selectedRoute?.branch ?? null}
+          onChange={selectBranch}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  control: { flex: 1 },
+});

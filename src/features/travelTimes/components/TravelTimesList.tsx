@@ -73,13 +73,13 @@ export function TravelTimesList({
       ) : (
         <CommutePrompt isJunctionRemoved={commute.status === 'junction_removed'} />
       )}
-      <BranchSwitch staticData={staticData} />
       <DirectionControl
         directions={network.directions}
         destinations={destinations}
         value={direction}
         onChange={setChosenDirection}
       />
+      <BranchSwitch staticData={staticData} title={t('travelTimes.route')} />
     </View>
   );
 
