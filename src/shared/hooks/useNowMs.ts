@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 const DEFAULT_INTERVAL_MS = 15_000;
 
@@ -8,7 +9,12 @@ export function useNowMs(intervalMs: number = DEFAULT_INTERVAL_MS): number {
 
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    // Timers do not advance while the phone sleeps, so hours may have passed since the last one.
+    const subscription = AppState.addEventListener('change', () => setNowMs(Date.now()));
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [intervalMs]);
 
   return nowMs;
