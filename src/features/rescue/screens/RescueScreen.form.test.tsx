@@ -27,7 +27,7 @@ async function sendRequest(app: RenderedApp): Promise<void> {
 }
 
 async function enterKmPost(app: RenderedApp, km: string): Promise<void> {
-  await app.press(/^(Enter|Correct) position$/);
+  await app.press(/^(Enter|Change) position$/);
   await app.enterText(KM_LABEL, km);
   await app.press('Use this position');
 }
@@ -224,7 +224,7 @@ describe('manual position', () => {
   it('is replaced by the GPS position on request', async () => {
     const app = await renderFormAtKm(12);
     await enterKmPost(app, '17,5');
-    await app.press('Correct position');
+    await app.press('Change position');
 
     await app.press('Use my GPS position');
 

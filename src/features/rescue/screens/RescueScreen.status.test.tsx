@@ -15,7 +15,7 @@ async function renderFailedRequest(): Promise<{ app: RenderedApp; id: string }> 
 }
 
 async function correctKm(app: RenderedApp, km: string): Promise<void> {
-  await app.press('Correct position');
+  await app.press('Change position');
   await app.enterText('Number on the nearest km sign', km);
   await app.press('Use this position');
 }
