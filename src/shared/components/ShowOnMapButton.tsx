@@ -1,20 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MapSelection, RootStackParamList } from '../types/navigation';
+import type { MapSelection } from '../types/navigation';
 import { Button } from './Button';
+import { useShowOnMap } from '../hooks/useShowOnMap';
 
 export function ShowOnMapButton({ selection }: { selection: MapSelection }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const showOnMap = useShowOnMap();
   return (
     <Button
       variant="secondary"
       icon="map-outline"
       label={t('common.showOnMap')}
-      onPress={() => navigation.popTo('Home', { selection })}
+      onPress={() => showOnMap(selection)}
     />
   );
 }

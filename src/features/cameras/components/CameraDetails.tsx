@@ -93,7 +93,7 @@ export function CameraDetails({
       </View>
       {section && (
         <>
-          <SectionLabel>{t('cameras.onThisStretch')}</SectionLabel>
+          <SectionLabel>{t('cameras.onThisSection')}</SectionLabel>
           <Card style={styles.section}>
             <TravelTimeRow section={section} />
           </Card>

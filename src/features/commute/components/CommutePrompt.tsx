@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../shared/components/IconButton';
 import { IconCircle } from '../../../shared/components/IconCircle';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
 import { commuteStyles } from './commuteStyles';
 
 interface CommutePromptProps {
@@ -19,11 +19,8 @@ export function CommutePrompt({ isJunctionRemoved, onDismiss }: CommutePromptPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={[commuteStyles.frame, commuteStyles.row]}>
-      <Touchable
-        onPress={() => navigation.navigate('CommutePicker')}
-        style={commuteStyles.rowButton}
-      >
+    <View style={[commuteStyles.frame, styles.row]}>
+      <Touchable onPress={() => navigation.navigate('CommutePicker')} style={styles.button}>
         <IconCircle
           name="map-marker-path"
           size={36}
@@ -49,3 +46,16 @@ export function CommutePrompt({ isJunctionRemoved, onDismiss }: CommutePromptPro
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  button: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +12,6 @@ import { getEventAppearance } from '../../../shared/constants/eventAppearance';
 import { colors } from '../../../shared/constants/theme';
 import { PLANNED_EVENT_ICON } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { RootStackParamList } from '../../../shared/types/navigation';
 import { getEventKind } from '../../../shared/utils/eventKind';
 import { getEventName } from '../../../shared/utils/eventTexts';
 import { formatSegmentsRoute } from '../../../shared/utils/formatRoute';
@@ -22,6 +19,7 @@ import { useEventTimeLabels } from '../../events/hooks/useEventTimeLabels';
 import { formatFreshnessProblem } from '../../events/utils/freshnessText';
 import type { TripEvents } from '../hooks/useTripEvents';
 import { getEventDelays } from '../utils/eventDelays';
+import { useShowOnMap } from '../../../shared/hooks/useShowOnMap';
 
 interface TripEventListProps extends TripEvents {
   network: RoadNetwork;
@@ -35,16 +33,12 @@ export function TripEventList({
   planned,
 }: TripEventListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const showOnMap = useShowOnMap();
   const { formatKmRange } = useFormatter();
   const { formatPeriod, formatStartDay, formatUntil } = useEventTimeLabels();
   const freshness = useFreshness();
   const problem = formatFreshnessProblem(freshness.events, t);
   const delaysByEventId = getEventDelays(network, activeEvents, commute.sections);
-
-  function showOnMap({ id }: TrafficEvent): void {
-    navigation.popTo('Home', { selection: { kind: 'event', id } });
-  }
 
   function renderActiveEvent(event: TrafficEvent): ReactElement {
     const isOutdated = freshness.isEventOutdated(event);
@@ -62,7 +56,7 @@ export function TripEventList({
         iconColor={color}
         title={getEventName(event, t)}
         subtitle={details.filter(Boolean).join(' · ')}
-        onPress={() => showOnMap(event)}
+        onPress={() => showOnMap({ kind: 'event', id: event.id })}
       />
     );
   }
@@ -84,7 +78,7 @@ export function TripEventList({
           isRoadClosure ? t('commute.closedOn', { day }) : `${getEventName(event, t)} · ${day}`
         }
         subtitle={`${formatPeriod(event)} · ${location}`}
-        onPress={() => showOnMap(event)}
+        onPress={() => showOnMap({ kind: 'event', id: event.id })}
       />
     );
   }

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +9,6 @@ import { useActiveEvents } from '../../../hooks/useRoadData';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { StaticData } from '../../../shared/api/types';
 import { Notice } from '../../../shared/components/Notice';
-import type { RootStackParamList } from '../../../shared/types/navigation';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { filterEvents, NO_EVENT_FILTER, selectActiveEvents } from '../utils/eventList';
 import { formatFreshnessProblem } from '../utils/freshnessText';
@@ -19,6 +16,7 @@ import { EventFilters } from './EventFilters';
 import { EventList } from './EventList';
 import { NoEvents } from './NoEvents';
 import { PlannedEventsFailure } from './PlannedEventsFailure';
+import { useShowOnMap } from '../../../shared/hooks/useShowOnMap';
 
 interface FilteredEventsProps {
   staticData: StaticData;
@@ -27,10 +25,11 @@ interface FilteredEventsProps {
 
 export function FilteredEvents({ staticData, status }: FilteredEventsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const showOnMap = useShowOnMap();
   const { saveEventFilter } = useRuntime().session;
   const savedFilter = useSession(session => session.savedEventFilter);
   const [filter, setFilter] = useState(savedFilter ?? NO_EVENT_FILTER);
+  // The saved filter serves one return from the map. Any later visit starts unfiltered.
   useEffect(() => saveEventFilter(null), [saveEventFilter]);
 
   const network = getRoadNetwork(staticData.segments);
@@ -46,12 +45,12 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
     [planned.events, filter],
   );
 
-  const showOnMap = useCallback(
+  const handleEventPress = useCallback(
     (id: string) => {
       saveEventFilter(filter);
-      navigation.popTo('Home', { selection: { kind: 'event', id } });
+      showOnMap({ kind: 'event', id });
     },
-    [filter, navigation, saveEventFilter],
+    [filter, saveEventFilter, showOnMap],
   );
 
   const noEventsProps = {
@@ -77,7 +76,7 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
         header={renderHeader()}
         footer={<PlannedEventsFailure planned={planned} />}
         emptyState={<NoEvents {...noEventsProps} />}
-        onEventPress={showOnMap}
+        onEventPress={handleEventPress}
       />
     </>
   );

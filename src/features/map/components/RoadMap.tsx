@@ -80,7 +80,7 @@ export function RoadMap({
         viewport={viewport}
         onPress={onItemPress}
       />
-      {/* Unmounted while nobody sees it, so that a fix then costs Home nothing. */}
+      {/* Unmounted while Home is hidden, so that a fix then renders nothing. */}
       {isFocused && isForeground && <DriverMarker map={map} network={network} zoom={zoom} />}
     </map.MapView>
   );

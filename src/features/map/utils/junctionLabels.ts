@@ -3,7 +3,7 @@ import type { RoadNetwork } from '../../../domain/road/network';
 import { MAP_LABEL_SIZE_DP } from '../../../shared/services/map';
 import type { Coordinates } from '../../../shared/types/geo';
 import { type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
-import { createClearanceGrid } from './clearanceGrid';
+import { createCollisionGrid } from './collisionGrid';
 import { findRoadAnchor, type RoadAnchor } from './roadAnchor';
 
 /** From the road to the end of a label's leader line, beyond the markers. */
@@ -47,7 +47,7 @@ export function layOutJunctionLabels(network: RoadNetwork, zoom: number): Juncti
     ...lines.flatMap(junctions => junctions.slice(-1)),
   ];
   const spacingDp = MAP_LABEL_SIZE_DP.width;
-  const grid = createClearanceGrid(spacingDp);
+  const grid = createCollisionGrid(spacingDp);
 
   return [...ends, ...lines.flat()].flatMap(junction => {
     const anchor = findRoadAnchor(network, junction, zoom);

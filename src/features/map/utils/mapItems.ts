@@ -51,7 +51,7 @@ function createPointItem<
   return { kind, id, branch, direction, km, image, data };
 }
 
-/** An event's marker stands where a driver reaches it. */
+/** An event's marker is at the start of its range. */
 function createEventItem(event: TrafficEvent, isOutdated: boolean): MapItem {
   const kind = getEventKind(event);
   const image: ItemImageName = isOutdated ? `event_${kind}_outdated` : `event_${kind}`;

@@ -3,7 +3,7 @@ import type { RoadPoint } from '../../../domain/road/roadPoint';
 import { MARKER_DIAMETERS_DP } from '../../../shared/constants/markerImages';
 import type { Coordinates } from '../../../shared/types/geo';
 import { type MapPoint, unprojectPoint } from '../../../shared/utils/mercator';
-import { createClearanceGrid } from './clearanceGrid';
+import { createCollisionGrid } from './collisionGrid';
 import type { MapItem } from './mapItems';
 import { getMarkerOffsetDp, ROAD_EDGE_DP } from './markerOffset';
 import { findRoadAnchor, getOffsetPoint } from './roadAnchor';
@@ -67,7 +67,7 @@ export function layOutMarkers(input: MarkerLayoutInput): PlacedMarker[] {
   const otherItems = items.filter(item => item !== selectedItem);
 
   const markers: PlacedMarker[] = [];
-  const grid = createClearanceGrid<PlacedMarker>(MAX_SPACING_DP);
+  const grid = createCollisionGrid<PlacedMarker>(MAX_SPACING_DP);
   for (const item of selectedItem ? [selectedItem, ...otherItems] : items) {
     const anchor = findRoadAnchor(network, item, zoom);
     if (!anchor) {

@@ -9,16 +9,16 @@ interface SpacedPoint {
   spacingDp: number;
 }
 
-interface ClearanceGrid<Entry> {
+interface CollisionGrid<Entry> {
   addPoint: (spacedPoint: Entry) => void;
   /** The earliest entry that is too close to `point`. */
   findCollision: (point: MapPoint, spacingDp: number) => Entry | undefined;
 }
 
 /** Lists each point in every cell within `maxSpacingDp` of it, so that a test reads one cell. */
-export function createClearanceGrid<Entry extends SpacedPoint>(
+export function createCollisionGrid<Entry extends SpacedPoint>(
   maxSpacingDp: number,
-): ClearanceGrid<Entry> {
+): CollisionGrid<Entry> {
   const cells = new Map<number, Entry[]>();
   const cellSizeDp = 2 * maxSpacingDp;
 
