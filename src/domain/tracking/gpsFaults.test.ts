@@ -105,6 +105,16 @@ describe('a standstill', () => {
   });
 });
 
+it('returns a crawling car to the road after four seconds of multipath', () => {
+  const crawl = Array.from({ length: 120 }, (_, index) => ({
+    km: 10 + index * 0.005,
+    offsetM: index >= 100 && index < 104 ? 100 : 0,
+    speedKmh: 18,
+  }));
+
+  expect(trackFixes(crawl, createOnRoadTracker()).trip?.position.direction).toBe('W');
+});
+
 it('keeps the position when the operator publishes another version of the road', () => {
   const { trip } = trackFixes([{ km: 10.02 }], createOnRoadTracker(), FORKED_TEST_NETWORK);
 

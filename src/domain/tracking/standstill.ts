@@ -11,20 +11,17 @@ const MIN_PARKED_DISTANCE_M = 25;
 const MAX_QUEUED_DISTANCE_M = 15;
 const MAX_RESUME_DISTANCE_M = 200;
 
-function isStationary(history: FixHistory, sample: Sample): boolean {
-  return !sample.isDriving && isNearAveragePosition(history, sample);
-}
-
 function isAverageWithin(network: RoadNetwork, history: FixHistory, distanceM: number): boolean {
   const { averagePosition } = history;
   return !!averagePosition && !!findNearestRoadPoint(network, averagePosition, distanceM);
 }
 
 export function isParked(network: RoadNetwork, history: FixHistory, sample: Sample): boolean {
-  return isStationary(history, sample) && !isAverageWithin(network, history, MIN_PARKED_DISTANCE_M);
+  const isStationary = !sample.isDriving && isNearAveragePosition(history, sample);
+  return isStationary && !isAverageWithin(network, history, MIN_PARKED_DISTANCE_M);
 }
 
-/** True when a car whose `trip` ended at a standstill is on the carriageway there after all. */
+/** True when a car whose `trip` ended below driving speed is on the carriageway there after all. */
 export function canResumeTrip(
   trip: Trip,
   network: RoadNetwork,
@@ -32,7 +29,7 @@ export function canResumeTrip(
   sample: Sample,
 ): boolean {
   return (
-    isStationary(history, sample) &&
+    !sample.isDriving &&
     getDistanceBetweenM(trip.sample, sample) <= MAX_RESUME_DISTANCE_M &&
     isAverageWithin(network, history, MAX_QUEUED_DISTANCE_M) &&
     findNearestRoadPoint(network, sample, MAX_ENTRY_DISTANCE_M) !== undefined

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../shared/constants/units';
 import type { Fix } from '../../shared/types/geo';
-import { EMPTY_FIX_HISTORY, type FixHistory, isNearAveragePosition, recordFix } from './fixHistory';
+import { EMPTY_FIX_HISTORY, type FixHistory, recordFix } from './fixHistory';
 import { type Sample } from './sample';
 import { findEntryMatch, findEntryPosition } from './roadEntry';
 import type { TrackedRoad } from './routeMatch';
@@ -17,7 +17,7 @@ export interface Tracker {
   entryCandidate: Sample | null;
   /** Null while the driver is off the road, which includes being parked beside it. */
   trip: Trip | null;
-  /** Off the road: the trip, if it ended at a standstill, where multipath can be the cause. */
+  /** Off the road: the trip, if it ended below driving speed, where multipath can be the cause. */
   suspendedTrip: Trip | null;
 }
 
@@ -47,7 +47,7 @@ export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: numbe
 
 /** A null `trip` leaves the road. */
 function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): Tracker {
-  const isSuspended = !trip && previous && isNearAveragePosition(history, previous.sample);
+  const isSuspended = !trip && previous && !previous.sample.isDriving;
   return { history, entryCandidate: null, trip, suspendedTrip: isSuspended ? previous : null };
 }
 
