@@ -26,7 +26,7 @@ export function CameraSheetContent({
         subtitle={locationLabel}
         onClose={onClose}
       />
-      <CameraThumbnail key={camera.id} camera={camera} />
+      <CameraThumbnail key={camera.id} camera={camera} isAgeVisible />
       <Button
         icon="fullscreen"
         label={t('map.camera.open')}

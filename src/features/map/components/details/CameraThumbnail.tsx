@@ -15,15 +15,14 @@ import { useShownFrame } from '../../../cameras/hooks/useShownFrame';
 
 interface CameraThumbnailProps {
   camera: Camera;
-  /** Too small for the picture's age or a message. */
-  isCompact?: boolean;
+  isAgeVisible?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the frame that /cameras names: the one in the static data may be long gone. */
 export function CameraThumbnail({
   camera,
-  isCompact = false,
+  isAgeVisible = false,
   style,
 }: CameraThumbnailProps): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +37,12 @@ export function CameraThumbnail({
     <RemoteImage
       uri={resolveUrl(latestCamera?.thumbUrl ?? null)}
       label={t('map.camera.image', { name: camera.name })}
-      emptyMessage={isCompact || camerasQuery.isPending ? undefined : t('cameras.noImageShort')}
+      emptyMessage={camerasQuery.isPending ? undefined : t('cameras.noImageShort')}
       onLoad={onLoad}
       style={style}
     >
       <StalePill capturedAt={capturedAt} nowMs={nowMs} />
-      {!isCompact && capturedAt !== null && (
+      {isAgeVisible && capturedAt !== null && (
         <Text variant="captionStrong" style={styles.age}>
           {formatAge(capturedAt, nowMs)}
         </Text>

@@ -20,7 +20,7 @@ export function NearestCameraRow({ camera }: { camera: Camera }): ReactElement {
       onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}
       style={styles.row}
     >
-      <CameraThumbnail key={camera.id} camera={camera} isCompact style={styles.thumbnail} />
+      <CameraThumbnail key={camera.id} camera={camera} style={styles.thumbnail} />
       <View style={styles.texts}>
         <Text variant="rowTitle">{t('map.event.nearestCamera')}</Text>
         <Text variant="caption" color={colors.textMuted}>
