@@ -35,7 +35,6 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="noteStrong"
-                numberOfLines={2}
                 maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
                 color={isSelected ? colors.accent : colors.textSecondary}
                 style={styles.label}

@@ -59,7 +59,6 @@ export function RouteTotalColumn({
       <View style={styles.line}>
         <Text
           variant="captionStrong"
-          numberOfLines={2}
           maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
           style={styles.fill}
         >
