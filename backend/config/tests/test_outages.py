@@ -1,7 +1,6 @@
-import re
-
 """PostgreSQL and Redis fail behind loopback proxies, under one server that never restarts."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from urllib.parse import urlsplit
@@ -188,4 +187,4 @@ def test_mail_worker_resumes_after_both_outages(
             proxy.restore_service()
         request_rescue_and_wait_for_mail("medical")
 
-    assert re.search(r"Subject: RESCUE REQUEST #\d+: Medical", log_path.read_text())
+    assert re.search(r"Subject: RESCUE REQUEST #\d+ corrected: Medical", log_path.read_text())
