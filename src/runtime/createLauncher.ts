@@ -1,5 +1,6 @@
 import type { Services } from '../shared/services';
 import { attemptCall } from './driving/serviceCalls';
+import { showStartFailureNotice } from './location/statusNotices';
 import { type Runtime, startRuntime } from './startRuntime';
 
 export interface Launcher {
@@ -19,6 +20,11 @@ export function createLauncher(services: Services): Launcher {
         runtimePromise = null;
         // After a wake-up, its notification would say that alerts are on.
         void attemptCall(services.logger, 'stop the service', services.foregroundService.stop);
+        if (!services.appState.isForeground()) {
+          void attemptCall(services.logger, 'announce the failed start', () =>
+            showStartFailureNotice(services),
+          );
+        }
       });
     }
     return runtimePromise;

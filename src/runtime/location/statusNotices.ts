@@ -1,4 +1,6 @@
-import type { LocalNotification } from '../../shared/services';
+import { RESOURCES } from '../../i18n';
+import type { LocalNotification, Services } from '../../shared/services';
+import { selectLanguage } from '../../shared/types/language';
 import { createFormatter } from '../../shared/utils/formatter';
 import { getLanguage } from '../../store/settingsStore';
 import type { RuntimeContext } from '../context';
@@ -22,6 +24,16 @@ export interface StatusNotices {
 /** The channel of a notification that the driver must notice without looking at the phone. */
 export function getNoticeChannel({ store }: RuntimeContext): 'notice' | 'silent' {
   return store.settings.getState().soundOn ? 'notice' : 'silent';
+}
+
+/** For a runtime that could not start, so it uses the phone's language and no setting. */
+export function showStartFailureNotice({ notifications, locale }: Services): Promise<void> {
+  const { alertStatus } = RESOURCES[selectLanguage(locale.getLanguageCodes())].translation;
+  return notifications.showNotification({
+    id: NOTIFICATION_ID,
+    channel: 'notice',
+    ...alertStatus.startFailed,
+  });
 }
 
 export function createStatusNotices(context: RuntimeContext, notifier: Notifier): StatusNotices {
