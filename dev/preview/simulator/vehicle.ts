@@ -64,8 +64,8 @@ export function createVehicle(segments: RoadSegment[], location: FakeLocation): 
       offsetM: isOffRoad ? OFF_ROAD_OFFSET_M : 0,
       speedKmh: isMoving ? speedKmh : 0,
     });
-    // The app ignores a fix whose timestamp does not increase.
-    lastTimestampMs = Math.max(Date.now(), lastTimestampMs + 1);
+    // The app ignores a fix that follows the previous one too closely, as those of a jump would.
+    lastTimestampMs = Math.max(Date.now(), lastTimestampMs + SECOND_MS);
     location.emitFix({ ...fix, timestampMs: lastTimestampMs });
   }
 
