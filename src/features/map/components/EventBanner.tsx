@@ -32,7 +32,7 @@ function BannerFrame(props: BannerFrameProps): ReactElement {
       <IconCircle name={props.icon} color={props.color} size={42} />
       <View style={bannerStyles.texts}>
         <Text variant="button">{props.title}</Text>
-        <Text variant="caption" color={colors.textSecondary} numberOfLines={2}>
+        <Text variant="caption" color={colors.textSecondary}>
           {props.subtitle}
         </Text>
       </View>
