@@ -49,6 +49,8 @@ class Report(Submission):
     )
     text = models.TextField(_("text"))
     contact_phone = models.CharField(max_length=16, null=True, blank=True)
+    # The photos that came with a report of a danger while storage was unavailable.
+    unsaved_photo_count = models.PositiveSmallIntegerField(default=0)
     # When the driver wrote it, which is before `received_at` if the phone was offline.
     created_at = models.DateTimeField(_("written at"))
     status = models.CharField(

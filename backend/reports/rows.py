@@ -1,5 +1,6 @@
 from django.utils.text import Truncator
 from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
 from core.formatting import format_age
 from desk.rows import Badge, Button, Row, RowBuilder, build_action_url, build_status_button
@@ -28,6 +29,7 @@ class ReportRowBuilder(RowBuilder[Report]):
             details=[detail for detail in details if detail],
             buttons=self.list_buttons(report) if self.can_change else [],
             is_alarming=is_alarming,
+            tags=list_tags(report),
             photo_urls=report.get_photo_urls(),
         )
 
@@ -51,3 +53,11 @@ class ReportRowBuilder(RowBuilder[Report]):
             is_primary=report.status == ReportStatus.PENDING,
             is_navigation=True,
         )
+
+
+def list_tags(report: Report) -> list[Badge]:
+    count = report.unsaved_photo_count
+    if count == 0:
+        return []
+    label = ngettext("%(count)s photo not saved", "%(count)s photos not saved", count)
+    return [Badge(label % {"count": count}, "warning")]

@@ -36,7 +36,11 @@ def create_report(
     fields: Mapping[str, Any],
     photos: Sequence[bytes],
 ) -> tuple[Report, bool]:
-    """Return the report and whether it is new. A repeat of `report_id` changes nothing."""
+    """Return the report and whether it is new. A repeat of `report_id` changes nothing.
+
+    If `photos` cannot be stored, a report of a danger (one with a `subtype`) is stored without
+    them, because it cannot wait. Any other raises StorageUnavailable, and the app retries it.
+    """
     report, is_created = get_or_create_submission(
         Report,
         submission_id=report_id,
@@ -57,15 +61,18 @@ def create_report(
         save_photos(report, photos)
     except OSError as error:
         logger.error("Cannot store the photos of report %s: %s", report.number, error)
-        raise StorageUnavailable from error
+        if report.subtype is None:
+            raise StorageUnavailable from error
+        report.unsaved_photo_count = len(photos)
+        report.save(update_fields=["unsaved_photo_count"])
     return report, True
 
 
 def save_photos(report: Report, photos: Sequence[bytes]) -> None:
-    """Save every photo, or raise OSError and leave no file, not even a partial one."""
+    """Save every photo, or raise OSError and leave no row and no file, even a partial one."""
     if photos and not has_space_for_photos():
         raise OSError(f"Less than MIN_FREE_DISK_MB ({settings.MIN_FREE_DISK_MB}) is free.")
-    with ExitStack() as cleanup:
+    with transaction.atomic(), ExitStack() as cleanup:
         for index, content in enumerate(photos):
             photo = ReportPhoto(report=report, index=index)
             name = default_storage.get_available_name(get_photo_path(photo, "photo.jpg"))

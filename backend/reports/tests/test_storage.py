@@ -5,7 +5,9 @@ from unittest.mock import patch
 import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import FileSystemStorage, default_storage
+from django.urls import reverse
 from django.utils import timezone
+from pytest_django.asserts import assertContains
 
 from desk.models import QueuedMail
 from reports.models import Report
@@ -16,8 +18,9 @@ from rescue.tests.helpers import post_rescue
 pytestmark = pytest.mark.django_db
 
 
-def post_photo_report(client):
-    return client.post("/reports", create_report_body(photos=[create_upload(), create_upload()]))
+def post_photo_report(client, **overrides):
+    photos = [create_upload(), create_upload()]
+    return client.post("/reports", create_report_body(photos=photos, **overrides))
 
 
 def list_files(media_root):
@@ -47,6 +50,12 @@ class TestFullDisk:
         assert not QueuedMail.objects.exists()
         assert list_files(media_root) == []
 
+    def test_danger_is_stored_without_photos(self, device_client, media_root):
+        response = post_photo_report(device_client, subtype="obstacle")
+
+        assert (response.status_code, response.json()["photoUrls"]) == (201, [])
+        assert list_files(media_root) == []
+
 
 class TestLowDiskSpace:
     @pytest.fixture(autouse=True)
@@ -55,6 +64,17 @@ class TestLowDiskSpace:
 
     def test_photos_are_refused(self, device_client):
         assert post_photo_report(device_client).status_code == 503
+
+    def test_wrong_way_driver_with_photos_sounds_the_alarm(self, device_client, desk_client):
+        post_photo_report(device_client, subtype="wrong_way_driver")
+
+        assert desk_client.get(reverse("admin:alarm")).json()["alarmCount"] == 1
+
+    @pytest.mark.parametrize("path", ["/desk/", "/desk/reports/report/{id}/change/"])
+    def test_desk_shows_that_photos_were_not_saved(self, device_client, desk_client, path):
+        report_id = post_photo_report(device_client, subtype="obstacle").json()["id"]
+
+        assertContains(desk_client.get(path.format(id=report_id)), "2 photos not saved")
 
     def test_report_without_photos_is_stored(self, device_client):
         assert device_client.post("/reports", create_report_body()).status_code == 201
