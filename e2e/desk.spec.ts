@@ -1,4 +1,11 @@
-import { findRescueRow, findRow, recordTones, REPORTS_PATH, signIn } from './support/desk';
+import {
+  findRescueRow,
+  findRow,
+  recordTones,
+  REPORTS_PATH,
+  RESCUES_PATH,
+  signIn,
+} from './support/desk';
 import { sendReport, sendRescue } from './support/driver';
 import { expect, pressButton, test } from './support/fixtures';
 
@@ -70,6 +77,15 @@ test('a desk whose session has ended says so and sounds', async ({ desk }) => {
 
   await expect(desk.getByText('Your session has ended.')).toBeVisible();
   await expect.poll(getTones).toContain('sawtooth');
+});
+
+test('a desk that cannot refresh does not claim that a list is empty', async ({ desk }) => {
+  await desk.goto(`${RESCUES_PATH}?q=nothing`);
+  await expect(desk.getByText('No match')).toBeVisible();
+
+  await desk.context().clearCookies({ name: 'sessionid' });
+
+  await expect(desk.getByText('No match')).toBeHidden();
 });
 
 test("the open page's buttons work after signing in again", async ({ desk, stack }) => {

@@ -110,6 +110,17 @@ test('the selected requests close together', async ({ desk }) => {
   await expect(desk.getByText('2 requests closed.')).toBeVisible();
 });
 
+test('closing a selection first lists its numbers', async ({ desk }) => {
+  const first = await sendRescue(desk.request);
+  const second = await sendRescue(desk.request);
+  await desk.goto(RESCUES_PATH);
+
+  await desk.getByLabel('Select all').check();
+  await pressButton(desk.getByRole('main'), 'Close selected…');
+
+  await expect(desk.getByRole('dialog')).toContainText(`#${first.number}, #${second.number}`);
+});
+
 test('a double click on Save creates one event', async ({ desk }) => {
   await fillEventForm(desk, 'Saved twice');
 

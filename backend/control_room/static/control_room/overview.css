@@ -59,6 +59,11 @@
   stroke-width: 7;
 }
 
+/* While the refresh fails, the speeds may be outdated. */
+body:has(#monitor-failure:not([hidden])) .strip polyline {
+  color: var(--unknown);
+}
+
 .strip text {
   fill: var(--text-secondary);
   font-size: 14px;

@@ -64,18 +64,26 @@ async function runAction(form, button) {
 }
 
 /** Resolves to the dialog's fields, or to null if the user went back. */
-function askConfirmation({ confirmation, offersClearing }) {
+function askConfirmation({ confirmation, listsSelection, offersClearing }) {
   const form = dialog.querySelector('form');
   const isClearingHidden = offersClearing === undefined;
   form.reset();
   form.elements.clear_warning.disabled = isClearingHidden;
   document.getElementById('confirmation-clearing').hidden = isClearingHidden;
   document.getElementById('confirmation-question').textContent = confirmation;
+  document.getElementById('confirmation-selection').textContent =
+    listsSelection === undefined ? '' : formatSelection();
   dialog.returnValue = '';
   dialog.showModal();
   return new Promise(resolve => {
     dialog.onclose = () => resolve(dialog.returnValue === 'confirm' ? new FormData(form) : null);
   });
+}
+
+/** "Select all" also selects the rows outside the viewport, such as one that has just arrived. */
+function formatSelection() {
+  const checkboxes = [...document.querySelectorAll('input[name="selected"]:checked')];
+  return checkboxes.map(checkbox => `#${checkbox.dataset.number}`).join(', ');
 }
 
 function showToasts(messages) {

@@ -133,6 +133,15 @@
   font-size: 1.25rem;
 }
 
+#confirmation-selection {
+  margin: 0 0 16px;
+  font-size: 1rem;
+}
+
+#confirmation-selection:empty {
+  display: none;
+}
+
 .dialog-buttons {
   display: flex;
   justify-content: end;

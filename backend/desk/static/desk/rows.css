@@ -141,6 +141,11 @@
   display: none;
 }
 
+/* While the refresh fails, an empty list may be outdated. */
+body:has(#monitor-failure:not([hidden])) .rows + .empty-state {
+  visibility: hidden;
+}
+
 .list-tools {
   display: flex;
   align-items: center;

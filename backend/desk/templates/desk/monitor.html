@@ -27,6 +27,7 @@
 <dialog id="confirmation" aria-labelledby="confirmation-question">
   <form method="dialog">
     <h2 id="confirmation-question"></h2>
+    <p id="confirmation-selection"></p>
     <label id="confirmation-clearing">
       <input type="checkbox" name="clear_warning" checked>
       {% translate "Also clear the warning to drivers" %}

@@ -8,7 +8,7 @@
           {% if is_selectable %}
             <td class="rows__selection">
               {% if not submission.is_closed %}
-                <input type="checkbox" name="selected" value="{{ submission.pk }}:{{ submission.status }}:{{ submission.get_revision }}" aria-label="{{ submission }}">
+                <input type="checkbox" name="selected" value="{{ submission.pk }}:{{ submission.status }}:{{ submission.get_revision }}" data-number="{{ submission.number }}" aria-label="{{ submission }}">
               {% endif %}
             </td>
           {% endif %}

@@ -14,6 +14,7 @@
         formaction="{% url 'admin:rescue_close_selected' %}"
         data-action
         data-confirmation="{% translate 'Close the selected requests?' %}"
+        data-lists-selection
         data-offers-clearing
       >{% translate "Close selected…" %}</button>
     </div>
