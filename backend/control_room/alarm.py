@@ -4,7 +4,7 @@ import time
 from typing import Any
 
 from django.core.exceptions import PermissionDenied
-from django.db.models import Count, Max, Q
+from django.db.models import Count, Max, Q, QuerySet
 from django.http import HttpRequest, JsonResponse
 from django.template.loader import render_to_string
 
@@ -36,7 +36,7 @@ def get_alarm(request: HttpRequest) -> JsonResponse:
     )
 
 
-def count_rescues(rescues: Any) -> dict[str, Any]:
+def count_rescues(rescues: QuerySet[Rescue]) -> dict[str, Any]:
     is_new = Q(status=RescueStatus.SENT)
     return rescues.filter(is_new | Q(has_unconfirmed_change=True)).aggregate(
         new_count=Count("id", filter=is_new),
@@ -45,7 +45,7 @@ def count_rescues(rescues: Any) -> dict[str, Any]:
     )
 
 
-def count_reports(reports: Any) -> dict[str, Any]:
+def count_reports(reports: QuerySet[Report]) -> dict[str, Any]:
     return reports.filter(status=ReportStatus.PENDING).aggregate(
         report_count=Count("id"),
         wrong_way_count=Count("id", filter=Q(subtype=EventSubtype.WRONG_WAY_DRIVER)),

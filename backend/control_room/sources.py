@@ -32,14 +32,14 @@ def list_source_rows() -> list[SourceRow]:
     statuses = list_source_statuses()
     has_several_sources = len({status.source_name for status in statuses}) > 1
     feed_rows = [
-        SourceRow(get_name(status, has_several_sources), build_feed_badge(status))
+        SourceRow(format_source_name(status, has_several_sources), build_feed_badge(status))
         for status in statuses
     ]
     rows = [*feed_rows, *list_camera_rows(), *list_health_rows()]
     return sorted(rows, key=lambda row: row.badge.variant == "success")
 
 
-def get_name(status: SourceStatus, has_several_sources: bool) -> str:
+def format_source_name(status: SourceStatus, has_several_sources: bool) -> str:
     label = str(SECTION_LABELS[status.section_name])
     return f"{label} · {status.source_name}" if has_several_sources else label
 

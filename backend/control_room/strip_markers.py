@@ -49,19 +49,15 @@ def lay_out_markers(
     formatter = LocationFormatter()
     visible_markers: list[Marker] = []
     for marker in list_markers(rescues, reports):
-        branch, direction, km = (
-            marker.location.branch,
-            marker.location.direction,
-            marker.location.km,
-        )
-        if km is None or branch not in layout.lines:
+        location = marker.location
+        if location.km is None or location.branch not in layout.lines:
             continue
-        point = layout.get_point(branch, direction, km)
+        point = layout.get_point(location.branch, location.direction, location.km)
         marker.x = round(point.x)
-        marker.y = round(point.y + layout.get_side(direction) * MARKER_OFFSET_Y)
-        cover = next((other for other in visible_markers if is_overlap(marker, other)), marker)
-        cover.descriptions.append(f"{marker.name} · {formatter.format_location(marker.location)}")
-        if cover is marker:
+        marker.y = round(point.y + layout.get_side(location.direction) * MARKER_OFFSET_Y)
+        top_marker = next((other for other in visible_markers if is_overlap(marker, other)), marker)
+        top_marker.descriptions.append(f"{marker.name} · {formatter.format_location(location)}")
+        if top_marker is marker:
             visible_markers.append(marker)
     return visible_markers
 

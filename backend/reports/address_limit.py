@@ -16,7 +16,7 @@ RETRY_AFTER_SECONDS = 600
 IPV6_PREFIX_LENGTH = 64
 
 
-def count_report_from(address: str) -> None:
+def record_address_usage(address: str) -> None:
     """Record one report, or raise Throttled if `address` has reached its daily limit."""
     digest = salted_hmac("report-address", get_network(address), algorithm="sha256").hexdigest()
     window_start = timezone.now() - RATE_LIMIT_WINDOW

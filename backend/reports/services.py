@@ -15,7 +15,7 @@ from rest_framework.exceptions import APIException
 from desk.mail import queue_desk_mail
 from desk.models import MailPriority
 from desk.services import get_or_create_submission, lock_submission, save_status
-from reports.address_limit import count_report_from
+from reports.address_limit import record_address_usage
 from reports.models import Report, ReportPhoto, ReportStatus, get_photo_path
 from reports.storage import delete_photo_file, has_space_for_photos
 
@@ -51,7 +51,7 @@ def create_report(
     if not is_created:
         return report, False
 
-    count_report_from(address)
+    record_address_usage(address)
     queue_desk_mail(
         report,
         subject_format=_("New report #%(number)s: %(title)s"),

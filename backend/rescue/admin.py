@@ -112,23 +112,25 @@ class RescueAdmin(SubmissionAdmin):
     def confirm_change(self, request: HttpRequest, pk: UUID) -> None:
         rescue = self.get_action_target(request, pk)
         clears_warning = is_clearing_requested(request)
-        desk_services.confirm_change(rescue, **read_action(request), clears_warning=clears_warning)
+        desk_services.confirm_change(
+            rescue, **read_action_arguments(request), clears_warning=clears_warning
+        )
         messages.success(request, gettext("%(rescue)s: change confirmed.") % {"rescue": rescue})
 
     def warn_drivers(self, request: HttpRequest, pk: UUID) -> None:
         rescue = self.get_action_target(request, pk)
         require_event_permission(request)
-        desk_services.warn_drivers(rescue, **read_action(request))
+        desk_services.warn_drivers(rescue, **read_action_arguments(request))
         messages.success(request, gettext("%(rescue)s: drivers are warned.") % {"rescue": rescue})
 
     def clear_warning(self, request: HttpRequest, pk: UUID) -> None:
         rescue = self.get_action_target(request, pk)
         require_event_permission(request)
-        desk_services.stop_warning(rescue, **read_action(request))
+        desk_services.stop_warning(rescue, **read_action_arguments(request))
         messages.success(request, gettext("%(rescue)s: warning cleared.") % {"rescue": rescue})
 
 
-def read_action(request: HttpRequest) -> dict[str, Any]:
+def read_action_arguments(request: HttpRequest) -> dict[str, Any]:
     return {"revision": parse_revision(request.GET.get("revision")), "user": request.user}
 
 

@@ -35,7 +35,7 @@ def is_km_change(old_km: float | None, new_km: float | None) -> bool:
 def apply_correction(rescue: Rescue, fields: Mapping[str, Any]) -> None:
     """Record the old values, store `fields` and raise the alarm. The caller holds the row lock."""
     now = timezone.now()
-    is_rapid = rescue.corrected_at is not None and now - rescue.corrected_at < MAIL_INTERVAL
+    delays_mail = rescue.corrected_at is not None and now - rescue.corrected_at < MAIL_INTERVAL
     old_values = {name: getattr(rescue, name) for name in RECORDED_FIELDS}
     rescue.corrections.create(corrected_at=now, **old_values)
 
@@ -45,4 +45,4 @@ def apply_correction(rescue: Rescue, fields: Mapping[str, Any]) -> None:
     rescue.revision += 1
     rescue.has_unconfirmed_change = True
     rescue.save()
-    queue_correction_mail(rescue, delay=MAIL_INTERVAL if is_rapid else timedelta())
+    queue_correction_mail(rescue, delay=MAIL_INTERVAL if delays_mail else timedelta())

@@ -11,7 +11,7 @@ from road.carriageways import Carriageways, RoadMatch, load_carriageways
 from road.geometry import Position
 from road.models import MAIN_LINE
 
-# Near a fork, the stated line stands unless another one is nearer by this distance.
+# Near a fork, the stated line is kept unless another one is nearer by this distance.
 LINE_TOLERANCE_M = 100
 # A less accurate fix gives no km.
 MAX_ACCURACY_M = 500

@@ -60,7 +60,7 @@ def submit_rescue(
 
 
 def update_details(rescue: Rescue, fields: Mapping[str, Any]) -> None:
-    """Apply `fields`, unless a later `details_version` has overtaken them."""
+    """Apply `fields`, unless their `details_version` is lower than the stored one."""
     if fields["details_version"] < rescue.details_version:
         return
     rescue.details_version = fields["details_version"]
@@ -101,7 +101,7 @@ def cancel_rescue(rescue: Rescue, *, client_id: UUID) -> None:
     if not accepts_driver_change(rescue, client_id):
         return
 
-    # The desk has a vehicle to call back or a warning to clear.
+    # The desk must recall a dispatched vehicle, or clear a warning.
     is_dispatched = rescue.status == RescueStatus.DISPATCHED
     rescue.has_unconfirmed_change = is_dispatched or bool(rescue.get_active_warnings())
     rescue.revision += 1

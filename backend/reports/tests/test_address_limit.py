@@ -5,7 +5,7 @@ import pytest
 from django.utils import timezone
 from rest_framework.test import APIClient
 
-from reports.address_limit import count_report_from
+from reports.address_limit import record_address_usage
 from reports.models import AddressUsage
 from reports.tasks import delete_expired_address_usage
 from reports.tests.factories import create_report_body
@@ -25,7 +25,7 @@ def post_report(address=ADDRESS):
 
 
 def record_reports(count, address=ADDRESS):
-    count_report_from(address)
+    record_address_usage(address)
     digest = AddressUsage.objects.get().address_digest
     AddressUsage.objects.bulk_create(AddressUsage(address_digest=digest) for _ in range(count - 1))
 

@@ -29,7 +29,7 @@ def test_coordinates_on_a_branch_are_never_placed_on_the_main_line(device_client
     assert (rescue.branch, rescue.km) == (BRANCH, pytest.approx(7, abs=0.01))
 
 
-def test_stated_line_stands_at_the_fork(device_client):
+def test_stated_line_is_kept_at_the_fork(device_client):
     rescue = submit_at(device_client, get_position(6.02), branch=BRANCH, km=0.02)
 
     assert (rescue.branch, rescue.km) == (BRANCH, 0.02)
