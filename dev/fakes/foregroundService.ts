@@ -9,7 +9,7 @@ import type {
 import { type Failable, runUnlessFailing } from './failure';
 
 /** Android allows a start for this long after the app was visible. */
-const START_EXEMPTION_MS = 5_000;
+export const START_EXEMPTION_MS = 5_000;
 
 export interface FakeForegroundService extends ForegroundService, Failable {
   /** The ongoing notification. Null while the service is not running. */

@@ -71,7 +71,10 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
     };
   }
 
-  function deliver<Listener>(listeners: Set<Listener>, call: (listener: Listener) => void): void {
+  function notifyListeners<Listener>(
+    listeners: Set<Listener>,
+    call: (listener: Listener) => void,
+  ): void {
     if (isConnected) {
       listeners.forEach(call);
     }
@@ -87,14 +90,15 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
         updateConnection();
       },
       emitReportStatus: update =>
-        deliver(statusListeners, listener => listener.onReportStatus(update)),
+        notifyListeners(statusListeners, listener => listener.onReportStatus(update)),
       emitRescueStatus: update =>
-        deliver(statusListeners, listener => listener.onRescueStatus(update)),
-      emitAlert: event => deliver(roadListeners, listener => listener.onEvent(event)),
-      emitClear: change => deliver(roadListeners, listener => listener.onEventsCleared(change)),
+        notifyListeners(statusListeners, listener => listener.onRescueStatus(update)),
+      emitAlert: event => notifyListeners(roadListeners, listener => listener.onEvent(event)),
+      emitClear: change =>
+        notifyListeners(roadListeners, listener => listener.onEventsCleared(change)),
       emitCheckpoints: change =>
-        deliver(roadListeners, listener => listener.onCheckpointsChanged(change)),
-      emitDelay: time => deliver(roadListeners, listener => listener.onDelayChanged(time)),
+        notifyListeners(roadListeners, listener => listener.onCheckpointsChanged(change)),
+      emitDelay: time => notifyListeners(roadListeners, listener => listener.onDelayChanged(time)),
     },
     pushGateway: {
       registerDevice: retainConnection,

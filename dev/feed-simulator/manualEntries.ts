@@ -1,4 +1,4 @@
-/** Turns what the preview's panel asked for into feed records. */
+/** Converts the entries of the preview's panel to feed records. */
 import { getRoadNetwork } from '../../src/domain/road/network';
 import { findSegmentAt } from '../../src/domain/road/offsets';
 import { getEndPoint, type RoadPoint } from '../../src/domain/road/roadPoint';

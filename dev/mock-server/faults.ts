@@ -29,7 +29,7 @@ function waitUnlessAborted(signal: AbortSignal, delayMs?: number): Promise<void>
 }
 
 /** A 304 has no body to truncate. */
-function withoutEtag(request: Request): Request {
+function removeEtagHeader(request: Request): Request {
   const headers = new Headers(request.headers);
   headers.delete('If-None-Match');
   return new Request(request, { headers });
@@ -64,6 +64,6 @@ export async function handleWithFault(
         const headers = { 'Content-Type': 'text/html' };
         return new Response('<html><body>Sign in to the Wi-Fi</body></html>', { headers });
       }
-      return truncateBody(await handleRequest(withoutEtag(request)));
+      return truncateBody(await handleRequest(removeEtagHeader(request)));
   }
 }

@@ -17,8 +17,8 @@ function getHash(value: unknown): string {
 /** As on the real server, the version covers the static content but not the cameras' frames. */
 function getStaticData(data: MockData): StaticData {
   const { road, segments, checkpoints, cameras, serviceAreas, revision } = data;
-  const cameraSites = cameras.map(({ id, name, direction, km }) => [id, name, direction, km]);
-  const version = getHash([road, segments, checkpoints, cameraSites, serviceAreas, revision]);
+  const cameraLocations = cameras.map(({ id, name, direction, km }) => [id, name, direction, km]);
+  const version = getHash([road, segments, checkpoints, cameraLocations, serviceAreas, revision]);
   return { version, road, segments, checkpoints, cameras, serviceAreas };
 }
 

@@ -28,19 +28,19 @@ export function sendValidationError(context: Context, error: z.ZodError): Respon
   return context.json({ detail: 'Invalid input.', fields: z.flattenError(error).fieldErrors }, 400);
 }
 
-export function getStatusUpdate<Record extends Report | Rescue>(
-  record: Record,
-): Pick<Record, 'id' | 'number' | 'status' | 'statusUpdatedAt'> {
-  const { id, number, status, statusUpdatedAt } = record;
+export function getStatusUpdate<Submission extends Report | Rescue>(
+  submission: Submission,
+): Pick<Submission, 'id' | 'number' | 'status' | 'statusUpdatedAt'> {
+  const { id, number, status, statusUpdatedAt } = submission;
   return { id, number, status, statusUpdatedAt };
 }
 
 /** `statusUpdatedAt` always increases, even while a test's clock stands still. */
-export function changeStatus<Record extends Report | Rescue>(
-  record: Record,
-  status: Record['status'],
+export function changeStatus<Submission extends Report | Rescue>(
+  submission: Submission,
+  status: Submission['status'],
 ): void {
-  const updatedAtMs = Math.max(Date.now(), Date.parse(record.statusUpdatedAt) + 1);
-  record.status = status;
-  record.statusUpdatedAt = new Date(updatedAtMs).toISOString();
+  const updatedAtMs = Math.max(Date.now(), Date.parse(submission.statusUpdatedAt) + 1);
+  submission.status = status;
+  submission.statusUpdatedAt = new Date(updatedAtMs).toISOString();
 }

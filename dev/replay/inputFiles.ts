@@ -60,7 +60,7 @@ const traceRowSchema = z.object({
 const REQUIRED_TRACE_COLUMNS = ['timestamp_ms', 'lat', 'lng'];
 const TRACE_COLUMNS = Object.keys(traceRowSchema.shape);
 
-function validate<Value>(schema: z.ZodType<Value>, input: unknown, location: string): Value {
+function parseOrThrow<Value>(schema: z.ZodType<Value>, input: unknown, location: string): Value {
   const result = schema.safeParse(input);
   if (!result.success) {
     const [issue] = result.error.issues;
@@ -126,13 +126,15 @@ function parseTrace(text: string): Fix[] {
   }
   return rows.map(({ record, info }) => {
     const cells = TRACE_COLUMNS.map(column => [column, parseCell(record[column] ?? '')]);
-    return convertToFix(validate(traceRowSchema, Object.fromEntries(cells), `line ${info.lines}`));
+    return convertToFix(
+      parseOrThrow(traceRowSchema, Object.fromEntries(cells), `line ${info.lines}`),
+    );
   });
 }
 
 /** Throws an error that names the file and the field at fault. */
 export function readRoadFile(path: string): ReplayRoad {
-  return parseFile(path, text => validate(roadSchema, JSON.parse(text), 'invalid road'));
+  return parseFile(path, text => parseOrThrow(roadSchema, JSON.parse(text), 'invalid road'));
 }
 
 /** Throws an error that names the file, and the line and column at fault. */

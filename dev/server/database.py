@@ -1,4 +1,4 @@
-"""Prepare or drop the database that DATABASE_URL names. Run with backend/ on PYTHONPATH."""
+"""Prepare, fill or drop the database in DATABASE_URL. Run with backend/ on PYTHONPATH."""
 
 import argparse
 import os

@@ -132,8 +132,10 @@ function writeIndexFiles(images: MarkerImage[]): void {
   writeFileSync(`${OUTPUT_DIRECTORY}/index.d.ts`, `${declarationLines.join('\n')}\n`);
 }
 
-const markerImages = createMarkerImages();
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY);
-markerImages.forEach(writeImageFiles);
-writeIndexFiles(markerImages);
+export function generateMarkers(): void {
+  const markerImages = createMarkerImages();
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(OUTPUT_DIRECTORY);
+  markerImages.forEach(writeImageFiles);
+  writeIndexFiles(markerImages);
+}

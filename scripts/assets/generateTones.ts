@@ -8,7 +8,7 @@ interface Note {
   frequencyHz: number;
 }
 
-interface ToneScore {
+interface ToneDefinition {
   /** The exponential decay rate per second: 0 is a steady beep, 6 a chime. */
   decayRate: number;
   notes: Note[];
@@ -27,7 +27,7 @@ const FADE_S = 0.012;
 const HARMONIC_AMPLITUDES = [1, 0.35, 0.18];
 
 /** The tones differ in contour and rhythm, so a driver can tell them apart without looking. */
-const SCORES: Record<Tone, ToneScore> = {
+const TONE_DEFINITIONS: Record<Tone, ToneDefinition> = {
   // Two rising chimes.
   checkpoint: {
     decayRate: 4,
@@ -58,7 +58,7 @@ const SCORES: Record<Tone, ToneScore> = {
   },
 };
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -72,15 +72,15 @@ function getNoteSample(note: Note, decayRate: number, timeS: number): number {
   const harmonics = HARMONIC_AMPLITUDES.map(
     (amplitude, index) => amplitude * Math.sin((index + 1) * phase),
   );
-  return fade * Math.exp(-decayRate * elapsedS) * sum(harmonics);
+  return fade * Math.exp(-decayRate * elapsedS) * sumValues(harmonics);
 }
 
-function synthesizeSamples({ notes, decayRate }: ToneScore): number[] {
+function synthesizeSamples({ notes, decayRate }: ToneDefinition): number[] {
   const endS = Math.max(...notes.map(note => note.startS + note.durationS));
   const sampleCount = Math.ceil((LEADING_SILENCE_S + endS) * SAMPLE_RATE_HZ);
   const samples = Array.from({ length: sampleCount }, (_, index) => {
     const timeS = index / SAMPLE_RATE_HZ - LEADING_SILENCE_S;
-    return sum(notes.map(note => getNoteSample(note, decayRate, timeS)));
+    return sumValues(notes.map(note => getNoteSample(note, decayRate, timeS)));
   });
   const peak = Math.max(...samples.map(Math.abs));
   return samples.map(sample => Math.round((sample / peak) * PEAK_SAMPLE));
@@ -109,7 +109,10 @@ function encodeWav(samples: number[]): Buffer {
 }
 
 export function generateTones(): void {
-  for (const [tone, score] of Object.entries(SCORES)) {
-    writeFileSync(`${OUTPUT_DIRECTORY}/${tone}_alert.wav`, encodeWav(synthesizeSamples(score)));
+  for (const [tone, definition] of Object.entries(TONE_DEFINITIONS)) {
+    writeFileSync(
+      `${OUTPUT_DIRECTORY}/${tone}_alert.wav`,
+      encodeWav(synthesizeSamples(definition)),
+    );
   }
 }

@@ -1,8 +1,7 @@
-// This module writes its images on import.
-import './generateMarkers';
-
 import { generateIcons } from './generateIcons';
+import { generateMarkers } from './generateMarkers';
 import { generateTones } from './generateTones';
 
-generateTones();
 generateIcons();
+generateMarkers();
+generateTones();

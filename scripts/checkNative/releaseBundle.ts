@@ -12,7 +12,7 @@ import {
 } from './common';
 
 const BYTES_PER_MB = 1_000_000;
-const MAX_BYTECODE_MB = 6;
+export const MAX_BYTECODE_MB = 6;
 const MAX_WORKER_COUNT = 2;
 const DEVELOPMENT_ONLY_MODULE =
   /^(dev|e2e|benchmarks)\/|^src\/.*\.test\.|node_modules\/(react-native-web|react-dom|leaflet)\//;
@@ -20,7 +20,11 @@ const DEVELOPMENT_ONLY_MODULE =
 const HERMES_COMPILER_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILER_DIRECTORY}/hermesc`;
 
-function getSizeMb(path: string): number {
+export function getBytecodePath(platform: Platform): string {
+  return `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+}
+
+export function getSizeMb(path: string): number {
   return statSync(path).size / BYTES_PER_MB;
 }
 
@@ -59,7 +63,7 @@ export function buildReleaseBundle(platform: Platform): void {
 /** Builds the bundle and its bytecode, and returns their sizes. */
 export function checkReleaseBundle(platform: Platform): string {
   const bundlePath = getBundlePath(platform);
-  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+  const bytecodePath = getBytecodePath(platform);
   buildReleaseBundle(platform);
   checkBundledModules(readBundledModules(platform));
 

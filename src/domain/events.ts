@@ -72,3 +72,7 @@ export function findDrivingEvent(
   );
   return urgent ?? nearest;
 }
+
+export function compareByStartTime(first: TrafficEvent, second: TrafficEvent): number {
+  return Date.parse(first.startedAt) - Date.parse(second.startedAt);
+}

@@ -8,13 +8,13 @@ import { findChange } from '../store/roadChangesStore';
 import { useAppStore, useSession } from './useAppStore';
 import { useServerClockOffsetMs } from './useServerNowMs';
 
-interface Freshness extends RoadFreshness {
+interface RoadDataFreshness extends RoadFreshness {
   /** True when `event` may have ended long ago, so that it must not look current. */
   isEventOutdated: (event: TrafficEvent) => boolean;
 }
 
-/** What screens may claim about the events and travel times. */
-export function useFreshness(): Freshness {
+/** The freshness states of the events and the travel times. */
+export function useFreshness(): RoadDataFreshness {
   const { queries, roadChanges } = useAppStore();
   const eventChanges = useStore(roadChanges, state => state.events);
   const nowMs = useNowMs();

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { hasEnded } from '../domain/events';
+import { compareByStartTime, hasEnded } from '../domain/events';
 import type { TrafficEvent } from '../shared/api/types';
 import { HOUR_MS } from '../shared/constants/units';
 import { isWithinAge } from '../shared/utils/isWithinAge';
@@ -20,10 +20,6 @@ export interface PlannedEvents {
   /** True when a failed fetch has left the list missing or out of date. */
   hasFailed: boolean;
   retry: () => void;
-}
-
-export function compareByStartTime(first: TrafficEvent, second: TrafficEvent): number {
-  return Date.parse(first.startedAt) - Date.parse(second.startedAt);
 }
 
 /** With `shouldFetch`, the list is fetched whenever a poll announces another version of it. */

@@ -22,7 +22,7 @@ const browserStorage: StorageService = {
   removeItem: key => Promise.resolve(localStorage.removeItem(key)),
 };
 
-function keepAcrossReloads<State>(key: string, store: StoreApi<State>): void {
+function persistAcrossReloads<State>(key: string, store: StoreApi<State>): void {
   const storedState = localStorage.getItem(key);
   if (storedState !== null) {
     store.setState(JSON.parse(storedState) as State);
@@ -54,8 +54,8 @@ export function createPreviewFakes(): FakeServices {
   });
   fakes.locale.languageCodes = navigator.languages.map(tag => new Intl.Locale(tag).language);
   fakes.permissions.setPermissions(DENIED_PERMISSIONS);
-  keepAcrossReloads('preview:permissions', fakes.permissions.state);
-  keepAcrossReloads('preview:isConnected', fakes.network.state);
+  persistAcrossReloads('preview:permissions', fakes.permissions.state);
+  persistAcrossReloads('preview:isConnected', fakes.network.state);
   return fakes;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { PreviewPhone } from '../main';
-import { showAutomaticStart } from './backgroundScenarios';
+import { showAutomaticStart } from './automaticStartScenario';
 import { PanelButton, PanelSection } from './controls';
 import { HazardControls } from './HazardControls';
 import {

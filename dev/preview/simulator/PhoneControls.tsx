@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 
 import type { PermissionName } from '../../../src/shared/services';
 import type { PreviewPhone } from '../main';
-import { changeBatterySaver } from './backgroundScenarios';
 import { PanelButton, PanelSection } from './controls';
-import { changePermissions } from './scenarios';
+import { changeBatterySaver, changePermissions } from './phoneSettings';
 
 const PERMISSION_FIELDS: { name: PermissionName; label: string; extraStatuses?: string[] }[] = [
   { name: 'location', label: 'Location', extraStatuses: ['approximate'] },

@@ -4,28 +4,20 @@ import type { Route } from '../../../src/domain/road/network';
 import { getRoadPointAt } from '../../../src/domain/road/offsets';
 import { getPointsOnRoute } from '../../../src/domain/road/ordering';
 import type { Checkpoint, StaticData } from '../../../src/shared/api/types';
-import type { Permissions } from '../../../src/shared/services';
 import { GRANTED_PERMISSIONS } from '../../fakes/location';
 import type { ManualKind } from '../../feed-simulator/manualKinds';
 import type { PreviewPhone } from '../main';
+import { changePermissions } from './phoneSettings';
 import type { Vehicle } from './vehicle';
 
 /** A few seconds of driving before the alert, in which the app detects the road. */
-const RUN_UP_M = 100;
-const FORK_RUN_UP_M = 400;
+const LEAD_DISTANCE_M = 100;
+const FORK_LEAD_DISTANCE_M = 400;
 
 export interface Simulation {
   phone: PreviewPhone;
   staticData: StaticData;
   vehicle: Vehicle;
-}
-
-/** A phone's permissions change in its settings app, so the app leaves and regains the screen. */
-export function changePermissions({ fakes }: PreviewPhone, changes: Partial<Permissions>): void {
-  const wasForeground = fakes.appState.isForeground();
-  fakes.appState.setForeground(false);
-  fakes.permissions.setPermissions(changes);
-  fakes.appState.setForeground(wasForeground);
 }
 
 /** On a first launch, completes onboarding with every permission, so that one click is enough. */
@@ -69,7 +61,7 @@ export function driveToCheckpoint(simulation: Simulation, candidates: Checkpoint
   const { alertLog, settings } = phone.runtime.store;
   // Otherwise the app stays silent at a checkpoint that it announced in the last 10 minutes.
   alertLog.setState({ entries: [] });
-  const distanceM = settings.getState().alertDistanceM + RUN_UP_M;
+  const distanceM = settings.getState().alertDistanceM + LEAD_DISTANCE_M;
   vehicle.driveTowards(checkpoint, distanceM);
 }
 
@@ -83,7 +75,7 @@ export function takeBranch({ phone, vehicle }: Simulation, route: Route): void {
   const firstBranchSpan = route.spans.find(({ segment }) => segment.branch !== null);
   if (firstBranchSpan) {
     skipOnboarding(phone);
-    vehicle.driveTowards(getRoadPointAt(route, firstBranchSpan.startM), FORK_RUN_UP_M);
+    vehicle.driveTowards(getRoadPointAt(route, firstBranchSpan.startM), FORK_LEAD_DISTANCE_M);
   }
 }
 
@@ -104,7 +96,7 @@ export async function publishAhead(
   startDriving(simulation);
   const { alertDistanceM } = phone.runtime.store.settings.getState();
   const warningDistanceM = kind === 'checkpoint' ? alertDistanceM : WARNING_DISTANCE_M;
-  const point = vehicle.getPointAhead(warningDistanceM + RUN_UP_M);
+  const point = vehicle.getPointAhead(warningDistanceM + LEAD_DISTANCE_M);
   const body = JSON.stringify({ kind, ...point });
   const outcome = await sendToFeedSimulator({ method: 'POST', body });
   phone.activityLog.addEntry(`${label} at km ${point.km.toFixed(1)} ${outcome}`);

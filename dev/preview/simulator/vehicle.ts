@@ -17,7 +17,7 @@ import { createRoadFix } from '../../testing/simulatedDrive';
 const OFF_ROAD_OFFSET_M = 120;
 const INITIAL_SPEED_KMH = 85;
 
-export interface CarState {
+export interface VehicleState {
   route: Route;
   offsetM: number;
   /** The speed while `isMoving`. */
@@ -29,7 +29,7 @@ export interface CarState {
 
 /** A car that drives along a route and gives the phone one fix a second. */
 export interface Vehicle {
-  state: StoreApi<CarState>;
+  state: StoreApi<VehicleState>;
   network: RoadNetwork;
   /** The point `distanceM` ahead of the car on its route. */
   getPointAhead: (distanceM: number) => RoadPoint;
@@ -43,7 +43,7 @@ export interface Vehicle {
 export function createVehicle(segments: RoadSegment[], location: FakeLocation): Vehicle {
   const network = getRoadNetwork(segments);
   const initialRoute = findRoute(network, { branch: null, direction: network.directions[0] })!;
-  const state = createStore<CarState>(() => ({
+  const state = createStore<VehicleState>(() => ({
     route: initialRoute,
     offsetM: initialRoute.startM,
     speedKmh: INITIAL_SPEED_KMH,
@@ -58,7 +58,7 @@ export function createVehicle(segments: RoadSegment[], location: FakeLocation): 
     return getRoadPointAt(route, offsetM + distanceM);
   }
 
-  function emitFix({ isMoving, isOffRoad, speedKmh }: CarState): void {
+  function emitFix({ isMoving, isOffRoad, speedKmh }: VehicleState): void {
     const fix = createRoadFix(segments, {
       ...getPointAhead(0),
       offsetM: isOffRoad ? OFF_ROAD_OFFSET_M : 0,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import type { Script } from 'node:vm';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { START_EXEMPTION_MS } from '../../../dev/fakes/foregroundService';
 import { createSystem, type Platform, type System } from '../../../dev/fakes/nativeModules/system';
 import {
   type ListeningMockServer,
@@ -15,8 +16,6 @@ import { type BundleProcess, createBundleProcess } from './bundleProcess';
 
 export const CHECKPOINT_KM = 10;
 const SPEED_KMH = 80;
-/** Android allows a foreground service to start for this long after the app was visible. */
-const START_EXEMPTION_MS = 5 * SECOND_MS;
 const MAX_WAIT_MS = 60 * SECOND_MS;
 
 /** A phone with the release bundle installed, and a server with one checkpoint. */
@@ -43,8 +42,8 @@ export interface RunningApp extends BundleProcess {
   waitUntil: (description: string, isDone: () => boolean) => Promise<void>;
 }
 
-function addControls(process: BundleProcess): RunningApp {
-  const { host, location, service, advanceTime } = process;
+function addControls(bundleProcess: BundleProcess): RunningApp {
+  const { host, location, service, advanceTime } = bundleProcess;
   const { system } = host;
 
   function canDeliverFix(): boolean {
@@ -54,7 +53,7 @@ function addControls(process: BundleProcess): RunningApp {
   }
 
   return {
-    ...process,
+    ...bundleProcess,
     setForeground: async isForeground => {
       system.isForeground = isForeground;
       system.startExemptionEndMs = host.getNowMs() + START_EXEMPTION_MS;

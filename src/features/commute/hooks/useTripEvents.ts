@@ -1,11 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { type CommuteTrip, getEventsOnTrip } from '../../../domain/commute';
-import {
-  compareByStartTime,
-  type PlannedEvents,
-  usePlannedEvents,
-} from '../../../hooks/usePlannedEvents';
+import { compareByStartTime } from '../../../domain/events';
+import { type PlannedEvents, usePlannedEvents } from '../../../hooks/usePlannedEvents';
 import { useActiveEvents } from '../../../hooks/useRoadData';
 import type { TrafficEvent } from '../../../shared/api/types';
 

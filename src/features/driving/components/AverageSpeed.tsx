@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AverageSpeedZone } from '../../../domain/alerts/averageSpeed';
+import { isAboveLimit } from '../../../domain/tracking/vehicleState';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
 import { colors, hudSizes, spacing } from '../../../shared/constants/theme';
@@ -16,7 +17,7 @@ export function AverageSpeed({ zone }: { zone: AverageSpeedZone }): ReactElement
   // A no-break space keeps the unit with its number when the caption wraps.
   const distance = formatDistance(zone.remainingM).replace(' ', '\u00a0');
   const averageKmh = zone.averageKmh === null ? null : Math.round(zone.averageKmh);
-  const isOverLimit = averageKmh !== null && averageKmh > zone.limitKmh;
+  const isOverLimit = averageKmh !== null && isAboveLimit(averageKmh, zone.limitKmh);
 
   function getCaption(): string {
     if (averageKmh === null) {

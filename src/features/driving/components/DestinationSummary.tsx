@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { findTotalToExit } from '../../../domain/commute';
 import type { RoadPosition } from '../../../domain/road/position';
 import { getDestination } from '../../../domain/roadLabels';
-import { useTracking } from '../../../hooks/useAppStore';
 import { useCommuteTrip } from '../../../hooks/useCommute';
 import { useSections } from '../../../hooks/useRoadData';
 import type { Road } from '../../../shared/api/types';
 import { HudText } from '../../../shared/components/HudText';
 import { colors, hudSizes } from '../../../shared/constants/theme';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 
 /** A longer headline does not fit between the speed and Close on one line. */
 const MAX_LARGE_HEADLINE_LENGTH = 9;
@@ -24,7 +24,7 @@ function useTimeToExit(position: RoadPosition): Summary | undefined {
   const { t } = useTranslation();
   const trip = useCommuteTrip();
   const sections = useSections();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   const total = trip && findTotalToExit(trip, position, sections);
   if (!total?.minutes || !trip || total.hasClosedSection || isSignalLost) {
     return undefined;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTracking } from '../../../hooks/useAppStore';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { colors, hudSizes, radii, spacing } from '../../../shared/constants/theme';
 import { useDistanceAhead } from '../../alerts/hooks/useDistanceAhead';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 
 interface DistanceTileProps {
   icon: IconName;
@@ -22,7 +22,7 @@ export function DistanceTile({
   distanceM,
 }: DistanceTileProps): ReactElement {
   const { getDistanceQuantity } = useDistanceAhead();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   const isEmpty = distanceM === undefined;
 
   return (

@@ -13,6 +13,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, hudSizes, radii, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useIsLocationOff } from '../hooks/useIsLocationOff';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 import { AverageSpeed } from './AverageSpeed';
 import { DestinationSummary } from './DestinationSummary';
 import { SpeedRing } from './SpeedRing';
@@ -42,7 +43,7 @@ export function DrivingHeader({ road, position, isCompact }: DrivingHeaderProps)
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
   const navigation = useNavigation();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   const zone = useTracking(tracking => (isSignalLost ? null : tracking.averageSpeedZone));
   const checkpointLimitKmh = useAlerts(alerts => alerts.checkpointAlert?.checkpoint.limitKmh);
   const signalProblem = useSignalProblem();

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { findDrivingEvent, getEventsAhead } from '../../../domain/events';
 import type { ItemAhead, RoadPosition } from '../../../domain/road/position';
 import { getDestination } from '../../../domain/roadLabels';
-import { useTracking } from '../../../hooks/useAppStore';
 import { useFreshness } from '../../../hooks/useFreshness';
 import { useActiveEvents } from '../../../hooks/useRoadData';
 import type { Road, TrafficEvent } from '../../../shared/api/types';
@@ -15,6 +14,7 @@ import { getEventAppearance } from '../../../shared/constants/eventAppearance';
 import { colors, getTint, hudSizes, radii, spacing } from '../../../shared/constants/theme';
 import { getEventName } from '../../../shared/utils/eventTexts';
 import { useDistanceAhead } from '../../alerts/hooks/useDistanceAhead';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 
 const ICON_SIZE_DP = 36;
 const MIN_HEIGHT_DP = 64;
@@ -91,7 +91,7 @@ export function EventTile({
   const { t } = useTranslation();
   const events = useActiveEvents();
   const { events: state, isEventOutdated } = useFreshness();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   // An outdated event must not hide a current one behind it.
   const currentEvents = events.filter(event => !isEventOutdated(event));
   const nearest = findDrivingEvent(currentEvents, position) ?? findDrivingEvent(events, position);

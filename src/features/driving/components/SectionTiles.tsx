@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { getSpanAt } from '../../../domain/road/offsets';
 import type { RoadPosition } from '../../../domain/road/position';
 import { selectSections } from '../../../domain/travelTimes';
-import { useTracking } from '../../../hooks/useAppStore';
 import { useSections } from '../../../hooks/useRoadData';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
@@ -13,6 +12,7 @@ import { colors, hudSizes, radii, spacing, typography } from '../../../shared/co
 import { SECTION_STATE_COLORS } from '../../../shared/constants/trafficAppearance';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { RoadSection } from '../../../shared/types/traffic';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 
 const END_ICON_SIZE_DP = 36;
 
@@ -91,7 +91,7 @@ export function SectionTiles({ position }: { position: RoadPosition }): ReactEle
   const { route, offsetM } = position;
   const index = route.spans.indexOf(getSpanAt(route, offsetM));
   const [current, next] = selectSections(useSections(), route.spans.slice(index, index + 2));
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   const Tile = isSignalLost ? UnknownSectionTile : SectionTile;
 
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RoadPosition } from '../../../domain/road/position';
-import { useTracking } from '../../../hooks/useAppStore';
 import { useFreshness } from '../../../hooks/useFreshness';
 import { useActiveEvents, useSections } from '../../../hooks/useRoadData';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
@@ -16,6 +15,7 @@ import {
   SECTION_STATE_COLORS,
   SERVICE_AREA_ICON,
 } from '../../../shared/constants/trafficAppearance';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 import { getUpcomingItems, getUpcomingSections, type UpcomingSymbol } from '../utils/upcoming';
 
 const BAR_HEIGHT_DP = 44;
@@ -52,7 +52,7 @@ interface UpcomingBarProps {
 
 /** The next 10 km to scale. It repeats the tiles, so screen readers skip it. */
 export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactElement {
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   const items = getUpcomingItems(staticData, useActiveEvents(), position, useServerNowMs());
   const sections = getUpcomingSections(useSections(), position);
 

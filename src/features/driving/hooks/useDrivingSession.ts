@@ -6,11 +6,12 @@ import { useTracking } from '../../../hooks/useAppStore';
 import { useRuntime, useServices } from '../../../hooks/useRuntime';
 import { showToast } from '../../../shared/components/Toast';
 import { useIsLocationOff } from './useIsLocationOff';
+import { useIsSignalLost } from './useIsSignalLost';
 
 /** Why the driver is no longer tracked on the road. */
 function useClosingMessage(): string {
   const { t } = useTranslation();
-  const isSignalLost = useTracking(tracking => tracking.signal === 'lost');
+  const isSignalLost = useIsSignalLost();
   if (useIsLocationOff()) {
     return t('driving.locationOff');
   }

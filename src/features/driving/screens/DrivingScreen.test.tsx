@@ -186,7 +186,7 @@ describe('what is ahead', () => {
     expect(screen.getByText('Last updated 08:00')).toBeOnTheScreen();
   });
 
-  it('does not promise a clear road while offline', async () => {
+  it('does not say that there are no events while offline', async () => {
     const app = await openDrivingDisplay(6);
 
     await app.setOnline(false);

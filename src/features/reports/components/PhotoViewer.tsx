@@ -25,7 +25,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
   const [index, setIndex] = useState(initialIndex);
 
   const total = photoIds.length;
-  const uris = photoIds.map(photoId => photos.getPhotoUri(photoId));
+  const photoId = photoIds[index];
   const label = t('reports.photos.label', { number: index + 1, total });
   const aspectRatio = width / (height * PHOTO_HEIGHT_RATIO);
 
@@ -51,7 +51,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
         )}
       </View>
       <RemoteImage
-        uri={uris[index] ?? null}
+        uri={photoId === undefined ? null : photos.getPhotoUri(photoId)}
         label={label}
         resizeMode="contain"
         style={{ aspectRatio }}

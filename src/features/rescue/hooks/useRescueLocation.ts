@@ -28,28 +28,30 @@ export function useRescueLocation(request?: StoredRescue): RescueLocation {
   const initialDirection = request?.details.direction ?? null;
 
   const [selectedPosition, setSelectedPosition] = useState(initialPosition);
-  const [followsGps, setFollowsGps] = useState(
+  const [isFollowingGps, setIsFollowingGps] = useState(
     !isConfirmed && initialPosition?.source !== 'manual',
   );
   const [selectedDirection, setSelectedDirection] = useState(initialDirection);
-  const [followsTracking, setFollowsTracking] = useState(!isConfirmed && initialDirection === null);
+  const [isFollowingTracking, setIsFollowingTracking] = useState(
+    !isConfirmed && initialDirection === null,
+  );
 
-  // A newer fix supersedes the selection for good, or it would return when the signal is lost.
-  if (followsGps && gps.current && selectedPosition) {
+  // A current fix clears `selectedPosition`, which would otherwise reappear at the next GPS gap.
+  if (isFollowingGps && gps.current && selectedPosition) {
     setSelectedPosition(null);
   }
 
   return {
-    position: followsGps ? (gps.current ?? selectedPosition) : selectedPosition,
+    position: isFollowingGps ? (gps.current ?? selectedPosition) : selectedPosition,
     lastKnown: gps.lastKnown,
-    direction: followsTracking ? trackedDirection : selectedDirection,
+    direction: isFollowingTracking ? trackedDirection : selectedDirection,
     selectPosition: position => {
       setSelectedPosition(position);
-      setFollowsGps(position.source === 'gps');
+      setIsFollowingGps(position.source === 'gps');
     },
     selectDirection: direction => {
       setSelectedDirection(direction);
-      setFollowsTracking(false);
+      setIsFollowingTracking(false);
     },
   };
 }

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { PHONE_LABEL } from '../../../../dev/testing/rescueFormActions';
 import { sendRescue } from '../../../../dev/testing/submissionActions';
-
-const PHONE_LABEL = 'Number to call you back';
 
 async function renderSentRequest(): Promise<RenderedApp> {
   const app = await renderApp({ route: 'Rescue' });

@@ -2,34 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { DENIED_PERMISSIONS } from '../../../../dev/fakes/location';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import {
+  CALL_BUTTON,
+  enterKmPost,
+  openConfirmation,
+  PHONE_LABEL,
+  sendRequest,
+} from '../../../../dev/testing/rescueFormActions';
 import { sendRescue } from '../../../../dev/testing/submissionActions';
 import { HOUR_MS, SECOND_MS } from '../../../shared/constants/units';
-
-const PHONE_LABEL = 'Number to call you back';
-const KM_LABEL = 'Number on the nearest km sign';
-const CALL_BUTTON = { name: 'Call emergency number' };
 
 async function renderFormAtKm(km: number): Promise<RenderedApp> {
   const app = await renderApp({ route: 'Rescue' });
   await app.emitFix({ km, speedKmh: 0, accuracyM: 8 });
   return app;
-}
-
-async function openConfirmation(app: RenderedApp): Promise<void> {
-  await app.enterText(PHONE_LABEL, '+39 000 111-2222');
-  await app.press('Request rescue');
-  await app.finishAnimations();
-}
-
-async function sendRequest(app: RenderedApp): Promise<void> {
-  await openConfirmation(app);
-  await app.press('Send request');
-}
-
-async function enterKmPost(app: RenderedApp, km: string): Promise<void> {
-  await app.press(/^(Enter|Change) position$/);
-  await app.enterText(KM_LABEL, km);
-  await app.press('Use this position');
 }
 
 it.each([

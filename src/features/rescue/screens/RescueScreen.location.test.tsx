@@ -2,6 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import {
+  enterKmPost,
+  openConfirmation,
+  sendRequest,
+} from '../../../../dev/testing/rescueFormActions';
+import {
   createForkedTestRoadSegments,
   FORKED_TEST_ROAD,
   getTestRoadCoordinates,
@@ -11,17 +16,6 @@ import { MINUTE_MS } from '../../../shared/constants/units';
 
 function selectRadio(app: RenderedApp, name: string | RegExp): Promise<void> {
   return app.press(screen.getByRole('radio', { name }));
-}
-
-async function openConfirmation(app: RenderedApp): Promise<void> {
-  await app.enterText('Number to call you back', '000/0000000');
-  await app.press('Request rescue');
-  await app.finishAnimations();
-}
-
-async function sendRequest(app: RenderedApp): Promise<void> {
-  await openConfirmation(app);
-  await app.press('Send request');
 }
 
 describe('the direction', () => {
@@ -122,12 +116,6 @@ describe('on a road with a branch', () => {
     return renderApp({ route: 'Rescue', data });
   }
 
-  async function enterKm(app: RenderedApp, km: string): Promise<void> {
-    await app.press('Enter position');
-    await app.enterText('Number on the nearest km sign', km);
-    await app.press('Use this position');
-  }
-
   it('a GPS position on the branch is sent with it', async () => {
     const app = await renderForkedRoad();
     await app.emitFix({ branch: TEST_BRANCH, km: 7, speedKmh: 0 });
@@ -152,14 +140,14 @@ describe('on a road with a branch', () => {
   it('a km that both lines have needs a choice', async () => {
     const app = await renderForkedRoad();
 
-    await enterKm(app, '7');
+    await enterKmPost(app, '7');
 
     expect(screen.getByText('This km is on more than one road. Choose yours.')).toBeOnTheScreen();
   });
 
   it('a km on the chosen branch is sent with its coordinates there', async () => {
     const app = await renderForkedRoad();
-    await enterKm(app, '7');
+    await enterKmPost(app, '7');
     await selectRadio(app, /^Harbour branch/);
     await app.press('Use this position');
 
@@ -172,7 +160,7 @@ describe('on a road with a branch', () => {
 
   it('a km that one line has needs no choice', async () => {
     const app = await renderForkedRoad();
-    await enterKm(app, 'km 20+500');
+    await enterKmPost(app, 'km 20+500');
 
     await sendRequest(app);
 

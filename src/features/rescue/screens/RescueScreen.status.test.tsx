@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { CALL_BUTTON, enterKmPost } from '../../../../dev/testing/rescueFormActions';
 import { sendRescue } from '../../../../dev/testing/submissionActions';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
-
-const CALL_BUTTON = { name: 'Call emergency number' };
 
 async function renderFailedRequest(): Promise<{ app: RenderedApp; id: string }> {
   const app = await renderApp({ route: 'Rescue' });
@@ -12,12 +11,6 @@ async function renderFailedRequest(): Promise<{ app: RenderedApp; id: string }> 
   const id = await sendRescue(app);
   app.server.clearFaults();
   return { app, id };
-}
-
-async function correctKm(app: RenderedApp, km: string): Promise<void> {
-  await app.press('Change position');
-  await app.enterText('Number on the nearest km sign', km);
-  await app.press('Use this position');
 }
 
 it('shows the sending state with the emergency call', async () => {
@@ -140,7 +133,7 @@ describe('after a failure', () => {
 
   it('tries again under the same id, with a corrected position', async () => {
     const { app, id } = await renderFailedRequest();
-    await correctKm(app, '21');
+    await enterKmPost(app, '21');
 
     await app.press('Try again');
 

@@ -46,7 +46,7 @@ describe('the settings', () => {
     expect(screen.getByText(note)).toBeOnTheScreen();
   });
 
-  it('do not promise an automatic start that lacks its permission', async () => {
+  it('omit the automatic start note without background location', async () => {
     await renderApp({ route: 'Settings', permissions: { backgroundLocation: 'denied' } });
 
     expect(screen.queryByText(/No need to open Corsia/)).not.toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe('the alert limitations', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('do not promise alerts in the open app while location is denied', async () => {
+  it('omit the background location notice while location is denied', async () => {
     await renderApp({ route: 'Settings', permissions: DENIED_PERMISSIONS });
 
     expect(screen.queryByText(/only work while Corsia is open/)).not.toBeOnTheScreen();

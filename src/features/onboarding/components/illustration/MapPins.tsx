@@ -14,7 +14,7 @@ interface CanvasPoint {
 }
 
 interface PinProps extends CanvasPoint {
-  /** Hangs below the road instead of standing on it. */
+  /** Draws the head below `y` instead of above it. */
   isBelow?: boolean;
 }
 

@@ -1,19 +1,10 @@
 import type { Checkpoint } from '../../../src/shared/api/types';
 import { SECOND_MS } from '../../../src/shared/constants/units';
-import type { PreviewPhone } from '../main';
 import { driveToCheckpoint, type Simulation, startDriving } from './scenarios';
 
 /** Long enough for the app to see that the car has left the road. */
 const PARKING_DURATION_MS = 6 * SECOND_MS;
 const PAUSE_DURATION_MS = 3 * SECOND_MS;
-
-/** Battery Saver changes in the phone's settings, so the app leaves and regains the screen. */
-export function changeBatterySaver({ fakes }: PreviewPhone, isBatterySaverOn: boolean): void {
-  const wasForeground = fakes.appState.isForeground();
-  fakes.appState.setForeground(false);
-  fakes.power.state.setState({ isBatterySaverOn });
-  fakes.appState.setForeground(wasForeground);
-}
 
 /** Parks with the phone locked until alerts pause, and then drives off without opening the app. */
 export function showAutomaticStart(simulation: Simulation, checkpoints: Checkpoint[]): void {
