@@ -1,7 +1,6 @@
 """The road as a strip, with its speeds, events, rescue requests and new reports."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -16,9 +15,8 @@ from road.carriageways import load_carriageways
 from road.models import MAIN_LINE, Road
 from traffic.models import SpeedState
 from traffic.selectors import list_current_travel_times
+from traffic.travel_times import TRAVEL_TIME_MAX_AGE
 
-# The age at which the app shows a travel time as stale.
-TRAVEL_TIME_STALE_AFTER = timedelta(minutes=15)
 UNKNOWN_SPEED_STATE = "unknown"
 SPEED_LABELS = {
     SpeedState.FREE: pgettext_lazy("speed", "Free"),
@@ -100,7 +98,7 @@ def list_stretches(layout: StripLayout) -> list[Stretch]:
     time_by_segment_id = {
         travel_time.segment_id: travel_time
         for travel_time in list_current_travel_times(now)
-        if now - travel_time.updated_at <= TRAVEL_TIME_STALE_AFTER
+        if now - travel_time.updated_at <= TRAVEL_TIME_MAX_AGE
     }
     stretches = []
     for carriageway in reversed(list(layout.carriageways)):

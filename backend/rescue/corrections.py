@@ -6,11 +6,10 @@ from django.utils import timezone
 
 from rescue.mail import queue_correction_mail
 from rescue.models import Rescue
-from road.geometry import WGS84
+from road.geometry import METERS_PER_KM, WGS84
 
 # A parked phone's fixes drift by less than this.
 MIN_MOVEMENT_M = 50
-METRES_PER_KM = 1000
 # Corrections that follow each other within it share one mail.
 MAIL_INTERVAL = timedelta(minutes=1)
 
@@ -29,7 +28,7 @@ def is_real_change(rescue: Rescue, fields: Mapping[str, Any]) -> bool:
 def is_km_change(old_km: float | None, new_km: float | None) -> bool:
     if old_km is None or new_km is None:
         return old_km != new_km
-    return abs(new_km - old_km) * METRES_PER_KM >= MIN_MOVEMENT_M
+    return abs(new_km - old_km) * METERS_PER_KM >= MIN_MOVEMENT_M
 
 
 def apply_correction(rescue: Rescue, fields: Mapping[str, Any]) -> None:
