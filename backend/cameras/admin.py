@@ -22,7 +22,7 @@ from cameras.models import (
 from cameras.services import hide_camera, unhide_camera
 from cameras.views import create_image_response
 from core.admin import ReadOnlyAdmin
-from core.formatting import format_age_badge, format_badge
+from core.formatting import format_age_badge, format_badge, format_km
 from road.admin_base import DirectionAdmin, DirectionFilter
 
 
@@ -35,14 +35,14 @@ def get_status(camera: Camera) -> CameraStatus:
 class CameraAdmin(ReadOnlyAdmin, DirectionAdmin):
     """Does not show the snapshot URL, which may contain the camera's password."""
 
-    fields = ["id", "name", "show_direction", "km", "show_state", "show_button", "show_image"]
+    fields = ["id", "name", "show_direction", "show_km", "show_state", "show_button", "show_image"]
     list_display = [
         "name",
         "show_thumbnail",
         "show_state",
         "show_button",
         "show_direction",
-        "km",
+        "show_km",
     ]
     list_filter = [DirectionFilter]
     sortable_by = []
@@ -94,6 +94,10 @@ class CameraAdmin(ReadOnlyAdmin, DirectionAdmin):
             return self.get_empty_value_display()
         url = reverse("admin:camera_frame", args=[camera.latest_frame.pk, ImageQuality.HIGH])
         return format_html('<img src="{}" alt="{}" width="640">', url, camera.name)
+
+    @admin.display(description="km")
+    def show_km(self, camera: Camera) -> str:
+        return format_km(camera.km)
 
     @admin.display(description=_("state"))
     def show_state(self, camera: Camera) -> str:
