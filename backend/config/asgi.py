@@ -9,7 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from config.file_limit import raise_file_limit
-from config.startup import load_lazy_modules, shorten_garbage_collections, shorten_thread_switches
+from config.startup import load_lazy_modules, shorten_garbage_collections
 from devices.admission import SocketLimitMiddleware
 from devices.sockets import create_socket_server
 
@@ -42,4 +42,3 @@ application = SocketLimitMiddleware(
 
 load_lazy_modules()
 shorten_garbage_collections()
-shorten_thread_switches()

@@ -1,7 +1,6 @@
-"""Keeps three kinds of pause, of about 300 ms each, out of a web worker's requests."""
+"""Keeps the pauses for imports and garbage collection out of a web worker's requests."""
 
 import gc
-import sys
 
 from django.template.loader import get_template
 from django.urls import reverse
@@ -10,7 +9,6 @@ from config.celery import app as celery_app
 
 # At Python's default, a worker with 1,000 sockets makes a full collection every few seconds.
 GC_ALLOCATION_THRESHOLD = 10_000
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 
 def load_lazy_modules() -> None:
@@ -26,11 +24,3 @@ def shorten_garbage_collections() -> None:
     gc.collect()
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-
-
-def shorten_thread_switches() -> None:
-    """Let a request proceed while a broadcast or the feed occupies the interpreter.
-
-    A request waits one interval, 5 ms by default, after each of its dozens of I/O calls.
-    """
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
