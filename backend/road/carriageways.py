@@ -114,10 +114,11 @@ def get_match_cost(match: RoadMatch) -> float:
 
 def load_carriageways() -> Carriageways:
     """Return the stored carriageways, which each process builds once for each import."""
-    return _load_revision(Road.objects.values_list("revision", flat=True).first())
+    revision = Road.objects.values_list("revision", flat=True).first()
+    return Carriageways([]) if revision is None else _load_revision(revision)
 
 
 @lru_cache(maxsize=1)
-def _load_revision(revision: UUID | None) -> Carriageways:
+def _load_revision(revision: UUID) -> Carriageways:
     """`revision` is the cache key."""
     return Carriageways(RoadSegment.objects.all())
