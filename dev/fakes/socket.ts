@@ -2,15 +2,8 @@ import {
   createNormalizingRoadListener,
   createNormalizingStatusListener,
 } from '../../src/shared/api/socketListeners';
+import type { ServerEvents } from '../../src/shared/api/socketServices';
 import type {
-  ReportStatusUpdate,
-  RescueStatusUpdate,
-  TrafficEvent,
-  TravelTime,
-} from '../../src/shared/api/types';
-import type {
-  ChangedCheckpoints,
-  ClearedEvents,
   PushGateway,
   RoadListener,
   StatusChannel,
@@ -19,17 +12,19 @@ import type {
 } from '../../src/shared/services';
 import type { FakeNetwork } from './device';
 
+type Payloads = { [Name in keyof ServerEvents]: Parameters<ServerEvents[Name]>[0] };
+
+export type EmitServerEvent = <Name extends keyof Payloads>(
+  name: Name,
+  payload: Payloads[Name],
+) => void;
+
 /** As on a real socket, an event that is emitted while disconnected is lost. */
 interface FakeSocket {
   isConnected: () => boolean;
   /** False drops the socket and keeps it down, while HTTP requests still work. */
   setReachable: (isReachable: boolean) => void;
-  emitReportStatus: (update: ReportStatusUpdate) => void;
-  emitRescueStatus: (update: RescueStatusUpdate) => void;
-  emitAlert: (event: TrafficEvent) => void;
-  emitClear: (change: ClearedEvents) => void;
-  emitCheckpoints: (change: ChangedCheckpoints) => void;
-  emitDelay: (travelTime: TravelTime) => void;
+  emit: EmitServerEvent;
 }
 
 interface FakeSocketServices {
@@ -71,14 +66,15 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
     };
   }
 
-  function notifyListeners<Listener>(
-    listeners: Set<Listener>,
-    call: (listener: Listener) => void,
-  ): void {
-    if (isConnected) {
-      listeners.forEach(call);
-    }
-  }
+  const handlers: { [Name in keyof Payloads]: (payload: Payloads[Name]) => void } = {
+    'report:status': update => statusListeners.forEach(listener => listener.onReportStatus(update)),
+    'rescue:status': update => statusListeners.forEach(listener => listener.onRescueStatus(update)),
+    'road:alert': event => roadListeners.forEach(listener => listener.onEvent(event)),
+    'road:clear': change => roadListeners.forEach(listener => listener.onEventsCleared(change)),
+    'road:checkpoints': change =>
+      roadListeners.forEach(listener => listener.onCheckpointsChanged(change)),
+    'road:delay': time => roadListeners.forEach(listener => listener.onDelayChanged(time)),
+  };
 
   network.subscribe(() => queueMicrotask(updateConnection));
 
@@ -89,16 +85,11 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
         isReachable = value;
         updateConnection();
       },
-      emitReportStatus: update =>
-        notifyListeners(statusListeners, listener => listener.onReportStatus(update)),
-      emitRescueStatus: update =>
-        notifyListeners(statusListeners, listener => listener.onRescueStatus(update)),
-      emitAlert: event => notifyListeners(roadListeners, listener => listener.onEvent(event)),
-      emitClear: change =>
-        notifyListeners(roadListeners, listener => listener.onEventsCleared(change)),
-      emitCheckpoints: change =>
-        notifyListeners(roadListeners, listener => listener.onCheckpointsChanged(change)),
-      emitDelay: time => notifyListeners(roadListeners, listener => listener.onDelayChanged(time)),
+      emit: (name, payload) => {
+        if (isConnected) {
+          handlers[name](payload);
+        }
+      },
     },
     pushGateway: {
       registerDevice: retainConnection,

@@ -13,17 +13,10 @@ import type { MockData } from './mockData';
 const DEVICE_ID = '33333333-3333-4333-8333-333333333333';
 const REPORT_ID = '11111111-1111-4111-8111-111111111111';
 
-const socketEmitters = {
-  'report:status': jest.fn(),
-  'rescue:status': jest.fn(),
-  'road:alert': jest.fn(),
-  'road:clear': jest.fn(),
-  'road:checkpoints': jest.fn(),
-  'road:delay': jest.fn(),
-};
+const emitEvent = jest.fn();
 
 function startServer(data: Partial<MockData> = {}): MockServer {
-  return createMockServer(data, socketEmitters);
+  return createMockServer(data, emitEvent);
 }
 
 function sendRequest(server: MockServer, path: string, init: RequestInit = {}): Promise<Response> {
@@ -138,7 +131,7 @@ describe('writes', () => {
 
     const { rescues } = (await (await sendRequest(server, '/status')).json()) as DeviceStatus;
     expect(rescues).toMatchObject([{ status: 'dispatched' }]);
-    expect(socketEmitters['rescue:status']).toHaveBeenCalledWith(rescues[0]);
+    expect(emitEvent).toHaveBeenLastCalledWith('rescue:status', rescues[0]);
   });
 });
 

@@ -1,6 +1,5 @@
 import { Hono } from 'hono';
 
-import type { ServerEvents } from '../../src/shared/api/socketServices';
 import type {
   Checkpoint,
   ReportStatus,
@@ -8,6 +7,7 @@ import type {
   TrafficEvent,
   TravelTime,
 } from '../../src/shared/api/types';
+import type { EmitServerEvent } from '../fakes/socket';
 import { type Fault, handleWithFault } from './faults';
 import { createMockData, type MockData } from './mockData';
 import { createRoadRoutes } from './roadRoutes';
@@ -54,10 +54,10 @@ function getById<Item extends { id: string }>(items: Item[], id: string): Item {
   return item;
 }
 
-/** `socketEmitters` receives the events that the real server sends over Socket.IO. */
+/** `emitEvent` receives the events that the real server sends over Socket.IO. */
 export function createMockServer(
   overrides: Partial<MockData>,
-  socketEmitters: ServerEvents,
+  emitEvent: EmitServerEvent,
 ): MockServer {
   const data = createMockData(overrides);
   const app = new Hono()
@@ -110,34 +110,34 @@ export function createMockServer(
     setReportStatus: (reportId, status) => {
       const report = getById(data.reports, reportId);
       changeStatus(report, status);
-      socketEmitters['report:status'](getStatusUpdate(report));
+      emitEvent('report:status', getStatusUpdate(report));
     },
     setRescueStatus: (rescueId, status) => {
       const rescue = getById(data.rescues, rescueId);
       changeStatus(rescue, status);
-      socketEmitters['rescue:status'](getStatusUpdate(rescue));
+      emitEvent('rescue:status', getStatusUpdate(rescue));
     },
     publishEvent: event => {
       data.events = [...data.events.filter(({ id }) => id !== event.id), event];
-      socketEmitters['road:alert'](event);
+      emitEvent('road:alert', event);
     },
     clearEvent: eventId => {
       data.events = data.events.filter(({ id }) => id !== eventId);
-      socketEmitters['road:clear']({ eventIds: [eventId] });
+      emitEvent('road:clear', { eventIds: [eventId] });
     },
     publishCheckpoint: checkpoint => {
       data.checkpoints = [...data.checkpoints.filter(({ id }) => id !== checkpoint.id), checkpoint];
-      socketEmitters['road:checkpoints']({ checkpoints: [checkpoint], removedIds: [] });
+      emitEvent('road:checkpoints', { checkpoints: [checkpoint], removedIds: [] });
     },
     removeCheckpoint: checkpointId => {
       data.checkpoints = data.checkpoints.filter(({ id }) => id !== checkpointId);
-      socketEmitters['road:checkpoints']({ checkpoints: [], removedIds: [checkpointId] });
+      emitEvent('road:checkpoints', { checkpoints: [], removedIds: [checkpointId] });
     },
     publishDelay: travelTime => {
       data.travelTimes = data.travelTimes.map(time =>
         time.segmentId === travelTime.segmentId ? travelTime : time,
       );
-      socketEmitters['road:delay'](travelTime);
+      emitEvent('road:delay', travelTime);
     },
     isBusy: () => runningHandlerCount > 0,
   };

@@ -4,7 +4,6 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { Server as SocketServer } from 'socket.io';
 
-import type { ServerEvents } from '../../src/shared/api/socketServices';
 import { createControlRoutes } from './controlRoutes';
 import { createHttpHandler } from './createHttpHandler';
 import { createMockServer, type MockServer } from './createMockServer';
@@ -21,15 +20,8 @@ export async function serveMockServer(
   data: Partial<MockData>,
   port: number,
 ): Promise<ListeningMockServer> {
-  const sockets = new SocketServer<object, ServerEvents>({ transports: ['websocket'] });
-  const mockServer = createMockServer(data, {
-    'report:status': update => sockets.emit('report:status', update),
-    'rescue:status': update => sockets.emit('rescue:status', update),
-    'road:alert': event => sockets.emit('road:alert', event),
-    'road:clear': change => sockets.emit('road:clear', change),
-    'road:checkpoints': change => sockets.emit('road:checkpoints', change),
-    'road:delay': travelTime => sockets.emit('road:delay', travelTime),
-  });
+  const sockets = new SocketServer({ transports: ['websocket'] });
+  const mockServer = createMockServer(data, (name, payload) => sockets.emit<string>(name, payload));
 
   const app = new Hono<{ Bindings: HttpBindings }>();
   app.route('/control', createControlRoutes(mockServer));

@@ -86,14 +86,9 @@ export async function startTestPhone(
   options: TestPhoneOptions,
   host: TestHost,
 ): Promise<TestPhone> {
-  const server = createMockServer(options.data ?? {}, {
-    'report:status': update => fakes.socket.emitReportStatus(update),
-    'rescue:status': update => fakes.socket.emitRescueStatus(update),
-    'road:alert': event => fakes.socket.emitAlert(event),
-    'road:clear': change => fakes.socket.emitClear(change),
-    'road:checkpoints': change => fakes.socket.emitCheckpoints(change),
-    'road:delay': travelTime => fakes.socket.emitDelay(travelTime),
-  });
+  const server = createMockServer(options.data ?? {}, (name, payload) =>
+    fakes.socket.emit(name, payload),
+  );
   const fakes = createFakeServices({
     apiBaseUrl: TEST_API_BASE_URL,
     fetch: server.fetch,

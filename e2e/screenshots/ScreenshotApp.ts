@@ -4,6 +4,7 @@ import type { Clock } from '@sinonjs/fake-timers';
 import type { i18n as I18n, TFunction } from 'i18next';
 import path from 'node:path';
 
+import type { EmitServerEvent } from '../../dev/fakes/socket';
 import type { LaunchedPhone, LaunchOptions } from '../../dev/preview/screenshotsMain';
 import {
   createRoadFix,
@@ -57,19 +58,9 @@ export class ScreenshotApp {
 
   static async create(page: Page, nodeClock: Clock, i18n: I18n): Promise<ScreenshotApp> {
     const app = new ScreenshotApp(page, nodeClock, i18n);
-    app.server = await startDemoServer({
-      'report:status': update =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitReportStatus(value), update),
-      'rescue:status': update =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitRescueStatus(value), update),
-      'road:alert': event =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitAlert(value), event),
-      'road:clear': change =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitClear(value), change),
-      'road:checkpoints': change =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitCheckpoints(value), change),
-      'road:delay': travelTime =>
-        void app.phone.evaluate(({ fakes }, value) => fakes.socket.emitDelay(value), travelTime),
+    app.server = await startDemoServer((name, payload) => {
+      const event: Parameters<EmitServerEvent> = [name, payload];
+      void app.phone.evaluate(({ fakes }, value) => fakes.socket.emit(...value), event);
     });
     return app;
   }

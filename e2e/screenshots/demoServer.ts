@@ -7,9 +7,9 @@ import type { AddressInfo } from 'node:net';
 
 import { readSceneFrame } from '../../dev/demo-data/cameraFrames';
 import { createDemoData } from '../../dev/demo-data/createDemoData';
+import type { EmitServerEvent } from '../../dev/fakes/socket';
 import { createHttpHandler } from '../../dev/mock-server/createHttpHandler';
 import { createMockServer, type MockServer } from '../../dev/mock-server/createMockServer';
-import type { ServerEvents } from '../../src/shared/api/socketServices';
 
 export interface DemoServer extends MockServer {
   baseUrl: string;
@@ -17,8 +17,8 @@ export interface DemoServer extends MockServer {
 }
 
 /** The mock server with the demo data, on a free port. It also serves the fake picker's photos. */
-export async function startDemoServer(socketEmitters: ServerEvents): Promise<DemoServer> {
-  const mockServer = createMockServer(createDemoData(), socketEmitters);
+export async function startDemoServer(emitEvent: EmitServerEvent): Promise<DemoServer> {
+  const mockServer = createMockServer(createDemoData(), emitEvent);
   const app = new Hono<{ Bindings: HttpBindings }>();
   app.use(cors({ exposeHeaders: ['ETag'], maxAge: 600 }));
   app.get('/fake-photos/:id', context => {

@@ -25,7 +25,7 @@ function setSocketReachable(phone: TestPhone, isReachable: boolean): Promise<voi
 
 /** Emits on the socket only, as if the server's event list were still cached. */
 function pushEvent(phone: TestPhone, event = createEvent()): Promise<void> {
-  return phone.runAction(() => phone.fakes.socket.emitAlert(event));
+  return phone.runAction(() => phone.fakes.socket.emit('road:alert', event));
 }
 
 function pollEvents(phone: TestPhone): Promise<void> {
@@ -114,7 +114,7 @@ describe('a cleared event', () => {
     const event = createEvent();
     const phone = await startOnRoad({ data: { events: [event] } });
 
-    await phone.runAction(() => phone.fakes.socket.emitClear({ eventIds: [event.id] }));
+    await phone.runAction(() => phone.fakes.socket.emit('road:clear', { eventIds: [event.id] }));
     await pollEvents(phone);
 
     expect(getHazardAlert(phone)).toBeNull();

@@ -168,7 +168,7 @@ describe('order of updates', () => {
     const phone = await startTestRuntime();
     const id = await submitReport(phone);
     const statusUpdatedAt = getIsoTime(SECOND_MS);
-    phone.fakes.socket.emitReportStatus({ id, status: 'received', statusUpdatedAt });
+    phone.fakes.socket.emit('report:status', { id, status: 'received', statusUpdatedAt });
 
     await phone.runAction(phone.runtime.submissions.refreshReports);
 
@@ -179,9 +179,13 @@ describe('order of updates', () => {
     const phone = await startTestRuntime();
     const id = await sendRescue(phone);
     const { socket } = phone.fakes;
-    socket.emitRescueStatus({ id, status: 'dispatched', statusUpdatedAt: getIsoTime(2_000) });
+    socket.emit('rescue:status', { id, status: 'dispatched', statusUpdatedAt: getIsoTime(2_000) });
 
-    socket.emitRescueStatus({ id, status: 'acknowledged', statusUpdatedAt: getIsoTime(1_000) });
+    socket.emit('rescue:status', {
+      id,
+      status: 'acknowledged',
+      statusUpdatedAt: getIsoTime(1_000),
+    });
 
     expect(getRescue(phone)?.status).toBe('dispatched');
   });
@@ -191,7 +195,7 @@ describe('order of updates', () => {
     await sendRescue(phone);
     const statusUpdatedAt = getIsoTime(SECOND_MS);
 
-    phone.fakes.socket.emitRescueStatus({ id: 'earlier', status: 'closed', statusUpdatedAt });
+    phone.fakes.socket.emit('rescue:status', { id: 'earlier', status: 'closed', statusUpdatedAt });
 
     expect(getRescue(phone)?.status).toBe('sent');
   });
@@ -202,7 +206,7 @@ describe('order of updates', () => {
     const id = await sendRescue(phone);
     const statusUpdatedAt = getIsoTime(-DAY_MS);
 
-    phone.fakes.socket.emitRescueStatus({ id, status: 'acknowledged', statusUpdatedAt });
+    phone.fakes.socket.emit('rescue:status', { id, status: 'acknowledged', statusUpdatedAt });
 
     expect(getRescue(phone)?.status).toBe('acknowledged');
   });
