@@ -379,8 +379,11 @@ paths:
   /reports:
     post:
       operationId: createReport
-      description: Store a report. A repeat of the same `id` by the same device gives
-        200.
+      description: |-
+        Store a report. A repeat of the same `id` by the same device gives 200.
+
+        If photos cannot be stored, a report with a `subtype` is stored with `awaitsPhotos`, and
+        a later repeat adds them. Any other gives 503.
       tags:
       - reports
       requestBody:
@@ -1499,7 +1502,13 @@ components:
           items:
             type: string
           readOnly: true
+        awaitsPhotos:
+          type: boolean
+          description: Whether the phone should repeat the report, because its photos
+            are not stored yet.
+          readOnly: true
       required:
+      - awaitsPhotos
       - branch
       - category
       - contactPhone
@@ -1602,7 +1611,13 @@ components:
           type: string
           format: date-time
           readOnly: true
+        awaitsPhotos:
+          type: boolean
+          description: Whether the phone should repeat the report, because its photos
+            are not stored yet.
+          readOnly: true
       required:
+      - awaitsPhotos
       - id
       - number
       - status

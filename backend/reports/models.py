@@ -49,7 +49,7 @@ class Report(Submission):
     )
     text = models.TextField(_("text"))
     contact_phone = models.CharField(max_length=16, null=True, blank=True)
-    # The photos that came with a report of a danger while storage was unavailable.
+    # The photos that are only on the phone, because storage was unavailable.
     unsaved_photo_count = models.PositiveSmallIntegerField(default=0)
     # When the driver wrote it, which is before `received_at` if the phone was offline.
     created_at = models.DateTimeField(_("written at"))
@@ -71,6 +71,12 @@ class Report(Submission):
     @property
     def is_wrong_way_driver(self) -> bool:
         return self.subtype == EventSubtype.WRONG_WAY_DRIVER
+
+    @property
+    def awaits_photos(self) -> bool:
+        """Whether the phone should repeat the report, because its photos are not stored yet."""
+        is_discarded = self.status == ReportStatus.WITHDRAWN or self.erased_at is not None
+        return self.unsaved_photo_count > 0 and not is_discarded
 
     def get_photo_urls(self) -> list[str]:
         return [photo.get_absolute_url() for photo in self.photos.all()]

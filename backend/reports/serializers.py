@@ -88,7 +88,7 @@ def get_written_time(created_at: datetime | None, sent_at: datetime | None) -> d
 class ReportStatusUpdateSerializer(SubmissionSerializer):
     class Meta:
         model = Report
-        fields = STATUS_FIELDS
+        fields = [*STATUS_FIELDS, "awaitsPhotos"]
 
 
 class ReportSerializer(SubmissionSerializer):
@@ -99,4 +99,4 @@ class ReportSerializer(SubmissionSerializer):
 
     class Meta:
         model = Report
-        fields = [*STATUS_FIELDS, *DETAIL_FIELDS, "photoUrls"]
+        fields = [*STATUS_FIELDS, *DETAIL_FIELDS, "photoUrls", "awaitsPhotos"]

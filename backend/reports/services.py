@@ -36,40 +36,42 @@ def create_report(
     fields: Mapping[str, Any],
     photos: Sequence[bytes],
 ) -> tuple[Report, bool]:
-    """Return the report and whether it is new. A repeat of `report_id` changes nothing.
+    """Return the report and whether it is new. A repeat of `report_id` adds only awaited photos.
 
     If `photos` cannot be stored, a report of a danger (one with a `subtype`) is stored without
-    them, because it cannot wait. Any other raises StorageUnavailable, and the app retries it.
+    them, because it cannot wait. Any other raises StorageUnavailable: release 1.0.0 of the app,
+    which sends no `subtype`, retries only after an error.
     """
     report, is_created = get_or_create_submission(
         Report,
         submission_id=report_id,
         device_id=device_id,
-        fields=fields,
+        fields={**fields, "unsaved_photo_count": len(photos)},
         max_per_hour=settings.MAX_REPORTS_PER_HOUR,
     )
-    if not is_created:
-        return report, False
-
-    record_address_usage(address)
-    queue_desk_mail(
-        report,
-        subject_format=_("New report #%(number)s: %(title)s"),
-        priority=MailPriority.URGENT if report.is_wrong_way_driver else MailPriority.NORMAL,
-    )
-    try:
-        save_photos(report, photos)
-    except OSError as error:
-        logger.error("Cannot store the photos of report %s: %s", report.number, error)
-        if report.subtype is None:
-            raise StorageUnavailable from error
-        report.unsaved_photo_count = len(photos)
-        report.save(update_fields=["unsaved_photo_count"])
-    return report, True
+    if is_created:
+        record_address_usage(address)
+        queue_desk_mail(
+            report,
+            subject_format=_("New report #%(number)s: %(title)s"),
+            priority=MailPriority.URGENT if report.is_wrong_way_driver else MailPriority.NORMAL,
+        )
+    if report.awaits_photos:
+        try:
+            save_photos(report, photos)
+        except Exception as error:
+            # Each storage backend has its own exception types.
+            logger.error("Cannot store the photos of report %s: %r", report.number, error)
+            if report.subtype is None:
+                raise StorageUnavailable from error
+        else:
+            report.unsaved_photo_count = 0
+            report.save(update_fields=["unsaved_photo_count"])
+    return report, is_created
 
 
 def save_photos(report: Report, photos: Sequence[bytes]) -> None:
-    """Save every photo, or raise OSError and leave no row and no file, even a partial one."""
+    """Save every photo, or raise and leave no row and no file, even a partial one."""
     if photos and not has_space_for_photos():
         raise OSError(f"Less than MIN_FREE_DISK_MB ({settings.MIN_FREE_DISK_MB}) is free.")
     with transaction.atomic(), ExitStack() as cleanup:

@@ -37,7 +37,11 @@ class ReportViewSet(GenericViewSet):
         responses={200: ReportSerializer, 201: ReportSerializer},
     )
     def create(self, request: Request) -> Response:
-        """Store a report. A repeat of the same `id` by the same device gives 200."""
+        """Store a report. A repeat of the same `id` by the same device gives 200.
+
+        If photos cannot be stored, a report with a `subtype` is stored with `awaitsPhotos`, and
+        a later repeat adds them. Any other gives 503.
+        """
         serializer = ReportRequestSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         fields = dict(serializer.validated_data)

@@ -31,6 +31,8 @@ export interface MockData {
   /** The mock serves one device: it requires `X-Device-Id`, but does not separate devices. */
   reports: Report[];
   rescues: Rescue[];
+  /** False stands for a full disk. */
+  canStorePhotos: boolean;
   /** Part of the feed version, so that the version can change while the content stays. */
   revision: number;
 }
@@ -51,6 +53,7 @@ export function createMockData(overrides: Partial<MockData> = {}): MockData {
     forecasts: createForecasts(),
     reports: [],
     rescues: [],
+    canStorePhotos: true,
     revision: 1,
     ...overrides,
   };

@@ -8,7 +8,7 @@ import {
   MIN_TEXT_LENGTH,
 } from '../../src/features/reports/constants';
 import { reportCategoryValues } from '../../src/shared/api/schema';
-import type { Report } from '../../src/shared/api/types';
+import type { Report, ReportStatusUpdate } from '../../src/shared/api/types';
 import { REPORT_SUBTYPES } from '../../src/store/reportsStore';
 import type { MockData } from './mockData';
 import {
@@ -43,11 +43,16 @@ function createReport(request: z.infer<typeof reportRequestSchema>, number: numb
   return {
     ...fields,
     number,
-    photoUrls: photos.map((_photo, index) => `/reports/${fields.id}/photos/${index}`),
+    photoUrls: [],
+    awaitsPhotos: photos.length > 0,
     createdAt: new Date(Date.now() - ageMs).toISOString(),
     status: 'pending',
     statusUpdatedAt: now,
   };
+}
+
+export function getReportStatusUpdate(report: Report): ReportStatusUpdate {
+  return { ...getStatusUpdate(report), awaitsPhotos: report.awaitsPhotos };
 }
 
 export function createReportRoutes(data: MockData): Hono {
@@ -62,11 +67,19 @@ export function createReportRoutes(data: MockData): Hono {
     if (!request.success) {
       return sendValidationError(context, request.error);
     }
-    const storedReport = data.reports.find(({ id }) => id === request.data.id);
-    if (storedReport) {
-      return context.json(storedReport, 200);
+    const { id, subtype, photos } = request.data;
+    const storedReport = data.reports.find(report => report.id === id);
+    const report = storedReport ?? createReport(request.data, data.reports.length + 1);
+    if (report.awaitsPhotos && data.canStorePhotos) {
+      report.photoUrls = photos.map((_photo, index) => `/reports/${id}/photos/${index}`);
+      report.awaitsPhotos = false;
     }
-    const report = createReport(request.data, data.reports.length + 1);
+    if (storedReport) {
+      return context.json(report, 200);
+    }
+    if (report.awaitsPhotos && subtype === null) {
+      return context.json({ detail: 'Photos cannot be stored. Retry later.' }, 503);
+    }
     data.reports.push(report);
     return context.json(report, 201);
   });
@@ -78,10 +91,11 @@ export function createReportRoutes(data: MockData): Hono {
     }
     if (report.status === 'pending') {
       changeStatus(report, 'withdrawn');
+      report.awaitsPhotos = false;
     }
     return report.status === 'withdrawn'
       ? context.json(report, 200)
-      : context.json(getStatusUpdate(report), 409);
+      : context.json(getReportStatusUpdate(report), 409);
   });
 
   return routes;

@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import type { DeviceStatus } from '../../src/shared/api/types';
 import type { MockData } from './mockData';
-import { createReportRoutes } from './reportRoutes';
+import { createReportRoutes, getReportStatusUpdate } from './reportRoutes';
 import { createRescueRoutes } from './rescueRoutes';
 import { getStatusUpdate, requireDeviceId } from './submissions';
 
@@ -13,7 +13,7 @@ export function createSubmissionRoutes(data: MockData): Hono {
 
   routes.get('/status', requireDeviceId, context => {
     const status: DeviceStatus = {
-      reports: data.reports.map(getStatusUpdate),
+      reports: data.reports.map(getReportStatusUpdate),
       rescues: data.rescues.map(getStatusUpdate),
     };
     return context.json(status);

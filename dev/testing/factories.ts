@@ -222,6 +222,7 @@ export function createReport(overrides: Partial<Report> = {}): Report {
     km: 10,
     text: 'A tyre is lying in the right lane.',
     photoUrls: [],
+    awaitsPhotos: false,
     contactPhone: null,
     createdAt: getIsoTime(),
     status: 'pending',

@@ -29,6 +29,7 @@ export function createStoredReport(overrides: Partial<StoredReport> = {}): Store
     status: 'pending',
     statusUpdatedAt: isLocal ? null : now,
     hasAttemptedUpload: true,
+    hasUnsentPhotos: false,
     ...overrides,
   };
 }

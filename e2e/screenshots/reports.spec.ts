@@ -108,6 +108,19 @@ test('open reports', async ({ app, page }) => {
   await app.capture('reports-withdraw-offline');
 });
 
+test('report whose photos the server could not store', async ({ app, page }) => {
+  const report = createStoredReport({
+    subtype: 'obstacle',
+    photoIds: PHOTO_IDS.slice(0, 2),
+    hasUnsentPhotos: true,
+  });
+  await app.open({ route: 'MyReports', reports: { reports: [report] }, isOnline: false });
+  await app.capture('reports-photos-deferred');
+
+  await pressButton(page, app.t('reports.delete.action'));
+  await app.capture('reports-photos-deferred-delete');
+});
+
 test('finished reports', async ({ app, page }) => {
   const createdAt = getIsoTime(-5 * DAY_MS);
   const reports = [

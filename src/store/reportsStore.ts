@@ -38,6 +38,8 @@ const storedReportSchema = reportContentSchema.extend({
   /** Null until the server has confirmed the report. */
   statusUpdatedAt: z.string().nullable(),
   hasAttemptedUpload: z.boolean(),
+  /** True until the server has stored the photos, or no longer accepts them. */
+  hasUnsentPhotos: z.boolean().default(false),
 });
 
 /** The form's fields as the driver typed them. */
@@ -97,6 +99,11 @@ export function isReportOpen(report: StoredReport): boolean {
   return OPEN_STATUSES.some(status => status === report.status);
 }
 
+/** True if the server has confirmed the report, but not its photos. */
+export function hasDeferredPhotos(report: StoredReport): boolean {
+  return report.hasUnsentPhotos && report.statusUpdatedAt !== null && report.status !== 'withdrawn';
+}
+
 export function findReport(
   store: Pick<ReportsStore, 'getState'>,
   id: string,
@@ -115,11 +122,15 @@ export function setDraft(store: ReportsStore, key: string, draft: ReportDraft | 
   store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
-/** Ignores an outdated update, and one for a report that the driver has deleted. */
+/** Ignores an outdated status, and an update for a report that the driver has deleted. */
 export function applyReportStatus(store: ReportsStore, update: ReportStatusUpdate): void {
   const report = findReport(store, update.id);
   if (report && isNewerStatus(update, report)) {
     const { status, statusUpdatedAt } = update;
     updateReport(store, report.id, { status, statusUpdatedAt });
+  }
+  // `awaitsPhotos` never becomes true again, so the order of updates does not matter.
+  if (report?.hasUnsentPhotos && update.awaitsPhotos === false) {
+    updateReport(store, report.id, { hasUnsentPhotos: false });
   }
 }

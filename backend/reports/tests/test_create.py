@@ -31,6 +31,7 @@ def test_report_is_stored_as_pending(device_client, time_machine):
         "km": 12.5,
         "text": body["text"],
         "photoUrls": [f"/reports/{body['id']}/photos/0"],
+        "awaitsPhotos": False,
         "contactPhone": "+390000000001",
         "createdAt": "2027-01-10T12:00:00Z",
         "branch": None,

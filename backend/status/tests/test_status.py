@@ -18,6 +18,7 @@ def test_status_lists_the_devices_submissions(device_client, device_id):
                 "id": str(report.id),
                 "number": report.number,
                 "status": "received",
+                "awaitsPhotos": False,
                 "statusUpdatedAt": "2027-01-10T12:00:00Z",
             }
         ],

@@ -34,6 +34,7 @@ function createStoredReport(content: ReportContent, nowMs: number): StoredReport
     status: 'sending',
     statusUpdatedAt: null,
     hasAttemptedUpload: false,
+    hasUnsentPhotos: content.photoIds.length > 0,
   };
 }
 

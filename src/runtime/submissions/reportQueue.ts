@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
-import { findReport, type StoredReport } from '../../store/reportsStore';
+import { findReport, hasDeferredPhotos, type StoredReport } from '../../store/reportsStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { uploadReport } from './uploadReport';
 
@@ -14,7 +14,11 @@ export interface ReportQueue {
   stop: () => void;
 }
 
-/** Uploads the `sending` reports one at a time, oldest first. */
+function isSending(report: StoredReport): boolean {
+  return report.status === 'sending';
+}
+
+/** Makes one upload at a time: the `sending` reports, oldest first, and then deferred photos. */
 export function startReportQueue(context: RuntimeContext): ReportQueue {
   const { store } = context;
   const failureCounts = new Map<string, number>();
@@ -23,17 +27,18 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
   let suspensionCount = 0;
   let isStopped = false;
 
-  function canUpload(): boolean {
-    return !isStopped && suspensionCount === 0 && store.session.getState().isConnected;
-  }
-
   function isQueued(reportId: string): boolean {
-    return findReport(store.reports, reportId)?.status === 'sending';
+    const report = findReport(store.reports, reportId);
+    return report !== undefined && (isSending(report) || hasDeferredPhotos(report));
   }
 
-  function findDueReport(): StoredReport | undefined {
-    const { reports } = store.reports.getState();
-    return reports.filter(({ id, status }) => status === 'sending' && !retryTimers.has(id)).pop();
+  /** The reports that may be uploading now, newest first. */
+  function listDueReports(): StoredReport[] {
+    if (isStopped || suspensionCount > 0 || !store.session.getState().isConnected) {
+      return [];
+    }
+    const reports = store.reports.getState().reports.filter(({ id }) => !retryTimers.has(id));
+    return reports.filter(reports.some(isSending) ? isSending : hasDeferredPhotos);
   }
 
   function scheduleRetry(reportId: string): void {
@@ -54,24 +59,26 @@ export function startReportQueue(context: RuntimeContext): ReportQueue {
   async function runUpload(report: StoredReport): Promise<void> {
     const controller = new AbortController();
     activeUpload = { reportId: report.id, controller };
-    await uploadReport(context, report, controller.signal);
+    const outcome = await uploadReport(context, report, controller.signal);
     activeUpload = null;
-    if (isQueued(report.id) && !controller.signal.aborted) {
+    if (outcome === 'completed' && isQueued(report.id)) {
       scheduleRetry(report.id);
     }
     processQueue();
   }
 
   function processQueue(): void {
+    const dueReports = listDueReports();
     if (activeUpload) {
-      if (!canUpload() || !isQueued(activeUpload.reportId)) {
-        activeUpload.controller.abort();
+      const { reportId, controller } = activeUpload;
+      if (!dueReports.some(({ id }) => id === reportId)) {
+        controller.abort();
       }
       return;
     }
-    const report = findDueReport();
-    if (report && canUpload()) {
-      void runUpload(report);
+    const oldestReport = dueReports.pop();
+    if (oldestReport) {
+      void runUpload(oldestReport);
     }
   }
 

@@ -33,18 +33,21 @@ async function createPhotoParts(services: Services, report: StoredReport): Promi
   return parts;
 }
 
-/** Makes one attempt. The report stays `sending` unless the server accepts or refuses it. */
+/**
+ * Makes one attempt. A `sending` report stays so unless the server accepts or refuses it.
+ * For a report that the server already has, the same request delivers the deferred photos.
+ */
 export async function uploadReport(
   { services, store }: RuntimeContext,
   report: StoredReport,
   cancelSignal: AbortSignal,
-): Promise<void> {
+): Promise<'completed' | 'aborted'> {
   const { id, category, subtype, branch, direction, km, text, contactPhone, createdAt } = report;
   try {
     const photos = await createPhotoParts(services, report);
     await store.reports.waitUntilSaved();
     if (cancelSignal.aborted) {
-      return;
+      return 'aborted';
     }
     if (!report.hasAttemptedUpload) {
       updateReport(store.reports, id, { hasAttemptedUpload: true });
@@ -63,14 +66,16 @@ export async function uploadReport(
       createdAt,
       sentAt,
     };
-    applyReportStatus(store.reports, await store.api.createReport(fields, photos, cancelSignal));
+    const reply = await store.api.createReport(fields, photos, cancelSignal);
+    applyReportStatus(store.reports, { ...reply, awaitsPhotos: reply.awaitsPhotos ?? false });
   } catch (error) {
     if (cancelSignal.aborted) {
-      return;
+      return 'aborted';
     }
     services.logger.warn(`Cannot upload report ${id}`, error);
     if (isRefusal(error) && findReport(store.reports, id)?.status === 'sending') {
       updateReport(store.reports, id, { status: 'failed' });
     }
   }
+  return 'completed';
 }

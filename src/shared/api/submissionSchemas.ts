@@ -7,6 +7,7 @@ const statusUpdateShape = { id: z.string(), statusUpdatedAt: z.string() };
 
 export const reportStatusUpdateSchema = z.object({
   ...statusUpdateShape,
+  awaitsPhotos: z.boolean().optional(),
   status: z.enum([...reportStatusValues, 'unknown']).catch('unknown'),
 }) satisfies ZodType<ReportStatusUpdate>;
 

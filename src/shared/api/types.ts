@@ -32,10 +32,11 @@ export type Report = Schemas['Report'];
 export type ReportRequest = Schemas['ReportRequest'];
 export type ReportCategory = Schemas['ReportCategory'];
 export type ReportStatus = Schemas['ReportStatus'];
+/** A socket event has no `awaitsPhotos`, and neither has a server of release 1.0.0. */
 export type ReportStatusUpdate = WithUnknown<
-  Omit<Schemas['ReportStatusUpdate'], 'number'>,
+  Omit<Schemas['ReportStatusUpdate'], 'number' | 'awaitsPhotos'>,
   'status'
->;
+> & { awaitsPhotos?: boolean };
 export type Rescue = Schemas['Rescue'];
 export type RescueRequest = Schemas['RescueRequest'];
 export type RescueKind = Schemas['RescueKind'];

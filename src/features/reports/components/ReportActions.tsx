@@ -10,11 +10,15 @@ import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toast';
 import { colors, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/constants/theme';
-import type { StoredReport } from '../../../store/reportsStore';
+import { hasDeferredPhotos, type StoredReport } from '../../../store/reportsStore';
 
-type DeletionCase = 'unsent' | 'attempted' | 'failed' | 'pending' | 'delivered';
+type DeletionCase = 'unsent' | 'attempted' | 'failed' | 'photosDeferred' | 'pending' | 'delivered';
 
-function getDeletionCase({ status, hasAttemptedUpload }: StoredReport): DeletionCase {
+function getDeletionCase(report: StoredReport): DeletionCase {
+  const { status, hasAttemptedUpload } = report;
+  if (hasDeferredPhotos(report)) {
+    return 'photosDeferred';
+  }
   if (status === 'sending') {
     return hasAttemptedUpload ? 'attempted' : 'unsent';
   }

@@ -8,12 +8,13 @@ import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import { Card } from '../../../shared/components/Card';
 import type { IconName } from '../../../shared/components/Icon';
 import { IconCircle } from '../../../shared/components/IconCircle';
+import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { EVENT_APPEARANCES } from '../../../shared/constants/eventAppearance';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { StoredReport } from '../../../store/reportsStore';
+import { hasDeferredPhotos, type StoredReport } from '../../../store/reportsStore';
 import { CATEGORY_ICONS } from '../constants';
 import { PhotoRow } from './PhotoRow';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -87,6 +88,9 @@ export function ReportCard({ report }: { report: StoredReport }): ReactElement {
             <PhotoThumbnail key={photoId} photoId={photoId} photoIds={photoIds} />
           ))}
         </PhotoRow>
+      )}
+      {hasDeferredPhotos(report) && (
+        <Notice icon="cloud-upload-outline" message={t('reports.list.photosDeferred')} />
       )}
       <ReportProgress status={status} color={appearance.color} />
       <ReportActions report={report} />

@@ -153,3 +153,29 @@ describe('deletion', () => {
     expect(screen.getByText(/the operator may already have a copy/)).toBeOnTheScreen();
   });
 });
+
+describe('photos that the server could not store', () => {
+  async function renderDeferredPhotos(): Promise<RenderedApp> {
+    const app = await renderApp({ route: 'MyReports', data: { canStorePhotos: false } });
+    await submitReport(app, { subtype: 'obstacle', photoIds: ['first'] });
+    return app;
+  }
+
+  it('are announced until they are sent', async () => {
+    const app = await renderDeferredPhotos();
+    expect(screen.getByText(/but not its photos yet/)).toBeOnTheScreen();
+    app.server.data.canStorePhotos = true;
+
+    await app.runAction(app.runtime.submissions.refreshReports);
+
+    expect(screen.queryByText(/but not its photos yet/)).not.toBeOnTheScreen();
+  });
+
+  it('are named before a deletion', async () => {
+    const app = await renderDeferredPhotos();
+
+    await openSheet(app, 'Delete');
+
+    expect(screen.getByText(/will never get its photos/)).toBeOnTheScreen();
+  });
+});
