@@ -11,7 +11,6 @@ import type { Direction, StaticData } from '../src/shared/api/types';
 import { KMH_PER_MPS, SECOND_MS } from '../src/shared/constants/units';
 import type { Fix } from '../src/shared/types/geo';
 
-const REDIS_INDEX = 13;
 const SPEED_KMH = 85;
 
 interface RoadFeature {
@@ -35,7 +34,7 @@ function createDriveFixes({ geometry }: RoadFeature): Fix[] {
 }
 
 async function importRoad(roadFile: string): Promise<StaticData> {
-  const server = await startIsolatedServer({ redisIndex: REDIS_INDEX, roadFile });
+  const server = await startIsolatedServer(roadFile);
   try {
     return (await (await fetch(`${server.baseUrl}/static`)).json()) as StaticData;
   } finally {

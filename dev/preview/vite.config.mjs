@@ -4,7 +4,8 @@ import { defineConfig } from 'vite';
 
 const ROOT = import.meta.dirname;
 // Outside node_modules: Metro watches that, and exits when Vite renames a temporary directory.
-const CACHE_DIRECTORY = path.join(ROOT, '../../.dev-data/vite');
+const DEFAULT_CACHE_DIRECTORY = path.join(ROOT, '../../.dev-data/vite');
+const CACHE_DIRECTORY = process.env.PREVIEW_CACHE_DIRECTORY ?? DEFAULT_CACHE_DIRECTORY;
 const PAGES = ['index.html', 'phone.html', 'screenshots.html'];
 const SERVER_PATHS =
   '^/(feed|static|events|traveltimes|forecasts|cameras|reports|rescue|status|socket\\.io)([/?]|$)';

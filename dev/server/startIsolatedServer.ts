@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,8 +9,10 @@ import { probePort } from './network';
 import { dropDatabase, prepareDatabase, PYTHON, UVICORN_ARGUMENTS } from './python';
 import { startProcess } from './startProcess';
 
-interface IsolatedServerOptions {
-  /** `npm run dev` uses 0 and pytest 15. Servers on one index receive each other's broadcasts. */
+/** `npm run dev` uses 0, the benchmarks 12 and pytest 15. */
+const TEST_REDIS_INDEX = 14;
+
+interface IsolatedDataOptions {
   redisIndex: number;
   roadFile?: string;
 }
@@ -30,16 +33,16 @@ function replacePath(url: string, pathname: string): string {
 export async function prepareIsolatedData({
   redisIndex,
   roadFile = DEMO_ROAD_FILE,
-}: IsolatedServerOptions): Promise<{ env: Environment; deleteData: () => void }> {
+}: IsolatedDataOptions): Promise<{ env: Environment; deleteData: () => void }> {
   const defaults = loadEnvironment();
-  const port = await probePort(0);
+  const databaseName = `corsia_isolated_${randomBytes(4).toString('hex')}`;
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'corsia-media-'));
   const env: Environment = {
     ...defaults,
-    DATABASE_URL: replacePath(defaults.DATABASE_URL, `/corsia_isolated_${port}`),
+    DATABASE_URL: replacePath(defaults.DATABASE_URL, `/${databaseName}`),
     REDIS_URL: replacePath(defaults.REDIS_URL, `/${redisIndex}`),
     MEDIA_ROOT: mediaDirectory,
-    SERVER_PORT: String(port),
+    SERVER_PORT: String(await probePort(0)),
     DEBUG: 'false',
   };
 
@@ -57,16 +60,20 @@ export async function prepareIsolatedData({
   return { env, deleteData };
 }
 
-/** The real server under uvicorn, on isolated data. */
-export async function startIsolatedServer(options: IsolatedServerOptions): Promise<IsolatedServer> {
-  const { env, deleteData } = await prepareIsolatedData(options);
+/** The real server under uvicorn, on isolated data. Any number can run at once. */
+export async function startIsolatedServer(roadFile?: string): Promise<IsolatedServer> {
+  const { env, deleteData } = await prepareIsolatedData({ redisIndex: TEST_REDIS_INDEX, roadFile });
   const baseUrl = `http://127.0.0.1:${env.SERVER_PORT}`;
   try {
     const stopUvicorn = await startProcess({
       command: PYTHON,
       commandArguments: [...UVICORN_ARGUMENTS, `--port=${env.SERVER_PORT}`],
       cwd: BACKEND_DIRECTORY,
-      env,
+      env: {
+        ...env,
+        DJANGO_SETTINGS_MODULE: 'isolated_settings',
+        PYTHONPATH: [env.PYTHONPATH, __dirname].join(path.delimiter),
+      },
       readyUrl: `${baseUrl}/health`,
     });
     return { baseUrl, env, stop: () => stopUvicorn().then(deleteData) };

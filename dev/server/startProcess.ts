@@ -18,6 +18,8 @@ type StopProcess = (signal?: NodeJS.Signals) => Promise<void>;
 export async function startProcess(options: ProcessOptions): Promise<StopProcess> {
   const { command, commandArguments, cwd, env, readyUrl } = options;
   const child = spawn(command, commandArguments, { cwd, env, stdio: 'inherit' });
+  // Rejects when `command` is not installed.
+  await once(child, 'spawn');
   const exitController = new AbortController();
   const exited = once(child, 'exit').then(() => exitController.abort(`${command} exited`));
 

@@ -14,13 +14,12 @@ import {
 import { sendReport, sendRescue } from '../support/driver';
 import { OUTPUT_DIRECTORY, WCAG_TAGS } from './output';
 
-const REDIS_INDEX = 11;
 const SERVER_TIMEOUT_MS = 240_000;
 
 const test = baseTest.extend<{ desk: Page }, { server: IsolatedServer }>({
   server: [
     async ({}, runTests) => {
-      const server = await startIsolatedServer({ redisIndex: REDIS_INDEX });
+      const server = await startIsolatedServer();
       await runTests(server);
       await server.stop();
     },

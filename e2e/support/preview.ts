@@ -19,10 +19,12 @@ interface Preview {
  * server's modules, and an edit during the run does not change it.
  */
 export async function startPreview(env: Environment): Promise<Preview> {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'corsia-preview-'));
-  const options = ['--config=dev/preview/vite.config.mjs', `--outDir=${outputDirectory}`];
+  const directory = mkdtempSync(path.join(tmpdir(), 'corsia-preview-'));
+  const options = ['--config=dev/preview/vite.config.mjs', `--outDir=${directory}/bundle`];
+  // Vite allows one build and one preview for each cache directory, so each run has its own.
+  const viteEnv = { ...env, PREVIEW_CACHE_DIRECTORY: `${directory}/cache` };
   // React's development build, because the tests check for its warnings.
-  const buildEnv = { ...env, NODE_ENV: 'development' };
+  const buildEnv = { ...viteEnv, NODE_ENV: 'development' };
   execFileSync(VITE, ['build', ...options], { cwd: PROJECT_ROOT, env: buildEnv, stdio: 'inherit' });
 
   const port = await probePort(0);
@@ -32,8 +34,8 @@ export async function startPreview(env: Environment): Promise<Preview> {
     // Silent, because the proxy logs an error whenever a test closes a page with an open socket.
     commandArguments: ['preview', ...options, `--port=${port}`, '--logLevel=silent'],
     cwd: PROJECT_ROOT,
-    env,
+    env: viteEnv,
     readyUrl: url,
   });
-  return { url, stop: () => stopVite().then(() => rmSync(outputDirectory, { recursive: true })) };
+  return { url, stop: () => stopVite().then(() => rmSync(directory, { recursive: true })) };
 }

@@ -9,8 +9,6 @@ import {
 import { type IsolatedServer, startIsolatedServer } from '../../dev/server/startIsolatedServer';
 import { startPreview } from './preview';
 
-const REDIS_INDEX = 14;
-
 export interface Stack {
   server: IsolatedServer;
   feedSimulator: FeedSimulator;
@@ -19,7 +17,7 @@ export interface Stack {
 
 /** Runs the real server, the feed simulator and the preview, on free ports, during `runTests`. */
 export async function runWithStack(runTests: (stack: Stack) => Promise<void>): Promise<void> {
-  const server = await startIsolatedServer({ redisIndex: REDIS_INDEX });
+  const server = await startIsolatedServer();
   const feedSimulator = createFeedSimulator(server.baseUrl, server.env.DEV_OPERATOR_TOKEN);
   const controlServer = startControlServer(feedSimulator, 0);
   try {
