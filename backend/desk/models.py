@@ -1,5 +1,5 @@
 from collections.abc import Callable, Mapping, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
@@ -12,6 +12,8 @@ from django.utils.translation import gettext_lazy as _
 from road.models import MAIN_LINE, NAME_MAX_LENGTH, Direction
 
 NOTE_MAX_LENGTH = 2000
+# Both kinds of submission have this status, and a driver cannot set it.
+CLOSED_STATUS = "closed"
 # A closed submission keeps its row this long, so that a mistake can be seen and undone.
 CLOSED_ROW_DURATION = timedelta(minutes=1)
 
@@ -25,7 +27,7 @@ class StatusChange(models.Model):
 
     status = models.CharField(max_length=16)
     changed_at = models.DateTimeField()
-    # Null when the driver made the change.
+    # Null when the driver made the change, or when retention set CLOSED_STATUS.
     changed_by = models.ForeignKey(settings.AUTH_USER_MODEL, null=True, on_delete=models.PROTECT)
 
     class Meta:
@@ -96,6 +98,11 @@ class Submission(models.Model):
         """Return the condition for the desk's lists of open submissions."""
         is_recent = models.Q(status_updated_at__gt=timezone.now() - CLOSED_ROW_DURATION)
         return ~models.Q(status__in=cls.CLOSED_STATUSES) | is_recent
+
+    @classmethod
+    def build_activity_condition(cls, *, since: datetime) -> models.Q:
+        """Return the condition for a submission on which the desk or the driver has acted."""
+        return models.Q(status_updated_at__gte=since) | models.Q(notes__created_at__gte=since)
 
     @property
     def client_id(self) -> UUID:

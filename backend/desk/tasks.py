@@ -10,7 +10,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from core.locks import try_acquire_lock
-from desk.models import QueuedMail, Submission
+from desk.models import QueuedMail
+from desk.retention import apply_retention
 
 logger = logging.getLogger(__name__)
 
@@ -57,18 +58,5 @@ def send_next_mail(rejected_submission_ids: set[UUID]) -> bool:
 
 @shared_task
 def erase_expired_data() -> None:
-    """Erase the personal data of submissions that were closed over RETENTION_DAYS ago."""
-    if settings.RETENTION_DAYS is None:
-        return
-
-    cutoff = timezone.now() - timedelta(days=settings.RETENTION_DAYS)
-    QueuedMail.objects.filter(created_at__lt=cutoff).delete()
-    for model in Submission.__subclasses__():
-        expired = model._default_manager.filter(
-            status__in=model.CLOSED_STATUSES, status_updated_at__lt=cutoff, erased_at=None
-        )
-        for submission_id in expired.values_list("id", flat=True):
-            with transaction.atomic():
-                # The filter is checked again under the lock: the desk may have reopened it.
-                for submission in expired.select_for_update().filter(id=submission_id):
-                    submission.erase_personal_data()
+    if settings.RETENTION_DAYS is not None:
+        apply_retention(timedelta(days=settings.RETENTION_DAYS))

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Self
 from uuid import UUID
 
@@ -91,6 +92,14 @@ class Rescue(Submission):
     @classmethod
     def build_open_condition(cls) -> models.Q:
         return super().build_open_condition() | models.Q(has_unconfirmed_change=True)
+
+    @classmethod
+    def build_activity_condition(cls, *, since: datetime) -> models.Q:
+        return (
+            super().build_activity_condition(since=since)
+            | models.Q(corrected_at__gte=since)
+            | models.Q(actions__created_at__gte=since)
+        )
 
     @property
     def client_id(self) -> UUID:

@@ -14,7 +14,7 @@ AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]
 AXES_LOCKOUT_TEMPLATE = "desk/lockout.html"
 AXES_RESET_ON_SUCCESS = True
 
-# Days after closing until a report's or rescue request's personal data is erased. None disables it.
+# Days after closing until a submission's personal data is erased. None disables retention.
 RETENTION_DAYS = env.int("RETENTION_DAYS", default=None)
 
 DESK_MAIL_LANGUAGE = env.str("DESK_MAIL_LANGUAGE", default="en-gb")
