@@ -15,7 +15,6 @@ from desk.submission_admin import SubmissionAdmin
 from reports.models import Report, ReportStatus
 from rescue.cameras import build_camera_panel
 from rescue.models import Rescue
-from rescue.rows import prefetch_row_data
 from traffic.models import EventSubtype
 
 MAX_REPORT_COUNT = 20
@@ -39,8 +38,7 @@ def render_overview(request: HttpRequest, site: AdminSite) -> TemplateResponse:
 
 
 def list_open_rescues() -> list[Rescue]:
-    rescues = Rescue.objects.filter(Rescue.build_open_condition()).order_by("number")
-    return list(prefetch_row_data(rescues))
+    return list(Rescue.objects.filter(Rescue.build_open_condition()).order_by("number"))
 
 
 def list_new_reports() -> list[Report]:

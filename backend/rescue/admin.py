@@ -21,7 +21,7 @@ from rescue import desk_services
 from rescue.cameras import build_camera_panel
 from rescue.history import list_rescue_history
 from rescue.models import FAR_FROM_ROAD_M, Rescue, RescueStatus
-from rescue.rows import RescueRowBuilder, prefetch_row_data
+from rescue.rows import RescueRowBuilder
 from road.admin_base import DirectionFilter
 
 
@@ -56,9 +56,6 @@ class RescueAdmin(SubmissionAdmin):
 
     def get_changelist(self, request: HttpRequest, **kwargs: Any) -> type[ChangeList]:
         return RescueChangeList
-
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Rescue]:
-        return prefetch_row_data(super().get_queryset(request))
 
     def get_ordering(self, request: HttpRequest) -> list[str]:
         """An open request keeps its row whatever happens to it, and new ones follow below."""

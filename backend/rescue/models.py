@@ -76,10 +76,6 @@ class Rescue(Submission):
     # The events that "Warn drivers" published: two if the direction was unknown.
     warning_events = models.ManyToManyField(TrafficEvent, blank=True, related_name="+")
 
-    # Set by `rescue.rows.prefetch_row_data`.
-    active_warnings: list[TrafficEvent]
-    unconfirmed_corrections: list["RescueCorrection"]
-
     objects = RescueQuerySet.as_manager()
 
     class Meta:
@@ -107,7 +103,8 @@ class Rescue(Submission):
 
     @property
     def title(self) -> str:
-        return self.get_kind_display()
+        # `get_kind_display` translates every choice, which slows a long list.
+        return str(RescueKind(self.kind).label)
 
     @property
     def is_far_from_road(self) -> bool:

@@ -1,4 +1,6 @@
-from django.db.models import Prefetch, QuerySet
+from functools import cached_property
+from uuid import UUID
+
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.utils.translation import pgettext
@@ -19,18 +21,20 @@ VARIANT_BY_STATUS: dict[str, str] = {
 MAX_USEFUL_ACCURACY_M = 200
 
 
-def prefetch_row_data(rescues: QuerySet[Rescue]) -> QuerySet[Rescue]:
-    """Load what RescueRowBuilder reads: the unconfirmed corrections and the active warnings."""
-    corrections = RescueCorrection.objects.filter(is_confirmed=False)
-    warnings = TrafficEvent.objects.filter_active(timezone.now())
-    # django-stubs takes the attributes that Rescue declares for them as redefinitions.
-    return rescues.prefetch_related(  # type: ignore[no-redef]
-        Prefetch("corrections", corrections, to_attr="unconfirmed_corrections"),
-        Prefetch("warning_events", warnings, to_attr="active_warnings"),
-    )
-
-
 class RescueRowBuilder(RowBuilder[Rescue]):
+    @cached_property
+    def warned_ids(self) -> set[UUID]:
+        """The requests that have an active warning."""
+        warnings = TrafficEvent.objects.filter_active(timezone.now())
+        return set(Rescue.objects.filter(warning_events__in=warnings).values_list("id", flat=True))
+
+    @cached_property
+    def confirmed_values_by_id(self) -> dict[UUID, RescueCorrection]:
+        """Each request's oldest unconfirmed correction, which has the values that the desk saw."""
+        corrections = RescueCorrection.objects.filter(is_confirmed=False)
+        oldest_corrections = corrections.order_by("rescue_id", "id").distinct("rescue_id")
+        return {correction.rescue_id: correction for correction in oldest_corrections}
+
     def build_row(self, rescue: Rescue) -> Row:
         return Row(
             submission=rescue,
@@ -46,7 +50,7 @@ class RescueRowBuilder(RowBuilder[Rescue]):
         details = [
             format_age(rescue.received_at),
             self.describe_change(rescue),
-            _("drivers are warned") if rescue.active_warnings else "",
+            _("drivers are warned") if rescue.id in self.warned_ids else "",
             format_phone_link(rescue.phone),
             "" if self.is_compact else self.formatter.format_section(rescue),
         ]
@@ -54,9 +58,9 @@ class RescueRowBuilder(RowBuilder[Rescue]):
 
     def describe_change(self, rescue: Rescue) -> str:
         """Name what differs from the values that the desk last confirmed."""
-        if not rescue.has_unconfirmed_change or not rescue.unconfirmed_corrections:
+        old = self.confirmed_values_by_id.get(rescue.id)
+        if not rescue.has_unconfirmed_change or old is None:
             return ""
-        old = rescue.unconfirmed_corrections[0]
         pairs = [
             (old.get_kind_display(), rescue.get_kind_display()),
             (self.formatter.format_location(old), self.formatter.format_location(rescue)),
@@ -68,8 +72,11 @@ class RescueRowBuilder(RowBuilder[Rescue]):
         return _("was %(values)s") % {"values": ", ".join(old_texts)}
 
     def list_buttons(self, rescue: Rescue) -> list[Button | None]:
-        warning = self.build_warning_button(rescue)
-        acknowledgement = build_acknowledgement_button(rescue)
+        has_warning = rescue.id in self.warned_ids
+        warning = self.build_warning_button(rescue, has_warning=has_warning)
+        acknowledgement = build_acknowledgement_button(rescue, has_warning=has_warning)
+        if self.is_compact and acknowledgement:
+            return [warning, acknowledgement]
         dispatch = build_status_button(
             rescue, RescueStatus.DISPATCHED, _("Dispatch"), is_primary=not rescue.is_alarming
         )
@@ -78,25 +85,25 @@ class RescueRowBuilder(RowBuilder[Rescue]):
             RescueStatus.CLOSED,
             _("Close…"),
             confirmation=_("Close rescue request #%(number)s?") % {"number": rescue.number},
-            offers_clearing=bool(rescue.active_warnings),
+            offers_clearing=has_warning,
         )
         if self.is_compact:
-            return [warning, acknowledgement or dispatch or close]
+            return [warning, dispatch or close]
         return [warning, acknowledgement, dispatch, close]
 
-    def build_warning_button(self, rescue: Rescue) -> Button | None:
+    def build_warning_button(self, rescue: Rescue, *, has_warning: bool) -> Button | None:
         if not self.can_publish:
             return None
-        if rescue.active_warnings and (rescue.is_closed or not self.is_compact):
+        if has_warning and (rescue.is_closed or not self.is_compact):
             question = _("Clear the warning for #%(number)s?") % {"number": rescue.number}
             url = build_action_url(rescue, "clear_warning")
             return Button(_("Clear warning…"), url, confirmation=question)
-        if rescue.active_warnings or rescue.is_closed or rescue.km is None:
+        if has_warning or rescue.is_closed or rescue.km is None:
             return None
         return Button(_("Warn drivers"), build_action_url(rescue, "warn"))
 
 
-def build_acknowledgement_button(rescue: Rescue) -> Button | None:
+def build_acknowledgement_button(rescue: Rescue, *, has_warning: bool) -> Button | None:
     """Return the button that stops the alarm, or that reopens a closed request."""
     if rescue.status == RescueStatus.SENT:
         return build_status_button(
@@ -105,7 +112,7 @@ def build_acknowledgement_button(rescue: Rescue) -> Button | None:
     if not rescue.has_unconfirmed_change:
         return build_status_button(rescue, RescueStatus.ACKNOWLEDGED, _("Reopen"))
 
-    offers_clearing = rescue.status == RescueStatus.CANCELLED and bool(rescue.active_warnings)
+    offers_clearing = rescue.status == RescueStatus.CANCELLED and has_warning
     question = _("The driver cancelled #%(number)s. Confirm it?") % {"number": rescue.number}
     return Button(
         _("Confirm change"),
@@ -117,10 +124,11 @@ def build_acknowledgement_button(rescue: Rescue) -> Button | None:
 
 
 def build_badge(rescue: Rescue) -> Badge:
+    label = str(RescueStatus(rescue.status).label)
     if not rescue.has_unconfirmed_change or rescue.status == RescueStatus.SENT:
-        return Badge(rescue.get_status_display(), VARIANT_BY_STATUS[rescue.status])
+        return Badge(label, VARIANT_BY_STATUS[rescue.status])
     if rescue.status == RescueStatus.CANCELLED:
-        return Badge(rescue.get_status_display(), "danger")
+        return Badge(label, "danger")
     return Badge(pgettext("submission", "Changed"), "danger")
 
 

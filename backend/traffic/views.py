@@ -1,10 +1,13 @@
 from django.db.models import QuerySet
+from django.http import HttpResponseBase
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.viewsets import GenericViewSet
+from rest_framework.request import Request
+from rest_framework.viewsets import GenericViewSet, ViewSet
 
+from core.public_reads import get_cached_response
 from core.viewsets import CachedListMixin
-from traffic.models import TrafficEvent, TravelTime
+from traffic.models import TrafficEvent
 from traffic.selectors import list_current_travel_times
 from traffic.serializers import TrafficEventSerializer, TravelTimeSerializer
 
@@ -29,12 +32,11 @@ class PlannedEventViewSet(CachedListMixin, GenericViewSet):
         return TrafficEvent.objects.filter_planned(timezone.now()).order_by("started_at", "id")
 
 
-@extend_schema_view(list=extend_schema(operation_id="listTravelTimes"))
-class TravelTimeViewSet(CachedListMixin, GenericViewSet):
-    """The latest travel time of each segment that has ever had data or is closed."""
+class TravelTimeViewSet(ViewSet):
+    @extend_schema(operation_id="listTravelTimes", responses=TravelTimeSerializer(many=True))
+    def list(self, request: Request) -> HttpResponseBase:
+        """The latest travel time of each segment that has ever had data or is closed."""
+        return get_cached_response(request, self.build_payload)
 
-    queryset = TravelTime.objects.none()
-    serializer_class = TravelTimeSerializer
-
-    def get_queryset(self) -> list[TravelTime]:  # type: ignore[override]
-        return list_current_travel_times(timezone.now())
+    def build_payload(self) -> object:
+        return TravelTimeSerializer(list_current_travel_times(timezone.now()), many=True).data

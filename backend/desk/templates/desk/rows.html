@@ -3,7 +3,7 @@
 <table class="rows" aria-label="{{ label }}">
   <tbody id="{{ list_id }}" data-live-list>
     {% for row in rows %}
-      {% with submission=row.submission %}
+      {% with submission=row.submission url=row.submission.get_absolute_url %}
         <tr id="row-{{ submission.pk }}" data-state="{% if row.is_alarming %}alarming{% elif submission.is_closed %}closed{% endif %}">
           {% if is_selectable %}
             <td class="rows__selection">
@@ -12,10 +12,10 @@
               {% endif %}
             </td>
           {% endif %}
-          <th scope="row" class="rows__number"><a href="{{ submission.get_absolute_url }}">#{{ submission.number }}</a></th>
+          <th scope="row" class="rows__number"><a href="{{ url }}">#{{ submission.number }}</a></th>
           <td class="rows__status"><span class="badge badge--{{ row.badge.variant }}">{{ row.badge.label }}</span></td>
           <td class="rows__summary">
-            <a class="rows__title" href="{{ submission.get_absolute_url }}">{{ submission.title }} · {{ row.location }}</a>
+            <a class="rows__title" href="{{ url }}">{{ submission.title }} · {{ row.location }}</a>
             <div class="rows__details">
               {% for tag in row.tags %}<span class="badge badge--{{ tag.variant }}">{{ tag.label }}</span> {% endfor %}
               {{ row.details|join:" · " }}
