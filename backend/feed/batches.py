@@ -66,7 +66,7 @@ def validate_batch(
                 name, text = messages[0]
                 messages[0] = (name, f"{text} {UNIDENTIFIED_RECORD_NOTE}")
         else:
-            messages = serializer.list_warnings(record)
+            messages = serializer.list_misspellings(item) + serializer.list_warnings(record)
             batch.records.append(record)
         batch.errors += [FeedError(section_name, text, index, name) for name, text in messages]
     return batch

@@ -86,10 +86,10 @@ class PublicationConverter:
         ]
         try:
             intervals = list_intervals(record, now)
-        except InvalidTimeError as error:
+        except InvalidTimeError:
             # The feed's validation reports these records, and keeps their previous values.
             self.events += [
-                {**_build_event(situation, candidate, timedelta()), "startedAt": error.text or "?"}
+                {**_build_event(situation, candidate, timedelta()), "startedAt": "invalid"}
                 for candidate in candidates
             ]
             return []

@@ -14,7 +14,6 @@ MIDNIGHT = "00:00:00"
 class InvalidTimeError(ValueError):
     def __init__(self, text: str) -> None:
         super().__init__(f"{text[:40]!r} is not an ISO 8601 time.")
-        self.text = text
 
 
 class Interval(NamedTuple):

@@ -1,5 +1,7 @@
 """Validation of the records in a feed document. No record serializer queries the database."""
 
+import reprlib
+from functools import cached_property
 from typing import Any
 
 from django.core.exceptions import ValidationError as DjangoValidationError
@@ -8,6 +10,7 @@ from rest_framework.settings import api_settings
 
 from core.fields import CaseInsensitiveChoiceField
 from core.serializers import CamelCaseModelSerializer
+from core.tables import normalize_name
 from feed.context import FeedContext
 from feed.parsing import omit_empty_values
 from road.validation import FieldValues
@@ -45,3 +48,17 @@ class RecordSerializer(CamelCaseModelSerializer):
     def list_warnings(self, record: FieldValues) -> list[tuple[str | None, str]]:
         """Return (field, message) pairs for what is wrong with a record that is still stored."""
         return []
+
+    def list_misspellings(self, data: dict[str, Any]) -> list[tuple[str | None, str]]:
+        """Return a (field, message) pair for each absent field that `data` spells another way."""
+        unknown_keys = [key for key in omit_empty_values(data) if key not in self.fields]
+        return [
+            (name, f"{reprlib.repr(key)} is ignored. Write {name!r}.")
+            for key in unknown_keys
+            if (name := self._field_by_normalized_name.get(normalize_name(key)))
+            and name not in data
+        ]
+
+    @cached_property
+    def _field_by_normalized_name(self) -> dict[str, str]:
+        return {normalize_name(name): name for name in self.fields}

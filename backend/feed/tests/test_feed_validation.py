@@ -160,6 +160,18 @@ def test_misspelled_section_is_reported_and_blocks_no_other(publish):
 
 
 @pytest.mark.parametrize(
+    ("key", "value", "field"),
+    [("subType", "ice", "subtype"), ("Branch", "North", "branch"), ("ends_at", "2020", "endsAt")],
+)
+def test_misspelled_optional_field_is_reported(publish, key, value, field):
+    result = publish(events=[build_event(**{key: value})])
+
+    [error] = result["errors"]
+    assert (error["field"], error["message"]) == (field, f"{key!r} is ignored. Write {field!r}.")
+    assert result["acceptedCount"] == 1
+
+
+@pytest.mark.parametrize(
     "values",
     [
         {"startKm": "2", "endKm": " 3.0 "},
@@ -167,6 +179,7 @@ def test_misspelled_section_is_reported_and_blocks_no_other(publish):
         {"startedAt": "2020-05-17 10:30:00.000+02:00"},
         {"endsAt": "", "status": None},
         {"id": " event-1 ", "internalCode": 5},
+        {"start_km": 9, "SubType": None},
     ],
     ids=str,
 )

@@ -117,3 +117,11 @@ def test_invalid_time_is_reported_and_keeps_the_previous_event(publish):
 
     assert error["message"].startswith("Event s1-")
     assert read_times("/events") == [(START, None)]
+
+
+def test_date_in_place_of_a_time_of_day_is_reported(publish):
+    hours = build_element("recurringTimePeriodOfDay", build_element("startTimeOfPeriod", START))
+
+    reply = publish(build_management(validity=build_validity(build_element("validPeriod", hours))))
+
+    assert (len(reply["errors"]), read_times("/events")) == (1, [])
