@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.environment import env
 
 AUTHENTICATION_BACKENDS = [
@@ -16,6 +18,8 @@ AXES_RESET_ON_SUCCESS = True
 
 # Days after closing until a submission's personal data is erased. None disables retention.
 RETENTION_DAYS = env.int("RETENTION_DAYS", default=None)
+if RETENTION_DAYS is not None and RETENTION_DAYS < 1:
+    raise ImproperlyConfigured("RETENTION_DAYS must be at least 1. Unset it to keep everything.")
 
 DESK_MAIL_LANGUAGE = env.str("DESK_MAIL_LANGUAGE", default="en-gb")
 

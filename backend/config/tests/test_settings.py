@@ -48,6 +48,13 @@ def test_secret_key_has_no_default():
     assert "Set the SECRET_KEY environment variable" in result.stderr
 
 
+@pytest.mark.parametrize("days", ["0", "-1"])
+def test_retention_period_that_could_mean_off_is_refused(days):
+    result = run_python("-c", "import config.settings", RETENTION_DAYS=days)
+
+    assert "RETENTION_DAYS must be at least 1" in result.stderr
+
+
 def test_smtp_server_is_chosen_by_url():
     assert read_setting("EMAIL_HOST", EMAIL_URL="smtp+tls://mail.example:587") == "mail.example"
 
