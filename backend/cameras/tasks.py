@@ -8,7 +8,7 @@ from django.utils import timezone
 from cameras.images import encode_picture
 from cameras.models import Camera
 from cameras.services import record_pull, store_frame
-from core.downloads import DownloadError, download_bytes
+from core.downloads import DownloadError, download_file
 from core.images import InvalidImageError
 
 logger = logging.getLogger(__name__)
@@ -41,8 +41,8 @@ def pull_snapshots() -> None:
 
 
 def _download_snapshot(camera: Camera) -> bytes:
-    return download_bytes(
+    return download_file(
         camera.snapshot_url,
         timeout_seconds=settings.CAMERA_SNAPSHOT_TIMEOUT_SECONDS,
         max_bytes=settings.CAMERA_SNAPSHOT_MAX_BYTES,
-    )
+    ).content

@@ -4,10 +4,13 @@ import asyncio
 import ssl
 from collections.abc import Mapping
 from contextlib import aclosing, closing
+from datetime import UTC, datetime
 from functools import cache
+from typing import NamedTuple
 
 import httpx
 from django.conf import settings
+from django.utils.http import parse_http_date_safe
 
 from core.compression import DecompressionError, decompress_gzip
 from core.multipart_streams import find_first_part, get_stream_boundary
@@ -17,9 +20,15 @@ class DownloadError(Exception):
     """The message never contains the URL, which may hold credentials."""
 
 
-def download_bytes(
+class DownloadedFile(NamedTuple):
+    content: bytes
+    # From the Last-Modified header, if the reply has a valid one.
+    modified_at: datetime | None
+
+
+def download_file(
     url: str, *, timeout_seconds: float, max_bytes: int, headers: Mapping[str, str] | None = None
-) -> bytes:
+) -> DownloadedFile:
     """Return the body of a successful GET, or the first part of an MJPEG stream.
 
     `timeout_seconds` covers everything from the name lookup to the last byte, redirects included.
@@ -34,7 +43,7 @@ def download_bytes(
         verify=_create_tls_context(settings.DOWNLOAD_CA_FILE),
     )
     # httpx's own timeouts restart with each byte, and only an async request can be cancelled.
-    download = asyncio.wait_for(_download_bytes(client, url, max_bytes), timeout_seconds)
+    download = asyncio.wait_for(_download_file(client, url, max_bytes), timeout_seconds)
     try:
         # asyncio.run would wait for a name lookup that outlives the deadline.
         with closing(asyncio.new_event_loop()) as loop:
@@ -47,14 +56,16 @@ def download_bytes(
         raise DownloadError(_describe_request_error(error)) from error
 
 
-async def _download_bytes(client: httpx.AsyncClient, url: str, max_bytes: int) -> bytes:
+async def _download_file(client: httpx.AsyncClient, url: str, max_bytes: int) -> DownloadedFile:
     async with client, aclosing(await _send_request(client, httpx.URL(url))) as response:
         if not response.is_success:
             raise DownloadError(f"The server replied with status {response.status_code}.")
         content = await _read_body(response, max_bytes)
     if "gzip" in response.headers.get("Content-Encoding", "").lower():
-        return decompress_gzip(content, max_bytes=max_bytes)
-    return content
+        content = decompress_gzip(content, max_bytes=max_bytes)
+    timestamp = parse_http_date_safe(response.headers.get("Last-Modified", ""))
+    modified_at = None if timestamp is None else datetime.fromtimestamp(timestamp, UTC)
+    return DownloadedFile(content, modified_at)
 
 
 async def _send_request(client: httpx.AsyncClient, url: httpx.URL) -> httpx.Response:

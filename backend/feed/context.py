@@ -1,5 +1,6 @@
 from collections.abc import Set
 from dataclasses import dataclass
+from datetime import datetime
 from functools import cached_property
 
 from feed.models import FeedSource
@@ -14,7 +15,8 @@ class FeedContext:
 
     road: Road
     source: FeedSource
-    is_document_usable: bool
+    # The time from which the document's freshness counts; None if it cannot count as fresh.
+    usable_at: datetime | None
     kept_event_ids: Set[str]
 
     @cached_property

@@ -30,12 +30,14 @@ def apply_feed(
     *,
     source_name: str,
     is_usable: bool = True,
+    modified_at: datetime | None = None,
     kept_event_ids: Set[str] = frozenset(),
 ) -> FeedResult:
     """Store the valid records of `document`, report the others, and push the changes.
 
-    Without `is_usable`, the document does not make its source count as fresh. The source's events
-    with `kept_event_ids` are not cleared if it omits them.
+    Without `is_usable`, the document does not make its source count as fresh. If it has no
+    `generatedAt`, it is as old as `modified_at`. The source's events with `kept_event_ids` are not
+    cleared if it omits them.
     Raises ValidationError, and changes nothing, if it is not an object or `generatedAt` is invalid.
     """
     header = FeedHeaderSerializer(data=document)
@@ -44,12 +46,16 @@ def apply_feed(
     if road is None:
         raise RoadNotImportedError
     # Read after the lock, so that concurrent documents without a time are in order.
-    generated_at = header.validated_data.get("generatedAt") or timezone.now()
+    now = timezone.now()
+    generated_at = header.validated_data.get("generatedAt") or now
+    usable_at = header.validated_data.get("generatedAt") or min(modified_at or now, now)
     source, _ = FeedSource.objects.update_or_create(name=source_name, defaults={"pull_error": ""})
     # Left by a pull that failed before the source had published anything.
     source.sections.filter(generated_at=None).delete()
 
-    feed = FeedContext(road, source, is_document_usable=is_usable, kept_event_ids=kept_event_ids)
+    feed = FeedContext(
+        road, source, usable_at=usable_at if is_usable else None, kept_event_ids=kept_event_ids
+    )
     result = FeedResult()
     for name, items in document.items():
         if name not in header.fields:
@@ -84,8 +90,8 @@ def _apply_section(name: str, items: Any, generated_at: datetime, feed: FeedCont
 
 def _save_outcome(section: FeedSection, batch: Batch) -> None:
     section.generated_at = batch.generated_at
-    if batch.is_usable and batch.feed.is_document_usable:
-        section.usable_at = batch.generated_at
+    if batch.is_usable and batch.feed.usable_at:
+        section.usable_at = batch.feed.usable_at
     section.accepted_count = len(batch.records)
     section.rejected_count = batch.rejected_count
     section.errors = [asdict(error) for error in batch.errors[:STORED_ERROR_COUNT]]

@@ -7,7 +7,7 @@ from celery import shared_task
 from django.conf import settings
 from rest_framework.exceptions import APIException, ParseError
 
-from core.downloads import DownloadError, download_bytes
+from core.downloads import DownloadError, download_file
 from core.errors import flatten_messages
 from core.parsers import parse_json
 from core.tables import TableError
@@ -35,14 +35,16 @@ def pull_feed() -> None:
     if not settings.OPERATOR_FEED_URL:
         return
     with _record_failure(JSON_PULL_SOURCE_NAME):
-        content = download_bytes(
+        file = download_file(
             settings.OPERATOR_FEED_URL,
             timeout_seconds=settings.OPERATOR_FEED_TIMEOUT_SECONDS,
             max_bytes=settings.OPERATOR_FEED_MAX_BYTES,
             headers=_build_headers("application/json", settings.OPERATOR_FEED_AUTHORIZATION),
         )
-        document = parse_json(content)
-        errors = apply_feed(document, source_name=JSON_PULL_SOURCE_NAME).errors
+        document = parse_json(file.content)
+        errors = apply_feed(
+            document, source_name=JSON_PULL_SOURCE_NAME, modified_at=file.modified_at
+        ).errors
     if SECTION_TYPES.keys().isdisjoint(document):
         message = f"The document has none of the sections {SECTION_NAMES}."
         record_pull_error(JSON_PULL_SOURCE_NAME, message)
@@ -56,12 +58,12 @@ def pull_fuel_prices() -> None:
     if not settings.FUEL_PRICES_URL or not is_pull_due():
         return
     with _record_failure(PRICE_FILE_SOURCE_NAME, section_name="fuelPrices"):
-        content = download_bytes(
+        file = download_file(
             settings.FUEL_PRICES_URL,
             timeout_seconds=settings.FUEL_PRICES_TIMEOUT_SECONDS,
             max_bytes=settings.FUEL_PRICES_MAX_BYTES,
         )
-        apply_price_file(content)
+        apply_price_file(file.content)
 
 
 @shared_task(**RETRY_OPTIONS)
@@ -70,13 +72,13 @@ def pull_datex2() -> None:
     if not settings.DATEX2_URL:
         return
     with _record_failure(DATEX_PULL_SOURCE_NAME):
-        content = download_bytes(
+        file = download_file(
             settings.DATEX2_URL,
             timeout_seconds=settings.DATEX2_TIMEOUT_SECONDS,
             max_bytes=settings.DATEX2_MAX_BYTES,
             headers=_build_headers("application/xml, */*", settings.DATEX2_AUTHORIZATION),
         )
-        errors = apply_publication(content, source_name=DATEX_PULL_SOURCE_NAME).errors
+        errors = apply_publication(file.content, source_name=DATEX_PULL_SOURCE_NAME).errors
     if errors:
         logger.warning("The pulled DATEX II publication has errors. First: %s", errors[0])
 

@@ -6,7 +6,7 @@ import httpx
 import pytest
 import trustme
 
-from core.downloads import DownloadError, download_bytes
+from core.downloads import DownloadError, download_file
 from core.tests.http_server import serve_http
 
 URL = "http://user:secret@operator.test/feed"
@@ -15,7 +15,7 @@ BYTE_INTERVAL_SECONDS = 0.01
 
 
 def download_url(url=URL, timeout_seconds=30):
-    return download_bytes(url, timeout_seconds=timeout_seconds, max_bytes=1000)
+    return download_file(url, timeout_seconds=timeout_seconds, max_bytes=1000).content
 
 
 def write_endlessly(handler, head, chunk, interval_seconds=0):

@@ -1,13 +1,14 @@
 import httpx
 import pytest
+from django.utils.http import http_date
 
 from core.downloads import DownloadError
-from core.tests.helpers import read_json
+from core.tests.helpers import get_time, read_json
 from feed.freshness import list_source_statuses
 from feed.tasks import pull_feed
 from feed.tests.helpers import read_stale_sections
 from feed.tests.paths import FEED_SECTIONS_PATH
-from feed.tests.records import build_event
+from feed.tests.records import build_event, format_relative_time
 
 FEED_URL = "http://operator.test/feed.json"
 
@@ -130,3 +131,28 @@ def test_successful_pull_removes_the_failure(feed_route):
     assert [(row.section_name, row.pull_error) for row in list_source_statuses()] == [
         ("forecasts", "")
     ]
+
+
+class TestFileThatHasStoppedUpdating:
+    def pull_file(self, feed_route, *, age_minutes, **document):
+        modified_at = http_date(get_time(minutes=-age_minutes).timestamp())
+        feed_route.respond(json=document, headers={"Last-Modified": modified_at})
+        pull_feed()
+
+    @pytest.mark.parametrize(("age_minutes", "expected"), [(14, []), (16, ["events"])])
+    def test_is_stale_by_its_last_modified_header(self, feed_route, age_minutes, expected):
+        self.pull_file(feed_route, age_minutes=age_minutes, events=[])
+
+        assert read_stale_sections() == expected
+
+    def test_generated_at_overrides_the_header(self, feed_route):
+        self.pull_file(feed_route, age_minutes=60, events=[], generatedAt=format_relative_time())
+
+        assert read_stale_sections() == []
+
+    def test_header_does_not_order_documents(self, feed_route):
+        self.pull_file(feed_route, age_minutes=0, events=[])
+
+        self.pull_file(feed_route, age_minutes=5, events=[build_event()])
+
+        assert len(read_json("/events")) == 1
