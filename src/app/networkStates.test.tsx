@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createCamera, createServiceArea } from '../../../dev/testing/factories';
-import type { InitialRoute } from '../../../dev/testing/initialState';
-import { renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
-import type { TestPhoneOptions } from '../../../dev/testing/testPhone';
-import { HOUR_MS } from '../../shared/constants/units';
+import { createCamera, createServiceArea } from '../../dev/testing/factories';
+import type { InitialRoute } from '../../dev/testing/initialState';
+import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
+import type { TestPhoneOptions } from '../../dev/testing/testPhone';
+import { HOUR_MS } from '../shared/constants/units';
 
 interface ScreenCase {
   name: string;
