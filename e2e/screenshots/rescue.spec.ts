@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { DENIED_PERMISSIONS } from '../../dev/fakes/location';
 import { createStoredRescue } from '../../dev/testing/submissionFactories';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
-import { test } from './harness';
+import { expect, test } from './harness';
 
 const PHONE = '+390000000000';
 
@@ -25,6 +25,27 @@ test('rescue form and failure', async ({ app, page }) => {
   await pressButton(page, app.t('rescue.confirm.send'));
   await app.advanceTime(8 * SECOND_MS);
   await app.capture('rescue-failed');
+});
+
+test('first rescue request, with every field in view', async ({ app, page }) => {
+  await app.open({ route: 'Rescue' });
+  await app.drive({ fromKm: 16.8, toKm: 16.9 });
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+  await app.capture('rescue-form-first');
+});
+
+test('missing phone number, in the area that a keyboard leaves', async ({ app, page }) => {
+  await app.open({ route: 'Rescue' });
+  await pressButton(page, app.t('rescue.title'));
+  await page.setViewportSize({ width: 360, height: 360 });
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+  await app.capture('rescue-keyboard');
+});
+
+test('rescue away from the road', async ({ app }) => {
+  await app.open({ route: 'Rescue', rescue: { phone: PHONE } });
+  await app.stayAt({ direction: 'W', km: 16.9, speedKmh: 0, offsetM: 900 });
+  await app.capture('rescue-off-road');
 });
 
 test('rescue confirmation without a direction', async ({ app, page }) => {
@@ -59,6 +80,7 @@ test('rescue without location', async ({ app, page }) => {
 
   await kmField.fill('66+200');
   await kmField.press('Enter');
+  await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
   await app.capture('rescue-km-post-on-two-lines');
 
   await page.getByRole('radio', { name: app.t('rescue.picker.section') }).click();

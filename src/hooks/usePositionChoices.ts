@@ -36,6 +36,7 @@ export function useLineField(): RadioFieldProps<Line> | null {
     };
   });
   return {
+    ref: field.ref,
     label: t('position.lineLabel'),
     options,
     isSelected: line => line.branch === field.value?.branch,

@@ -3,7 +3,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useCallback,
+  useMemo,
   useRef,
 } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -12,8 +12,14 @@ import { colors } from '../constants/theme';
 import { getRevealingScrollOffset } from '../utils/scrollOffset';
 import { Screen, screenContentStyle } from './Screen';
 
-/** A field passes its view when it gains focus, and null when it loses it. */
-export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+interface FormScroller {
+  /** Scrolls `field` into view once. */
+  revealField: (field: View | null) => void;
+  /** Keeps `field` in view through changes of the layout, until it is replaced by null. */
+  setFocusedField: (field: View | null) => void;
+}
+
+export const FormScrollerContext = createContext<FormScroller | null>(null);
 
 /** Keeps the focused field, with its label and error, inside the visible area. */
 function FormScrollView({ children }: { children: ReactNode }): ReactElement {
@@ -22,22 +28,25 @@ function FormScrollView({ children }: { children: ReactNode }): ReactElement {
   const focusedFieldRef = useRef<View | null>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
-  const revealFocusedField = useCallback(() => {
-    if (contentRef.current) {
-      focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = getRevealingScrollOffset({ top, height }, viewportRef.current);
-        scrollRef.current?.scrollTo({ y, animated: false });
-      });
+  const scroller = useMemo((): FormScroller => {
+    function revealField(field: View | null): void {
+      if (field && contentRef.current) {
+        field.measureLayout(contentRef.current, (_left, top, _width, height) => {
+          const y = getRevealingScrollOffset({ top, height }, viewportRef.current);
+          scrollRef.current?.scrollTo({ y, animated: false });
+        });
+      }
     }
+
+    function setFocusedField(field: View | null): void {
+      focusedFieldRef.current = field;
+      revealField(field);
+    }
+
+    return { revealField, setFocusedField };
   }, []);
 
-  const setFocusedField = useCallback(
-    (field: View | null) => {
-      focusedFieldRef.current = field;
-      revealFocusedField();
-    },
-    [revealFocusedField],
-  );
+  const revealFocusedField = (): void => scroller.revealField(focusedFieldRef.current);
 
   return (
     <ScrollView
@@ -55,7 +64,7 @@ function FormScrollView({ children }: { children: ReactNode }): ReactElement {
       onContentSizeChange={revealFocusedField}
     >
       <View ref={contentRef} collapsable={false} style={screenContentStyle}>
-        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        <FormScrollerContext value={scroller}>{children}</FormScrollerContext>
       </View>
     </ScrollView>
   );

@@ -1,7 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../constants/theme';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { FormScrollerContext } from './FormScreen';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -16,6 +18,8 @@ interface RadioOption<Value> {
 }
 
 export interface RadioFieldProps<Value> {
+  /** The form calls `focus` when it is submitted with an error in this field. */
+  ref: Ref<{ focus: () => void }>;
   label: string;
   options: RadioOption<Value>[];
   isSelected: (value: Value) => boolean;
@@ -25,12 +29,23 @@ export interface RadioFieldProps<Value> {
 
 /** A choice among rows, for options that need more words than a segmented control holds. */
 export function RadioField<Value>({
+  ref,
   label,
   options,
   isSelected,
   onChange,
   error,
 }: RadioFieldProps<Value>): ReactElement {
+  const { revealField } = useRequiredContext(FormScrollerContext, 'FormScrollerContext');
+  const containerRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      Keyboard.dismiss();
+      revealField(containerRef.current);
+    },
+  }));
+
   useEffect(() => {
     if (error !== undefined) {
       AccessibilityInfo.announceForAccessibility(error);
@@ -38,7 +53,7 @@ export function RadioField<Value>({
   }, [error]);
 
   return (
-    <View style={styles.field}>
+    <View ref={containerRef} collapsable={false} style={styles.field}>
       <SectionLabel>{label}</SectionLabel>
       {error !== undefined && (
         <Text role="alert" variant="caption" color={colors.error}>

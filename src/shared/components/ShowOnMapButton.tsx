@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowOnMap } from '../hooks/useShowOnMap';
 import type { MapSelection } from '../types/navigation';
 import { Button } from './Button';
-import { useShowOnMap } from '../hooks/useShowOnMap';
 
 export function ShowOnMapButton({ selection }: { selection: MapSelection }): ReactElement {
   const { t } = useTranslation();

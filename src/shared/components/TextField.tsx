@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } f
 
 import { colors, radii, spacing, typography } from '../constants/theme';
 import { useRequiredContext } from '../hooks/useRequiredContext';
-import { FocusedFieldContext } from './FormScreen';
+import { FormScrollerContext } from './FormScreen';
 import { SectionLabel } from './SectionLabel';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -29,7 +29,7 @@ export function TextField<Values extends FieldValues>({
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController<Values, typeof name>({ name });
-  const setFocusedField = useRequiredContext(FocusedFieldContext, 'FocusedFieldContext');
+  const { setFocusedField } = useRequiredContext(FormScrollerContext, 'FormScrollerContext');
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const error = fieldState.error?.message;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../shared/components/Card';
@@ -13,7 +13,10 @@ interface PositionCardLayoutProps {
   color: string;
   title: string;
   lines: string[];
-  actions: { label: string; onPress: () => void }[];
+  /** Drawn at the end of the title's line. */
+  titleAccessory?: ReactNode;
+  /** A row of buttons below the texts. */
+  actions?: { label: string; onPress: () => void }[];
 }
 
 export function PositionCardLayout({
@@ -21,6 +24,7 @@ export function PositionCardLayout({
   color,
   title,
   lines,
+  titleAccessory,
   actions,
 }: PositionCardLayoutProps): ReactElement {
   return (
@@ -28,7 +32,12 @@ export function PositionCardLayout({
       <View style={styles.summary}>
         <IconCircle name={icon} color={color} />
         <View style={styles.texts}>
-          <Text variant="subtitle">{title}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="subtitle" style={styles.texts}>
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
           {lines.map(line => (
             <Text key={line} variant="caption" color={colors.textSecondary}>
               {line}
@@ -36,15 +45,17 @@ export function PositionCardLayout({
           ))}
         </View>
       </View>
-      <View style={styles.actions}>
-        {actions.map(({ label, onPress }) => (
-          <Touchable key={label} onPress={onPress} style={styles.action}>
-            <Text variant="noteStrong" color={colors.accent} style={styles.actionLabel}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} onPress={onPress} style={styles.action}>
+              <Text variant="noteStrong" color={colors.accent} style={styles.actionLabel}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
@@ -53,6 +64,7 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   actions: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
   action: {
     flex: 1,

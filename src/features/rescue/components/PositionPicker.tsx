@@ -1,7 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { KmPost, KmPostFields } from '../../../domain/kmPostInput';
 import {
   getKmPostPosition,
   getRoadPoint,
@@ -18,16 +21,19 @@ import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { EMERGENCY_NUMBER } from '../../../shared/constants/emergency';
 import { colors } from '../../../shared/constants/theme';
 import type { RescueDetails } from '../../../store/rescueStore';
+import { createKmPostFormSchema } from '../utils/rescueFormSchemas';
 import { DirectionField } from './DirectionField';
 import { EmergencyCallButton } from './EmergencyCallButton';
-import { KmPostForm } from './KmPostForm';
+import { KmPostInputs } from './KmPostInputs';
 import { SectionChoices } from './SectionChoices';
 
 const METHODS = ['kmPost', 'section'] as const;
 
-type SelectPosition = (position: ReportedPosition) => void;
+interface GpsPositionButtonProps {
+  onSelect: (position: ReportedPosition) => void;
+}
 
-function GpsPositionButton({ onSelect }: { onSelect: SelectPosition }): ReactElement | null {
+function GpsPositionButton({ onSelect }: GpsPositionButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const position = useGpsPosition().current;
   if (!position) {
@@ -40,42 +46,6 @@ function GpsPositionButton({ onSelect }: { onSelect: SelectPosition }): ReactEle
       label={t('rescue.picker.useGps')}
       onPress={() => onSelect(position)}
     />
-  );
-}
-
-interface RoadFieldsProps {
-  direction: Direction | null;
-  onDirectionChange: (direction: Direction | null) => void;
-  onSelect: SelectPosition;
-}
-
-function RoadFields({ direction, onDirectionChange, onSelect }: RoadFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const network = useRoadNetwork();
-  const [method, setMethod] = useState<(typeof METHODS)[number]>('kmPost');
-
-  return (
-    <>
-      <DirectionField position={null} value={direction} onChange={onDirectionChange} />
-      <SegmentedControl
-        label={t('rescue.picker.method')}
-        options={METHODS.map(value => ({ value, label: t(`rescue.picker.${value}`) }))}
-        value={method}
-        onChange={setMethod}
-      />
-      {method === 'kmPost' ? (
-        <KmPostForm
-          onSubmit={kmPost =>
-            onSelect(getKmPostPosition(network, getRoadPoint(network, kmPost, direction)))
-          }
-        />
-      ) : (
-        <SectionChoices
-          direction={direction}
-          onSelect={segment => onSelect(getSectionPosition(network, segment))}
-        />
-      )}
-    </>
   );
 }
 
@@ -94,19 +64,55 @@ export function PositionPicker({
   onCancel,
 }: PositionPickerProps): ReactElement {
   const { t } = useTranslation();
-  const hasRoad = useRoadNetwork().routes.length > 0;
+  const network = useRoadNetwork();
   const [direction, setDirection] = useState(initialDirection);
-  const selectPosition: SelectPosition = position => onSelect({ position, direction });
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('kmPost');
+  const kmPostForm = useForm<KmPostFields, unknown, KmPost>({
+    defaultValues: { km: '', line: null },
+    resolver: zodResolver(createKmPostFormSchema(t, network)),
+  });
+  const hasRoad = network.routes.length > 0;
+
   usePreventRemove(true, onCancel);
 
+  function selectPosition(position: ReportedPosition): void {
+    onSelect({ position, direction });
+  }
+
+  function selectKmPost(kmPost: KmPost): void {
+    selectPosition(getKmPostPosition(network, getRoadPoint(network, kmPost, direction)));
+  }
+
+  const submitKmPost = (): void => void kmPostForm.handleSubmit(selectKmPost)();
+  const footer = (
+    <>
+      {hasRoad && method === 'kmPost' && (
+        <Button label={t('rescue.picker.useKm')} icon="check" onPress={submitKmPost} />
+      )}
+      <EmergencyCallButton />
+    </>
+  );
+
   return (
-    <FormScreen title={t('rescue.picker.title')} footer={<EmergencyCallButton />}>
+    <FormScreen title={t('rescue.picker.title')} footer={footer}>
       {hasRoad ? (
-        <RoadFields
-          direction={direction}
-          onDirectionChange={setDirection}
-          onSelect={selectPosition}
-        />
+        <FormProvider {...kmPostForm}>
+          <DirectionField position={null} value={direction} onChange={setDirection} />
+          <SegmentedControl
+            label={t('rescue.picker.method')}
+            options={METHODS.map(value => ({ value, label: t(`rescue.picker.${value}`) }))}
+            value={method}
+            onChange={setMethod}
+          />
+          {method === 'kmPost' ? (
+            <KmPostInputs onSubmit={submitKmPost} />
+          ) : (
+            <SectionChoices
+              direction={direction}
+              onSelect={segment => selectPosition(getSectionPosition(network, segment))}
+            />
+          )}
+        </FormProvider>
       ) : (
         <EmptyState
           icon="map-marker-question-outline"

@@ -7,34 +7,31 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, getGlow, radii, spacing, withOpacity } from '../../../shared/constants/theme';
 
+const CIRCLE_SIZE_DP = 176;
+
+export const RESCUE_BUTTON_HEIGHTS_DP = { round: CIRCLE_SIZE_DP + 2 * spacing.md, bar: 56 };
+
 interface RescueButtonProps {
-  /** A bar for the footer, where a short screen has no room for the round button. */
-  isCompact: boolean;
+  shape: keyof typeof RESCUE_BUTTON_HEIGHTS_DP;
   onPress: () => void;
 }
 
-export function RescueButton({ isCompact, onPress }: RescueButtonProps): ReactElement {
+export function RescueButton({ shape, onPress }: RescueButtonProps): ReactElement {
   const { t } = useTranslation();
+  const isRound = shape === 'round';
+
   const button = (
-    <Touchable onPress={onPress} style={[styles.button, isCompact ? styles.bar : styles.circle]}>
-      <Icon name="lifebuoy" size={isCompact ? 32 : 56} color={colors.white} />
+    <Touchable onPress={onPress} style={[styles.button, styles[shape]]}>
+      <Icon name="lifebuoy" size={isRound ? 56 : 32} color={colors.white} />
       <Text variant="subtitle" color={colors.white} style={styles.label}>
         {t('rescue.title')}
       </Text>
     </Touchable>
   );
-  if (isCompact) {
-    return button;
-  }
-  return (
-    <View style={styles.area}>
-      <View style={styles.halo}>{button}</View>
-    </View>
-  );
+  return isRound ? <View style={styles.halo}>{button}</View> : button;
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   halo: {
     padding: spacing.md,
     borderRadius: radii.round,
@@ -48,7 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     backgroundColor: colors.danger,
   },
-  circle: { width: 176, height: 176, borderRadius: radii.round },
-  bar: { minHeight: 64, flexDirection: 'row', borderRadius: radii.card },
+  round: { width: CIRCLE_SIZE_DP, height: CIRCLE_SIZE_DP, borderRadius: radii.round },
+  bar: { height: RESCUE_BUTTON_HEIGHTS_DP.bar, flexDirection: 'row', borderRadius: radii.card },
   label: { flexShrink: 1, textAlign: 'center' },
 });
