@@ -35,7 +35,7 @@ const STATUS_APPEARANCES: Record<StoredReport['status'], { color: string; icon?:
 
 function ReportCaption({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatKm, formatTime } = useFormatter();
+  const { formatDay, formatKm, formatTime } = useFormatter();
   const { formatDirection } = useRoadLabels();
   const nowMs = useServerNowMs();
   const { branch, km, direction, createdAt } = report;
@@ -51,7 +51,9 @@ function ReportCaption({ report }: { report: StoredReport }): ReactElement {
   }
   const isToday = dayjs(createdAt).isSame(nowMs, 'day');
   parts.push(
-    isToday ? t('reports.list.today', { time: formatTime(createdAt) }) : formatDate(createdAt),
+    isToday
+      ? t('reports.list.today', { time: formatTime(createdAt) })
+      : formatDay(createdAt, nowMs),
   );
   return (
     <Text variant="caption" color={colors.textMuted}>

@@ -17,6 +17,7 @@ import { MAX_TEXT_LENGTH } from '../constants';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { useReportForm } from '../hooks/useReportForm';
 import { CategoryField } from './CategoryField';
+import { DraftNotice } from './DraftNotice';
 import { LocationFields } from './LocationFields';
 import { PhotoField } from './PhotoField';
 import { PresetField } from './PresetField';
@@ -43,11 +44,10 @@ export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): React
     }
   }
 
-  // A text field with an error is focused and so scrolled into view, which the line field is not.
-  const footerError = errors.root?.message ?? errors.line?.message;
+  const saveError = errors.root?.message;
   const footer = (
     <>
-      {footerError !== undefined && <Notice color={colors.error} message={footerError} />}
+      {saveError !== undefined && <Notice color={colors.error} message={saveError} />}
       <Button
         label={t('reports.form.send')}
         icon="send"
@@ -61,14 +61,7 @@ export function ReportForm({ draftKey, onDiscardDraft }: ReportFormProps): React
   return (
     <FormProvider {...form}>
       <FormScreen title={t('reports.form.title')} footer={footer}>
-        {origin === 'draft' && (
-          <Notice
-            icon="file-document-edit-outline"
-            color={colors.info}
-            message={t('reports.form.draftRestored')}
-            action={{ label: t('reports.form.discardDraft'), onPress: onDiscardDraft }}
-          />
-        )}
+        {origin === 'draft' && <DraftNotice onDiscard={onDiscardDraft} />}
         <PresetField />
         <CategoryField />
         <LocationFields shouldPrefill={origin === 'empty'} />

@@ -263,6 +263,16 @@ describe('draft', () => {
     expect(screen.getByLabelText(KM_LABEL)).toHaveDisplayValue('');
   });
 
+  it('names the km where it was started', async () => {
+    const app = await renderApp({ route: 'Report' });
+    await app.emitFix({ km: 12, speedKmh: 0 });
+    await app.enterText(TEXT_LABEL, VALID_TEXT);
+
+    await app.restart();
+
+    expect(screen.getByText('Your unfinished report about km 12.0 was kept.')).toBeOnTheScreen();
+  });
+
   it('can be discarded', async () => {
     const app = await renderApp({ route: 'Report' });
     await app.enterText(TEXT_LABEL, VALID_TEXT);
