@@ -69,6 +69,26 @@ test('high average at the end of a zone', async ({ app, openDisplay }) => {
   await app.capture('driving-average-too-high');
 });
 
+test('joining inside an average-speed zone', async ({ app, openDisplay }) => {
+  await openDisplay(30);
+  await app.capture('driving-average-zone-joined');
+});
+
+test('event on the other route only, and a camera that fails', async ({ app, openDisplay }) => {
+  app.server.data.events = [createEvent({ branch: 'Pisa', startKm: 66 })];
+  app.server.setFault({ type: 'refuse', status: 503 }, '/cameras');
+  await openDisplay(48);
+  await app.capture('driving-other-route');
+});
+
+test('closed section, after its alert', async ({ app, page, openDisplay }) => {
+  app.server.data.events = [createEvent({ type: 'closure', startKm: 38, endKm: 40 })];
+  app.server.data.travelTimes.forEach(travelTime => (travelTime.speedState = 'closed'));
+  await openDisplay(35.2);
+  await page.getByRole('button', { name: app.t('alerts.dismiss') }).press('Enter');
+  await app.capture('driving-closed-section');
+});
+
 test('last section, with nothing ahead', async ({ app, openDisplay }) => {
   await openDisplay(76.5);
   await app.capture('driving-empty');

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { addBranchLabel } from '../../../domain/alerts/alertLabels';
 import { HudNumber, HudText } from '../../../shared/components/HudText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { hudSizes, MIN_TOUCH_TARGET_DP, radii, spacing } from '../../../shared/constants/theme';
-import { addBranchLabel } from '../../../domain/alerts/alertLabels';
 import type { AlertCardContent } from './alertCardContent';
 
 const PILL_SYMBOL_SIZE_DP = 36;

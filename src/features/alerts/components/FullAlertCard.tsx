@@ -21,6 +21,11 @@ const DISMISS_HEIGHT_DP = 52;
 const MAX_LARGE_TITLE_LENGTH = 17;
 const MAX_LARGE_ADVICE_LINE_LENGTH = 16;
 
+/** A last word alone on its line can reverse the advice: "do not / overtake". */
+function joinLastWords(text: string): string {
+  return text.replace(/( \S+) (\S+)$/, '$1\u00a0$2');
+}
+
 export function FullAlertCard(content: AlertCardContent): ReactElement {
   const { t } = useTranslation();
   const { backgroundColor, color, title, branchLabel, adviceCaption, advice } = content;
@@ -72,7 +77,7 @@ export function FullAlertCard(content: AlertCardContent): ReactElement {
             color={color}
             numberOfLines={3}
           >
-            {advice}
+            {joinLastWords(advice)}
           </HudText>
         </View>
         <Touchable onPress={content.onDismiss} style={styles.dismiss}>

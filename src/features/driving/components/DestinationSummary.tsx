@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findTotalToExit } from '../../../domain/commute';
+import { findTotalToExit, getEventsOnTrip, isBlockingClosure } from '../../../domain/commute';
 import type { RoadPosition } from '../../../domain/road/position';
 import { getDestination } from '../../../domain/roadLabels';
 import { useCommuteTrip } from '../../../hooks/useCommute';
-import { useSections } from '../../../hooks/useRoadData';
+import { useActiveEvents, useSections } from '../../../hooks/useRoadData';
 import type { Road } from '../../../shared/api/types';
 import { HudText } from '../../../shared/components/HudText';
 import { colors, hudSizes } from '../../../shared/constants/theme';
@@ -19,14 +19,21 @@ interface Summary {
   headline: string;
 }
 
-/** Undefined off the commute, and when the time to its exit is unknown or leads through a closure. */
+/** Undefined off the commute, without a signal, and when the exit or the way to it is closed. */
 function useTimeToExit(position: RoadPosition): Summary | undefined {
   const { t } = useTranslation();
   const trip = useCommuteTrip();
   const sections = useSections();
+  const events = useActiveEvents();
   const isSignalLost = useIsSignalLost();
   const total = trip && findTotalToExit(trip, position, sections);
-  if (!total?.minutes || !trip || total.hasClosedSection || isSignalLost) {
+  if (!trip || !total?.minutes || isSignalLost) {
+    return undefined;
+  }
+  const isExitClosed = getEventsOnTrip(events, trip).some(
+    event => isBlockingClosure(event) && event.scope === 'exit',
+  );
+  if (total.hasClosedSection || isExitClosed) {
     return undefined;
   }
   const prefix = total.hasStaleSection ? '~' : '';

@@ -72,7 +72,7 @@ function NearestEventTile({ nearest, isOutdated }: NearestEventTileProps): React
         </HudText>
         {isOutdated && (
           <HudText size={hudSizes.caption} weight="regular" color={textColor}>
-            {t('driving.eventOutdated')}
+            {t('events.outdated')}
           </HudText>
         )}
       </View>

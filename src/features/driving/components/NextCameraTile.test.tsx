@@ -71,6 +71,7 @@ it('drops the frames of a camera that the desk has hidden, after 200 s', async (
   app.server.data.cameras = [createCamera({ id: 'next', km: 8, capturedAt: null })];
 
   await waitInQueue(app, 3);
+  await app.emitFix({ km: 6, speedKmh: 0 });
   await app.skipTime(20 * SECOND_MS);
   await app.advanceTime(SECOND_MS);
 
@@ -117,6 +118,14 @@ it('marks frames older than 10 min as "Stale"', async () => {
   });
 
   expect(screen.getByText('Stale')).toBeOnTheScreen();
+});
+
+it('shows no picture as the road ahead while the position is unknown', async () => {
+  const app = await openWithCamera();
+
+  await app.runAction(() => app.fakes.location.setSwitchedOn(false));
+
+  expect(screen.queryByLabelText(FRAME_LABEL)).not.toBeOnTheScreen();
 });
 
 it('skips a frame that fails to load', async () => {

@@ -9,6 +9,7 @@ import { colors, radii } from '../../../shared/constants/theme';
 import { CAMERA_ICON } from '../../../shared/constants/trafficAppearance';
 import { createCameraFramesQuery } from '../../../store/cameraFramesQuery';
 import { useHasAlert } from '../../alerts/components/AlertCard';
+import { useIsSignalLost } from '../hooks/useIsSignalLost';
 import { CameraMessage } from './CameraMessage';
 import { FrameLoop } from './FrameLoop';
 
@@ -39,16 +40,27 @@ function CameraFrames({ camera }: { camera: Camera }): ReactElement {
   return <CameraMessage icon={CAMERA_ICON} message={camera.name} />;
 }
 
-/** `camera` is undefined when no camera is ahead. */
-function NextCameraTile({ camera }: { camera: Camera | undefined }): ReactElement {
+interface NextCameraTileProps {
+  /** Undefined when no camera is ahead. */
+  camera: Camera | undefined;
+}
+
+function TileContent({ camera }: NextCameraTileProps): ReactElement {
   const { t } = useTranslation();
+  // Without a signal, the car may already have passed `camera`.
+  if (useIsSignalLost()) {
+    return <CameraMessage icon={CAMERA_ICON} message={t('driving.cameraUnknown')} />;
+  }
+  if (!camera) {
+    return <CameraMessage icon="cctv-off" message={t('driving.noCamera')} />;
+  }
+  return <CameraFrames key={camera.id} camera={camera} />;
+}
+
+function NextCameraTile({ camera }: NextCameraTileProps): ReactElement {
   return (
     <View style={styles.tile}>
-      {camera ? (
-        <CameraFrames key={camera.id} camera={camera} />
-      ) : (
-        <CameraMessage icon="cctv-off" message={t('driving.noCamera')} />
-      )}
+      <TileContent camera={camera} />
     </View>
   );
 }

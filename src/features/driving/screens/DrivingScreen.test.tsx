@@ -15,6 +15,7 @@ import {
   FORKED_TEST_ROAD,
   TEST_BRANCH,
 } from '../../../../dev/testing/testRoad';
+import type { TrafficEvent } from '../../../shared/api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/constants/units';
 
 describe('opening and closing', () => {
@@ -123,8 +124,8 @@ describe('on a road with a branch', () => {
 });
 
 describe('with a commute', () => {
-  async function openWithCommute(km: number): Promise<void> {
-    const app = await openDrivingDisplay(km);
+  async function openWithCommute(km: number, events: TrafficEvent[] = []): Promise<void> {
+    const app = await openDrivingDisplay(km, { data: { events } });
     await app.runAction(() =>
       app.runtime.store.commute.setState({ junctions: { entry: 'Bravo', exit: 'Echo' } }),
     );
@@ -135,6 +136,12 @@ describe('with a commute', () => {
 
     expect(screen.getByText('To Echo')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: '8 min' })).toBeOnTheScreen();
+  });
+
+  it('shows no minutes to a closed exit', async () => {
+    await openWithCommute(6.7, [createEvent({ type: 'closure', scope: 'exit', startKm: 20 })]);
+
+    expect(screen.queryByText('To Echo')).not.toBeOnTheScreen();
   });
 
   it('shows the destination beyond its exit', async () => {

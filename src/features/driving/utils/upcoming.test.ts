@@ -29,6 +29,14 @@ it('keeps the event where it would overlap a camera', () => {
   expect(items.map(item => item.symbol.kind)).toEqual(['event']);
 });
 
+it("keeps an event that the driver is inside clear of the driver's arrow", () => {
+  const events = [createEvent({ type: 'queue', startKm: 2, endKm: 4 })];
+
+  const [item] = getUpcomingItems(createStaticData(), events, position, Date.now());
+
+  expect(item?.offset).toBeGreaterThan(0.05);
+});
+
 it('omits a mobile checkpoint outside its time window', () => {
   const checkpoint = createCheckpoint({ kind: 'mobile', km: 5, activeTo: getIsoTime(-1_000) });
 

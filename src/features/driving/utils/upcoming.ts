@@ -7,6 +7,8 @@ import type { RoadSection, SectionState } from '../../../shared/types/traffic';
 const BAR_LENGTH_M = 10_000;
 /** About one symbol's width on the narrowest bar. */
 const MIN_ITEM_GAP = 0.11;
+/** A symbol is centred on its offset, so a smaller one would cover the driver's arrow. */
+const MIN_ITEM_OFFSET = MIN_ITEM_GAP / 2;
 
 export type UpcomingSymbol =
   | { kind: 'event'; event: TrafficEvent }
@@ -28,10 +30,11 @@ interface UpcomingSection {
 }
 
 function createItem(id: string, symbol: UpcomingSymbol, distanceM: number): UpcomingItem {
-  return { id: `${symbol.kind}:${id}`, symbol, offset: distanceM / BAR_LENGTH_M };
+  const offset = Math.max(MIN_ITEM_OFFSET, distanceM / BAR_LENGTH_M);
+  return { id: `${symbol.kind}:${id}`, symbol, offset };
 }
 
-/** Where symbols would overlap, events win, then checkpoints, service areas and cameras. */
+/** Overlapping symbols are dropped by priority: events, checkpoints, service areas, cameras. */
 export function getUpcomingItems(
   staticData: StaticData,
   events: TrafficEvent[],
