@@ -14,6 +14,7 @@ function extendName<Item extends { name: string }>(item: Item): Item {
 
 test.beforeEach(({ app }) => {
   const { data } = app.server;
+  const { provinces } = data.road;
   data.road = {
     ...data.road,
     name: 'Strada di Grande Comunicazione Tirrenica',
@@ -24,6 +25,10 @@ test.beforeEach(({ app }) => {
     ...segment,
     fromJunction: segment.fromJunction + NAME_SUFFIX,
     toJunction: segment.toJunction + NAME_SUFFIX,
+  }));
+  data.forecasts = data.forecasts.map(forecast => ({
+    ...forecast,
+    province: data.road.provinces[provinces.indexOf(forecast.province)]!,
   }));
   data.cameras = data.cameras.map(extendName);
   data.serviceAreas = data.serviceAreas.map(extendName);

@@ -19,10 +19,8 @@ test('settings with limited alerts', async ({ app }) => {
   await app.capture('settings-limited');
 });
 
-test('settings for automatic start', async ({ app, page }) => {
+test('settings without automatic start', async ({ app, page }) => {
   await app.open({ route: 'Settings' });
-  await page.getByText(app.t('settings.automaticStartNote')).scrollIntoViewIfNeeded();
-  await app.capture('settings-automatic-start');
   await page.getByRole('switch', { name: app.t('settings.automaticStart.title') }).click();
   await page.getByText(app.t('settings.openBeforeTrip')).scrollIntoViewIfNeeded();
   await app.capture('settings-manual-start');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createEvent,
   createFuelPrice,
   createServiceArea,
   createTravelTimes,
@@ -44,6 +45,15 @@ describe('MoreScreen', () => {
   it('shows no time for a commute with a closed section', async () => {
     const travelTimes = createTravelTimes({ 'w-alpha-bravo': { speedState: 'closed' } });
     const app = await renderApp({ route: 'More', data: { travelTimes } });
+
+    await setCommute(app);
+
+    expect(screen.getByText('Alpha › Charlie')).toBeOnTheScreen();
+  });
+
+  it('shows no time for a commute whose exit is closed', async () => {
+    const events = [createEvent({ type: 'closure', scope: 'exit', startKm: 10 })];
+    const app = await renderApp({ route: 'More', data: { events } });
 
     await setCommute(app);
 

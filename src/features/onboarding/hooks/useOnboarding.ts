@@ -66,15 +66,23 @@ export function useOnboarding(): Onboarding {
   }
 
   function resolveStatus(): Promise<void> {
-    // That card already shows the disclosure.
+    // The second card is itself the disclosure, so the sheet is not opened.
     return step === 'backgroundLocation'
       ? runtime.permissions.acceptDisclosure()
       : runtime.permissions.resolveLimitation(`${step}_denied`);
   }
 
+  function getStatus(): Onboarding['status'] {
+    if (permissions[step] === 'granted') {
+      return 'granted';
+    }
+    // On the second card, `approximate` describes the foreground permission, which can change.
+    return result === 'approximate' && permissions.location === 'granted' ? 'denied' : result;
+  }
+
   return {
     step,
-    status: permissions[step] === 'granted' ? 'granted' : result,
+    status: getStatus(),
     isRequesting,
     requestPermission,
     resolveStatus,

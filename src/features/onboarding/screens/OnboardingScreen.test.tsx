@@ -88,6 +88,17 @@ describe('OnboardingScreen', () => {
     expect(screen.getByRole('button', { name: 'Allow precise location' })).toBeOnTheScreen();
   });
 
+  it('stops asking for a precise location once it is granted on the second card', async () => {
+    const app = await renderFirstLaunch({ location: 'approximate', backgroundLocation: 'denied' });
+    await skipCards(app, 1);
+    await app.press('Allow all the time');
+    app.fakes.permissions.answers.location = 'granted';
+
+    await app.press('Allow precise location');
+
+    expect(screen.queryByText(/approximate location cannot tell/)).not.toBeOnTheScreen();
+  });
+
   it("offers the phone's settings for a blocked permission", async () => {
     const app = await renderFirstLaunch({ location: 'blocked' });
     await app.press('Allow location');

@@ -6,12 +6,23 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { Notice } from '../../../shared/components/Notice';
 import type { AlertLimitation } from '../../../shared/types/alertLimitation';
 
+const BLOCKING_LIMITATIONS: AlertLimitation[] = [
+  'location_denied',
+  'location_approximate',
+  'location_switched_off',
+  'no_road_data',
+];
+const FOREGROUND_ONLY_LIMITATIONS: AlertLimitation[] = [
+  'background_location_denied',
+  'background_restricted',
+  'background_service_failed',
+];
+
 /** "Alerts only work while Corsia is open" is untrue while they do not work at all. */
 function selectLimitations(limitations: AlertLimitation[]): AlertLimitation[] {
-  const isLocationUnavailable =
-    limitations.includes('location_denied') || limitations.includes('location_approximate');
-  return isLocationUnavailable
-    ? limitations.filter(limitation => limitation !== 'background_location_denied')
+  const areAlertsOff = limitations.some(limitation => BLOCKING_LIMITATIONS.includes(limitation));
+  return areAlertsOff
+    ? limitations.filter(limitation => !FOREGROUND_ONLY_LIMITATIONS.includes(limitation))
     : limitations;
 }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DENIED_PERMISSIONS } from '../../../../dev/fakes/location';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import type { TestPhoneOptions } from '../../../../dev/testing/testPhone';
 
 describe('the settings', () => {
   it.each([
@@ -97,8 +98,24 @@ describe('the alert limitations', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('omit the background location notice while location is denied', async () => {
-    await renderApp({ route: 'Settings', permissions: DENIED_PERMISSIONS });
+  it.each<[string, TestPhoneOptions]>([
+    ['location is denied', { permissions: DENIED_PERMISSIONS }],
+    [
+      'location is denied and battery use is restricted',
+      {
+        permissions: DENIED_PERMISSIONS,
+        beforeLaunch: ({ fakes }) => fakes.power.state.setState({ isBackgroundRestricted: true }),
+      },
+    ],
+    [
+      'the road has not loaded',
+      {
+        permissions: { backgroundLocation: 'denied' },
+        beforeLaunch: ({ server }) => server.setFault({ type: 'unreachable' }),
+      },
+    ],
+  ])('do not say that alerts work in the open app while %s', async (_name, options) => {
+    await renderApp({ route: 'Settings', ...options });
 
     expect(screen.queryByText(/only work while Corsia is open/)).not.toBeOnTheScreen();
   });
