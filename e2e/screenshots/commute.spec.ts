@@ -82,3 +82,18 @@ test('with a removed junction', async ({ app }) => {
   await app.open({ commute: { junctions: { entry: 'Removed', exit: 'Empoli' } } });
   await app.capture('commute-junction-removed');
 });
+
+test('with a closed section and a closed exit', async ({ app, page }) => {
+  const { data } = app.server;
+  data.events.push(
+    createEvent({ type: 'closure', startKm: 15.2, endKm: 17, endsAt: getIsoTime(4 * HOUR_MS) }),
+    createEvent({ type: 'closure', scope: 'exit', startKm: 27.5 }),
+  );
+  data.travelTimes.find(({ segmentId }) => segmentId === 'w-ginestra-montelupo')!.speedState =
+    'closed';
+  await app.open({ commute });
+  await app.capture('commute-home-closed');
+
+  await page.getByRole('button', { name: 'Scandicci › Empoli' }).click();
+  await app.capture('commute-closed');
+});

@@ -5,6 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { findCommuteTrip } from '../../../domain/commute';
 import { getJunctionLines } from '../../../domain/junctions';
+import type { SegmentSpan } from '../../../domain/road/carriageway';
 import { getRoadNetwork } from '../../../domain/road/network';
 import { useCommute } from '../../../hooks/useCommute';
 import { useRoadLabels } from '../../../hooks/useRoadLabels';
@@ -18,7 +19,7 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { spacing } from '../../../shared/constants/theme';
 import type { CommuteState } from '../../../store/commuteStore';
-import { JunctionRow } from './JunctionRow';
+import { JunctionRow, type LinkState } from './JunctionRow';
 
 /** Fills a tall screen. */
 const INITIAL_ROW_COUNT = 16;
@@ -26,6 +27,10 @@ const ENDS = ['entry', 'exit'] as const;
 
 type End = (typeof ENDS)[number];
 type Selection = Partial<Record<End, string>>;
+
+function getJunctionNames({ fromJunction, toJunction }: RoadSegment): string[] {
+  return [fromJunction, toJunction];
+}
 
 export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactElement {
   const { t } = useTranslation();
@@ -43,9 +48,14 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
   const network = getRoadNetwork(segments);
   const trip = findCommuteTrip(network, junctions);
   const lines = getJunctionLines(network).map(line => ({ ...line, data: line.junctions }));
+  const tripJunctions = trip?.spans.flatMap(({ segment }) => getJunctionNames(segment)) ?? [];
 
-  function isOnTrip(name: string): boolean {
-    return trip?.spans.some(({ segment }) => segment.toJunction === name) ?? false;
+  function getLinkState(span: SegmentSpan | undefined): LinkState {
+    if (!span) {
+      return 'none';
+    }
+    const isOnTrip = getJunctionNames(span.segment).every(name => tripJunctions.includes(name));
+    return isOnTrip ? 'on_trip' : 'off_trip';
   }
 
   function selectJunction(name: string): void {
@@ -76,6 +86,7 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
             icon="trash-can-outline"
             label={t('commute.remove')}
             onPress={() => saveAndClose(null)}
+            style={styles.remove}
           />
         )
       }
@@ -111,11 +122,19 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
           )
         }
         keyExtractor={junction => junction.name}
-        renderItem={({ item }) => (
+        renderItem={({
+          item,
+          section: {
+            carriageway: { spans },
+          },
+        }) => (
           <JunctionRow
             junction={item}
             end={ENDS.find(end => selection[end] === item.name)}
-            isOnTrip={isOnTrip(item.name)}
+            linkAbove={getLinkState(spans.find(({ segment }) => segment.toJunction === item.name))}
+            linkBelow={getLinkState(
+              spans.find(({ segment }) => segment.fromJunction === item.name),
+            )}
             onPress={() => selectJunction(item.name)}
           />
         )}
@@ -126,4 +145,5 @@ export function CommutePicker({ segments }: { segments: RoadSegment[] }): ReactE
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  remove: { marginRight: -spacing.md },
 });

@@ -26,19 +26,19 @@ interface UsualTimesCardProps {
 export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
-  const { nowMs, departures, placeholder, hasAllDays, retry } = useUsualDepartures(
-    commute,
-    timeZone,
-  );
+  const { nowMs, departures, phase, hasAllDays, retry } = useUsualDepartures(commute, timeZone);
   const liveMinutes = isTotalEstimated(commute.total) ? null : commute.total.minutes;
-  const better = findBetterDeparture({ departures, nowMs, liveMinutes, closures });
+  // A closed section has no time to compare with, and may have no event that says when it reopens.
+  const betterDeparture = commute.total.hasClosedSection
+    ? undefined
+    : findBetterDeparture({ departures, nowMs, liveMinutes, closures });
   const weekday = formatDate(getZonedTime(nowMs, timeZone).date, 'dddd');
 
   function formatAdvice(): string {
-    if (better) {
+    if (betterDeparture) {
       return t('commute.usual.leaveLater', {
-        time: formatTime(better.timeMs),
-        minutes: better.savedMinutes,
+        time: formatTime(betterDeparture.timeMs),
+        minutes: betterDeparture.savedMinutes,
       });
     }
     const hasGap = departures.some(({ timeMs, minutes }) => timeMs >= nowMs && minutes === null);
@@ -46,10 +46,10 @@ export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardPr
   }
 
   function renderContent(): ReactElement {
-    if (placeholder === 'loading') {
+    if (phase === 'loading') {
       return <Skeleton style={styles.skeleton} />;
     }
-    if (placeholder === 'failed') {
+    if (phase === 'failed') {
       return (
         <Notice
           message={t('commute.usual.failed')}
@@ -62,10 +62,14 @@ export function UsualTimesCard({ commute, closures, timeZone }: UsualTimesCardPr
     }
     return (
       <>
-        <Text variant="note" color={better ? colors.text : colors.textSecondary}>
+        <Text variant="note" color={betterDeparture ? colors.text : colors.textSecondary}>
           {formatAdvice()}
         </Text>
-        <DepartureChart departures={departures} nowMs={nowMs} betterDepartureMs={better?.timeMs} />
+        <DepartureChart
+          departures={departures}
+          nowMs={nowMs}
+          betterDepartureMs={betterDeparture?.timeMs}
+        />
       </>
     );
   }

@@ -14,6 +14,7 @@ import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { TrafficEvent } from '../../../shared/api/types';
 import { DAY_MS } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { getEventKind } from '../../../shared/utils/eventKind';
 import { useEventTimeLabels } from '../../events/hooks/useEventTimeLabels';
 import { useTripEvents } from './useTripEvents';
 
@@ -29,6 +30,18 @@ function formatEventCount(events: TrafficEvent[], t: TFunction): string | undefi
     : t('commute.eventCount', { count });
 }
 
+/** One count for each kind, so that "2 events" never stands for a closure that blocks the trip. */
+function formatClosureCounts(closures: TrafficEvent[], t: TFunction): string[] {
+  const kinds = closures.map(closure => getEventKind({ ...closure, subtype: null }));
+  return [...new Set(kinds)].map(kind =>
+    t(`common.eventCount.${kind}`, { count: kinds.filter(other => other === kind).length }),
+  );
+}
+
+function hasStarted({ startedAt }: TrafficEvent, nowMs: number): boolean {
+  return Date.parse(startedAt) <= nowMs;
+}
+
 /** A closure that starts within a day, or that the plans are unknown. Otherwise undefined. */
 function usePlannedText({ events, hasFailed }: PlannedEvents): string | undefined {
   const { t } = useTranslation();
@@ -38,7 +51,7 @@ function usePlannedText({ events, hasFailed }: PlannedEvents): string | undefine
 
   const closure = events
     .filter(isBlockingClosure)
-    .find(event => Date.parse(event.startedAt) - nowMs <= DAY_MS);
+    .find(event => !hasStarted(event, nowMs) && hasStarted(event, nowMs + DAY_MS));
   if (closure) {
     return t(`commute.plannedClosure.${closure.scope}`, {
       day: formatStartDay(closure),
@@ -57,13 +70,13 @@ export function useCommuteDetails(trip: CommuteTrip): string {
   const checkpoints = useStaticDataQuery().data?.checkpoints ?? [];
   const nowMs = useServerNowMs();
 
-  // Counted apart, so that "2 events" never stands for a closure that blocks the trip.
-  const closures: TrafficEvent[] = activeEvents.filter(isBlockingClosure);
-  const otherEvents = activeEvents.filter(event => !closures.includes(event));
+  // Offline, a planned event that has started is never among `activeEvents`.
+  const events = [...activeEvents, ...planned.events.filter(event => hasStarted(event, nowMs))];
+  const otherEvents = events.filter(event => !isBlockingClosure(event));
   const parts = [
-    formatEventCount(closures, t),
+    ...formatClosureCounts(events.filter(isBlockingClosure), t),
     formatEventCount(otherEvents, t),
-    canReportNoEvents && activeEvents.length === 0 && t('commute.noEvents'),
+    canReportNoEvents && events.length === 0 && t('commute.noEvents'),
     !canReportNoEvents && t('commute.eventsUnknown'),
     plannedText,
   ].filter(Boolean);

@@ -11,17 +11,18 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { UsualTravelTimes } from '../../../shared/api/types';
 import { METRES_PER_KM, MINUTE_MS } from '../../../shared/constants/units';
+import type { QueryStatus } from '../../../shared/types/queryStatus';
 import { getZonedTime } from '../../../shared/utils/zonedTime';
 
 /** The next day's times are loaded when the last departure, at this pace, would reach into it. */
-const TRIP_ALLOWANCE_MS_PER_KM = 2 * MINUTE_MS;
+const SLOWEST_PACE_MS_PER_KM = 2 * MINUTE_MS;
 
 interface UsualDepartures {
   /** Rounded down to a minute. It is the time of one of `departures`. */
   nowMs: number;
   departures: Departure[];
-  /** Undefined once today's times have loaded. */
-  placeholder: 'loading' | 'failed' | undefined;
+  /** `ready` once today's times have loaded. */
+  phase: QueryStatus['phase'];
   /** False while the times of a day that a departure reaches have not loaded. */
   hasAllDays: boolean;
   retry: () => void;
@@ -45,9 +46,9 @@ export function useUsualDepartures(
   const { queries, queryClient } = useAppStore();
   const nowMs = Math.floor(useServerNowMs() / MINUTE_MS) * MINUTE_MS;
   const timesMs = useMemo(() => getDepartureTimesMs(nowMs, timeZone), [nowMs, timeZone]);
-  const allowanceMs = ((endM - startM) / METRES_PER_KM) * TRIP_ALLOWANCE_MS_PER_KM;
+  const maxDurationMs = ((endM - startM) / METRES_PER_KM) * SLOWEST_PACE_MS_PER_KM;
   const today = getZonedTime(nowMs, timeZone).weekday;
-  const lastDay = getZonedTime(Math.max(...timesMs) + allowanceMs, timeZone).weekday;
+  const lastDay = getZonedTime(Math.max(...timesMs) + maxDurationMs, timeZone).weekday;
 
   const dayQueries = queries.usualTravelTimes.filter((_query, index) =>
     [today, lastDay].includes(index + 1),
@@ -61,11 +62,11 @@ export function useUsualDepartures(
     [timesMs, spans, days, timeZone],
   );
 
-  const missingState = isError ? 'failed' : 'loading';
+  const emptyPhase = isError ? 'failed' : 'loading';
   return {
     nowMs,
     departures,
-    placeholder: days.some(({ weekday }) => weekday === today) ? undefined : missingState,
+    phase: days.some(({ weekday }) => weekday === today) ? 'ready' : emptyPhase,
     hasAllDays: days.length === dayQueries.length,
     retry: () => dayQueries.forEach(query => void queryClient.prefetchQuery(query)),
   };

@@ -70,6 +70,32 @@ describe('on Home', () => {
     expect(screen.getByText('1 closed exit · 1 accident')).toBeOnTheScreen();
   });
 
+  it('names each kind of closure that blocks the trip', async () => {
+    const exitClosure = createEvent({ type: 'closure', scope: 'exit', startKm: 15 });
+
+    await renderHome({ events: [createEvent({ type: 'closure', startKm: 7 }), exitClosure] });
+
+    expect(screen.getByText('1 closure · 1 closed exit')).toBeOnTheScreen();
+  });
+
+  it('names a closure that a wrong-way driver causes as a closure', async () => {
+    const closure = createEvent({ type: 'closure', subtype: 'wrong_way_driver', startKm: 7 });
+
+    await renderHome({ events: [closure] });
+
+    expect(screen.getByText(/^1 closure/)).toBeOnTheScreen();
+  });
+
+  it('counts a planned closure that has started while offline', async () => {
+    const closure = createNightClosure({ startedAt: getIsoTime(5 * MINUTE_MS) });
+    const app = await renderHome({ plannedEvents: [closure] });
+    await app.setOnline(false);
+
+    await app.restart({ afterMs: 10 * MINUTE_MS });
+
+    expect(screen.getByText(/^1 closure/)).toBeOnTheScreen();
+  });
+
   it('says that planned closures are unknown when they failed to load', async () => {
     await renderHome({}, '/events/planned');
 
@@ -213,6 +239,14 @@ describe('usual times', () => {
     expect(screen.getByText('Leave at 09:00 to save about 10 min')).toBeOnTheScreen();
   });
 
+  it('suggests no departure while a section of the trip is closed', async () => {
+    const travelTimes = createTravelTimes({ 'w-bravo-charlie': { speedState: 'closed' } });
+
+    await renderCommute({ travelTimes, usualTravelTimes: [createTuesdayTimes()] });
+
+    expect(screen.getByText('Minutes for your trip, by departure time')).toBeOnTheScreen();
+  });
+
   it('describes the chart to a screen reader', async () => {
     await renderCommute({ usualTravelTimes: [createTuesdayTimes()] });
 
@@ -226,7 +260,7 @@ describe('usual times', () => {
     expect(screen.queryByRole('img', { name: /^Usual minutes/ })).toBeNull();
   });
 
-  it("does not blame the history when tomorrow's times failed to load", async () => {
+  it("does not report too little history when tomorrow's times failed to load", async () => {
     const data = { usualTravelTimes: [createTuesdayTimes()] };
     const app = await renderHome(data, '/traveltimes/usual/3');
 
