@@ -10,6 +10,9 @@ test('events', async ({ app, page }) => {
   await app.open({ route: 'Events' });
   await app.capture('events');
 
+  await page.getByRole('radio', { name: app.t('events.types.accident') }).click();
+  await app.capture('events-filtered');
+
   await page.getByRole('radio', { name: app.t('events.types.closure') }).click();
   await app.capture('events-no-match');
 });

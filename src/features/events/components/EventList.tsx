@@ -19,7 +19,7 @@ interface EventListProps {
   plannedEvents: TrafficEvent[];
   status: QueryStatus;
   header: ReactElement | null;
-  footer: ReactElement | null;
+  footer: ReactElement;
   emptyState: ReactElement;
   onEventPress: (eventId: string) => void;
 }
@@ -71,7 +71,7 @@ export function EventList({
       }
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
-      ListFooterComponent={footer && <View style={styles.cell}>{footer}</View>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={renderRefreshControl(status)}
       contentContainerStyle={styles.content}
@@ -82,4 +82,5 @@ export function EventList({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   cell: { paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingBottom: spacing.md },
 });

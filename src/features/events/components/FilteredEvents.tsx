@@ -9,14 +9,15 @@ import { useActiveEvents } from '../../../hooks/useRoadData';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { StaticData } from '../../../shared/api/types';
 import { Notice } from '../../../shared/components/Notice';
+import { useShowOnMap } from '../../../shared/hooks/useShowOnMap';
 import type { QueryStatus } from '../../../shared/types/queryStatus';
-import { filterEvents, NO_EVENT_FILTER, selectActiveEvents } from '../utils/eventList';
+import { filterEvents, NO_EVENT_FILTER, selectListedEvents } from '../utils/eventList';
 import { formatFreshnessProblem } from '../utils/freshnessText';
 import { EventFilters } from './EventFilters';
 import { EventList } from './EventList';
+import { HiddenEventsRow } from './HiddenEventsRow';
 import { NoEvents } from './NoEvents';
 import { PlannedEventsFailure } from './PlannedEventsFailure';
-import { useShowOnMap } from '../../../shared/hooks/useShowOnMap';
 
 interface FilteredEventsProps {
   staticData: StaticData;
@@ -29,7 +30,7 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
   const { saveEventFilter } = useRuntime().session;
   const savedFilter = useSession(session => session.savedEventFilter);
   const [filter, setFilter] = useState(savedFilter ?? NO_EVENT_FILTER);
-  // The saved filter serves one return from the map. Any later visit starts unfiltered.
+  // The saved filter applies only to the first visit after an event was shown on the map.
   useEffect(() => saveEventFilter(null), [saveEventFilter]);
 
   const network = getRoadNetwork(staticData.segments);
@@ -37,7 +38,7 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
   const planned = usePlannedEvents({ shouldFetch: true });
   const problem = formatFreshnessProblem(useFreshness().events, t);
   const events = useMemo(
-    () => selectActiveEvents(network, allEvents, filter),
+    () => selectListedEvents(network, allEvents, filter),
     [network, allEvents, filter],
   );
   const plannedEvents = useMemo(
@@ -53,11 +54,11 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
     [filter, saveEventFilter, showOnMap],
   );
 
-  const noEventsProps = {
-    roadName: staticData.road.name,
-    hiddenCount: allEvents.length,
+  const filterProps = {
+    hiddenCount: allEvents.length - events.length,
     onClearFilter: () => setFilter(NO_EVENT_FILTER),
   };
+  const noEventsProps = { ...filterProps, roadName: staticData.road.name };
 
   function renderHeader(): ReactElement | null {
     if (events.length > 0) {
@@ -70,11 +71,18 @@ export function FilteredEvents({ staticData, status }: FilteredEventsProps): Rea
     <>
       <EventFilters staticData={staticData} filter={filter} onChange={setFilter} />
       <EventList
+        // A new filter starts from the top.
+        key={`${filter.direction}:${filter.type}`}
         events={events}
         plannedEvents={plannedEvents}
         status={status}
         header={renderHeader()}
-        footer={<PlannedEventsFailure planned={planned} />}
+        footer={
+          <>
+            {events.length > 0 && <HiddenEventsRow {...filterProps} />}
+            <PlannedEventsFailure planned={planned} />
+          </>
+        }
         emptyState={<NoEvents {...noEventsProps} />}
         onEventPress={handleEventPress}
       />

@@ -145,6 +145,14 @@ describe('filters', () => {
     expect(screen.queryByText('No active events')).toBeNull();
   });
 
+  it('says how many events the filters hide below a list', async () => {
+    const app = await renderEvents();
+
+    await selectFilter(app, 'Queues');
+
+    expect(screen.getByText('The filters hide 2 active events.')).toBeOnTheScreen();
+  });
+
   it('clears an empty filter on request', async () => {
     const app = await renderEvents();
     await selectFilter(app, 'Closures');
@@ -243,7 +251,7 @@ describe('states', () => {
     expect(screen.getByText('May have ended')).toBeOnTheScreen();
   });
 
-  it("blames the server, not the phone's connection, for a 503", async () => {
+  it('reports a 503 as a server failure', async () => {
     await renderApp({
       route: 'Events',
       beforeLaunch: ({ server }) => server.setFault({ type: 'refuse', status: 503 }),

@@ -20,7 +20,7 @@ export function filterEvents(events: TrafficEvent[], filter: EventFilter): Traff
 }
 
 /** The events that match `filter`, in the order of its direction. */
-export function selectActiveEvents(
+export function selectListedEvents(
   network: RoadNetwork,
   events: TrafficEvent[],
   filter: EventFilter,

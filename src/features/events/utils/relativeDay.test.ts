@@ -2,6 +2,7 @@ import { findRelativeDay } from './relativeDay';
 
 it.each([
   ['2026-05-12T14:00', 'today'],
+  ['2026-05-12T18:00', 'today'],
   ['2026-05-12T22:00', 'tonight'],
   ['2026-05-13T01:00', 'tonight'],
   ['2026-05-13T22:00', 'tomorrow'],

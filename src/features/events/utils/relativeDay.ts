@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-const NIGHT_START_HOUR = 18;
+const NIGHT_START_HOUR = 21;
 const NIGHT_END_HOUR = 5;
 
 /** The word for the day of `timeMs`, if it has one. The coming night lasts past midnight. */
