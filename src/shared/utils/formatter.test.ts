@@ -1,5 +1,5 @@
 import { createI18n } from '../../i18n';
-import { DAY_MS, MINUTE_MS } from '../constants/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/units';
 import type { Language } from '../types/language';
 import { createFormatter } from './formatter';
 
@@ -34,6 +34,17 @@ it("adds the date, in the app's language, to a time of another day", async () =>
   const { formatDateTime } = await createTestFormatter('it');
 
   expect(formatDateTime(NOW_MS - 6 * DAY_MS, NOW_MS)).toBe('4 gen, 08:12');
+});
+
+it.each([
+  [-9, '23:12'],
+  [-13, '9 Jan'],
+  [15, '23:12'],
+  [17, '11 Jan'],
+])('at 08:12, formats the time or date at %d h as "%s"', async (hours, expected) => {
+  const { formatTimeOrDate } = await createTestFormatter();
+
+  expect(formatTimeOrDate(NOW_MS + hours * HOUR_MS, NOW_MS)).toBe(expected);
 });
 
 it.each([

@@ -8,6 +8,7 @@ import type { Language } from '../types/language';
 
 const DISTANCE_STEP_M = 10;
 const MAX_YEARLESS_DISTANCE_MS = 180 * DAY_MS;
+const MAX_DATELESS_DISTANCE_MS = 12 * HOUR_MS;
 const MAX_FRACTIONAL_DISTANCE_KM = 10;
 
 /** An ISO 8601 string or epoch milliseconds. */
@@ -35,7 +36,7 @@ export interface Formatter {
   formatDate: (timestamp: Timestamp, pattern?: string) => string;
   /** "4 Jan", with the year when it is over half a year from `nowMs`. */
   formatDay: (timestamp: Timestamp, nowMs: number) => string;
-  /** The time for today, and the date for any other day. */
+  /** The time for today or within 12 h of `nowMs`, and otherwise the date. */
   formatTimeOrDate: (timestamp: Timestamp, nowMs: number) => string;
   /** The time for today, and "4 Jan, 07:48" for any other day. */
   formatDateTime: (timestamp: Timestamp, nowMs: number) => string;
@@ -106,7 +107,8 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   }
 
   function formatTimeOrDate(timestamp: Timestamp, nowMs: number): string {
-    return dayjs(timestamp).isSame(nowMs, 'day')
+    const time = dayjs(timestamp);
+    return time.isSame(nowMs, 'day') || Math.abs(time.diff(nowMs)) <= MAX_DATELESS_DISTANCE_MS
       ? formatTime(timestamp)
       : formatDay(timestamp, nowMs);
   }
