@@ -50,6 +50,11 @@ test('camera stale, then zoomed by a double tap', async ({ app, page }) => {
   await app.capture('camera-zoomed');
 });
 
+test('camera at the start of the road', async ({ app }) => {
+  await app.open({ route: getCameraRoute('camera-01') });
+  await app.capture('camera-first');
+});
+
 test('camera image failed', async ({ app, page }) => {
   await page.route(/\/cameras\/.+\/image/, route => route.fulfill({ body: 'not an image' }));
   await app.open({ route: getCameraRoute('camera-03') });

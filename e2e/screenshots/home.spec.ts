@@ -158,10 +158,40 @@ test('home keeps its sheet after Back', async ({ app, page }) => {
 
 test('home zoomed in by a gesture', async ({ app, page }) => {
   await app.open();
+  await page.clock.runFor(SECOND_MS);
   await page.getByRole('button', { name: `${app.t('eventKinds.accident.name')} ·` }).hover();
 
   await page.mouse.wheel(0, -300);
 
   await expect(page.getByRole('button', { name: app.t('map.showRoad') })).toBeVisible();
   await app.capture('home-zoomed');
+});
+
+test('home with a road that has no sections', async ({ app }) => {
+  Object.assign(app.server.data, { segments: [], travelTimes: [], events: [] });
+  await app.open();
+  await app.capture('home-no-road');
+});
+
+test('home with events and travel times that failed to load', async ({ app }) => {
+  app.server.setFault({ type: 'malformed', body: 'html' }, '/events');
+  app.server.setFault({ type: 'malformed', body: 'html' }, '/traveltimes');
+  await app.open({ commute: { junctions: { entry: 'Scandicci', exit: 'Empoli' } } });
+  await app.capture('home-events-failed');
+});
+
+test('home sheet of a wrong-way driver', async ({ app }) => {
+  app.server.data.events.push(
+    createEvent({
+      id: 'wrong-way',
+      type: 'other',
+      subtype: 'wrong_way_driver',
+      startKm: 30,
+      description: '',
+    }),
+  );
+  await app.open({
+    route: { name: 'Home', params: { selection: { kind: 'event', id: 'wrong-way' } } },
+  });
+  await app.capture('home-sheet-wrong-way');
 });

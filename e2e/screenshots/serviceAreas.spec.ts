@@ -40,3 +40,21 @@ test('service areas empty', async ({ app }) => {
   await app.open({ route: 'ServiceAreas' });
   await app.capture('service-areas-empty');
 });
+
+test('service areas in one direction only', async ({ app, page }) => {
+  const serviceArea = createServiceArea({ direction: 'W', prices: [] });
+  app.server.data.serviceAreas = [serviceArea];
+  await app.open({ route: 'ServiceAreas' });
+  await page.getByRole('radio').nth(2).click();
+  await app.capture('service-areas-empty-direction');
+
+  await page.getByRole('radio').nth(1).click();
+  await page.getByText(serviceArea.name).click();
+  await page.getByRole('button', { name: app.t('common.showOnMap') }).scrollIntoViewIfNeeded();
+  await app.capture('service-area-last');
+});
+
+test('service area removed', async ({ app }) => {
+  await app.open({ route: { name: 'ServiceArea', params: { serviceAreaId: 'unknown' } } });
+  await app.capture('service-area-removed');
+});

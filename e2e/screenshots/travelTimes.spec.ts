@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '../../src/shared/constants/units';
+import { getIsoTime } from '../../dev/testing/factories';
+import { HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
 import { test } from './harness';
 
 const commute = { junctions: { entry: 'Scandicci', exit: 'Empoli' } };
@@ -49,4 +50,10 @@ test('with the branch chosen, scrolled to the other line', async ({ app, page })
 
   await page.getByText('Diramazione Pisa › Livorno').scrollIntoViewIfNeeded();
   await app.capture('travel-times-other-line');
+});
+
+test('with a stopped feed', async ({ app }) => {
+  app.server.data.travelTimes.forEach(time => (time.updatedAt = getIsoTime(-HOUR_MS)));
+  await app.open({ route: 'TravelTimes', commute });
+  await app.capture('travel-times-stopped');
 });

@@ -72,6 +72,11 @@ export function CameraDetails({
     );
   }
 
+  const tiles = [
+    previous && renderNeighbour(previous, `‹ ${previous.name}`),
+    next && renderNeighbour(next, `${next.name} ›`),
+  ].filter(Boolean);
+
   return (
     <ScrollView
       contentContainerStyle={screenContentStyle}
@@ -99,13 +104,10 @@ export function CameraDetails({
           </Card>
         </>
       )}
-      {(previous ?? next) && (
+      {tiles.length > 0 && (
         <>
           <SectionLabel>{t('cameras.alongTheRoad')}</SectionLabel>
-          <TileRow
-            left={previous && renderNeighbour(previous, `‹ ${previous.name}`)}
-            right={next && renderNeighbour(next, `${next.name} ›`)}
-          />
+          <TileRow left={tiles[0]} right={tiles[1]} />
         </>
       )}
       <View style={styles.spacer} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../shared/constants/theme';
 
-/** Two columns of equal width, either of which may be empty. */
+/** Two columns of equal width, also when `right` is empty. */
 export function TileRow({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>

@@ -10,22 +10,22 @@ const THUMBNAIL_LABEL = 'Preview of River Bridge';
 describe('CamerasScreen', () => {
   it('groups the cameras by direction, each in driving order', async () => {
     const cameras = [
-      createCamera({ name: 'Site D', direction: 'E', km: 4 }),
-      createCamera({ name: 'Site B', direction: 'W', km: 20 }),
-      createCamera({ name: 'Site C', direction: 'E', km: 25 }),
-      createCamera({ name: 'Site A', direction: 'W', km: 3 }),
+      createCamera({ name: 'Camera D', direction: 'E', km: 4 }),
+      createCamera({ name: 'Camera B', direction: 'W', km: 20 }),
+      createCamera({ name: 'Camera C', direction: 'E', km: 25 }),
+      createCamera({ name: 'Camera A', direction: 'W', km: 3 }),
     ];
 
     await renderApp({ route: 'Cameras', data: { cameras } });
 
-    const texts = screen.getAllByText(/^(Towards|Site) /).map(element => element.children[0]);
+    const texts = screen.getAllByText(/^(Towards|Camera) /).map(element => element.children[0]);
     expect(texts).toEqual([
       'Towards Westport',
-      'Site A',
-      'Site B',
+      'Camera A',
+      'Camera B',
       'Towards Eastfield',
-      'Site C',
-      'Site D',
+      'Camera C',
+      'Camera D',
     ]);
   });
 

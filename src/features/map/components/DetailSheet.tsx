@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TrafficEvent } from '../../../shared/api/types';
 import { BASE_SHEET_PROPS } from '../../../shared/components/Sheet';
-import { spacing } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import type { MapSelection } from '../../../shared/types/navigation';
 import type { MapItem } from '../utils/mapItems';
@@ -62,22 +62,34 @@ export function DetailSheet({
   const isFocused = useIsFocused();
 
   return (
-    <BottomSheet {...BASE_SHEET_PROPS} maxDynamicContentSize={maxHeightDp} onClose={onClose}>
-      {/* A screen opened from the sheet needs the back button for itself. */}
-      {isFocused && <BackButtonHandler onPress={onClose} />}
-      <BottomSheetScrollView>
-        <View
-          onLayout={event => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT_DP)}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <ItemContent item={item} staticData={staticData} onClose={onClose} />
-          <GroupedEvents events={groupedEvents} onSelect={onSelect} />
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <>
+      <BottomSheet {...BASE_SHEET_PROPS} maxDynamicContentSize={maxHeightDp} onClose={onClose}>
+        {/* A screen opened from the sheet needs the back button for itself. */}
+        {isFocused && <BackButtonHandler onPress={onClose} />}
+        <BottomSheetScrollView>
+          <View
+            onLayout={event => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT_DP)}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <ItemContent item={item} staticData={staticData} onClose={onClose} />
+            <GroupedEvents events={groupedEvents} onSelect={onSelect} />
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View style={[styles.bottomInset, { height: insets.bottom }]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  /** Covers the content that scrolls under the home bar. */
+  bottomInset: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+  },
 });

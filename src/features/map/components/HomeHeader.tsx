@@ -17,14 +17,16 @@ import { OpenRescueBanner } from './OpenRescueBanner';
 const SCRIM_COLOR = withOpacity(mapColors.land, 0.85);
 
 interface HomeHeaderProps {
-  /** An open sheet needs the room that the secondary banners take. */
+  /** Hides the secondary banners, to leave more of the map visible. */
   isSheetOpen: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const queries = [useStaticDataQuery(), useEventsQuery(), useTravelTimesQuery()];
+  const staticDataQuery = useStaticDataQuery();
+  const isRoadEmpty = staticDataQuery.data?.segments.length === 0;
+  const queries = [staticDataQuery, useEventsQuery(), useTravelTimesQuery()];
   // Whatever has loaded is on screen, so its age counts even while another query has no data.
   const loadedQueries = queries.filter(query => query.data !== undefined);
   const { isLive, updatedAtMs } = useQueryStatus(loadedQueries);
@@ -32,7 +34,7 @@ export function HomeHeader({ isSheetOpen, onLayout }: HomeHeaderProps): ReactEle
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <EventBanner isLive={isLive} />
+      {!isRoadEmpty && <EventBanner isLive={isLive} />}
       {!isSheetOpen && <OpenRescueBanner />}
       {!isSheetOpen && <LimitationBanner />}
       {loadedQueries.length > 0 && !isLive && <LastUpdatedBadge updatedAtMs={updatedAtMs} />}

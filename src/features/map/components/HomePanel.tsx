@@ -17,6 +17,7 @@ export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
   const { data: staticData } = useStaticDataQuery();
   const hasOpenRescue = useRescue(getOpenRescue) !== null;
   const isOnRoad = useTracking(tracking => tracking.position !== null);
+  const isRoadEmpty = staticData?.segments.length === 0;
   // On a short screen, the rescue banner or the driving display's button takes this row's space.
   const isCommuteHidden = isCompact && (hasOpenRescue || isOnRoad);
 
@@ -30,7 +31,7 @@ export function HomePanel({ isCompact }: { isCompact: boolean }): ReactElement {
     >
       {staticData && <BranchSwitch staticData={staticData} />}
       <DirectionTotals isCompact={isCompact} />
-      {!isCommuteHidden && <HomeCommuteRow />}
+      {!isRoadEmpty && !isCommuteHidden && <HomeCommuteRow />}
       <HomeActions isCompact={isCompact} />
     </View>
   );

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
   },
   text: { textAlign: 'center' },
-  retry: { minHeight: MIN_TOUCH_TARGET_DP, marginTop: spacing.xs, paddingHorizontal: spacing.xl },
+  retry: { minHeight: MIN_TOUCH_TARGET_DP, marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

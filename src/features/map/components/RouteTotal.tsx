@@ -56,7 +56,7 @@ export function RouteTotalColumn({
 
   return (
     <Touchable onPress={onPress} style={styles.column}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.titleLine]}>
         <Text
           variant="captionStrong"
           maxFontSizeMultiplier={MAX_NARROW_FONT_SCALE}
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, minHeight: MIN_TOUCH_TARGET_DP, justifyContent: 'space-between' },
   row: { minHeight: MIN_TOUCH_TARGET_DP, gap: spacing.xs, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexGrow: 1 },
   pillLine: { minHeight: 27 },
   fill: { flex: 1 },
   titleSkeleton: { width: '45%', height: 16, marginVertical: spacing.xs },

@@ -178,6 +178,13 @@ describe('without data', () => {
     expect(screen.getByText('No road data yet: no alerts')).toBeOnTheScreen();
   });
 
+  it('does not say "No active events" for a road that has no sections', async () => {
+    await renderApp({ data: { segments: [], travelTimes: [] } });
+
+    expect(screen.getByText('No road published yet')).toBeOnTheScreen();
+    expect(screen.queryByText('No active events')).toBeNull();
+  });
+
   it('loads the road and its events on retry', async () => {
     const app = await renderApp({
       data: { events: [createEvent()] },

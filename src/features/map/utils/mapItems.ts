@@ -13,7 +13,7 @@ import { type ItemImageName, MARKER_LIMITS_KMH } from '../../../shared/constants
 import type { MapSelection } from '../../../shared/types/navigation';
 import { getEventKind } from '../../../shared/utils/eventKind';
 
-/** Lowest first. A driver may know the permanent checkpoints, but not a mobile one. */
+/** A lower rank has priority in a collision. Mobile is first, because a driver cannot know it. */
 const CHECKPOINT_RANKS: Record<CheckpointKind, number> = {
   mobile: 0,
   fixed: 1,

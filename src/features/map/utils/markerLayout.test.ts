@@ -28,7 +28,7 @@ interface LayoutOptions extends Partial<StaticData> {
   selectedId?: string;
 }
 
-function layOut({
+function layOutItems({
   events = [],
   zoom = OVERVIEW_ZOOM,
   selectedId,
@@ -57,13 +57,13 @@ function findOverlaps(markers: PlacedMarker[]): PlacedMarker[] {
 }
 
 it('puts a westbound marker north of the road', () => {
-  const [marker] = layOut({ cameras: [createCamera({ direction: 'W', km: 10 })] });
+  const [marker] = layOutItems({ cameras: [createCamera({ direction: 'W', km: 10 })] });
 
   expect(marker?.coordinates.lat).toBeGreaterThan(getTestRoadCoordinates('W', 10, 1_000).lat);
 });
 
 it('puts an eastbound marker south of the road', () => {
-  const [marker] = layOut({ cameras: [createCamera({ direction: 'E', km: 10 })] });
+  const [marker] = layOutItems({ cameras: [createCamera({ direction: 'E', km: 10 })] });
 
   expect(marker?.coordinates.lat).toBeLessThan(getTestRoadCoordinates('E', 10, 1_000).lat);
 });
@@ -71,11 +71,11 @@ it('puts an eastbound marker south of the road', () => {
 it('shows the markers of both carriageways at one km', () => {
   const cameras = [createCamera({ direction: 'W' }), createCamera({ direction: 'E' })];
 
-  expect(layOut({ cameras })).toHaveLength(2);
+  expect(layOutItems({ cameras })).toHaveLength(2);
 });
 
 it('prefers an event to a checkpoint', () => {
-  const markers = layOut({
+  const markers = layOutItems({
     checkpoints: [createCheckpoint({ km: 10 })],
     events: [createEvent({ startKm: 11 })],
   });
@@ -84,7 +84,7 @@ it('prefers an event to a checkpoint', () => {
 });
 
 it('prefers a checkpoint to a service area', () => {
-  const markers = layOut({
+  const markers = layOutItems({
     serviceAreas: [createServiceArea()],
     checkpoints: [createCheckpoint()],
   });
@@ -93,7 +93,7 @@ it('prefers a checkpoint to a service area', () => {
 });
 
 it('prefers a service area to a camera', () => {
-  const markers = layOut({ cameras: [createCamera()], serviceAreas: [createServiceArea()] });
+  const markers = layOutItems({ cameras: [createCamera()], serviceAreas: [createServiceArea()] });
 
   expect(getKinds(markers)).toEqual(['serviceArea']);
 });
@@ -101,7 +101,7 @@ it('prefers a service area to a camera', () => {
 it("gives two colliding events the more serious one's marker", () => {
   const events = [createEvent({ type: 'roadwork' }), createEvent({ type: 'accident' })];
 
-  expect(layOut({ events })).toMatchObject([
+  expect(layOutItems({ events })).toMatchObject([
     { item: { image: 'event_accident' }, groupedEventIds: [events[0]!.id] },
   ]);
 });
@@ -109,7 +109,7 @@ it("gives two colliding events the more serious one's marker", () => {
 it('puts an event on the branch beside the branch', () => {
   const events = [createEvent({ branch: TEST_BRANCH, startKm: 8 })];
 
-  const [marker] = layOut({ segments: createForkedTestRoadSegments(), events });
+  const [marker] = layOutItems({ segments: createForkedTestRoadSegments(), events });
 
   expect(marker?.roadCoordinates.lng).toBeCloseTo(
     getTestRoadCoordinates('W', 8, 0, TEST_BRANCH).lng,
@@ -120,13 +120,13 @@ it('keeps a marker off the other arm of a fork', () => {
   // At km 25 the branch is 1 km, or 26 dp, to the right of the main line.
   const events = [createEvent({ startKm: 25 })];
 
-  const [marker] = layOut({ segments: createForkedTestRoadSegments(), events, zoom: 11.5 });
+  const [marker] = layOutItems({ segments: createForkedTestRoadSegments(), events, zoom: 11.5 });
 
   expect(marker?.coordinates.lat).toBeLessThan(getTestRoadCoordinates('W', 25, 500).lat);
 });
 
 it('keeps an event beside the selected item', () => {
-  const markers = layOut({
+  const markers = layOutItems({
     events: [createEvent({ startKm: 10 })],
     cameras: [createCamera({ id: 'selected', km: 10 })],
     selectedId: 'selected',
@@ -138,12 +138,12 @@ it('keeps an event beside the selected item', () => {
 it('shows more markers at a higher zoom', () => {
   const cameras = [10, 12, 14].map(km => createCamera({ km }));
 
-  expect(layOut({ cameras, zoom: OVERVIEW_ZOOM })).toHaveLength(1);
-  expect(layOut({ cameras, zoom: 12 })).toHaveLength(3);
+  expect(layOutItems({ cameras, zoom: OVERVIEW_ZOOM })).toHaveLength(1);
+  expect(layOutItems({ cameras, zoom: 12 })).toHaveLength(3);
 });
 
 it('stacks items that share a km once zoomed in', () => {
-  const markers = layOut({
+  const markers = layOutItems({
     events: [createEvent({ startKm: 10 })],
     checkpoints: [createCheckpoint({ km: 10 })],
     cameras: [createCamera({ km: 10 })],
@@ -172,7 +172,7 @@ function checkRandomLayouts(
       );
       const cameras = cameraPoints.map(point => createCamera(point));
 
-      const markers = layOut({ events, cameras, zoom, selectedId: cameras[0]?.id });
+      const markers = layOutItems({ events, cameras, zoom, selectedId: cameras[0]?.id });
 
       check(markers, events);
     }),

@@ -5,6 +5,7 @@ import { findPrice, FUELS, getLowestPrices } from '../../../domain/fuelPrices';
 import { findRoute, getRoadNetwork } from '../../../domain/road/network';
 import { findOffsetM, findSegmentAt } from '../../../domain/road/offsets';
 import { getPointsOnRoute } from '../../../domain/road/ordering';
+import { getDestination } from '../../../domain/roadLabels';
 import { useSelectedRoutes } from '../../../hooks/useSelectedRoutes';
 import { useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { ServiceArea, StaticData } from '../../../shared/api/types';
@@ -87,7 +88,9 @@ export function ServiceAreaDetails({
           />
         </>
       ) : (
-        <Text color={colors.textSecondary}>{t('serviceAreas.lastArea')}</Text>
+        <Text color={colors.textSecondary}>
+          {t('serviceAreas.lastArea', { destination: getDestination(road, route ?? serviceArea) })}
+        </Text>
       )}
       <ShowOnMapButton selection={{ kind: 'serviceArea', id: serviceArea.id }} />
     </>

@@ -2,6 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFuelPrice, createServiceArea } from '../../../../dev/testing/factories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import {
+  createForkedTestRoadSegments,
+  FORKED_TEST_ROAD,
+  TEST_BRANCH,
+} from '../../../../dev/testing/testRoad';
 import type { ServiceArea } from '../../../shared/api/types';
 import { MINUTE_MS } from '../../../shared/constants/units';
 
@@ -45,6 +50,21 @@ describe('ServiceAreaScreen', () => {
     );
 
     expect(screen.getByText('Next area · 14 km further')).toBeOnTheScreen();
+  });
+
+  it('names the route on which an area before the fork is the last', async () => {
+    const serviceArea = createServiceArea({ km: 10 });
+
+    await renderApp({
+      route: { name: 'ServiceArea', params: { serviceAreaId: serviceArea.id } },
+      data: {
+        road: FORKED_TEST_ROAD,
+        segments: createForkedTestRoadSegments(),
+        serviceAreas: [serviceArea, createServiceArea({ branch: TEST_BRANCH, km: 5 })],
+      },
+    });
+
+    expect(screen.getByText('This is the last service area towards Westport.')).toBeOnTheScreen();
   });
 
   it('moves to the next area', async () => {

@@ -104,9 +104,14 @@ describe('ServiceAreasScreen', () => {
     }
   });
 
-  it('marks the lowest price among the listed areas', async () => {
-    const app = await renderList(createAreasOnBothSides());
+  it('marks the lowest price of both directions', async () => {
+    await renderList(createAreasOnBothSides());
+
     expect(['Area A', 'Area B', 'Area C'].filter(hasLowestPrice)).toEqual(['Area B']);
+  });
+
+  it('marks the lowest price of the chosen direction', async () => {
+    const app = await renderList(createAreasOnBothSides());
 
     await app.press(screen.getByRole('radio', { name: 'To Eastfield' }));
 

@@ -83,6 +83,17 @@ it('says that the feed has stopped when every time is stale', async () => {
   expect(screen.getByText("The operator's data has stopped updating")).toBeOnTheScreen();
 });
 
+it('does not say "Live" while a changed road fails to load', async () => {
+  const app = await renderApp({ route: 'TravelTimes' });
+  app.server.changeVersion();
+  app.server.setFault({ type: 'unreachable' }, '/static');
+
+  await app.skipTime(MINUTE_MS);
+
+  expect(screen.getByText('Last updated 08:00')).toBeOnTheScreen();
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
 it('has an empty state', async () => {
   await renderApp({ route: 'TravelTimes', data: { travelTimes: [] } });
 

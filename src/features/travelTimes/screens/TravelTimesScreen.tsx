@@ -30,14 +30,10 @@ export function TravelTimesScreen({ route }: TravelTimesScreenProps): ReactEleme
   const staticDataQuery = useStaticDataQuery();
   const travelTimesQuery = useTravelTimesQuery();
   const status = useQueryStatus([staticDataQuery, travelTimesQuery]);
-  const freshness = useFreshness();
+  const isLive = useFreshness().travelTimes === 'live' && status.isLive;
 
   return (
-    <Screen
-      title={t('travelTimes.title')}
-      status={status}
-      headerAccessory={freshness.travelTimes === 'live' && <LivePill />}
-    >
+    <Screen title={t('travelTimes.title')} status={status} headerAccessory={isLive && <LivePill />}>
       {staticDataQuery.data && travelTimesQuery.data ? (
         <TravelTimesList
           staticData={staticDataQuery.data}

@@ -19,7 +19,7 @@ interface CameraThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows the frame that /cameras names: the one in the static data may be long gone. */
+/** Shows the frame that /cameras names: the one in the static data may have been deleted. */
 export function CameraThumbnail({
   camera,
   isAgeVisible = false,

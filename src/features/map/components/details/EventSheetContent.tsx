@@ -90,7 +90,13 @@ export function EventSheetContent({
   return (
     <>
       <DetailHeader
-        icon={<IconCircle name={icon} color={color} size={DETAIL_ICON_SIZE_DP} />}
+        icon={
+          <IconCircle
+            name={isPlanned ? PLANNED_EVENT_ICON : icon}
+            color={color}
+            size={DETAIL_ICON_SIZE_DP}
+          />
+        }
         title={isPlanned ? t('map.event.planned', { name }) : name}
         subtitle={sectionLabel}
         onClose={onClose}

@@ -34,6 +34,6 @@ export function NearestCameraRow({ camera }: { camera: Camera }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: 120 },
+  thumbnail: { width: 132 },
   texts: { flex: 1 },
 });
