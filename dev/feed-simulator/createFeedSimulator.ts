@@ -1,7 +1,6 @@
 import createClient from 'openapi-fetch';
 
 import { getStartPoint, type RoadPoint } from '../../src/domain/road/roadPoint';
-import { getDataOrThrow } from '../../src/shared/api/apiError';
 import { createRoadApi } from '../../src/shared/api/roadApi';
 import type { paths } from '../../src/shared/api/schema';
 import type { Camera, RoadSegment } from '../../src/shared/api/types';
@@ -9,7 +8,7 @@ import { HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
 import { readDemoFrame } from '../demo-data/cameraFrames';
 import { getForecasts, getFuelPrices } from './dailyData';
 import { getMobileCheckpoint, getPlannedEvents, getRecurringEvents } from './events';
-import type { FeedDocument, FeedEvent, SensorReading } from './feedTypes';
+import type { FeedEvent, SensorReading } from './feedTypes';
 import { getRangeAround } from './locations';
 import {
   getManualCheckpoints,
@@ -19,6 +18,7 @@ import {
   type ManualEntry,
 } from './manualEntries';
 import type { ManualKind } from './manualKinds';
+import { createOperatorApi } from './operatorApi';
 import { getEventSlowdowns, getSensorReadings } from './sensors';
 
 const DEFAULT_FREE_FLOW_SPEED_KMH = 90;
@@ -51,8 +51,8 @@ export function createFeedSimulator(
   token: string,
   { hasFuelPrices = true, hasAutomaticEvents = true }: SimulatorOptions = {},
 ): FeedSimulator {
-  const client = createClient<paths>({ baseUrl, headers: { Authorization: `Token ${token}` } });
-  const api = createRoadApi(client);
+  const api = createRoadApi(createClient<paths>({ baseUrl }));
+  const { publishDocument, uploadFrame } = createOperatorApi(baseUrl, token);
   let entries: ManualEntry[] = [];
 
   function getAutomaticEvents(segments: RoadSegment[], nowMs: number): FeedEvent[] {
@@ -87,13 +87,6 @@ export function createFeedSimulator(
     return getSensorReadings({ segments, slowdowns, freeFlowSpeedKmh, nowMs });
   }
 
-  async function sendDocument(body: FeedDocument): Promise<void> {
-    const { errors } = getDataOrThrow(await client.POST('/operator/feed', { body }));
-    if (errors.length > 0) {
-      throw new Error(`The server refused feed records: ${JSON.stringify(errors)}`);
-    }
-  }
-
   async function uploadMissingFrames(camera: Camera, events: FeedEvent[]): Promise<void> {
     const currentMinute = Math.floor(Date.now() / MINUTE_MS);
     const latestFrameMs = camera.capturedAt ? Date.parse(camera.capturedAt) : 0;
@@ -101,14 +94,7 @@ export function createFeedSimulator(
       minute => minute * MINUTE_MS > latestFrameMs,
     );
     for (const minute of missingMinutes) {
-      const image = new Blob([readDemoFrame(camera, events, minute)], { type: 'image/jpeg' });
-      const capturedAt = new Date(minute * MINUTE_MS).toISOString();
-      const result = await client.POST('/operator/cameras/{id}/frames', {
-        params: { path: { id: camera.id } },
-        body: { image, capturedAt },
-        bodySerializer: () => createFrameForm(image, capturedAt),
-      });
-      getDataOrThrow(result);
+      await uploadFrame(camera.id, readDemoFrame(camera, events, minute), minute * MINUTE_MS);
     }
   }
 
@@ -117,12 +103,12 @@ export function createFeedSimulator(
     const nowMs = Date.now();
     entries = entries.filter(entry => nowMs - entry.createdAtMs < MANUAL_ENTRY_DURATION_MS);
     const plannedEvents = hasAutomaticEvents ? getPlannedEvents(segments, nowMs) : [];
-    await sendDocument({
+    await publishDocument({
       sensorReadings: await measureSpeeds(segments, nowMs),
       events: [...getActiveEvents(segments, nowMs), ...plannedEvents],
       checkpoints: [getMobileCheckpoint(segments, nowMs), ...getManualCheckpoints(entries)],
       fuelPrices: hasFuelPrices ? getFuelPrices(serviceAreas, nowMs) : undefined,
-      forecasts: getForecasts(road.provinces, nowMs),
+      forecasts: getForecasts(road, nowMs),
     });
   }
 
@@ -131,7 +117,7 @@ export function createFeedSimulator(
     publishHistory: async () => {
       const { segments } = await api.getStaticData();
       const sensorReadings = await measureSpeeds(segments, Date.now() - TREND_LOOKBACK_MS);
-      await sendDocument({ sensorReadings });
+      await publishDocument({ sensorReadings });
     },
     publishFrames: async () => {
       const { segments, cameras } = await api.getStaticData();
@@ -153,11 +139,4 @@ export function createFeedSimulator(
       await publishTraffic();
     },
   };
-}
-
-function createFrameForm(image: Blob, capturedAt: string): FormData {
-  const form = new FormData();
-  form.append('image', image, 'frame.jpg');
-  form.append('capturedAt', capturedAt);
-  return form;
 }

@@ -1,7 +1,8 @@
 /** Data that changes once a day. Each value is a function of the date. */
 import dayjs from 'dayjs';
 
-import type { Fuel, ServiceArea } from '../../src/shared/api/types';
+import type { Fuel, Road, ServiceArea } from '../../src/shared/api/types';
+import { getZonedTime } from '../../src/shared/utils/zonedTime';
 import type { FeedForecast, FeedFuelPrice } from './feedTypes';
 
 const FORECAST_DAY_COUNT = 3;
@@ -51,10 +52,10 @@ export function getFuelPrices(serviceAreas: ServiceArea[], nowMs: number): FeedF
   });
 }
 
-export function getForecasts(provinces: string[], nowMs: number): FeedForecast[] {
-  const days = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) =>
-    dayjs(nowMs).add(index, 'day'),
-  );
+/** From today in the road's time zone, as the server lists them. */
+export function getForecasts({ provinces, timeZone }: Road, nowMs: number): FeedForecast[] {
+  const today = dayjs(getZonedTime(nowMs, timeZone).date);
+  const days = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) => today.add(index, 'day'));
   return provinces.flatMap((province, provinceIndex) =>
     days.map(day => ({
       province,

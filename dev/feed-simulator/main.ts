@@ -25,7 +25,7 @@ async function main(): Promise<void> {
   const env = loadEnvironment();
   const serverUrl = `http://127.0.0.1:${env.SERVER_PORT}`;
   const simulator = createFeedSimulator(serverUrl, env.DEV_OPERATOR_TOKEN, {
-    // Invented prices are recent, so they would replace the imported prices of a real road.
+    // Simulated prices are recent, so they would replace the imported prices of a real road.
     hasFuelPrices: !env.ROAD_FILE,
     hasAutomaticEvents: env.DEMO_EVENTS !== 'false',
   });

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
 import { createEvent, createSegment, createServiceArea } from '../testing/factories';
-import { createTestRoadSegments } from '../testing/testRoad';
-import { getFuelPrices } from './dailyData';
+import { createTestRoadSegments, TEST_ROAD } from '../testing/testRoad';
+import { getForecasts, getFuelPrices } from './dailyData';
 import { getMobileCheckpoint, getRecurringEvents } from './events';
 import { getManualEvents, getManualSlowdowns } from './manualEntries';
 import { getEventSlowdowns, getSensorReadings } from './sensors';
@@ -82,6 +82,16 @@ describe('getSensorReadings', () => {
     const readings = getSensorReadings({ ...conditions, segments: [shortSegment] });
 
     expect(readings).toMatchObject([{ km: 1.05 }]);
+  });
+});
+
+describe('getForecasts', () => {
+  it("starts on today's date in the road's time zone", () => {
+    const road = { ...TEST_ROAD, timeZone: 'Pacific/Kiritimati' };
+
+    const [firstForecast] = getForecasts(road, Date.parse('2026-05-12T10:30:00Z'));
+
+    expect(firstForecast?.date).toBe('2026-05-13');
   });
 });
 

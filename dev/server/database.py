@@ -76,7 +76,7 @@ def create_test_accounts() -> None:
     Token.objects.create(user=feed_user, key=os.environ["DEV_OPERATOR_TOKEN"])
 
 
-def clear_invented_traffic() -> None:
+def clear_simulated_traffic() -> None:
     """The previous run's events may lie on another road, which would block the import."""
     from feed.models import FeedSource
     from feed.source_names import DATEX_REPLAY_SOURCE_NAME
@@ -96,7 +96,7 @@ def prepare_database(road_file: Path) -> None:
     create_database_if_missing()
     django.setup()
     call_command("migrate", verbosity=0)
-    clear_invented_traffic()
+    clear_simulated_traffic()
     try:
         call_command("import_road", road_file)
     except CommandError as error:

@@ -1,4 +1,4 @@
-"""Write and import three weeks of invented travel times for the road in the database."""
+"""Write and import three weeks of synthetic travel times for the road in the database."""
 
 import csv
 import math

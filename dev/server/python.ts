@@ -35,7 +35,7 @@ export function prepareDatabase(env: Environment, roadFile: string): string {
   return runDatabaseScript(['prepare', roadFile], env);
 }
 
-/** Imports invented travel times, so that the app has usual times from the first run. */
+/** Imports synthetic travel times, so that the app has usual times from the first run. */
 export function addDemoHistory(env: Environment): string {
   return runDatabaseScript(['demo-history'], env);
 }
