@@ -17,6 +17,8 @@ const common = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -5,8 +5,8 @@ import { getChromiumLaunchOptions } from './support/chromium';
 export default defineConfig({
   testIgnore: 'screenshots/**',
   outputDir: '../build/test-results/e2e',
-  // The tests share one server, which a worker starts and stops.
-  workers: 1,
+  // The tests mostly wait in real time. Each worker starts its own server.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

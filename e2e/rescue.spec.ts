@@ -84,11 +84,10 @@ test('Warn drivers turns one phone’s rescue request into a tone on the phone b
   app,
   browser,
   desk,
+  previewUrl,
   simulator,
-  stack,
 }) => {
   const phone = '+390000000002';
-  await stack.feedSimulator.clearEntries();
   await driveAt(simulator, 160);
   await expect(simulator.getByText(/km 0\.[4-9]$/)).toBeVisible();
   await pressButton(simulator, 'Stop');
@@ -96,7 +95,7 @@ test('Warn drivers turns one phone’s rescue request into a tone on the phone b
 
   const pageBehind = await browser.newPage();
   const socketConnection = waitForSocketConnection(pageBehind);
-  await pageBehind.goto(stack.previewUrl);
+  await pageBehind.goto(previewUrl);
   await driveAt(getSimulator(pageBehind), 25);
   await socketConnection;
   await blockPolling(pageBehind, '/events');

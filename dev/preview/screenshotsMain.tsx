@@ -37,7 +37,7 @@ export interface LaunchedPhone {
   fakes: FakeServices;
   runtime: Runtime;
   /** Delivers `fix` now, and again each second that passes without another. Null stops that. */
-  holdFix: (fix: UntimedFix | null) => void;
+  repeatFix: (fix: UntimedFix | null) => void;
 }
 
 declare global {
@@ -55,13 +55,13 @@ async function saveStoredState(fakes: FakeServices, options: LaunchOptions): Pro
   await Promise.all([settings, commute, reports, rescue].map(store => store.waitUntilSaved()));
 }
 
-function createFixHolder(fakes: FakeServices, runtime: Runtime): LaunchedPhone['holdFix'] {
+function createFixRepeater(fakes: FakeServices, runtime: Runtime): LaunchedPhone['repeatFix'] {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  return function holdFix(fix) {
+  return function repeatFix(fix) {
     clearTimeout(timer);
     if (fix) {
       deliverFix(fakes.location, runtime.store, { ...fix, timestampMs: Date.now() });
-      timer = setTimeout(() => holdFix(fix), SECOND_MS);
+      timer = setTimeout(() => repeatFix(fix), SECOND_MS);
     }
   };
 }
@@ -92,7 +92,7 @@ async function launchApp(
   const launcher = createLauncher(fakes);
   renderPhone(fakes, launcher, route && createInitialState(route));
   const runtime = await launcher.launchRuntime();
-  return { fakes, runtime, holdFix: createFixHolder(fakes, runtime) };
+  return { fakes, runtime, repeatFix: createFixRepeater(fakes, runtime) };
 }
 
 window.launchApp = launchApp;

@@ -89,7 +89,7 @@ export class ScreenshotApp {
   async stayAt(position: VehiclePosition): Promise<void> {
     this.position = position;
     const fix = createRoadFix(this.server.data.segments, position);
-    await this.phone.evaluate(({ holdFix }, value) => holdFix(value), fix);
+    await this.phone.evaluate(({ repeatFix }, value) => repeatFix(value), fix);
   }
 
   async leaveRoad(): Promise<void> {
@@ -97,7 +97,7 @@ export class ScreenshotApp {
   }
 
   async loseGps(): Promise<void> {
-    await this.phone.evaluate(({ holdFix }) => holdFix(null));
+    await this.phone.evaluate(({ repeatFix }) => repeatFix(null));
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

@@ -1,4 +1,11 @@
-import type { Browser, BrowserContext, JSHandle, Locator, Page } from '@playwright/test';
+import type {
+  APIRequestContext,
+  Browser,
+  BrowserContext,
+  JSHandle,
+  Locator,
+  Page,
+} from '@playwright/test';
 
 import type { IsolatedServer } from '../../dev/server/startIsolatedServer';
 
@@ -39,15 +46,15 @@ export async function createDeskPage(
 }
 
 /** Closes every open rescue request and clears its warning, as "Close selected" does. */
-export async function closeOpenRescues(desk: Page): Promise<void> {
-  const html = await (await desk.request.get(RESCUES_PATH)).text();
+export async function closeOpenRescues(deskApi: APIRequestContext): Promise<void> {
+  const html = await (await deskApi.get(RESCUES_PATH)).text();
   const form = new FormData();
   const inputs = html.matchAll(/name="(selected|csrfmiddlewaretoken)" value="([^"]+)"/g);
   for (const [, name = '', value = ''] of inputs) {
     form.append(name, value);
   }
   form.append('clear_warning', 'on');
-  await desk.request.post(`${RESCUES_PATH}close/`, { multipart: form, failOnStatusCode: true });
+  await deskApi.post(`${RESCUES_PATH}close/`, { multipart: form, failOnStatusCode: true });
 }
 
 /** Call it before the page loads. It only shortens the tests' waits for a refresh or a tone. */

@@ -14,27 +14,43 @@ import {
   type DeskSession,
   shortenRefreshInterval,
 } from './desk';
-import { runWithStack, type Stack } from './stack';
+import { runWithPreview, runWithStack, type Stack } from './stack';
 
 export { expect };
 
-const STACK_TIMEOUT_MS = 240_000;
+const STARTUP_TIMEOUT_MS = 240_000;
 /** Socket.IO's packet with which the server accepts a connection. */
 const CONNECT_PACKET_PREFIX = '40';
 
+interface WorkerFixtures {
+  stack: Stack;
+  previewUrl: string;
+  deskSession: DeskSession;
+}
+
 interface TestFixtures {
+  /** Before each test, removes the hazards and open rescue requests of the earlier ones. */
+  serverReset: void;
   /** The app's screen, on its first launch. */
   app: FrameLocator;
   /** The simulator panel beside it. */
   simulator: Locator;
-  /** The operator desk's overview, signed in, with no open rescue request. */
+  /** The operator desk's overview, signed in. */
   desk: Page;
   /** A colleague's blank page, signed in, in another browser context. */
   secondDesk: Page;
 }
 
-export const test = baseTest.extend<TestFixtures, { stack: Stack; deskSession: DeskSession }>({
-  stack: [({}, runTests) => runWithStack(runTests), { scope: 'worker', timeout: STACK_TIMEOUT_MS }],
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  stack: [
+    ({}, runTests) => runWithStack(runTests),
+    { scope: 'worker', timeout: STARTUP_TIMEOUT_MS },
+  ],
+
+  previewUrl: [
+    ({ stack }, runTests) => runWithPreview(stack, runTests),
+    { scope: 'worker', timeout: STARTUP_TIMEOUT_MS },
+  ],
 
   deskSession: [
     async ({ browser, stack }, runTests) =>
@@ -42,9 +58,22 @@ export const test = baseTest.extend<TestFixtures, { stack: Stack; deskSession: D
     { scope: 'worker' },
   ],
 
-  app: async ({ page, stack }, runTest) => {
+  serverReset: [
+    async ({ deskSession, playwright, stack }, runTest) => {
+      const deskApi = await playwright.request.newContext({
+        baseURL: stack.server.baseUrl,
+        storageState: deskSession,
+      });
+      await Promise.all([closeOpenRescues(deskApi), stack.feedSimulator.clearEntries()]);
+      await deskApi.dispose();
+      await runTest();
+    },
+    { auto: true },
+  ],
+
+  app: async ({ page, previewUrl }, runTest) => {
     const consoleProblems = collectConsoleProblems(page);
-    await page.goto(stack.previewUrl);
+    await page.goto(previewUrl);
     await runTest(getApp(page));
     expect(consoleProblems, 'console problems').toEqual([]);
   },
@@ -53,7 +82,6 @@ export const test = baseTest.extend<TestFixtures, { stack: Stack; deskSession: D
 
   desk: async ({ browser, deskSession, stack }, runTest) => {
     const desk = await createDeskPage(browser, stack.server, deskSession);
-    await closeOpenRescues(desk);
     await shortenRefreshInterval(desk);
     await desk.goto('/desk/');
     await runTest(desk);
