@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
 
+import { reportStatusValues, rescueStatusValues } from '../../src/shared/api/schema';
 import type { TrafficEvent } from '../../src/shared/api/types';
 import { createEvent } from '../testing/factories';
 import type { MockServer } from './createMockServer';
@@ -18,12 +19,8 @@ POST   /control/events                 {"type":"accident","startKm":12}, and emi
 GET    /control/state                  The stored reports and rescue requests, and the request log
 `;
 
-const reportChangeSchema = z.object({
-  status: z.enum(['pending', 'received', 'in_progress', 'closed', 'withdrawn']),
-});
-const rescueChangeSchema = z.object({
-  status: z.enum(['sent', 'acknowledged', 'dispatched', 'closed']),
-});
+const reportChangeSchema = z.object({ status: z.enum(reportStatusValues) });
+const rescueChangeSchema = z.object({ status: z.enum(rescueStatusValues) });
 
 export function createControlRoutes(server: MockServer): Hono {
   const routes = new Hono();

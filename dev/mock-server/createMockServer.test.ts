@@ -5,6 +5,7 @@ import {
   createReport,
   createRescue,
   createRescueRequest,
+  createTravelTime,
   getIsoTime,
 } from '../testing/factories';
 import { createMockServer, type MockServer } from './createMockServer';
@@ -65,9 +66,34 @@ describe('reads', () => {
 
     expect(await getVersion(server)).toBe(previousVersion);
   });
+
+  it.each(['/cameras/unknown/frames', '/traveltimes/usual/0', '/traveltimes/usual/12'])(
+    "answers %s with 404 and the API's error body",
+    async path => {
+      const response = await sendRequest(startServer(), path);
+
+      expect(response.status).toBe(404);
+      expect(await response.json()).toEqual({ detail: 'Not found.', fields: {} });
+    },
+  );
+
+  it('lists a pushed delay of a section that had no travel time', async () => {
+    const server = startServer({ travelTimes: [] });
+    const travelTime = createTravelTime({ minutes: 20 });
+
+    server.publishDelay(travelTime);
+
+    expect(await (await sendRequest(server, '/traveltimes')).json()).toEqual([travelTime]);
+  });
 });
 
 describe('writes', () => {
+  it('refuses a rescue request that is not JSON', async () => {
+    const response = await sendRequest(startServer(), '/rescue', { method: 'POST', body: '{' });
+
+    expect(response.status).toBe(400);
+  });
+
   it('stores a repeated report once', async () => {
     const server = startServer();
 

@@ -8,6 +8,7 @@ import type {
   TravelTime,
 } from '../../src/shared/api/types';
 import type { EmitServerEvent } from '../fakes/socket';
+import { createErrorResponse } from './createErrorResponse';
 import { type Fault, handleWithFault } from './faults';
 import { createMockData, type MockData } from './mockData';
 import { createRoadRoutes } from './roadRoutes';
@@ -62,7 +63,8 @@ export function createMockServer(
   const data = createMockData(overrides);
   const app = new Hono()
     .route('/', createRoadRoutes(data))
-    .route('/', createSubmissionRoutes(data));
+    .route('/', createSubmissionRoutes(data))
+    .notFound(() => createErrorResponse(404, 'Not found.'));
   const requests: LoggedRequest[] = [];
   let faults: { fault: Fault; pathPrefix: string }[] = [];
   let runningHandlerCount = 0;
@@ -134,9 +136,8 @@ export function createMockServer(
       emitEvent('road:checkpoints', { checkpoints: [], removedIds: [checkpointId] });
     },
     publishDelay: travelTime => {
-      data.travelTimes = data.travelTimes.map(time =>
-        time.segmentId === travelTime.segmentId ? travelTime : time,
-      );
+      const otherTimes = data.travelTimes.filter(time => time.segmentId !== travelTime.segmentId);
+      data.travelTimes = [...otherTimes, travelTime];
       emitEvent('road:delay', travelTime);
     },
     isBusy: () => runningHandlerCount > 0,

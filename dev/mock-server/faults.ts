@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createErrorResponse } from './createErrorResponse';
+
 export const faultSchema = z.discriminatedUnion('type', [
   /** Handles the request after `delayMs`. */
   z.object({ type: z.literal('delay'), delayMs: z.number().nonnegative() }),
@@ -53,7 +55,7 @@ export async function handleWithFault(
       await waitUnlessAborted(request.signal);
       return handleRequest(request);
     case 'refuse':
-      return Response.json({ detail: 'Simulated refusal.' }, { status: fault.status });
+      return createErrorResponse(fault.status, 'Simulated refusal.');
     case 'unreachable':
       throw new TypeError('Network request failed');
     case 'lost_reply':

@@ -13,10 +13,10 @@ import { REPORT_SUBTYPES } from '../../src/store/reportsStore';
 import type { MockData } from './mockData';
 import {
   changeStatus,
+  createValidationResponse,
   getStatusUpdate,
   phoneSchema,
   requireDeviceId,
-  sendValidationError,
   submissionShape,
 } from './submissions';
 
@@ -65,7 +65,7 @@ export function createReportRoutes(data: MockData): Hono {
       photos: form.getAll('photos'),
     });
     if (!request.success) {
-      return sendValidationError(context, request.error);
+      return createValidationResponse(request.error);
     }
     const { id, subtype, photos } = request.data;
     const storedReport = data.reports.find(report => report.id === id);

@@ -8,9 +8,9 @@ import { hasRescueEnded } from '../../src/store/rescueStore';
 import type { MockData } from './mockData';
 import {
   changeStatus,
+  createValidationResponse,
   phoneSchema,
   requireDeviceId,
-  sendValidationError,
   submissionShape,
 } from './submissions';
 
@@ -51,9 +51,9 @@ export function createRescueRoutes(data: MockData): Hono {
   }
 
   routes.post('/rescue', requireDeviceId, async context => {
-    const request = rescueRequestSchema.safeParse(await context.req.json());
+    const request = rescueRequestSchema.safeParse(await context.req.json().catch(() => null));
     if (!request.success) {
-      return sendValidationError(context, request.error);
+      return createValidationResponse(request.error);
     }
     const { detailsVersion, ...fields } = request.data;
     const { id } = fields;

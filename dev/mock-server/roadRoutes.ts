@@ -55,7 +55,7 @@ export function createRoadRoutes(data: MockData): Hono {
   );
   routes.get('/static', context => sendWithEtag(context, getStaticData(data)));
   routes.get('/traveltimes', context => sendWithEtag(context, data.travelTimes));
-  routes.get('/traveltimes/usual/:weekday', context => {
+  routes.get('/traveltimes/usual/:weekday{[1-7]}', context => {
     const weekday = Number(context.req.param('weekday'));
     const usualTimes = data.usualTravelTimes.find(day => day.weekday === weekday);
     return sendWithEtag(context, usualTimes ?? { weekday, sections: [] });

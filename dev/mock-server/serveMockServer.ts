@@ -3,11 +3,14 @@ import { Hono } from 'hono';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { Server as SocketServer } from 'socket.io';
+import { z } from 'zod';
 
 import { createControlRoutes } from './controlRoutes';
 import { createHttpHandler } from './createHttpHandler';
 import { createMockServer, type MockServer } from './createMockServer';
 import type { MockData } from './mockData';
+
+const socketAuthSchema = z.object({ deviceId: z.uuid() });
 
 export interface ListeningMockServer extends MockServer {
   url: string;
@@ -21,6 +24,10 @@ export async function serveMockServer(
   port: number,
 ): Promise<ListeningMockServer> {
   const sockets = new SocketServer({ transports: ['websocket'] });
+  sockets.use(({ handshake }, next) => {
+    const { success } = socketAuthSchema.safeParse(handshake.auth);
+    next(success ? undefined : new Error('auth.deviceId must be a UUID.'));
+  });
   const mockServer = createMockServer(data, (name, payload) => sockets.emit<string>(name, payload));
 
   const app = new Hono<{ Bindings: HttpBindings }>();

@@ -1,11 +1,11 @@
 /** What the report and rescue routes share. */
-import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { z } from 'zod';
 
 import { isPhoneNumber, normalizePhoneNumber } from '../../src/domain/formInput';
 import { directionValues } from '../../src/shared/api/schema';
 import type { Report, Rescue } from '../../src/shared/api/types';
+import { createErrorResponse } from './createErrorResponse';
 
 const MAX_KM = 2000;
 
@@ -21,11 +21,11 @@ export const submissionShape = {
 export const requireDeviceId = createMiddleware(async (context, next) =>
   z.uuid().safeParse(context.req.header('X-Device-Id')).success
     ? next()
-    : context.json({ detail: 'The X-Device-Id header must be a UUID.' }, 401),
+    : createErrorResponse(401, 'The X-Device-Id header must be a UUID.'),
 );
 
-export function sendValidationError(context: Context, error: z.ZodError): Response {
-  return context.json({ detail: 'Invalid input.', fields: z.flattenError(error).fieldErrors }, 400);
+export function createValidationResponse(error: z.ZodError): Response {
+  return createErrorResponse(400, 'The request is invalid.', z.flattenError(error).fieldErrors);
 }
 
 export function getStatusUpdate<Submission extends Report | Rescue>(
