@@ -27,7 +27,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -62,7 +62,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -115,7 +115,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -144,7 +144,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -173,7 +173,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -201,7 +201,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -231,7 +231,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -305,7 +305,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -338,7 +338,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -371,7 +371,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -415,7 +415,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -458,7 +458,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -500,7 +500,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -547,7 +547,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -583,7 +583,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -610,7 +610,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -639,7 +639,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -669,7 +669,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:
@@ -705,7 +705,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
         '503':
-          description: The database is unavailable.
+          description: The server cannot handle the request now. Retry later.
           content:
             application/json:
               schema:

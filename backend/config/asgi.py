@@ -9,7 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from config.file_limit import raise_file_limit
-from config.startup import load_lazy_modules, shorten_garbage_collections
+from config.startup import configure_garbage_collector, load_lazy_modules
 from devices.admission import SocketLimitMiddleware
 from devices.sockets import create_socket_server
 
@@ -41,4 +41,4 @@ application = SocketLimitMiddleware(
 )
 
 load_lazy_modules()
-shorten_garbage_collections()
+configure_garbage_collector()

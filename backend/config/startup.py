@@ -19,7 +19,7 @@ def load_lazy_modules() -> None:
     celery_app.connection_for_write().release()
 
 
-def shorten_garbage_collections() -> None:
+def configure_garbage_collector() -> None:
     """Exclude the loaded modules from collections, which block every request and socket."""
     gc.collect()
     gc.freeze()

@@ -20,7 +20,7 @@ ERROR_SCHEMA = {
 
 ERROR_DESCRIPTIONS = {
     "4XX": "The request was refused.",
-    "503": "The database is unavailable.",
+    "503": "The server cannot handle the request now. Retry later.",
 }
 
 

@@ -6,7 +6,6 @@ from drf_spectacular.openapi import AutoSchema
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
-from rest_framework.views import APIView
 
 from devices.identity import parse_device_id
 
@@ -37,9 +36,3 @@ class DeviceAuthenticationScheme(OpenApiAuthenticationExtension):
 
     def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, str]:
         return {"type": "apiKey", "in": "header", "name": DEVICE_ID_HEADER}
-
-
-class DeviceView(APIView):
-    """Base class of the endpoints that act for one device."""
-
-    authentication_classes = [DeviceAuthentication]

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from django.conf import settings
+from django.db.models import Max
 from django.utils import timezone
 
 from feed.models import FeedSection, FeedSource
@@ -56,3 +57,11 @@ def _build_status(section: FeedSection) -> SourceStatus:
 def list_stale_sections() -> list[str]:
     """Return the feed sections of which at least one source has stopped publishing."""
     return sorted({status.section_name for status in list_source_statuses() if status.is_stale})
+
+
+def get_feed_age_seconds() -> int | None:
+    """Return the age of the newest feed document, or None before the first."""
+    generated_at = FeedSection.objects.aggregate(newest=Max("generated_at"))["newest"]
+    if generated_at is None:
+        return None
+    return max(0, round((timezone.now() - generated_at).total_seconds()))

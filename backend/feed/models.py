@@ -1,6 +1,4 @@
 from django.db import models
-from django.db.models import Max
-from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from traffic.models import SOURCE_NAME_MAX_LENGTH
@@ -53,11 +51,3 @@ class FeedSection(models.Model):
 
     def __str__(self) -> str:
         return f"{self.source_id}: {self.name}"
-
-
-def get_feed_age_seconds() -> int | None:
-    """Return the age of the newest feed document, or None before the first."""
-    generated_at = FeedSection.objects.aggregate(newest=Max("generated_at"))["newest"]
-    if generated_at is None:
-        return None
-    return max(0, round((timezone.now() - generated_at).total_seconds()))

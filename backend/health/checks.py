@@ -12,7 +12,7 @@ from django.utils.translation import gettext
 
 from desk.models import QueuedMail
 from feed.freshness import list_stale_sections
-from health.heartbeats import list_live_queues
+from health.heartbeats import list_active_queues
 from reports.storage import has_space_for_photos
 
 MAX_MAIL_DELAY = timedelta(minutes=3)
@@ -29,7 +29,7 @@ class Check:
 
 
 def run_checks() -> list[Check]:
-    live_queues = list_live_queues()
+    active_queues = list_active_queues()
     try:
         is_mail_overdue = _is_mail_overdue()
         is_feed_fresh = not list_stale_sections()
@@ -40,9 +40,9 @@ def run_checks() -> list[Check]:
 
     return [
         Check("database", gettext("Database"), is_database_ok),
-        Check("redis", gettext("Live updates to phones"), live_queues is not None),
-        Check("worker", gettext("Pulls and scheduled events"), "celery" in (live_queues or [])),
-        Check("mail", gettext("Mail"), "mail" in (live_queues or []) and not is_mail_overdue),
+        Check("redis", gettext("Live updates to phones"), active_queues is not None),
+        Check("worker", gettext("Pulls and scheduled events"), "celery" in (active_queues or [])),
+        Check("mail", gettext("Mail"), "mail" in (active_queues or []) and not is_mail_overdue),
         Check("storage", gettext("Disk space"), _is_storage_ok()),
         Check("feed", gettext("Road data"), is_feed_fresh),
     ]

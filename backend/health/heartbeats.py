@@ -16,7 +16,7 @@ def store_heartbeat(queue: str) -> None:
         client.set(_get_key(queue), 1, ex=HEARTBEAT_LIFETIME_SECONDS)
 
 
-def list_live_queues() -> list[str] | None:
+def list_active_queues() -> list[str] | None:
     """Return the Celery queues with a recent heartbeat, or None if Redis is unreachable."""
     try:
         with _create_client() as client:

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from feed.models import get_feed_age_seconds
+from feed.freshness import get_feed_age_seconds
 from health.checks import run_checks
 from health.serializers import HealthSerializer
 

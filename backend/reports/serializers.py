@@ -72,11 +72,11 @@ class ReportRequestSerializer(CamelCaseModelSerializer):
         return {
             **attrs,
             "contact_phone": attrs.get("contact_phone") or None,
-            "created_at": get_written_time(attrs.get("created_at"), sent_at),
+            "created_at": convert_created_at(attrs.get("created_at"), sent_at),
         }
 
 
-def get_written_time(created_at: datetime | None, sent_at: datetime | None) -> datetime:
+def convert_created_at(created_at: datetime | None, sent_at: datetime | None) -> datetime:
     """Convert `created_at` from the phone's clock. An absent or implausible time becomes now."""
     now = timezone.now()
     if created_at is None:

@@ -17,7 +17,7 @@ EXACT_FIELDS = ["kind", "phone", "branch", "direction"]
 RECORDED_FIELDS = [*EXACT_FIELDS, "lat", "lng", "accuracy_m", "km"]
 
 
-def is_real_change(rescue: Rescue, fields: Mapping[str, Any]) -> bool:
+def is_significant_change(rescue: Rescue, fields: Mapping[str, Any]) -> bool:
     """Whether `fields` differ from `rescue` by more than GPS drift."""
     if any(getattr(rescue, name) != fields[name] for name in EXACT_FIELDS):
         return True

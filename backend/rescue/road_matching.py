@@ -26,7 +26,7 @@ def match_to_road(fields: Mapping[str, Any]) -> dict[str, Any]:
     position = Position(fields["lat"], fields["lng"])
     nearest = carriageways.find_nearest(position, direction=fields["direction"])
     matched_fields = {**fields, "road_distance_m": nearest.distance_m}
-    if is_stated_point_plausible(fields, nearest, carriageways):
+    if is_submitted_point_plausible(fields, nearest, carriageways):
         return matched_fields
     if nearest.distance_m > FAR_FROM_ROAD_M:
         return {**matched_fields, "branch": MAIN_LINE, "km": None}
@@ -35,7 +35,7 @@ def match_to_road(fields: Mapping[str, Any]) -> dict[str, Any]:
     return {**matched_fields, "branch": nearest.carriageway.branch, "km": km}
 
 
-def is_stated_point_plausible(
+def is_submitted_point_plausible(
     fields: Mapping[str, Any], nearest: RoadMatch, carriageways: Carriageways
 ) -> bool:
     key = (fields["branch"], nearest.carriageway.direction)

@@ -12,7 +12,7 @@ from django.utils import timezone
 from core.errors import Conflict
 from core.locks import acquire_lock
 from desk.services import get_or_create_submission, lock_submission, save_status
-from rescue.corrections import apply_correction, is_real_change
+from rescue.corrections import apply_correction, is_significant_change
 from rescue.mail import queue_cancellation_mail, queue_request_mail
 from rescue.models import Rescue, RescueStatus
 from rescue.road_matching import match_to_road
@@ -65,7 +65,7 @@ def update_details(rescue: Rescue, fields: Mapping[str, Any]) -> None:
         return
     rescue.details_version = fields["details_version"]
     rescue.save(update_fields=["details_version"])
-    if is_real_change(rescue, fields):
+    if is_significant_change(rescue, fields):
         apply_correction(rescue, fields)
 
 

@@ -91,26 +91,26 @@ def group_by_segment(
             yield segment, sensors[first_index : bisect_right(sensors, high_km, key=get_km)]
 
 
-def assign_stretches(
+def assign_km_ranges(
     segment: RoadSegment, readings: Sequence[SensorReading]
 ) -> Iterator[tuple[SensorReading, KmRange]]:
-    """Pair each reading with its stretch, which extends halfway to its neighbours.
+    """Pair each reading with its km range, which extends halfway to its neighbours.
 
     `readings` are at least one of those inside `segment`, in ascending km order.
     """
     low_km, high_km = segment.km_range
     midpoints_km = [(first.km + second.km) / 2 for first, second in pairwise(readings)]
-    stretches = [KmRange(*bounds) for bounds in pairwise([low_km, *midpoints_km, high_km])]
-    return zip(readings, stretches, strict=True)
+    km_ranges = [KmRange(*bounds) for bounds in pairwise([low_km, *midpoints_km, high_km])]
+    return zip(readings, km_ranges, strict=True)
 
 
 def derive_travel_time(segment: RoadSegment, readings: Sequence[SensorReading]) -> TravelTime:
-    """Sum the time to cross each sensor's stretch, without the sensors that lag the newest."""
+    """Sum the time to cross each sensor's km range, without the sensors that lag the newest."""
     updated_at = max(reading.measured_at for reading in readings)
     recent = [row for row in readings if updated_at - row.measured_at <= MAX_READING_AGE]
     minutes = MINUTES_PER_HOUR * sum(
-        (stretch.high_km - stretch.low_km) / max(reading.speed_kmh, MIN_SPEED_KMH)
-        for reading, stretch in assign_stretches(segment, recent)
+        (km_range.high_km - km_range.low_km) / max(reading.speed_kmh, MIN_SPEED_KMH)
+        for reading, km_range in assign_km_ranges(segment, recent)
     )
     return TravelTime(
         segment=segment,

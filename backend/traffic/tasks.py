@@ -33,4 +33,4 @@ def expire_queues() -> None:
 def purge_past_events() -> None:
     """Delete, with their history, the events that have been over for EVENT_RETENTION."""
     lock_road()
-    TrafficEvent.objects.filter_over_since(timezone.now() - EVENT_RETENTION).delete()
+    TrafficEvent.objects.filter_ended_by(timezone.now() - EVENT_RETENTION).delete()

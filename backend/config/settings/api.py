@@ -8,6 +8,8 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_OPERATOR_BODY_BYTES
 # The report limit is high because a phone sends its whole offline queue at once.
 MAX_REPORTS_PER_HOUR = env.int("MAX_REPORTS_PER_HOUR", default=300)
 MAX_RESCUES_PER_HOUR = env.int("MAX_RESCUES_PER_HOUR", default=20)
+# Room for several hundred drivers behind one mobile carrier's address.
+MAX_REPORTS_PER_ADDRESS_PER_DAY = env.int("MAX_REPORTS_PER_ADDRESS_PER_DAY", default=1000)
 
 REST_FRAMEWORK = {
     "COERCE_DECIMAL_TO_STRING": False,

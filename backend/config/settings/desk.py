@@ -22,8 +22,3 @@ if RETENTION_DAYS is not None and RETENTION_DAYS < 1:
     raise ImproperlyConfigured("RETENTION_DAYS must be at least 1. Unset it to keep everything.")
 
 DESK_MAIL_LANGUAGE = env.str("DESK_MAIL_LANGUAGE", default="en-gb")
-
-# Room for several hundred drivers behind one mobile carrier's address.
-MAX_REPORTS_PER_ADDRESS_PER_DAY = env.int("MAX_REPORTS_PER_ADDRESS_PER_DAY", default=1000)
-# Below this much free space in MEDIA_ROOT, no report photo is stored.
-MIN_FREE_DISK_MB = env.int("MIN_FREE_DISK_MB", default=500)

@@ -2,6 +2,8 @@ from config.settings.environment import BASE_DIR, env
 
 # No URL serves MEDIA_ROOT: views stream its files after their permission checks.
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+# Below this much free space in MEDIA_ROOT, no report photo is stored.
+MIN_FREE_DISK_MB = env.int("MIN_FREE_DISK_MB", default=500)
 
 STORAGES = {
     "default": {

@@ -4,7 +4,7 @@ import pytest
 
 from core.image_slots import SLOT_COUNT, reserve_image_slot
 from core.tests.images import create_image_file
-from reports.tests.factories import create_report_body, create_upload
+from reports.tests.helpers import post_photos
 
 
 @pytest.fixture(autouse=True)
@@ -20,23 +20,18 @@ def _take_every_slot():
         yield
 
 
-def post_report(client, *contents):
-    photos = [create_upload(content) for content in contents]
-    return client.post("/reports", create_report_body(photos=photos))
-
-
 @pytest.mark.usefixtures("_take_every_slot")
 def test_report_with_a_photo_is_told_to_retry_while_every_slot_is_taken(device_client):
-    assert post_report(device_client, create_image_file()).status_code == 503
+    assert post_photos(device_client, create_image_file()).status_code == 503
 
 
 @pytest.mark.usefixtures("_take_every_slot")
 def test_report_without_a_photo_needs_no_slot(device_client):
-    assert post_report(device_client).status_code == 201
+    assert post_photos(device_client).status_code == 201
 
 
 def test_refused_photo_frees_its_slot(device_client):
     for _ in range(SLOT_COUNT):
-        post_report(device_client, b"not an image")
+        post_photos(device_client, b"not an image")
 
-    assert post_report(device_client, create_image_file()).status_code == 201
+    assert post_photos(device_client, create_image_file()).status_code == 201

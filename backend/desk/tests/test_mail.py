@@ -6,7 +6,7 @@ from django.utils import timezone
 from desk.models import QueuedMail
 from desk.tasks import send_queued_mail
 from desk.tests.smtp import HOST, SmtpServer
-from reports.tests.factories import create_report_body
+from reports.tests.helpers import post_report
 from rescue.tests.factories import RescueFactory
 from rescue.tests.helpers import post_cancellation, post_correction, post_rescue
 from road.tests.factories import BRANCH, create_branch, create_road, get_branch_position
@@ -27,10 +27,6 @@ def smtp(settings):
 @pytest.fixture
 def rescue(device_id):
     return RescueFactory(device_id=device_id)
-
-
-def post_report(client, **overrides):
-    return client.post("/reports", create_report_body(**overrides))
 
 
 def test_rescue_mail_has_what_the_desk_needs(device_client, run_commit_hooks, smtp, settings):

@@ -61,4 +61,4 @@ class RecordSerializer(CamelCaseModelSerializer):
 
     @cached_property
     def _field_by_normalized_name(self) -> dict[str, str]:
-        return {normalize_name(name): name for name in self.fields}
+        return {normalize_name(name): name for name, _field in self.fields.items()}

@@ -8,7 +8,7 @@ from rest_framework.test import APIClient
 from reports.address_limit import record_address_usage
 from reports.models import AddressUsage
 from reports.tasks import delete_expired_address_usage
-from reports.tests.factories import create_report_body
+from reports.tests.helpers import post_report
 from rescue.tests.helpers import post_rescue
 
 pytestmark = pytest.mark.django_db
@@ -20,8 +20,8 @@ def create_new_device(address=ADDRESS):
     return APIClient(headers={"X-Device-Id": str(uuid4())}, REMOTE_ADDR=address)
 
 
-def post_report(address=ADDRESS):
-    return create_new_device(address).post("/reports", create_report_body())
+def post_from_address(address=ADDRESS):
+    return post_report(create_new_device(address))
 
 
 def record_reports(count, address=ADDRESS):
@@ -33,7 +33,7 @@ def record_reports(count, address=ADDRESS):
 def test_limit_is_1000_reports_a_day_whatever_the_device():
     record_reports(999)
 
-    assert [post_report().status_code for _ in range(2)] == [201, 429]
+    assert [post_from_address().status_code for _ in range(2)] == [201, 429]
 
 
 @pytest.mark.parametrize(
@@ -48,7 +48,7 @@ def test_limit_is_1000_reports_a_day_whatever_the_device():
 def test_limit_covers_one_subscriber(first_address, second_address, expected_status):
     record_reports(1000, first_address)
 
-    assert post_report(second_address).status_code == expected_status
+    assert post_from_address(second_address).status_code == expected_status
 
 
 def test_limit_never_blocks_rescue():
@@ -61,11 +61,11 @@ def test_limit_resets_after_a_day(time_machine):
     record_reports(1000)
     time_machine.move_to(timezone.now() + timedelta(hours=24, minutes=1))
 
-    assert post_report().status_code == 201
+    assert post_from_address().status_code == 201
 
 
 def test_usage_is_deleted_after_a_day(time_machine):
-    post_report()
+    post_from_address()
     time_machine.move_to(timezone.now() + timedelta(hours=24, minutes=1))
 
     delete_expired_address_usage()

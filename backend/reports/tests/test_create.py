@@ -7,12 +7,9 @@ from rest_framework.test import APIClient
 from core.tests.helpers import run_concurrently
 from reports.models import Report
 from reports.tests.factories import ReportFactory, create_report_body, create_upload
+from reports.tests.helpers import post_report
 
 NOW = datetime(2027, 1, 10, 12, tzinfo=UTC)
-
-
-def post_report(client, **overrides):
-    return client.post("/reports", create_report_body(**overrides))
 
 
 def test_report_is_stored_as_pending(device_client, time_machine):

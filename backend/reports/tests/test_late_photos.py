@@ -8,13 +8,13 @@ from pytest_django.asserts import assertNotContains
 
 from desk.models import QueuedMail
 from reports.models import Report, ReportPhoto
-from reports.tests.factories import create_report_body, create_upload
+from reports.tests.factories import create_upload
+from reports.tests.helpers import post_report
 
 
 def post_danger(client, **overrides):
-    photos = [create_upload(), create_upload()]
-    body = create_report_body(subtype="obstacle", photos=photos)
-    return client.post("/reports", {**body, **overrides}).json()
+    fields = {"subtype": "obstacle", "photos": [create_upload(), create_upload()], **overrides}
+    return post_report(client, **fields).json()
 
 
 def fail_storage():

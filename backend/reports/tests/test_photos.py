@@ -3,14 +3,10 @@ from PIL import ExifTags
 
 from core.tests.images import create_exif, create_image_file, open_image
 from reports.models import Report
-from reports.tests.factories import ReportPhotoFactory, create_report_body, create_upload
+from reports.tests.factories import ReportPhotoFactory
+from reports.tests.helpers import post_photos
 
 pytestmark = pytest.mark.django_db
-
-
-def post_photos(client, *contents):
-    uploads = [create_upload(content) for content in contents]
-    return client.post("/reports", create_report_body(photos=uploads))
 
 
 def upload_and_fetch(client, content):

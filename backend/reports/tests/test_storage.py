@@ -12,15 +12,15 @@ from pytest_django.asserts import assertContains
 from desk.models import QueuedMail
 from reports.models import Report
 from reports.tasks import delete_orphan_photos
-from reports.tests.factories import ReportPhotoFactory, create_report_body, create_upload
+from reports.tests.factories import ReportPhotoFactory, create_upload
+from reports.tests.helpers import post_report
 from rescue.tests.helpers import post_rescue
 
 pytestmark = pytest.mark.django_db
 
 
 def post_photo_report(client, **overrides):
-    photos = [create_upload(), create_upload()]
-    return client.post("/reports", create_report_body(photos=photos, **overrides))
+    return post_report(client, photos=[create_upload(), create_upload()], **overrides)
 
 
 def list_files(media_root):
@@ -77,7 +77,7 @@ class TestLowDiskSpace:
         assertContains(desk_client.get(path.format(id=report_id)), "2 photos not saved")
 
     def test_report_without_photos_is_stored(self, device_client):
-        assert device_client.post("/reports", create_report_body()).status_code == 201
+        assert post_report(device_client).status_code == 201
 
     def test_rescue_request_is_stored(self, device_client):
         assert post_rescue(device_client).status_code == 201

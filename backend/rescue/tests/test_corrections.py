@@ -25,7 +25,7 @@ def rescue(db, device_id):
         {"lat": 45 + 60 * LATITUDE_DEGREES_PER_M},
     ],
 )
-def test_real_change_needs_confirmation(device_client, rescue, changes):
+def test_significant_change_needs_confirmation(device_client, rescue, changes):
     post_correction(device_client, rescue, **changes)
 
     assert rescue.has_unconfirmed_change

@@ -1,7 +1,7 @@
 import pytest
 
 from road.carriageways import load_carriageways
-from road.models import MAIN_LINE, RoadSegment
+from road.models import MAIN_LINE, Road, RoadSegment
 from road.tests.factories import BRANCH, get_branch_position, get_position
 
 
@@ -60,3 +60,9 @@ def test_segment_is_found_by_the_km_of_its_own_line():
 
 def test_km_beyond_a_line_has_no_segment():
     assert load_carriageways()[BRANCH, "E"].find_segment(11) is None
+
+
+def test_no_carriageway_is_loaded_without_a_road():
+    Road.objects.all().delete()
+
+    assert not any(load_carriageways())

@@ -56,7 +56,7 @@ class TrafficEventQuerySet(models.QuerySet["TrafficEvent"]):
             status=EventStatus.ACTIVE, started_at__gt=now, started_at__lte=now + PLANNING_HORIZON
         )
 
-    def filter_over_since(self, time: datetime) -> Self:
+    def filter_ended_by(self, time: datetime) -> Self:
         """Keep the events that were cleared or had ended by `time`, and that no source lists."""
         is_over = models.Q(status=EventStatus.CLEARED) | models.Q(ends_at__lte=time)
         return self.filter(is_over, updated_at__lte=time, feed_digest="")
