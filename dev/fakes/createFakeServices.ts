@@ -38,7 +38,8 @@ export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptio
   const appState = createFakeAppState();
   const foregroundService = createFakeForegroundService(appState);
   const notifications = createFakeNotifications();
-  const geofences = createFakeGeofences(foregroundService, notifications);
+  const permissions = createFakePermissions();
+  const geofences = createFakeGeofences(foregroundService, notifications, permissions);
   const power = createFakePower();
 
   /** With the screen off, Android delivers fixes only to a foreground service. */
@@ -68,7 +69,7 @@ export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptio
     location: createFakeLocation({ canDeliverFix, onMove: geofences.movePhone }),
     logger: createFakeLogger(),
     notifications,
-    permissions: createFakePermissions(),
+    permissions,
     photos: createFakePhotos(),
     power,
     sound: createFakeSound(),

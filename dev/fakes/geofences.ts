@@ -2,8 +2,9 @@ import { getDistanceBetweenM } from '../../src/domain/road/geometry';
 import type {
   Geofence,
   GeofenceService,
+  GeofenceNotifications,
   NotificationService,
-  WakeUpNotifications,
+  PermissionService,
 } from '../../src/shared/services';
 import type { Coordinates } from '../../src/shared/types/geo';
 import { type Failable, runUnlessFailing } from './failure';
@@ -11,6 +12,7 @@ import type { FakeForegroundService } from './foregroundService';
 
 const MAX_GEOFENCE_COUNT = 20;
 const FALLBACK_NOTIFICATION_ID = 'geofence-fallback';
+const PERMISSION_NOTIFICATION_ID = 'geofence-permission';
 
 interface FakeGeofences extends GeofenceService, Failable {
   getRegistered: () => Geofence[];
@@ -20,6 +22,8 @@ interface FakeGeofences extends GeofenceService, Failable {
   launchProcess: () => void;
   /** Moves the phone, whether or not the app is watching its position. */
   movePhone: (position: Coordinates) => void;
+  /** One run of the periodic job, which needs no process. */
+  runPermissionCheck: () => Promise<void>;
 }
 
 function isInside(geofence: Geofence, position: Coordinates): boolean {
@@ -35,20 +39,21 @@ function hasCrossed(geofence: Geofence, from: Coordinates, to: Coordinates): boo
 export function createFakeGeofences(
   service: FakeForegroundService,
   notifications: NotificationService,
+  permissions: PermissionService,
 ): FakeGeofences {
   // Read now, because the system's timers are not paused with the app's.
   const startSystemTimer = setTimeout;
   const listeners = new Set<() => void>();
   let registered: Geofence[] = [];
-  let wakeUpNotifications: WakeUpNotifications | undefined;
+  let storedNotifications: GeofenceNotifications | undefined;
   let phonePosition: Coordinates | null = null;
   let hasUndeliveredWakeUp = false;
 
   function receiveEvent(): void {
-    if (!wakeUpNotifications || registered.length === 0 || service.isRunning) {
+    if (!storedNotifications || registered.length === 0 || service.isRunning) {
       return;
     }
-    const { ongoing, fallback } = wakeUpNotifications;
+    const { ongoing, fallback } = storedNotifications;
     if (service.shouldFail) {
       void notifications.showNotification({ ...fallback, id: FALLBACK_NOTIFICATION_ID });
       return;
@@ -73,13 +78,21 @@ export function createFakeGeofences(
         startSystemTimer(receiveEvent, geofences.eventDelayMs);
       }
     },
+    runPermissionCheck: async () => {
+      const { location, backgroundLocation } = await permissions.checkPermissions();
+      const isGranted = location === 'granted' && backgroundLocation === 'granted';
+      if (storedNotifications && registered.length > 0 && !isGranted) {
+        const { permissionLost } = storedNotifications;
+        await notifications.showNotification({ ...permissionLost, id: PERMISSION_NOTIFICATION_ID });
+      }
+    },
     setGeofences: async (newGeofences, newNotifications) => {
       if (newGeofences.length > MAX_GEOFENCE_COUNT) {
         throw new Error(`${newGeofences.length} geofences exceed ${MAX_GEOFENCE_COUNT}`);
       }
       await runUnlessFailing(geofences, 'setGeofences', () => {
         registered = newGeofences;
-        wakeUpNotifications = newNotifications;
+        storedNotifications = newNotifications;
       });
     },
     getLastPosition: () => Promise.resolve(phonePosition),

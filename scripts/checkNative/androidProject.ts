@@ -65,6 +65,7 @@ function checkManifest(): void {
     assertFileContains(MANIFEST_FILE, `"android.permission.${permission}" />`);
   }
   assertFileContains(MANIFEST_FILE, 'android:foregroundServiceType="location"');
+  assertFileContains(MANIFEST_FILE, 'android:permission="android.permission.BIND_JOB_SERVICE"');
   for (const action of ['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED']) {
     assertFileContains(MANIFEST_FILE, `<action android:name="android.intent.action.${action}" />`);
   }

@@ -25,6 +25,7 @@ const ICON_FONT_FILE = 'MaterialDesignIcons.ttf';
 const PATH_SETTINGS = ['INFOPLIST_FILE', 'CODE_SIGN_ENTITLEMENTS', 'SWIFT_OBJC_BRIDGING_HEADER'];
 
 interface InfoPlist {
+  BGTaskSchedulerPermittedIdentifiers: string[];
   UIAppFonts: string[];
   UIBackgroundModes: string[];
   NSAppTransportSecurity: { NSAllowsArbitraryLoads: boolean };
@@ -64,7 +65,12 @@ function checkInfoPlist({ resourceFiles }: XcodeProject): void {
   for (const fontFile of fontFiles) {
     assert(resourceNames.includes(fontFile), `The Xcode target does not bundle ${fontFile}`);
   }
-  assert.deepEqual(info.UIBackgroundModes, ['audio', 'location']);
+  assert.deepEqual(info.UIBackgroundModes, ['audio', 'fetch', 'location']);
+  // iOS runs no background task whose identifier is missing from Info.plist.
+  assert.deepEqual(
+    info.BGTaskSchedulerPermittedIdentifiers,
+    findCaptures(readText(`${APP_DIRECTORY}/GeofenceMonitor.m`), /TaskId = @"(.+)"/g),
+  );
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assertFileContains(INFO_PLIST_FILE, '$(PRODUCT_MODULE_NAME).SceneDelegate');
 }

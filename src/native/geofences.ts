@@ -1,4 +1,8 @@
-import type { GeofenceService, WakeUpNotifications } from '../shared/services';
+import type {
+  GeofenceNotifications,
+  GeofenceService,
+  StoredNotification,
+} from '../shared/services';
 import { rejectAfterTimeout } from '../shared/utils/rejectAfterTimeout';
 import { getChannelId } from './notifications';
 import NativeGeofencing from './specs/NativeGeofencing';
@@ -7,15 +11,23 @@ import type { WakeUpTask } from './wakeUpTask';
 const CALL_TIMEOUT_MS = 10_000;
 const FALLBACK_DELAY_S = 60;
 
-/** The keys that LocationService.kt, FallbackNotification.kt and GeofenceMonitor.m read. */
-function getNativeOptions({ ongoing, fallback }: WakeUpNotifications): object {
+/** The keys that StoredNotification.kt and GeofenceMonitor.m read. */
+function getNativeNotification({ title, body, channel }: StoredNotification): object {
   return {
-    serviceTitle: ongoing.title,
-    serviceBody: ongoing.body,
-    fallbackTitle: fallback.title,
-    fallbackBody: fallback.body,
-    fallbackChannelId: getChannelId(fallback.channel),
-    hasFallbackSound: fallback.channel === 'notice',
+    title,
+    body,
+    channelId: getChannelId(channel),
+    hasSound: channel === 'notice',
+    isTimeSensitive: channel !== 'status',
+  };
+}
+
+function getNativeOptions(notifications: GeofenceNotifications): object {
+  return {
+    ongoing: notifications.ongoing,
+    fallback: getNativeNotification(notifications.fallback),
+    permissionLost: getNativeNotification(notifications.permissionLost),
+    reminder: getNativeNotification(notifications.reminder),
     fallbackDelayS: FALLBACK_DELAY_S,
   };
 }

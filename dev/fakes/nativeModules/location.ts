@@ -5,7 +5,7 @@ import { createModuleEvent, EVENT_EMITTER_METHODS, type Host } from './system';
 
 const MAX_REGION_COUNT = 20;
 const FALLBACK_NOTIFICATION_ID = 'geofenceFallback';
-const DEFAULT_OPTIONS = { fallbackTitle: 'Stored title', fallbackDelayS: 60 };
+const DEFAULT_OPTIONS = { fallback: { title: 'Stored title', hasSound: true }, fallbackDelayS: 60 };
 
 /** The geolocation library and the app's own geofencing module. */
 export function createLocationModules(host: Host) {
@@ -47,8 +47,8 @@ export function createLocationModules(host: Host) {
   };
 
   function showFallback(): void {
-    const notification = { title: options.fallbackTitle, hasSound: true };
-    system.notifications.set(FALLBACK_NOTIFICATION_ID, notification);
+    const { title, hasSound } = options.fallback;
+    system.notifications.set(FALLBACK_NOTIFICATION_ID, { title, hasSound });
   }
 
   return {

@@ -13,7 +13,7 @@ type Region = {
 
 /** Codegen reads this file. GeofencingModule.kt and GeofencingModule.mm implement it. */
 export interface Spec extends TurboModule {
-  /** Replaces every region. `options` is stored for a wake-up, which begins without JavaScript. */
+  /** Replaces every region. `options` is stored for the native code that runs without JavaScript. */
   setRegions(regions: Region[], options: CodegenTypes.UnsafeObject): Promise<void>;
   getLastPosition(): Promise<Position | null>;
   /** True on iOS from a region event until `finishWakeUp`. */

@@ -8,7 +8,7 @@ import { getDistanceBetweenM } from '../../domain/road/geometry';
 import { getRoadNetwork } from '../../domain/road/network';
 import { canAlertInBackground } from '../../domain/tracking/locationPolicy';
 import type { RoadSegment } from '../../shared/api/types';
-import type { Geofence, WakeUpNotifications } from '../../shared/services';
+import type { Geofence, GeofenceNotifications } from '../../shared/services';
 import type { Coordinates } from '../../shared/types/geo';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { attemptCall, createTaskQueue } from '../driving/serviceCalls';
@@ -41,17 +41,23 @@ export function startGeofenceSync(context: RuntimeContext): GeofenceSync {
     return isAllowed && store.settings.getState().automaticStart;
   }
 
-  function getNotifications(): WakeUpNotifications {
-    const fallbackTexts = store.i18n.t('alertStatus.fallback', { returnObjects: true });
+  function getNotifications(): GeofenceNotifications {
+    const texts = store.i18n.t('alertStatus', { returnObjects: true });
+    const channel = getNoticeChannel(context);
     return {
-      ongoing: store.i18n.t('alertStatus.ongoing', { returnObjects: true }),
-      fallback: { ...fallbackTexts, channel: getNoticeChannel(context) },
+      ongoing: texts.ongoing,
+      fallback: { ...texts.fallback, channel },
+      permissionLost: { ...texts.permissionLost, channel },
+      reminder: { ...texts.reminder, channel: 'status' },
     };
   }
 
   async function replaceGeofences(): Promise<void> {
     if (!isEnabled()) {
-      await services.geofences.setGeofences([], getNotifications());
+      // Removing them ends the phone's permission check, which must first announce a revocation.
+      if (store.session.getState().isForeground) {
+        await services.geofences.setGeofences([], getNotifications());
+      }
     } else if (segments) {
       const position = (await services.geofences.getLastPosition()) ?? followedPosition ?? null;
       const geofences = addExitGeofence(entryGeofences, position);

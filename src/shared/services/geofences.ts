@@ -9,17 +9,26 @@ export interface Geofence extends Coordinates {
   transition: 'entry' | 'exit';
 }
 
-/** The phone stores these, because a wake-up begins before the app's code has loaded. */
-export interface WakeUpNotifications {
+export type StoredNotification = Omit<LocalNotification, 'id'>;
+
+/** The phone stores these, and shows them without running JavaScript. A tap opens the app. */
+export interface GeofenceNotifications {
   ongoing: { title: string; body: string };
-  /** Shown when the phone does not let the app run. A tap opens the app. */
-  fallback: Omit<LocalNotification, 'id'>;
+  /** The phone did not let a wake-up run the app. */
+  fallback: StoredNotification;
+  /** Precise location is no longer allowed all the time, so no geofence can wake the app. */
+  permissionLost: StoredNotification;
+  /** Android will soon reset the unopened app's permissions, or iOS has not let it check them. */
+  reminder: StoredNotification;
 }
 
 /** Geofences stay registered after the process ends, a reboot or an update. They use no GPS. */
 export interface GeofenceService {
-  /** Replaces all geofences. iOS accepts 20. Rejects when the phone cannot monitor them. */
-  setGeofences: (geofences: Geofence[], notifications: WakeUpNotifications) => Promise<void>;
+  /**
+   * Replaces all geofences. iOS accepts 20. Rejects when the phone cannot monitor them. While there
+   * are any, the phone checks the location permission periodically.
+   */
+  setGeofences: (geofences: Geofence[], notifications: GeofenceNotifications) => Promise<void>;
   /** The phone's cached position, from any source. Reading it does not start GPS. */
   getLastPosition: () => Promise<Coordinates | null>;
   /**
