@@ -9,6 +9,7 @@ from django.utils import timezone
 from cameras.images import EncodedPicture
 from cameras.models import Camera, CameraStatus, Frame, generate_frame_path
 from core.public_reads import clear_read_cache_on_commit
+from devices.realtime import emit_on_commit
 
 LISTED_FRAME_COUNT = 5
 # More than are listed, so that a URL stays valid for a while after a phone has received it.
@@ -59,9 +60,10 @@ def record_pull(*, camera: Camera, error: str) -> None:
 
 @transaction.atomic
 def hide_camera(camera: Camera) -> None:
-    """Stop serving the camera's frames to drivers. The desk still sees new ones."""
+    """Remove the camera's frames from the API and the phones. The desk still sees new ones."""
     CameraStatus.objects.update_or_create(camera=camera, defaults={"is_hidden": True})
     clear_read_cache_on_commit()
+    emit_on_commit("camera:hidden", {"cameraId": camera.pk})
 
 
 @transaction.atomic

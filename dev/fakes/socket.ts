@@ -74,6 +74,7 @@ export function createFakeSocketServices(network: FakeNetwork): FakeSocketServic
     'road:checkpoints': change =>
       roadListeners.forEach(listener => listener.onCheckpointsChanged(change)),
     'road:delay': time => roadListeners.forEach(listener => listener.onDelayChanged(time)),
+    'camera:hidden': camera => roadListeners.forEach(listener => listener.onCameraHidden(camera)),
   };
 
   network.subscribe(() => queueMicrotask(updateConnection));

@@ -32,6 +32,13 @@ def test_hidden_camera_lists_no_frame(desk_client, frame):
     assert read_json("/cameras/camera-1/frames") == []
 
 
+def test_hiding_is_pushed_to_every_phone(desk_client, frame, emit, run_commit_hooks):
+    with run_commit_hooks():
+        desk_client.post(HIDE_PATH)
+
+    emit.assert_called_once_with("camera:hidden", {"cameraId": "camera-1"}, room=None)
+
+
 def test_hidden_camera_serves_no_stored_frame(client, desk_client, frame):
     desk_client.post(HIDE_PATH)
 

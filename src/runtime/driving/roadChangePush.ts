@@ -4,16 +4,20 @@ import { SECOND_MS } from '../../shared/constants/units';
 import type { RoadListener, Unsubscribe } from '../../shared/services';
 import { isWithinAge } from '../../shared/utils/isWithinAge';
 import type { AppStore } from '../../store/appStore';
+import { invalidateCameraFrames } from '../../store/cameraFramesQuery';
 import { refreshQuery } from '../../store/queries';
 import { filterChanges, type RoadChanges, setChange } from '../../store/roadChangesStore';
 import { isLocatedOnRoad } from '../../store/trackingStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
+import { removeCameraPictures } from './hiddenCamera';
 
 /** The server and its proxy cache a reply for a few seconds, well under this. */
 const MAX_REPLY_AGE_MS = 30 * SECOND_MS;
 const SECOND_CATCH_UP_DELAY_MS = MAX_REPLY_AGE_MS + SECOND_MS;
 
-function createChangeListener({ roadChanges }: AppStore): Omit<RoadListener, 'onConnectionChange'> {
+type ChangeListener = Omit<RoadListener, 'onCameraHidden' | 'onConnectionChange'>;
+
+function createChangeListener({ roadChanges }: AppStore): ChangeListener {
   return {
     onEvent: event => {
       const { events } = roadChanges.getState();
@@ -99,6 +103,7 @@ export function startRoadChangePush({ services, store }: RuntimeContext): Unsubs
   function handleConnectionChange(isConnected: boolean): void {
     clearTimeout(catchUpTimer);
     if (isConnected && isOnRoad()) {
+      void invalidateCameraFrames(queryClient);
       fetchMissedChanges();
       catchUpTimer = setTimeout(fetchMissedChanges, SECOND_CATCH_UP_DELAY_MS);
     }
@@ -108,6 +113,7 @@ export function startRoadChangePush({ services, store }: RuntimeContext): Unsubs
     store.tracking.subscribe(updateRegistration),
     pushGateway.subscribe({
       ...createChangeListener(store),
+      onCameraHidden: ({ cameraId }) => removeCameraPictures(store, cameraId),
       onConnectionChange: handleConnectionChange,
     }),
     discardPolledChanges(store, 'events', queries.events.queryKey),

@@ -10,6 +10,7 @@ const changedCheckpointsSchema = z.object({
   checkpoints: checkpointsSchema,
   removedIds: z.array(z.string()),
 });
+const hiddenCameraSchema = z.object({ cameraId: z.string() });
 
 function createPayloadHandler<Payload>(
   schema: ZodType<Payload>,
@@ -41,6 +42,7 @@ export function createNormalizingRoadListener(listener: RoadListener): RoadListe
       listener.onCheckpointsChanged,
     ),
     onDelayChanged: createItemHandler(travelTimesSchema, listener.onDelayChanged),
+    onCameraHidden: createPayloadHandler(hiddenCameraSchema, listener.onCameraHidden),
   };
 }
 

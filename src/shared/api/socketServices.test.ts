@@ -29,6 +29,7 @@ beforeEach(async () => {
     onEventsCleared: change => received.emit('clear', change),
     onCheckpointsChanged: change => received.emit('checkpoints', change),
     onDelayChanged: travelTime => received.emit('delay', travelTime),
+    onCameraHidden: camera => received.emit('camera', camera),
     onConnectionChange: () => undefined,
   });
   services.statusChannel.subscribe({
@@ -69,6 +70,7 @@ it.each([
   ['road:clear', 'clear', { eventIds: ['accident-1'] }],
   ['road:checkpoints', 'checkpoints', { checkpoints: [createCheckpoint()], removedIds: ['old'] }],
   ['road:delay', 'delay', createTravelTime()],
+  ['camera:hidden', 'camera', { cameraId: 'camera-1' }],
 ])('delivers %s', async (serverEvent, listenerEvent, payload) => {
   const socket = await connectStatusChannel();
 

@@ -3,6 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import type {
   ChangedCheckpoints,
   ClearedEvents,
+  HiddenCamera,
   PushGateway,
   StatusChannel,
   Unsubscribe,
@@ -20,6 +21,7 @@ export interface ServerEvents {
   'road:clear': (change: ClearedEvents) => void;
   'road:checkpoints': (change: ChangedCheckpoints) => void;
   'road:delay': (travelTime: TravelTime) => void;
+  'camera:hidden': (camera: HiddenCamera) => void;
 }
 
 interface SocketServices {
@@ -96,12 +98,14 @@ export function createSocketServices(baseUrl: string): SocketServices {
         socket.on('road:clear', listener.onEventsCleared);
         socket.on('road:checkpoints', listener.onCheckpointsChanged);
         socket.on('road:delay', listener.onDelayChanged);
+        socket.on('camera:hidden', listener.onCameraHidden);
         return () => {
           unsubscribeFromConnection();
           socket.off('road:alert', listener.onEvent);
           socket.off('road:clear', listener.onEventsCleared);
           socket.off('road:checkpoints', listener.onCheckpointsChanged);
           socket.off('road:delay', listener.onDelayChanged);
+          socket.off('camera:hidden', listener.onCameraHidden);
         };
       },
     },

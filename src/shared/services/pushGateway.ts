@@ -11,6 +11,10 @@ export interface ChangedCheckpoints {
   removedIds: string[];
 }
 
+export interface HiddenCamera {
+  cameraId: string;
+}
+
 export interface RoadListener {
   /** A new or changed active event. */
   onEvent: (event: TrafficEvent) => void;
@@ -18,6 +22,8 @@ export interface RoadListener {
   onCheckpointsChanged: (change: ChangedCheckpoints) => void;
   /** A section has closed or opened, or its delay has crossed 10 min. */
   onDelayChanged: (travelTime: TravelTime) => void;
+  /** The desk has withdrawn the camera's frames. */
+  onCameraHidden: (camera: HiddenCamera) => void;
   /** Changes that were published while disconnected are not delivered later. */
   onConnectionChange: (isConnected: boolean) => void;
 }
