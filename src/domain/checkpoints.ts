@@ -33,9 +33,12 @@ export function isCheckpointActive(checkpoint: Checkpoint, nowMs: number): boole
   return hasStarted && !hasEnded;
 }
 
-/** Lowest limit first, so that of two checkpoints at one location the stricter one is shown. */
-export function getActiveCheckpoints(checkpoints: Checkpoint[], nowMs: number): Checkpoint[] {
+/**
+ * The checkpoints that are active at any of `timesMs`. Lowest limit first, so that of two at one
+ * location the stricter one is shown.
+ */
+export function getActiveCheckpoints(checkpoints: Checkpoint[], timesMs: number[]): Checkpoint[] {
   return checkpoints
-    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
+    .filter(checkpoint => timesMs.some(timeMs => isCheckpointActive(checkpoint, timeMs)))
     .sort((first, second) => first.limitKmh - second.limitKmh);
 }

@@ -2,7 +2,7 @@ import type { Checkpoint, EventScope, TrafficEvent } from '../shared/api/types';
 import { MINUTE_MS } from '../shared/constants/units';
 import type { RoadSection, TravelTotal } from '../shared/types/traffic';
 import { getZones } from './alerts/zones';
-import { isCheckpointActive } from './checkpoints';
+import { getActiveCheckpoints } from './checkpoints';
 import { hasEnded } from './events';
 import { getRampJunctions } from './ramps';
 import type { OffsetRange, SegmentSpan } from './road/carriageway';
@@ -94,9 +94,9 @@ export function getPointsOnTrip<Point extends RoadPoint>(
 export function countCheckpointsOnTrip(
   checkpoints: Checkpoint[],
   trip: CommuteTrip,
-  nowMs: number,
+  timesMs: number[],
 ): number {
-  const activeCheckpoints = checkpoints.filter(checkpoint => isCheckpointActive(checkpoint, nowMs));
+  const activeCheckpoints = getActiveCheckpoints(checkpoints, timesMs);
   const zones = getZones(activeCheckpoints, trip.route);
   const zoneEnds = new Set(zones.flatMap(({ start, end }) => [start, end]));
   const singleCheckpoints = activeCheckpoints.filter(checkpoint => !zoneEnds.has(checkpoint));

@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 
 import { getRoadFreshness, isExpired, type RoadFreshness } from '../domain/freshness';
 import type { TrafficEvent } from '../shared/api/types';
-import { useNowMs } from '../shared/hooks/useNowMs';
 import { findChange } from '../store/roadChangesStore';
 import { useAppStore, useSession } from './useAppStore';
-import { useServerClockOffsetMs } from './useServerNowMs';
+import { useReplyClockNowMs, useServerClockOffsetMs } from './useServerNowMs';
 
 interface RoadDataFreshness extends RoadFreshness {
   /** True when `event` may have ended long ago, so that it must not look current. */
@@ -17,7 +16,7 @@ interface RoadDataFreshness extends RoadFreshness {
 export function useFreshness(): RoadDataFreshness {
   const { queries, roadChanges } = useAppStore();
   const eventChanges = useStore(roadChanges, state => state.events);
-  const nowMs = useNowMs();
+  const nowMs = useReplyClockNowMs();
   const freshness = getRoadFreshness({
     feedStatus: useQuery(queries.feedStatus),
     events: useQuery(queries.events),

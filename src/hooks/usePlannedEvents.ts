@@ -7,7 +7,7 @@ import { HOUR_MS } from '../shared/constants/units';
 import { isWithinAge } from '../shared/utils/isWithinAge';
 import { useAppStore, useSession } from './useAppStore';
 import { useActiveEvents } from './useRoadData';
-import { useServerNowMs } from './useServerNowMs';
+import { usePossibleServerTimesMs } from './useServerNowMs';
 
 /** The server caches the list and its version separately, so a stored pair can be mismatched. */
 const MAX_LIST_AGE_MS = 12 * HOUR_MS;
@@ -29,7 +29,7 @@ export function usePlannedEvents({ shouldFetch }: { shouldFetch: boolean }): Pla
   const { data: feedStatus, dataUpdatedAt: polledAtMs } = useQuery(queries.feedStatus);
   const { data, dataUpdatedAt, isError, refetch } = useQuery(queries.plannedEvents);
   const activeEvents = useActiveEvents();
-  const nowMs = useServerNowMs();
+  const earliestNowMs = Math.min(...usePossibleServerTimesMs());
 
   const isCurrent =
     data !== undefined &&
@@ -47,9 +47,9 @@ export function usePlannedEvents({ shouldFetch }: { shouldFetch: boolean }): Pla
   const events = useMemo(() => {
     const activeIds = new Set(activeEvents.map(({ id }) => id));
     return (data?.events ?? [])
-      .filter(event => !activeIds.has(event.id) && !hasEnded(event, nowMs))
+      .filter(event => !activeIds.has(event.id) && !hasEnded(event, earliestNowMs))
       .sort(compareByStartTime);
-  }, [data, activeEvents, nowMs]);
+  }, [data, activeEvents, earliestNowMs]);
 
   return { events, isCurrent, hasFailed: isError && !isCurrent, retry: () => void refetch() };
 }

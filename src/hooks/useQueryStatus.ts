@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { MAX_LIVE_AGE_MS } from '../domain/freshness';
 import { getFailureKind } from '../shared/api/apiError';
-import { useNowMs } from '../shared/hooks/useNowMs';
 import type { QueryStatus } from '../shared/types/queryStatus';
 import { isWithinAge } from '../shared/utils/isWithinAge';
 import { useSession } from './useAppStore';
+import { useReplyClockNowMs } from './useServerNowMs';
 
 function getPhase(queries: UseQueryResult[]): QueryStatus['phase'] {
   const emptyQueries = queries.filter(query => query.data === undefined);
@@ -22,7 +22,7 @@ export function useQueryStatus(
   maxLiveAgeMs: number = MAX_LIVE_AGE_MS,
 ): QueryStatus {
   const isConnected = useSession(session => session.isConnected);
-  const nowMs = useNowMs();
+  const nowMs = useReplyClockNowMs();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshQueries(): Promise<void> {

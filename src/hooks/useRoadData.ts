@@ -12,7 +12,7 @@ import {
   applyTravelTimeChanges,
 } from '../store/roadChangesStore';
 import { useAppStore } from './useAppStore';
-import { useServerNowMs } from './useServerNowMs';
+import { usePossibleServerTimesMs, useServerNowMs } from './useServerNowMs';
 
 /** Its checkpoints include the pushed changes. */
 export function useStaticDataQuery(): UseQueryResult<StaticData> {
@@ -54,10 +54,10 @@ export function useActiveEvents(): TrafficEvent[] {
   const { queries, roadChanges } = useAppStore();
   const { data: events } = useQuery(queries.events);
   const changes = useStore(roadChanges, state => state.events);
-  const nowMs = useServerNowMs();
+  const earliestNowMs = Math.min(...usePossibleServerTimesMs());
   return useMemo(
-    () => applyEventChanges(events ?? [], changes).filter(event => !hasEnded(event, nowMs)),
-    [events, changes, nowMs],
+    () => applyEventChanges(events ?? [], changes).filter(event => !hasEnded(event, earliestNowMs)),
+    [events, changes, earliestNowMs],
   );
 }
 

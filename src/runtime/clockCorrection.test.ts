@@ -48,6 +48,13 @@ describe.each([2 * HOUR_MS, -2 * HOUR_MS])('offline, with a stored offset of %d 
     expect(phone.runtime.store.serverClock.getState().offsetMs).toBe(offsetMs);
   });
 
+  it('a mobile checkpoint alerts after a correction while the phone slept', async () => {
+    jest.setSystemTime(Date.now() + offsetMs + 5 * MINUTE_MS);
+    await phone.advanceTime(5 * SECOND_MS);
+
+    expect(await passCheckpoint(phone)).toEqual(['checkpoint']);
+  });
+
   it('a mobile checkpoint alerts after a correction while the app was closed', async () => {
     await phone.restart({ afterMs: offsetMs });
 
@@ -63,6 +70,14 @@ describe.each([2 * HOUR_MS, -2 * HOUR_MS])('offline, with a stored offset of %d 
 
 it("online, a checkpoint that is active only on the phone's wrong clock is silent", async () => {
   const phone = await startWithOffset(2 * HOUR_MS, 0);
+
+  expect(await passCheckpoint(phone)).toEqual([]);
+});
+
+it('a reply after a restart confirms the stored offset', async () => {
+  const phone = await startWithOffset(2 * HOUR_MS, 0);
+
+  await phone.restart();
 
   expect(await passCheckpoint(phone)).toEqual([]);
 });

@@ -1,23 +1,13 @@
-import { MINUTE_MS, SECOND_MS } from '../shared/constants/units';
+import { SECOND_MS } from '../shared/constants/units';
 import type { Unsubscribe } from '../shared/services';
-import { isWithinAge } from '../shared/utils/isWithinAge';
-import type { AppStore } from '../store/appStore';
 import { CLOCK_TOLERANCE_MS } from '../store/serverClockStore';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 
 const CHECK_INTERVAL_MS = 5 * SECOND_MS;
-/** Longer than the slowest polling interval. */
-const MAX_CONFIRMATION_AGE_MS = 10 * MINUTE_MS;
-
-/** Without a recent reply, the phone's clock may have been corrected while the app was closed. */
-export function isClockOffsetConfirmed({ queryClient, queries }: AppStore): boolean {
-  const repliedAtMs = queryClient.getQueryState(queries.events.queryKey)?.dataUpdatedAt ?? 0;
-  return isWithinAge(repliedAtMs, Date.now(), MAX_CONFIRMATION_AGE_MS);
-}
 
 /**
  * Resets the stored offset when the phone's clock jumps by that offset, which needs no server.
- * Any other jump is ignored, because it looks the same as the phone having slept.
+ * A launch or any other jump, such as sleep, can hide a correction, so it unconfirms the offset.
  */
 export function startClockCorrection({ store: { serverClock } }: RuntimeContext): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -33,11 +23,16 @@ export function startClockCorrection({ store: { serverClock } }: RuntimeContext)
       const jumpMs = Date.now() - expectedTimeMs;
       if (Math.abs(jumpMs - offsetMs) < CLOCK_TOLERANCE_MS) {
         serverClock.setState({ offsetMs: 0 });
+      } else if (Math.abs(jumpMs) >= CLOCK_TOLERANCE_MS) {
+        serverClock.setState({ isConfirmed: false });
       }
       scheduleCheck();
     }, CHECK_INTERVAL_MS);
   }
 
+  if (serverClock.getState().isConfirmed) {
+    serverClock.setState({ isConfirmed: false });
+  }
   scheduleCheck();
   return combineUnsubscribes(serverClock.subscribe(scheduleCheck), () => clearTimeout(timer));
 }

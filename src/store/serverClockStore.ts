@@ -14,9 +14,13 @@ export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 const serverClockSchema = z.object({
   /** The server's time minus the phone's time. */
   offsetMs: z.number().catch(0),
+  /** False while the phone's clock may have been corrected since the last reply. */
+  isConfirmed: z.boolean().catch(false),
 });
 
-export type ServerClockStore = PersistedStore<z.infer<typeof serverClockSchema>>;
+type ServerClockState = z.infer<typeof serverClockSchema>;
+
+export type ServerClockStore = PersistedStore<ServerClockState>;
 
 export function createServerClockStore(services: PersistenceServices): Promise<ServerClockStore> {
   return createPersistedStore(services, {
@@ -30,7 +34,15 @@ export function getServerNowMs(serverClock: ServerClockStore): number {
   return Date.now() + serverClock.getState().offsetMs;
 }
 
-/** Wraps `fetch`, so that the `Date` header of each successful reply corrects `offsetMs`. */
+/** The server's time at `phoneNowMs`. With an unconfirmed offset, it may also be `phoneNowMs`. */
+export function getPossibleServerTimesMs(
+  { offsetMs, isConfirmed }: ServerClockState,
+  phoneNowMs: number,
+): number[] {
+  return isConfirmed ? [phoneNowMs + offsetMs] : [phoneNowMs + offsetMs, phoneNowMs];
+}
+
+/** Wraps `fetch`, so that the `Date` header of a successful reply confirms or corrects `offsetMs`. */
 export function createClockSyncingFetch(
   fetch: Services['fetch'],
   serverClock: ServerClockStore,
@@ -41,12 +53,15 @@ export function createClockSyncingFetch(
     const dateHeader = response.headers.get('Date');
     if (dateHeader !== null && response.status < 400) {
       const serverTimeMs = Date.parse(dateHeader);
-      const repliedAtMs = serverTimeMs - serverClock.getState().offsetMs;
+      const { offsetMs } = serverClock.getState();
+      const repliedAtMs = serverTimeMs - offsetMs;
       const isOffsetWrong =
         repliedAtMs < requestedAtMs - CLOCK_TOLERANCE_MS ||
         repliedAtMs > Date.now() + CLOCK_TOLERANCE_MS;
       if (isOffsetWrong) {
-        serverClock.setState({ offsetMs: serverTimeMs - Date.now() });
+        serverClock.setState({ offsetMs: serverTimeMs - Date.now(), isConfirmed: true });
+      } else if (offsetMs !== 0) {
+        serverClock.setState({ isConfirmed: true });
       }
     }
     return response;

@@ -20,7 +20,6 @@ import {
 import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
 import { getServerNowMs } from '../../store/serverClockStore';
-import { isClockOffsetConfirmed } from '../clockCorrection';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, ZONE_ALERT_ID } from './alertDelivery';
 import { getRoadData, subscribeToRoadData } from './cachedRoadData';
@@ -114,7 +113,7 @@ export function startAlertEngine(
       settings,
       alertLog,
       nowMs: serverNowMs,
-      alternativeNowMs: isClockOffsetConfirmed(store) ? undefined : nowMs,
+      alternativeNowMs: store.serverClock.getState().isConfirmed ? undefined : nowMs,
     });
     ruleState = evaluation.ruleState;
 

@@ -9,6 +9,7 @@ import { selectLanguage } from '../../shared/types/language';
 import { getEventAdvice } from '../../shared/utils/eventTexts';
 import { createFormatter } from '../../shared/utils/formatter';
 import type { AppStore } from '../../store/appStore';
+import { getPossibleServerTimesMs } from '../../store/serverClockStore';
 import { roundToStep } from './alertTexts';
 import { getRoadSources } from './cachedRoadData';
 
@@ -38,7 +39,8 @@ export function getUpcomingTexts(store: AppStore): UpcomingTexts | null {
     return signal === 'measured' ? distance : t('alerts.approximate', { distance });
   }
 
-  const checkpoints = getActiveCheckpoints(sources.checkpoints, sources.nowMs).filter(
+  const serverTimesMs = getPossibleServerTimesMs(store.serverClock.getState(), Date.now());
+  const checkpoints = getActiveCheckpoints(sources.checkpoints, serverTimesMs).filter(
     checkpoint => mobileAlerts || checkpoint.kind !== 'mobile',
   );
   const hazards = getCurrentEvents(sources)

@@ -10,7 +10,7 @@ import { countMostSeriousKind } from '../../../domain/eventCounts';
 import { useFreshness } from '../../../hooks/useFreshness';
 import type { PlannedEvents } from '../../../hooks/usePlannedEvents';
 import { useStaticDataQuery } from '../../../hooks/useRoadData';
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
+import { usePossibleServerTimesMs, useServerNowMs } from '../../../hooks/useServerNowMs';
 import type { TrafficEvent } from '../../../shared/api/types';
 import { DAY_MS } from '../../../shared/constants/units';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
@@ -68,6 +68,7 @@ export function useCommuteDetails(trip: CommuteTrip): string {
   const { activeEvents, planned } = useTripEvents(trip);
   const plannedText = usePlannedText(planned);
   const checkpoints = useStaticDataQuery().data?.checkpoints ?? [];
+  const serverTimesMs = usePossibleServerTimesMs();
   const nowMs = useServerNowMs();
 
   // Offline, a planned event that has started is never among `activeEvents`.
@@ -82,7 +83,7 @@ export function useCommuteDetails(trip: CommuteTrip): string {
   ].filter(Boolean);
 
   if (canReportNoEvents && parts.length === 1) {
-    const count = countCheckpointsOnTrip(checkpoints, trip, nowMs);
+    const count = countCheckpointsOnTrip(checkpoints, trip, serverTimesMs);
     parts.push(t('commute.checkpointCount', { count }));
   }
   return parts.join(' · ');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RoadPosition } from '../../../domain/road/position';
 import { useFreshness } from '../../../hooks/useFreshness';
 import { useActiveEvents, useSections } from '../../../hooks/useRoadData';
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
+import { usePossibleServerTimesMs } from '../../../hooks/useServerNowMs';
 import type { StaticData, TrafficEvent } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
 import { SpeedLimitSign } from '../../../shared/components/SpeedLimitSign';
@@ -53,7 +53,12 @@ interface UpcomingBarProps {
 /** The next 10 km to scale. It repeats the tiles, so screen readers skip it. */
 export function UpcomingBar({ staticData, position }: UpcomingBarProps): ReactElement {
   const isSignalLost = useIsSignalLost();
-  const items = getUpcomingItems(staticData, useActiveEvents(), position, useServerNowMs());
+  const items = getUpcomingItems(
+    staticData,
+    useActiveEvents(),
+    position,
+    usePossibleServerTimesMs(),
+  );
   const sections = getUpcomingSections(useSections(), position);
 
   return (

@@ -16,7 +16,7 @@ it('positions the items of the next 10 km to scale', () => {
     cameras: [createCamera({ km: 7.5 }), createCamera({ km: 14 })],
   });
 
-  const items = getUpcomingItems(staticData, [], position, Date.now());
+  const items = getUpcomingItems(staticData, [], position, [Date.now()]);
 
   expect(items.map(item => item.offset)).toEqual([0.5]);
 });
@@ -24,7 +24,9 @@ it('positions the items of the next 10 km to scale', () => {
 it('keeps the event where it would overlap a camera', () => {
   const staticData = createStaticData({ cameras: [createCamera({ km: 5 })] });
 
-  const items = getUpcomingItems(staticData, [createEvent({ startKm: 5.2 })], position, Date.now());
+  const items = getUpcomingItems(staticData, [createEvent({ startKm: 5.2 })], position, [
+    Date.now(),
+  ]);
 
   expect(items.map(item => item.symbol.kind)).toEqual(['event']);
 });
@@ -32,7 +34,7 @@ it('keeps the event where it would overlap a camera', () => {
 it("keeps an event that the driver is inside clear of the driver's arrow", () => {
   const events = [createEvent({ type: 'queue', startKm: 2, endKm: 4 })];
 
-  const [item] = getUpcomingItems(createStaticData(), events, position, Date.now());
+  const [item] = getUpcomingItems(createStaticData(), events, position, [Date.now()]);
 
   expect(item?.offset).toBeGreaterThan(0.05);
 });
@@ -41,7 +43,7 @@ it('omits a mobile checkpoint outside its time window', () => {
   const checkpoint = createCheckpoint({ kind: 'mobile', km: 5, activeTo: getIsoTime(-1_000) });
 
   expect(
-    getUpcomingItems(createStaticData({ checkpoints: [checkpoint] }), [], position, Date.now()),
+    getUpcomingItems(createStaticData({ checkpoints: [checkpoint] }), [], position, [Date.now()]),
   ).toEqual([]);
 });
 

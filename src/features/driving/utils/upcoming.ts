@@ -39,9 +39,9 @@ export function getUpcomingItems(
   staticData: StaticData,
   events: TrafficEvent[],
   position: RoadPosition,
-  nowMs: number,
+  timesMs: number[],
 ): UpcomingItem[] {
-  const checkpoints = getActiveCheckpoints(staticData.checkpoints, nowMs);
+  const checkpoints = getActiveCheckpoints(staticData.checkpoints, timesMs);
   const candidates = [
     ...getEventsAhead(events, position).map(({ item, distanceM }) =>
       createItem(item.id, { kind: 'event', event: item }, distanceM),

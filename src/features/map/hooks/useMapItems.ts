@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFreshness } from '../../../hooks/useFreshness';
 import { usePlannedEvents } from '../../../hooks/usePlannedEvents';
 import { useActiveEvents, useStaticDataQuery } from '../../../hooks/useRoadData';
-import { useServerNowMs } from '../../../hooks/useServerNowMs';
+import { usePossibleServerTimesMs } from '../../../hooks/useServerNowMs';
 import type { MapSelection } from '../../../shared/types/navigation';
 import { getMapItems, type MapItem } from '../utils/mapItems';
 
@@ -27,12 +27,12 @@ export function useMapItems(selection: MapSelection | undefined): MapItem[] | un
   const activeEvents = useActiveEvents();
   const plannedEvents = usePlannedEvents({ shouldFetch: false }).events;
   const { isEventOutdated } = useFreshness();
-  const nowMs = useServerNowMs();
+  const serverTimesMs = usePossibleServerTimesMs();
 
   const events = [
     ...activeEvents,
     ...plannedEvents.filter(({ id }) => selection?.kind === 'event' && selection.id === id),
   ];
   const outdatedIds = new Set(activeEvents.filter(isEventOutdated).map(({ id }) => id));
-  return useStableValue(staticData && getMapItems(staticData, events, nowMs, outdatedIds));
+  return useStableValue(staticData && getMapItems(staticData, events, serverTimesMs, outdatedIds));
 }

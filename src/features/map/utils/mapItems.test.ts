@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../../shared/constants/units';
 import { getMapItems } from './mapItems';
 
 function getImages(checkpoints: Checkpoint[]): string[] {
-  return getMapItems(createStaticData({ checkpoints }), [], Date.now()).map(item => item.image);
+  return getMapItems(createStaticData({ checkpoints }), [], [Date.now()]).map(item => item.image);
 }
 
 it.each([

@@ -1,4 +1,4 @@
-import { isCheckpointActive } from '../../../domain/checkpoints';
+import { getActiveCheckpoints } from '../../../domain/checkpoints';
 import { compareBySeverity } from '../../../domain/events';
 import { getStartPoint, type RoadPoint } from '../../../domain/road/roadPoint';
 import type {
@@ -66,12 +66,10 @@ function compareCheckpoints(first: Checkpoint, second: Checkpoint): number {
 export function getMapItems(
   { checkpoints, serviceAreas, cameras }: StaticData,
   events: TrafficEvent[],
-  nowMs: number,
+  timesMs: number[],
   outdatedEventIds: ReadonlySet<string> = new Set(),
 ): MapItem[] {
-  const activeCheckpoints = checkpoints
-    .filter(checkpoint => isCheckpointActive(checkpoint, nowMs))
-    .sort(compareCheckpoints);
+  const activeCheckpoints = getActiveCheckpoints(checkpoints, timesMs).sort(compareCheckpoints);
   return [
     ...[...events]
       .sort(compareBySeverity)

@@ -35,7 +35,7 @@ function layOutItems({
   ...overrides
 }: LayoutOptions): PlacedMarker[] {
   const staticData = createStaticData(overrides);
-  const items = getMapItems(staticData, events, Date.now());
+  const items = getMapItems(staticData, events, [Date.now()]);
   const selectedItem = items.find(item => item.id === selectedId);
   return layOutMarkers({ items, selectedItem, network: getRoadNetwork(staticData.segments), zoom });
 }
