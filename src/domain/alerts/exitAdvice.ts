@@ -1,7 +1,7 @@
 import type { RoadSection } from '../../shared/types/traffic';
 import type { OffsetRange } from '../road/carriageway';
-import type { Route } from '../road/network';
-import { isOverlapping, JUNCTION_TOLERANCE_M } from '../road/offsets';
+import type { RoadNetwork, Route } from '../road/network';
+import { getRoutesOverlapping, isOverlapping, JUNCTION_TOLERANCE_M } from '../road/offsets';
 import type { RoadRange } from '../road/roadPoint';
 import { type Exit, isCarriagewayClosure } from './exits';
 import { findMostSerious, type Hazard, isOnCarriageway, isWrongWayDriver } from './hazardGroups';
@@ -10,6 +10,8 @@ const MIN_DELAY_MINUTES = 10;
 
 /** A reason to leave the road at `exit`, the last open one before it. */
 export interface ExitAdvice {
+  /** The same on every route that passes both `exit` and `location`. */
+  key: string;
   exit: Exit;
   reason: 'closure' | 'delay' | 'commute_exit_closed';
   /** Undefined for a delay that no event explains. */
@@ -20,7 +22,10 @@ export interface ExitAdvice {
   delayMinutes: number | null;
 }
 
+type Advice = Omit<ExitAdvice, 'key'>;
+
 interface ExitAdviceInput {
+  network: RoadNetwork;
   route: Route;
   exits: Exit[];
   /** The active events on `route`. */
@@ -45,8 +50,8 @@ function startsIn({ startM }: Hazard, range: OffsetRange): boolean {
 function findDelayAdvice(
   exit: Exit,
   range: OffsetRange,
-  { route, events, sectionsBySegmentId }: ExitAdviceInput,
-): ExitAdvice | undefined {
+  { network, route, events, sectionsBySegmentId }: ExitAdviceInput,
+): Advice | undefined {
   const delays = route.spans
     .filter(span => span.startM >= range.startM && span.endM <= range.endM)
     .map(({ segment }) => ({
@@ -63,16 +68,18 @@ function findDelayAdvice(
       .filter(hazard => isOnCarriageway(hazard) && !isWrongWayDriver(hazard))
       .filter(hazard => isOverlapping(hazard, range)),
   );
-  const location = cause?.event ?? delays[0].segment;
+  // The one that fewer routes pass decides whether the warning names a branch.
+  const { segment } = delays[0];
+  const isCauseAsSpecific =
+    cause &&
+    getRoutesOverlapping(network, cause.event).length <=
+      getRoutesOverlapping(network, segment).length;
+  const location = isCauseAsSpecific ? cause.event : segment;
   return { exit, reason: 'delay', cause, location, delayMinutes };
 }
 
 /** `range` runs from `exit` to the next open exit. */
-function findAdvice(
-  exit: Exit,
-  range: OffsetRange,
-  input: ExitAdviceInput,
-): ExitAdvice | undefined {
+function findAdvice(exit: Exit, range: OffsetRange, input: ExitAdviceInput): Advice | undefined {
   const closure = input.events.find(event => isCarriagewayClosure(event) && startsIn(event, range));
   if (closure) {
     return { exit, reason: 'closure', cause: closure, location: closure.event, delayMinutes: null };
@@ -85,11 +92,17 @@ function findAdvice(
   return findDelayAdvice(exit, range, input);
 }
 
+function getKey(network: RoadNetwork, { exit, location }: Advice): string {
+  const branches = getRoutesOverlapping(network, location).map(route => route.branch);
+  return `exit:${location.direction}:${exit.name}:${JSON.stringify(branches)}`;
+}
+
 /** At most one for each open exit, in driving order. */
 export function getExitAdvice(input: ExitAdviceInput): ExitAdvice[] {
   const openExits = input.exits.filter(exit => exit.isOpen);
   return openExits.flatMap((exit, index) => {
     const range = { startM: exit.offsetM, endM: openExits[index + 1]?.offsetM ?? Infinity };
-    return findAdvice(exit, range, input) ?? [];
+    const advice = findAdvice(exit, range, input);
+    return advice ? { ...advice, key: getKey(input.network, advice) } : [];
   });
 }

@@ -2,8 +2,8 @@ import type { TrafficEvent } from '../../shared/api/types';
 import { type EventKind, getEventKind } from '../../shared/utils/eventKind';
 import { compareBySeverity } from '../events';
 import type { OffsetRange } from '../road/carriageway';
-import type { Route } from '../road/network';
-import { findOffsetRange } from '../road/offsets';
+import type { RoadNetwork, Route } from '../road/network';
+import { findOffsetRange, getRoutesOverlapping } from '../road/offsets';
 
 export const WARNING_DISTANCE_M = 2_000;
 const WRONG_WAY_WARNING_DISTANCE_M = 15_000;
@@ -21,8 +21,8 @@ export interface Hazard extends OffsetRange {
   event: TrafficEvent;
 }
 
-/** The hazards that share one warning, in driving order. Never empty. */
-export type HazardGroup = Hazard[];
+/** The hazards that share one warning, in driving order. */
+export type HazardGroup = [Hazard, ...Hazard[]];
 
 export function isWrongWayDriver({ event }: Hazard): boolean {
   return getEventKind(event) === 'wrong_way_driver';
@@ -74,11 +74,23 @@ function shouldShareWarning(earlier: Hazard, later: Hazard): boolean {
   return startGapM <= SAME_HAZARD_DISTANCE_M || (later.startM <= earlier.endM && !needsOwnWarning);
 }
 
+/** A warning cannot name a branch for one of its hazards and apply to every route for another. */
+function isMoreSeriousBeyondFork(network: RoadNetwork, first: Hazard, later: Hazard): boolean {
+  return (
+    compareBySeverity(later.event, first.event) < 0 &&
+    getRoutesOverlapping(network, first.event).some(route => !findOffsetRange(route, later.event))
+  );
+}
+
 /** `hazards` are in driving order. */
-export function groupHazards(hazards: Hazard[]): HazardGroup[] {
+export function groupHazards(network: RoadNetwork, hazards: Hazard[]): HazardGroup[] {
   const groups: HazardGroup[] = [];
   for (const hazard of hazards) {
-    const group = groups.find(members => members.some(other => shouldShareWarning(other, hazard)));
+    const group = groups.find(
+      members =>
+        members.some(other => shouldShareWarning(other, hazard)) &&
+        !isMoreSeriousBeyondFork(network, members[0], hazard),
+    );
     if (group) {
       group.push(hazard);
     } else {

@@ -46,13 +46,20 @@ function indexRoute(network: RoadNetwork, route: Route, sources: HazardSources):
   const sectionsBySegmentId = new Map(
     sources.sections.map(section => [section.segment.id, section]),
   );
-  const groups = groupHazards(events.filter(isOnCarriageway));
+  const groups = groupHazards(network, events.filter(isOnCarriageway));
   if (closedCommuteExit) {
     groups.push([closedCommuteExit]);
   }
   return {
     groups: createRangeIndex(groups, getWarningRange),
-    exitAdvice: getExitAdvice({ route, exits, events, sectionsBySegmentId, closedCommuteExit }),
+    exitAdvice: getExitAdvice({
+      network,
+      route,
+      exits,
+      events,
+      sectionsBySegmentId,
+      closedCommuteExit,
+    }),
   };
 }
 

@@ -43,13 +43,13 @@ function getEventAhead({ event, startM }: Hazard, { offsetM }: RoadPosition): Ev
 }
 
 function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarning | undefined {
-  const { exit, reason, cause, location, delayMinutes } = advice;
+  const { key, exit, reason, cause, location, delayMinutes } = advice;
   const distanceM = exit.offsetM - position.offsetM;
   if (distanceM < 0 || distanceM > WARNING_DISTANCE_M + RANGE_TOLERANCE_M) {
     return undefined;
   }
   return {
-    keys: [`exit:${position.direction}:${exit.name}:${location.branch ?? ''}`],
+    keys: [key],
     severity: REASON_SEVERITIES[reason] + (cause ? getSeverity(cause.event) : 0),
     startM: Math.max(exit.offsetM, cause?.startM ?? exit.offsetM),
     endM: exit.offsetM,

@@ -104,6 +104,11 @@ export function getRoutesThrough(network: RoadNetwork, point: RoadPoint): Route[
   return network.routes.filter(route => findOffsetM(route, point) !== undefined);
 }
 
+/** The routes that pass some part of `range`, with the main line first. */
+export function getRoutesOverlapping(network: RoadNetwork, range: RoadRange): Route[] {
+  return network.routes.filter(route => findOffsetRange(route, range) !== undefined);
+}
+
 /** The distance along a route from `from` to `to`, negative when `to` is behind. */
 export function findDistanceAlongM(
   network: RoadNetwork,
