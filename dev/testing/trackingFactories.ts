@@ -1,3 +1,5 @@
+import { indexRoadData, type RoadData, type RoadSources } from '../../src/domain/alerts/roadData';
+import type { AlertSettings } from '../../src/domain/alerts/types';
 import { findRoute, getRoadNetwork } from '../../src/domain/road/network';
 import { findOffsetM, getRoutesThrough } from '../../src/domain/road/offsets';
 import type { RoadPosition } from '../../src/domain/road/position';
@@ -20,6 +22,24 @@ export const TEST_SEGMENTS = createTestRoadSegments();
 export const TEST_NETWORK = getRoadNetwork(TEST_SEGMENTS);
 export const FORKED_TEST_SEGMENTS = createForkedTestRoadSegments();
 export const FORKED_TEST_NETWORK = getRoadNetwork(FORKED_TEST_SEGMENTS);
+
+export const TEST_ALERT_SETTINGS: AlertSettings = {
+  alertDistanceM: 500,
+  mobileAlerts: true,
+  hazardAlerts: true,
+};
+
+export function createRoadData(overrides: Partial<RoadSources>): RoadData {
+  return indexRoadData({
+    segments: TEST_SEGMENTS,
+    checkpoints: [],
+    events: [],
+    travelTimes: [],
+    commuteJunctions: null,
+    nowMs: Date.now(),
+    ...overrides,
+  });
+}
 
 /** Tracks one fix a second, continuing from `initialTracker`. */
 export function trackFixes(
@@ -76,6 +96,7 @@ export function createVehicleState(
     speedKmh,
     accuracyM: 5,
     isDriving: isDrivingSpeed(speedKmh),
+    standstillMs: 0,
   };
   const trip = { ...startTrip(position, sample, timeMs), furthestOffsetM: furthest.offsetM };
   return { position, signal, fixAgeMs, timeMs, trip };

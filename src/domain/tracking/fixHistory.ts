@@ -14,6 +14,12 @@ export const MAX_OUTLIER_COUNT = 5;
 const AVERAGE_PERIOD_MS = 25 * SECOND_MS;
 /** Below 15 km/h, a vehicle stays this near to its average position. */
 const STATIONARY_RADIUS_M = 100;
+/** Further than drift and multipath move the average position. */
+const MIN_MOVEMENT_M = 50;
+
+interface Movement extends Coordinates {
+  timeMs: number;
+}
 
 export interface FixHistory {
   /** Never an outlier. */
@@ -26,6 +32,8 @@ export interface FixHistory {
   clockOffsetMs: number;
   /** The exponential moving average of the samples, in which drift and multipath cancel out. */
   averagePosition: Coordinates | null;
+  /** The average position when it last completed `MIN_MOVEMENT_M`, or the vehicle was driving. */
+  lastMovement: Movement | null;
   /** The samples of the speed window, oldest first. It reaches back at least one sample. */
   samples: Sample[];
 }
@@ -38,6 +46,7 @@ export const EMPTY_FIX_HISTORY: FixHistory = {
   outlierCount: 0,
   clockOffsetMs: 0,
   averagePosition: null,
+  lastMovement: null,
   samples: [],
 };
 
@@ -66,9 +75,9 @@ function isTooSoon(fix: Fix, { lastTimestampMs }: FixHistory): boolean {
 
 function updateAverage(
   { averagePosition: average, samples }: FixHistory,
-  sample: Sample,
+  { lat, lng }: Coordinates,
+  timeMs: number,
 ): Coordinates {
-  const { lat, lng, timeMs } = sample;
   const last = samples[samples.length - 1];
   if (!average || !last) {
     return { lat, lng };
@@ -79,6 +88,12 @@ function updateAverage(
     lat: average.lat + (lat - average.lat) * weight,
     lng: average.lng + (lng - average.lng) * weight,
   };
+}
+
+function updateMovement(last: Movement | null, average: Coordinates, timeMs: number): Movement {
+  return last && getDistanceBetweenM(last, average) < MIN_MOVEMENT_M
+    ? last
+    : { lat: average.lat, lng: average.lng, timeMs };
 }
 
 function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord {
@@ -92,7 +107,14 @@ function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord 
     fix.speedKmh !== null ||
     (!isNearAveragePosition(history, fix) && isDrivingTrack(recentSamples, fix, timeMs));
   const isDriving = isSpeedReliable && isDrivingSpeed(speedKmh);
-  const sample = { lat, lng, accuracyM, timeMs, speedKmh, isDriving };
+  const averagePosition = updateAverage(history, fix, timeMs);
+  const lastMovement = updateMovement(
+    isDriving ? null : history.lastMovement,
+    averagePosition,
+    timeMs,
+  );
+  const standstillMs = timeMs - lastMovement.timeMs;
+  const sample = { lat, lng, accuracyM, timeMs, speedKmh, isDriving, standstillMs };
   return {
     status: 'usable',
     sample,
@@ -100,7 +122,8 @@ function appendSample(history: FixHistory, fix: Fix, timeMs: number): FixRecord 
       ...history,
       outlierCount: 0,
       samples: [...recentSamples, sample],
-      averagePosition: updateAverage(history, sample),
+      averagePosition,
+      lastMovement,
     },
   };
 }

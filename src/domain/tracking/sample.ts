@@ -18,6 +18,8 @@ export interface Sample extends Coordinates {
   accuracyM: number;
   /** Above 20 km/h, by a speed that drift or multipath at a standstill cannot have given. */
   isDriving: boolean;
+  /** The time since the vehicle was last driving, or its average position moved another 50 m. */
+  standstillMs: number;
 }
 
 export function isDrivingSpeed(speedKmh: number): boolean {

@@ -1,15 +1,15 @@
-/** Tells a car that is parked beside the road from one that stands in a queue on it. */
-import { findNearestRoadPoint, getDistanceBetweenM } from '../road/geometry';
+/** Tells a car that is parked beside the road from one that stands or crawls in a queue on it. */
+import { HOUR_MS } from '../../shared/constants/units';
+import { findNearestRoadPoint } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
 import { type FixHistory, isNearAveragePosition } from './fixHistory';
-import { type Sample } from './sample';
-import { MAX_ENTRY_DISTANCE_M } from './roadEntry';
-import type { Trip } from './trip';
+import type { Sample } from './sample';
 
 const MIN_PARKED_DISTANCE_M = 25;
 /** Less than `MIN_PARKED_DISTANCE_M`, so that drift does not alternate between the two states. */
 const MAX_QUEUED_DISTANCE_M = 15;
-const MAX_RESUME_DISTANCE_M = 200;
+/** Ends the trip of a car that is parked too near to the carriageway to be told from a queue. */
+const STANDSTILL_TIMEOUT_MS = HOUR_MS;
 
 function isAverageWithin(network: RoadNetwork, history: FixHistory, distanceM: number): boolean {
   const { averagePosition } = history;
@@ -17,21 +17,17 @@ function isAverageWithin(network: RoadNetwork, history: FixHistory, distanceM: n
 }
 
 export function isParked(network: RoadNetwork, history: FixHistory, sample: Sample): boolean {
-  const isStationary = !sample.isDriving && isNearAveragePosition(history, sample);
-  return isStationary && !isAverageWithin(network, history, MIN_PARKED_DISTANCE_M);
+  const isSlow = !sample.isDriving && isNearAveragePosition(history, sample);
+  return (
+    sample.standstillMs >= STANDSTILL_TIMEOUT_MS ||
+    (isSlow && !isAverageWithin(network, history, MIN_PARKED_DISTANCE_M))
+  );
 }
 
-/** True when a car whose `trip` ended below driving speed is on the carriageway there after all. */
-export function canResumeTrip(
-  trip: Trip,
-  network: RoadNetwork,
-  history: FixHistory,
-  sample: Sample,
-): boolean {
+export function isQueued(network: RoadNetwork, history: FixHistory, sample: Sample): boolean {
   return (
     !sample.isDriving &&
-    getDistanceBetweenM(trip.sample, sample) <= MAX_RESUME_DISTANCE_M &&
-    isAverageWithin(network, history, MAX_QUEUED_DISTANCE_M) &&
-    findNearestRoadPoint(network, sample, MAX_ENTRY_DISTANCE_M) !== undefined
+    sample.standstillMs < STANDSTILL_TIMEOUT_MS &&
+    isAverageWithin(network, history, MAX_QUEUED_DISTANCE_M)
   );
 }

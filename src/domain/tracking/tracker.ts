@@ -1,15 +1,18 @@
-import { HOUR_MS, MINUTE_MS } from '../../shared/constants/units';
 import type { Fix } from '../../shared/types/geo';
 import { EMPTY_FIX_HISTORY, type FixHistory, recordFix } from './fixHistory';
-import { type Sample } from './sample';
+import { evaluateResumption, type SuspendedTrip, suspendTrip } from './resumption';
 import { findEntryMatch, findEntryPosition } from './roadEntry';
 import type { TrackedRoad } from './routeMatch';
-import { canResumeTrip, isParked } from './standstill';
-import { applySample, applyUnusableFix, startTrip, transferTrip, type Trip } from './trip';
-
-const FIX_TIMEOUT_MS = 10 * MINUTE_MS;
-/** Ends the trip of a car that is parked too near to the carriageway to be told from a queue. */
-const STANDSTILL_TIMEOUT_MS = HOUR_MS;
+import type { Sample } from './sample';
+import { isParked } from './standstill';
+import {
+  applySample,
+  applyUnusableFix,
+  hasTimedOut,
+  startTrip,
+  transferTrip,
+  type Trip,
+} from './trip';
 
 export interface Tracker {
   history: FixHistory;
@@ -17,8 +20,8 @@ export interface Tracker {
   entryCandidate: Sample | null;
   /** Null while the driver is off the road, which includes being parked beside it. */
   trip: Trip | null;
-  /** Off the road: the trip, if it ended below driving speed, where multipath can be the cause. */
-  suspendedTrip: Trip | null;
+  /** Null on the road. */
+  suspendedTrip: SuspendedTrip | null;
 }
 
 export const INITIAL_TRACKER: Tracker = {
@@ -28,40 +31,28 @@ export const INITIAL_TRACKER: Tracker = {
   suspendedTrip: null,
 };
 
-function refreshTrip(trip: Trip | null, road: TrackedRoad, nowMs: number): Trip | null {
-  const isCurrent =
-    trip &&
-    nowMs - trip.receivedAtMs < FIX_TIMEOUT_MS &&
-    nowMs - trip.lastAdvance.atMs < STANDSTILL_TIMEOUT_MS;
-  return isCurrent ? transferTrip(trip, road) : null;
-}
-
-/** Applies what changes without a fix: the timeouts, and a new version of the road. */
-export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: number): Tracker {
-  return {
-    ...tracker,
-    trip: refreshTrip(tracker.trip, road, nowMs),
-    suspendedTrip: refreshTrip(tracker.suspendedTrip, road, nowMs),
-  };
-}
-
 /** A null `trip` leaves the road. */
 function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): Tracker {
-  const isSuspended = !trip && previous && !previous.sample.isDriving;
-  return { history, entryCandidate: null, trip, suspendedTrip: isSuspended ? previous : null };
+  const suspendedTrip = !trip && previous ? suspendTrip(previous) : null;
+  return { history, entryCandidate: null, trip, suspendedTrip };
 }
 
-function trackOffRoad(
-  tracker: Tracker,
-  road: TrackedRoad,
-  current: Sample,
-  nowMs: number,
-): Tracker {
-  const { history, entryCandidate: previous, suspendedTrip } = tracker;
-  if (suspendedTrip && canResumeTrip(suspendedTrip, road.network, history, current)) {
-    return replaceTrip(tracker, applySample(suspendedTrip, road, current, nowMs));
-  }
+/** Applies what changes without a fix: the timeout, and a new version of the road. */
+export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: number): Tracker {
+  const { trip } = tracker;
+  return trip
+    ? replaceTrip(tracker, hasTimedOut(trip, nowMs) ? null : transferTrip(trip, road))
+    : tracker;
+}
 
+/** Leaves the road and discards the fixes. The last trip can still resume. */
+export function resetTracker(tracker: Tracker): Tracker {
+  const { suspendedTrip } = tracker.trip ? replaceTrip(tracker, null) : tracker;
+  return { ...INITIAL_TRACKER, suspendedTrip };
+}
+
+function trackEntry(tracker: Tracker, road: TrackedRoad, current: Sample, nowMs: number): Tracker {
+  const { history, entryCandidate: previous } = tracker;
   const match = findEntryMatch(road.network, current);
   if (!match) {
     return { ...tracker, entryCandidate: null };
@@ -71,6 +62,17 @@ function trackOffRoad(
   return position
     ? replaceTrip(tracker, startTrip(position, current, nowMs))
     : { ...tracker, entryCandidate: current };
+}
+
+function trackOffRoad(tracker: Tracker, road: TrackedRoad, sample: Sample, nowMs: number): Tracker {
+  if (!tracker.suspendedTrip) {
+    return trackEntry(tracker, road, sample, nowMs);
+  }
+  const input = { road, history: tracker.history, sample, nowMs };
+  const { suspendedTrip, position } = evaluateResumption(tracker.suspendedTrip, input);
+  return position
+    ? replaceTrip(tracker, startTrip(position, sample, nowMs))
+    : trackEntry({ ...tracker, suspendedTrip }, road, sample, nowMs);
 }
 
 /** `nowMs` is the phone's time, which need not agree with the fix's timestamp. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../shared/constants/units';
 import type { Fix } from '../../shared/types/geo';
 import { findNearestRoadPoint } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
@@ -9,11 +10,12 @@ import { findPosition, type TrackedRoad } from './routeMatch';
 
 const MAX_ON_ROAD_DISTANCE_M = 80;
 const EXIT_FIX_COUNT = 3;
+const FIX_TIMEOUT_MS = 10 * MINUTE_MS;
 const REVERSAL_DISTANCE_M = 60;
 /** An outlier, and the return from one, also cover the reversal distance, but in fewer steps. */
 const MIN_REVERSAL_STEP_COUNT = 3;
-/** Further than drift, or a walk around the car, reaches. */
-const MIN_ADVANCE_M = 200;
+/** Two positions that differ by more than this cannot both be right. */
+export const POSITION_TOLERANCE_M = 100;
 
 /** The steps backwards along the road, at driving speed, since the last step forwards. */
 interface BackwardRun {
@@ -31,8 +33,6 @@ export interface Trip {
   /** The phone's time when that sample arrived. */
   receivedAtMs: number;
   furthestOffsetM: number;
-  /** Where and when, on the phone's clock, the vehicle last completed another `MIN_ADVANCE_M`. */
-  lastAdvance: { offsetM: number; atMs: number };
   backwardRun: BackwardRun;
   offRoadFixCount: number;
 }
@@ -43,10 +43,13 @@ export function startTrip(position: RoadPosition, sample: Sample, nowMs: number)
     sample,
     receivedAtMs: nowMs,
     furthestOffsetM: position.offsetM,
-    lastAdvance: { offsetM: position.offsetM, atMs: nowMs },
     backwardRun: NO_BACKWARD_RUN,
     offRoadFixCount: 0,
   };
+}
+
+export function hasTimedOut(trip: Trip, nowMs: number): boolean {
+  return nowMs - trip.receivedAtMs >= FIX_TIMEOUT_MS;
 }
 
 function countOffRoadFix(trip: Trip): Trip | null {
@@ -69,15 +72,17 @@ function extendBackwardRun(
     : run;
 }
 
+/** A furthest offset that is more than jitter ahead of the position came from a wrong fix. */
 function getFurthestOffsetM(
   trip: Trip,
   { offsetM, speedKmh }: RoadPosition,
   stepM: number,
 ): number {
   const behindFurthestM = trip.furthestOffsetM - offsetM;
-  // Driving forwards this far behind the furthest offset shows that an outlier set it.
-  const wasOutlier = behindFurthestM > REVERSAL_DISTANCE_M && stepM > 0 && isDrivingSpeed(speedKmh);
-  return behindFurthestM <= 0 || wasOutlier ? offsetM : trip.furthestOffsetM;
+  // Jitter in a queue reaches further back than it does for a vehicle that drives forwards.
+  const isDrivingForwards = stepM > 0 && isDrivingSpeed(speedKmh);
+  const maxJitterM = isDrivingForwards ? REVERSAL_DISTANCE_M : POSITION_TOLERANCE_M;
+  return behindFurthestM > 0 && behindFurthestM <= maxJitterM ? trip.furthestOffsetM : offsetM;
 }
 
 function reverseTrip(trip: Trip, road: TrackedRoad, sample: Sample, nowMs: number): Trip | null {
@@ -102,8 +107,7 @@ export function applySample(
     return countOffRoadFix(trip);
   }
 
-  const { offsetM } = position;
-  const stepM = offsetM - trip.position.offsetM;
+  const stepM = position.offsetM - trip.position.offsetM;
   const backwardRun = extendBackwardRun(trip, road.network, sample, stepM);
   if (
     backwardRun.distanceM >= REVERSAL_DISTANCE_M &&
@@ -111,13 +115,11 @@ export function applySample(
   ) {
     return reverseTrip(trip, road, sample, nowMs);
   }
-  const hasAdvanced = Math.abs(offsetM - trip.lastAdvance.offsetM) >= MIN_ADVANCE_M;
   return {
     position,
     sample,
     receivedAtMs: nowMs,
     furthestOffsetM: getFurthestOffsetM(trip, position, stepM),
-    lastAdvance: hasAdvanced ? { offsetM, atMs: nowMs } : trip.lastAdvance,
     backwardRun,
     offRoadFixCount: 0,
   };

@@ -1,0 +1,74 @@
+/** Returns a car in a queue to the road, which the entry rule does only above 20 km/h. */
+import { HOUR_MS } from '../../shared/constants/units';
+import { findNearestRoadPoint, getDistanceBetweenM } from '../road/geometry';
+import type { RoadNetwork } from '../road/network';
+import type { RoadPosition } from '../road/position';
+import type { FixHistory } from './fixHistory';
+import { MAX_ENTRY_DISTANCE_M } from './roadEntry';
+import { findPosition, type TrackedRoad } from './routeMatch';
+import type { Sample } from './sample';
+import { isQueued } from './standstill';
+import { hasTimedOut, type Trip } from './trip';
+
+/** Longer than a carriageway stays blocked with cars on it. */
+const RESUMPTION_TIMEOUT_MS = 6 * HOUR_MS;
+/** Further than multipath moves a fix. */
+const NEARBY_DISTANCE_M = 200;
+const MIN_CRAWL_DISTANCE_M = 100;
+
+/** The last trip, while the car may still be on the road. */
+export interface SuspendedTrip {
+  trip: Trip;
+  /** The least offset since the car has been queued on the carriageway. Infinity while it is not. */
+  crawlStartM: number;
+}
+
+interface ResumptionInput {
+  road: TrackedRoad;
+  history: FixHistory;
+  sample: Sample;
+  nowMs: number;
+}
+
+interface ResumptionResult {
+  suspendedTrip: SuspendedTrip | null;
+  /** Where the trip resumes, if it does. */
+  position?: RoadPosition;
+}
+
+export function suspendTrip(trip: Trip): SuspendedTrip {
+  return { trip, crawlStartM: Infinity };
+}
+
+function hasDrivenAway(network: RoadNetwork, sample: Sample): boolean {
+  return sample.isDriving && !findNearestRoadPoint(network, sample, NEARBY_DISTANCE_M);
+}
+
+/** True for a car that is still where multipath or drift took it off the road in a queue. */
+function isAtTripEnd(trip: Trip, sample: Sample, nowMs: number): boolean {
+  return (
+    !trip.sample.isDriving &&
+    !hasTimedOut(trip, nowMs) &&
+    getDistanceBetweenM(trip.sample, sample) <= NEARBY_DISTANCE_M
+  );
+}
+
+export function evaluateResumption(
+  { trip, crawlStartM }: SuspendedTrip,
+  { road, history, sample, nowMs }: ResumptionInput,
+): ResumptionResult {
+  if (nowMs - trip.receivedAtMs >= RESUMPTION_TIMEOUT_MS || hasDrivenAway(road.network, sample)) {
+    return { suspendedTrip: null };
+  }
+  const { direction, possibleRoutes: previousRoutes } = trip.position;
+  const position =
+    isQueued(road.network, history, sample) &&
+    findPosition(road, sample, { direction, maxDistanceM: MAX_ENTRY_DISTANCE_M, previousRoutes });
+  if (!position) {
+    return { suspendedTrip: suspendTrip(trip) };
+  }
+  const hasCrawled = position.offsetM - crawlStartM >= MIN_CRAWL_DISTANCE_M;
+  return hasCrawled || isAtTripEnd(trip, sample, nowMs)
+    ? { suspendedTrip: null, position }
+    : { suspendedTrip: { trip, crawlStartM: Math.min(crawlStartM, position.offsetM) } };
+}
