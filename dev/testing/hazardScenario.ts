@@ -1,10 +1,15 @@
-import { evaluateHazards, type HazardPass } from '../../src/domain/alerts/hazardAlerts';
-import { indexRoadData } from '../../src/domain/alerts/roadData';
+import { evaluateAlerts, INITIAL_RULE_STATE } from '../../src/domain/alerts/evaluateAlerts';
 import type { HazardAlert } from '../../src/domain/alerts/types';
 import type { CommuteJunctions } from '../../src/domain/commute';
 import { getRoadNetwork } from '../../src/domain/road/network';
 import type { RoadSegment, TrafficEvent, TravelTime } from '../../src/shared/api/types';
-import { createVehicleState, TEST_SEGMENTS, type VehicleOptions } from './trackingFactories';
+import {
+  createRoadData,
+  createVehicleState,
+  TEST_ALERT_SETTINGS,
+  TEST_SEGMENTS,
+  type VehicleOptions,
+} from './trackingFactories';
 
 /** A step without `km` is off the road. Its `timeMs` is the time since the events were fetched. */
 export interface HazardStep extends VehicleOptions {
@@ -26,7 +31,7 @@ interface HazardOutcome {
   openAlerts: HazardAlert[];
 }
 
-/** Runs the hazard rules once for each of `steps`. */
+/** Runs the alert rules once for each of `steps`. */
 export function evaluateHazardSteps(
   initialEvents: TrafficEvent[],
   steps: HazardStep[],
@@ -34,29 +39,29 @@ export function evaluateHazardSteps(
 ): HazardOutcome {
   const receivedAtMs = Date.now();
   const outcome: HazardOutcome = { firedAtKms: [], firedAlerts: [], openAlerts: [] };
-  let passes: HazardPass[] = [];
+  let ruleState = INITIAL_RULE_STATE;
   let currentEvents = initialEvents;
   for (const { events, hazardAlerts = true, ...step } of steps) {
     currentEvents = events ?? currentEvents;
     const nowMs = receivedAtMs + (step.timeMs ?? 0);
-    const { hazards } = indexRoadData({
+    const roadData = createRoadData({
       segments,
-      checkpoints: [],
       events: currentEvents.map(event => ({ event, receivedAtMs })),
       travelTimes,
       commuteJunctions: commuteJunctions ?? null,
       nowMs,
     });
-    const result = evaluateHazards(passes, {
+    const evaluation = evaluateAlerts(ruleState, {
       vehicle: step.km === undefined ? null : createVehicleState(step, getRoadNetwork(segments)),
-      hazards,
-      settings: { alertDistanceM: 500, mobileAlerts: true, hazardAlerts },
+      roadData,
+      settings: { ...TEST_ALERT_SETTINGS, hazardAlerts },
       nowMs,
     });
-    passes = result.passes;
-    outcome.firedAtKms.push(...result.firedAlerts.map(() => step.km));
-    outcome.firedAlerts.push(...result.firedAlerts);
-    outcome.openAlerts = result.openAlerts;
+    ({ ruleState } = evaluation);
+    const firedAlerts = evaluation.firedAlerts.filter(alert => alert.type === 'hazard');
+    outcome.firedAtKms.push(...firedAlerts.map(() => step.km));
+    outcome.firedAlerts.push(...firedAlerts);
+    outcome.openAlerts = evaluation.hazardAlerts;
   }
   return outcome;
 }

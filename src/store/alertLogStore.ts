@@ -6,6 +6,21 @@ import {
   type PersistenceServices,
 } from './persistedStore';
 
+const checkpointPassSchema = z.object({
+  offsetM: z.number(),
+  limitKmh: z.number(),
+  initialDistanceM: z.number(),
+  isSuppressed: z.boolean(),
+  isDismissed: z.boolean(),
+  hasOverspeedFired: z.boolean(),
+});
+
+const entrySchema = z.object({
+  checkpointId: z.string(),
+  firedAt: z.iso.datetime(),
+  pass: checkpointPassSchema.nullable().catch(null),
+});
+
 const hazardPassSchema = z.object({
   id: z.string(),
   keys: z.array(z.string()),
@@ -20,7 +35,7 @@ const hazardPassSchema = z.object({
 });
 
 const alertLogSchema = z.object({
-  entries: z.array(z.object({ checkpointId: z.string(), firedAt: z.iso.datetime() })).catch([]),
+  entries: z.array(entrySchema).catch([]),
   hazardPasses: z.array(hazardPassSchema).catch([]),
 });
 

@@ -1,59 +1,46 @@
 import type { Checkpoint } from '../../shared/api/types';
-import { MINUTE_MS } from '../../shared/constants/units';
 import { isCheckpointActive } from '../checkpoints';
 import { findPointsWithin } from '../road/pointIndex';
-import { findDistanceAheadM } from '../road/position';
+import { POSITION_TOLERANCE_M } from '../tracking/trip';
 import {
+  hasPassed,
   hasRecentFix,
   isAboveLimit,
-  isStillAhead,
+  isMoving,
   type VehicleState,
 } from '../tracking/vehicleState';
-import {
-  type AlertLogEntry,
-  removeFromAlertLog,
-  wasAlertedRecently,
-  writeToAlertLog,
-} from './alertLog';
+import { type AlertLogEntry, type CheckpointPass, isRecentEntry, isRenewalDue } from './alertLog';
 import { type CheckpointIndex, mergeColocated } from './checkpointIndex';
 import type { AlertSettings, CheckpointAlert, FiredAlert } from './types';
 
 const OVERSPEED_DISTANCE_M = 150;
-/** A fix that is further back than this from where an alert fired shows that it fired too early. */
-const POSITION_TOLERANCE_M = 100;
-/** A long pass renews its log entry, so that a restart in a queue does not repeat the alert. */
-const LOG_RENEWAL_INTERVAL_MS = MINUTE_MS;
-
-/** One approach to a checkpoint, from the alert distance until a fix is beyond it. */
-export interface CheckpointPass {
-  /** With the lowest limit at its location. */
-  checkpoint: Checkpoint;
-  /** Negative when an estimate is beyond the checkpoint. */
-  distanceM: number;
-  initialDistanceM: number;
-  loggedAtMs: number;
-  /** `distanceM` is from a long estimate, which the next fix may contradict. */
-  isUnconfirmed: boolean;
-  /** The alert log suppressed this pass: it has no tone and no overlay. */
-  isSuppressed: boolean;
-  isDismissed: boolean;
-  hasOverspeedFired: boolean;
-}
 
 interface CheckpointInput {
   vehicle: VehicleState;
   checkpoints: CheckpointIndex;
   settings: AlertSettings;
-  alertLog: AlertLogEntry[];
   nowMs: number;
   alternativeNowMs?: number;
 }
 
 interface CheckpointResult {
-  passes: CheckpointPass[];
-  firedAlerts: FiredAlert[];
-  /** The same array as the input's when it did not change. */
+  /** An unchanged entry keeps its identity. */
   alertLog: AlertLogEntry[];
+  firedAlerts: FiredAlert[];
+  /** The checkpoints ahead whose alert has fired, nearest first. */
+  openAlerts: CheckpointAlert[];
+}
+
+interface EntryResult {
+  entry: AlertLogEntry | undefined;
+  hasFired: boolean;
+}
+
+/** The feed's current copy of a checkpoint ahead, with the lowest limit at its location. */
+interface Approach {
+  checkpoint: Checkpoint;
+  offsetM: number;
+  distanceM: number;
 }
 
 function isEnabled(
@@ -66,134 +53,121 @@ function isEnabled(
   );
 }
 
-/** The checkpoint as it is announced, or undefined when it does not alert now. */
-function findAlertingCheckpoint(id: string, input: CheckpointInput): Checkpoint | undefined {
-  const checkpoint = input.checkpoints.byId.get(id);
-  if (!checkpoint || !isEnabled(checkpoint, input) || !isStillAhead(input.vehicle, checkpoint)) {
-    return undefined;
-  }
-  const merged = mergeColocated(input.checkpoints, checkpoint, other => isEnabled(other, input));
-  return merged.id === id ? merged : undefined;
-}
-
-/** True when the alert that the driver got does not describe `current`, so it must fire again. */
-function isAlertOutdated(
-  pass: CheckpointPass,
-  current: CheckpointPass,
-  { settings }: CheckpointInput,
-): boolean {
-  const isLimitLower = current.checkpoint.limitKmh < pass.checkpoint.limitKmh;
-  const hasMovedOutOfRange =
-    current.checkpoint.km !== pass.checkpoint.km && current.distanceM > settings.alertDistanceM;
-  const hasEstimateRunAhead =
-    pass.isUnconfirmed &&
-    !current.isUnconfirmed &&
-    (pass.distanceM < 0 || current.distanceM > settings.alertDistanceM + POSITION_TOLERANCE_M);
-  return isLimitLower || hasMovedOutOfRange || hasEstimateRunAhead;
-}
-
-/** Each pass follows the feed's current copy of its checkpoint, which may have changed or gone. */
-function continuePasses(passes: CheckpointPass[], input: CheckpointInput): CheckpointResult {
-  const { vehicle, nowMs } = input;
-  const result: CheckpointResult = { passes: [], firedAlerts: [], alertLog: input.alertLog };
-  for (const pass of passes) {
-    const checkpoint = findAlertingCheckpoint(pass.checkpoint.id, input);
-    const distanceM = checkpoint && findDistanceAheadM(vehicle.position, checkpoint);
-    if (!checkpoint || distanceM === undefined) {
-      continue;
-    }
-    const current = { ...pass, checkpoint, distanceM, isUnconfirmed: !hasRecentFix(vehicle) };
-    const isOutdated = isAlertOutdated(pass, current, input);
-    // A trip can end during an estimate, so the entry goes as soon as the estimate overruns.
-    if (isOutdated || (current.isUnconfirmed && distanceM < 0)) {
-      result.alertLog = removeFromAlertLog(result.alertLog, checkpoint.id);
-    } else if (nowMs - pass.loggedAtMs >= LOG_RENEWAL_INTERVAL_MS) {
-      result.alertLog = writeToAlertLog(result.alertLog, checkpoint.id, nowMs);
-      current.loggedAtMs = nowMs;
-    }
-    if (!isOutdated) {
-      result.passes.push(current);
-    }
-  }
-  return result;
-}
-
-function startPasses(ongoing: CheckpointResult, input: CheckpointInput): CheckpointResult {
-  const { vehicle, checkpoints, settings, nowMs } = input;
-  const result = { ...ongoing, passes: [...ongoing.passes], firedAlerts: [...ongoing.firedAlerts] };
-  const inRange = findPointsWithin(checkpoints.byRoute, vehicle.position, settings.alertDistanceM);
-  for (const { item, distanceM } of inRange) {
-    const isNew = !ongoing.passes.some(pass => pass.checkpoint.id === item.id);
-    const checkpoint = isNew ? findAlertingCheckpoint(item.id, input) : undefined;
-    if (!checkpoint) {
-      continue;
-    }
-    const isSuppressed = wasAlertedRecently(result.alertLog, checkpoint.id, nowMs);
-    result.passes.push({
-      checkpoint,
-      distanceM,
-      initialDistanceM: distanceM,
-      loggedAtMs: nowMs,
-      isUnconfirmed: !hasRecentFix(vehicle),
-      isSuppressed,
-      isDismissed: false,
-      hasOverspeedFired: false,
+/** Nearest first. They reach beyond the alert distance, so that jitter does not close a card. */
+function getApproaches(input: CheckpointInput): Approach[] {
+  const { vehicle, checkpoints, settings } = input;
+  const maxDistanceM = settings.alertDistanceM + POSITION_TOLERANCE_M;
+  return findPointsWithin(checkpoints.byRoute, vehicle.position, maxDistanceM)
+    .filter(({ item }) => isEnabled(item, input) && !hasPassed(vehicle, item))
+    .flatMap(({ item, distanceM }) => {
+      const checkpoint = mergeColocated(checkpoints, item, other => isEnabled(other, input));
+      const offsetM = vehicle.position.offsetM + distanceM;
+      return checkpoint.id === item.id ? [{ checkpoint, offsetM, distanceM }] : [];
     });
-    if (!isSuppressed) {
-      result.firedAlerts.push({ type: 'checkpoint', checkpoint, distanceM });
-      result.alertLog = writeToAlertLog(result.alertLog, checkpoint.id, nowMs);
-    }
-  }
-  return result;
 }
 
-function isOverspeedDue(pass: CheckpointPass, { position, trip }: VehicleState): boolean {
-  const isInRange = pass.distanceM >= 0 && pass.distanceM <= OVERSPEED_DISTANCE_M;
-  return (
-    isInRange &&
-    trip.sample.isDriving &&
-    isAboveLimit(position.speedKmh, pass.checkpoint.limitKmh) &&
-    !pass.isUnconfirmed &&
-    !pass.isSuppressed &&
-    !pass.hasOverspeedFired
-  );
+function endCompletedPass(entry: AlertLogEntry, input: CheckpointInput): AlertLogEntry {
+  const checkpoint = entry.pass && input.checkpoints.byId.get(entry.checkpointId);
+  return checkpoint && hasPassed(input.vehicle, checkpoint) ? { ...entry, pass: null } : entry;
 }
 
-export function evaluateCheckpoints(
-  previousPasses: CheckpointPass[],
-  input: CheckpointInput,
-): CheckpointResult {
-  const ongoing = continuePasses(previousPasses, input);
-  if (input.vehicle.signal === 'lost') {
-    return ongoing;
-  }
+/** True when the alert that the driver got no longer describes the checkpoint. */
+function isOutdated(pass: CheckpointPass, { checkpoint, offsetM }: Approach): boolean {
+  const hasMoved = Math.abs(offsetM - pass.offsetM) > POSITION_TOLERANCE_M;
+  return hasMoved || checkpoint.limitKmh < pass.limitKmh;
+}
 
-  const { passes, firedAlerts, alertLog } = startPasses(ongoing, input);
-  const speedingPasses = passes.filter(pass => isOverspeedDue(pass, input.vehicle));
-  for (const { checkpoint, distanceM } of speedingPasses) {
-    firedAlerts.push({ type: 'overspeed', checkpoint, distanceM });
-  }
+function startPass(
+  { checkpoint, offsetM, distanceM }: Approach,
+  isSuppressed: boolean,
+): CheckpointPass {
   return {
-    passes: passes.map(pass =>
-      speedingPasses.includes(pass) ? { ...pass, hasOverspeedFired: true } : pass,
-    ),
-    firedAlerts,
-    alertLog,
+    offsetM,
+    limitKmh: checkpoint.limitKmh,
+    initialDistanceM: distanceM,
+    isSuppressed,
+    isDismissed: false,
+    hasOverspeedFired: false,
   };
 }
 
-/** The nearest checkpoint ahead whose alert has fired and has not been dismissed. */
-export function getVisibleCheckpointAlert(passes: CheckpointPass[]): CheckpointAlert | null {
-  const [nearest] = passes
-    .filter(pass => !pass.isSuppressed && !pass.isDismissed)
-    .filter(
-      ({ distanceM, initialDistanceM }) =>
-        distanceM >= 0 && distanceM <= initialDistanceM + POSITION_TOLERANCE_M,
-    )
-    .sort((first, second) => first.distanceM - second.distanceM);
-  if (!nearest) {
-    return null;
+/** Starts or renews the pass. A vehicle at a standstill does neither, because it may be parked. */
+function updateEntry(
+  entry: AlertLogEntry | undefined,
+  approach: Approach,
+  { vehicle, settings, nowMs }: CheckpointInput,
+): EntryResult {
+  if (!isMoving(vehicle) || approach.distanceM > settings.alertDistanceM) {
+    return { entry, hasFired: false };
   }
-  const { checkpoint, distanceM, initialDistanceM } = nearest;
-  return { checkpoint, distanceM, initialDistanceM };
+  const firedAt = new Date(nowMs).toISOString();
+  if (!entry || (entry.pass && isOutdated(entry.pass, approach))) {
+    const pass = startPass(approach, false);
+    return { entry: { checkpointId: approach.checkpoint.id, firedAt, pass }, hasFired: true };
+  }
+  if (!entry.pass) {
+    return { entry: { ...entry, pass: startPass(approach, true) }, hasFired: false };
+  }
+  const shouldRenew = !entry.pass.isSuppressed && isRenewalDue(Date.parse(entry.firedAt), nowMs);
+  return { entry: shouldRenew ? { ...entry, firedAt } : entry, hasFired: false };
+}
+
+function isSpeeding({ checkpoint, distanceM }: Approach, vehicle: VehicleState): boolean {
+  return (
+    distanceM <= OVERSPEED_DISTANCE_M &&
+    hasRecentFix(vehicle) &&
+    vehicle.trip.sample.isDriving &&
+    isAboveLimit(vehicle.position.speedKmh, checkpoint.limitKmh)
+  );
+}
+
+/** An entry outlasts the repeat interval only while its pass is under way. */
+function getCurrentEntries(
+  log: AlertLogEntry[],
+  approaches: Approach[],
+  input: CheckpointInput,
+): AlertLogEntry[] {
+  return log
+    .map(entry => endCompletedPass(entry, input))
+    .filter(
+      entry =>
+        isRecentEntry(entry, input.nowMs) ||
+        (entry.pass && approaches.some(({ checkpoint }) => checkpoint.id === entry.checkpointId)),
+    );
+}
+
+export function evaluateCheckpoints(
+  previousLog: AlertLogEntry[],
+  input: CheckpointInput,
+): CheckpointResult {
+  const approaches = getApproaches(input);
+  const entriesById = new Map(
+    getCurrentEntries(previousLog, approaches, input).map(entry => [entry.checkpointId, entry]),
+  );
+  const firedAlerts: FiredAlert[] = [];
+  const openAlerts: CheckpointAlert[] = [];
+  for (const approach of approaches) {
+    const { checkpoint, distanceM } = approach;
+    const { entry, hasFired } = updateEntry(entriesById.get(checkpoint.id), approach, input);
+    if (!entry?.pass) {
+      continue;
+    }
+    entriesById.set(checkpoint.id, entry);
+    const { isSuppressed, isDismissed, initialDistanceM, hasOverspeedFired } = entry.pass;
+    if (isSuppressed) {
+      continue;
+    }
+    openAlerts.push({ checkpoint, distanceM, initialDistanceM, isDismissed });
+    if (hasFired) {
+      firedAlerts.push({ type: 'checkpoint', checkpoint, distanceM });
+    }
+    if (!hasOverspeedFired && isSpeeding(approach, input.vehicle)) {
+      firedAlerts.push({ type: 'overspeed', checkpoint, distanceM });
+      entriesById.set(checkpoint.id, {
+        ...entry,
+        pass: { ...entry.pass, hasOverspeedFired: true },
+      });
+    }
+  }
+  return { alertLog: [...entriesById.values()], firedAlerts, openAlerts };
 }

@@ -3,19 +3,17 @@ import fc from 'fast-check';
 import { createCheckpoint, createEvent, type FixOptions } from '../../../dev/testing/factories';
 import {
   createOnRoadTracker,
-  TEST_SEGMENTS,
+  createRoadData,
+  TEST_ALERT_SETTINGS,
   trackFixes,
 } from '../../../dev/testing/trackingFactories';
 import type { Checkpoint, Direction, TrafficEvent } from '../../shared/api/types';
 import { getVehicleState } from '../tracking/vehicleState';
 import { INITIAL_TRACKER } from '../tracking/tracker';
-import type { AlertLogEntry } from './alertLog';
 import { INITIAL_RULE_STATE, evaluateAlerts } from './evaluateAlerts';
-import { indexRoadData } from './roadData';
 import type { FiredAlert } from './types';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 40, endOnFailure: true };
-const SETTINGS = { alertDistanceM: 500, mobileAlerts: true, hazardAlerts: true };
 const SECONDS_PER_HOUR = 3_600;
 const START_KM = 15;
 const DRIVE_LENGTH_KM = 4;
@@ -60,17 +58,13 @@ function collectAlerts(
   checkpoints: Checkpoint[],
   events: TrafficEvent[],
 ): FiredAlert[] {
-  const roadData = indexRoadData({
-    segments: TEST_SEGMENTS,
+  const roadData = createRoadData({
     checkpoints,
     events: events.map(event => ({ event, receivedAtMs: 0 })),
-    travelTimes: [],
-    commuteJunctions: null,
     nowMs: 0,
   });
   let tracker = INITIAL_TRACKER;
   let ruleState = INITIAL_RULE_STATE;
-  let alertLog: AlertLogEntry[] = [];
   return fixes.flatMap(fix => {
     tracker = trackFixes([fix], tracker);
     const nowMs = tracker.history.lastReceivedAtMs;
@@ -78,11 +72,10 @@ function collectAlerts(
     const evaluation = evaluateAlerts(ruleState, {
       vehicle,
       roadData,
-      settings: SETTINGS,
-      alertLog,
+      settings: TEST_ALERT_SETTINGS,
       nowMs,
     });
-    ({ ruleState, alertLog } = evaluation);
+    ({ ruleState } = evaluation);
     return evaluation.firedAlerts;
   });
 }
@@ -152,7 +145,8 @@ it('keeps the direction through any jitter of up to 25 m in a queue', () => {
   );
 });
 
-it('never alerts twice for one checkpoint within 10 min, whatever the fixes', () => {
+it('never repeats an alert that fired at a confirmed position, whatever the later fixes', () => {
+  const approach = [9.49, 9.51].map(km => ({ km }));
   const erraticFixArbitrary = fc.record({
     km: fc.integer({ min: 9_300, max: 10_700 }).map(metres => metres / 1_000),
     offsetM: fc.constantFrom(0, 0, 0, 60, 300),
@@ -163,9 +157,9 @@ it('never alerts twice for one checkpoint within 10 min, whatever the fixes', ()
 
   fc.assert(
     fc.property(fc.array(erraticFixArbitrary, { minLength: 100, maxLength: 100 }), fixes => {
-      const alerts = collectAlerts(fixes, [createCheckpoint({ km: 10 })], []);
+      const alerts = collectAlerts([...approach, ...fixes], [createCheckpoint({ km: 10 })], []);
 
-      expect(alerts.filter(({ type }) => type === 'checkpoint').length).toBeLessThanOrEqual(1);
+      expect(alerts.filter(({ type }) => type === 'checkpoint')).toHaveLength(1);
     }),
     PROPERTY_OPTIONS,
   );

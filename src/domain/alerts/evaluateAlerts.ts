@@ -1,31 +1,38 @@
+import { MINUTE_MS } from '../../shared/constants/units';
+import { isWithinAge } from '../../shared/utils/isWithinAge';
 import type { VehicleState } from '../tracking/vehicleState';
-import type { AlertLogEntry } from './alertLog';
+import { type AlertLogEntry, dismissPass, isRecentEntry, isTooRecentToRepeat } from './alertLog';
 import {
   type AverageSpeedZone,
   evaluateZone,
   IDLE_ZONE_TIMER,
   type ZoneTimer,
 } from './averageSpeed';
-import {
-  type CheckpointPass,
-  evaluateCheckpoints,
-  getVisibleCheckpointAlert,
-} from './checkpointAlerts';
+import { evaluateCheckpoints } from './checkpointAlerts';
 import { evaluateHazards, type HazardPass } from './hazardAlerts';
 import type { RoadData } from './roadData';
+import { applyRollback, type Rollback } from './rollback';
 import type { AlertSettings, CheckpointAlert, FiredAlert, HazardAlert } from './types';
 
-/** The state that one evaluation passes to the next. */
-export interface AlertRuleState {
-  checkpointPasses: CheckpointPass[];
+/** Longer than multipath keeps a car off the road. */
+const MAX_EXCURSION_MS = MINUTE_MS;
+
+interface PassState {
+  alertLog: AlertLogEntry[];
   hazardPasses: HazardPass[];
   zoneTimer: ZoneTimer;
 }
 
+/** The state that one evaluation gives to the next. */
+export interface AlertRuleState extends PassState {
+  rollback: Rollback<PassState> | null;
+}
+
 export const INITIAL_RULE_STATE: AlertRuleState = {
-  checkpointPasses: [],
+  alertLog: [],
   hazardPasses: [],
   zoneTimer: IDLE_ZONE_TIMER,
+  rollback: null,
 };
 
 interface AlertInput {
@@ -33,8 +40,7 @@ interface AlertInput {
   vehicle: VehicleState | null;
   roadData: RoadData;
   settings: AlertSettings;
-  alertLog: AlertLogEntry[];
-  /** The server's time, as are all times in `roadData` and `alertLog`. */
+  /** The server's time, as are all times in `roadData` and the rule state. */
   nowMs: number;
   /** Set while `nowMs` is uncertain. A checkpoint that is active at either time alerts. */
   alternativeNowMs?: number;
@@ -42,45 +48,68 @@ interface AlertInput {
 
 export interface AlertEvaluation {
   ruleState: AlertRuleState;
-  /** The same array as the input's when it did not change. */
-  alertLog: AlertLogEntry[];
   /** In delivery order: checkpoints before hazards. */
   firedAlerts: FiredAlert[];
-  checkpointAlert: CheckpointAlert | null;
+  /** Nearest first. */
+  checkpointAlerts: CheckpointAlert[];
   /** Most urgent first. */
   hazardAlerts: HazardAlert[];
   zone: AverageSpeedZone | null;
 }
 
+/** Applies a change that a rollback must not undo. */
+function updatePermanently(
+  { rollback, ...state }: AlertRuleState,
+  getChange: (state: PassState) => Partial<PassState>,
+): AlertRuleState {
+  function applyChange(target: PassState): PassState {
+    return { ...target, ...getChange(target) };
+  }
+
+  return {
+    ...applyChange(state),
+    rollback: rollback && { ...rollback, confirmedState: applyChange(rollback.confirmedState) },
+  };
+}
+
+function evaluateOffRoad(ruleState: AlertRuleState, nowMs: number): AlertEvaluation {
+  const leftAtMs = ruleState.rollback?.evaluatedAtMs ?? -Infinity;
+  const isExcursion = isWithinAge(leftAtMs, nowMs, MAX_EXCURSION_MS);
+  return {
+    ruleState: updatePermanently(ruleState, ({ alertLog, hazardPasses }) => ({
+      alertLog: alertLog.filter(entry => isExcursion || isRecentEntry(entry, nowMs)),
+      hazardPasses: hazardPasses.filter(pass => isTooRecentToRepeat(pass.renewedAtMs, nowMs)),
+      zoneTimer: IDLE_ZONE_TIMER,
+    })),
+    firedAlerts: [],
+    checkpointAlerts: [],
+    hazardAlerts: [],
+    zone: null,
+  };
+}
+
 export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): AlertEvaluation {
-  const { vehicle, roadData, settings, alertLog, nowMs } = input;
-  const hazards = evaluateHazards(ruleState.hazardPasses, {
+  const { vehicle, roadData, settings, nowMs, alternativeNowMs } = input;
+  if (!vehicle) {
+    return evaluateOffRoad(ruleState, nowMs);
+  }
+
+  const { rollback: previousRollback, ...previousState } = ruleState;
+  const { rollback, state } = applyRollback(previousRollback, previousState, vehicle, nowMs);
+  const checkpoints = evaluateCheckpoints(state.alertLog, {
+    vehicle,
+    checkpoints: roadData.checkpoints,
+    settings,
+    nowMs,
+    alternativeNowMs,
+  });
+  const hazards = evaluateHazards(state.hazardPasses, {
     vehicle,
     hazards: roadData.hazards,
     settings,
     nowMs,
   });
-  if (!vehicle) {
-    return {
-      ruleState: { ...INITIAL_RULE_STATE, hazardPasses: hazards.passes },
-      alertLog,
-      firedAlerts: [],
-      checkpointAlert: null,
-      hazardAlerts: [],
-      zone: null,
-    };
-  }
-
-  const checkpointInput = {
-    vehicle,
-    checkpoints: roadData.checkpoints,
-    settings,
-    alertLog,
-    nowMs,
-    alternativeNowMs: input.alternativeNowMs,
-  };
-  const checkpoints = evaluateCheckpoints(ruleState.checkpointPasses, checkpointInput);
-  const { timer, zone, isWarningDue } = evaluateZone(ruleState.zoneTimer, {
+  const { timer, zone, isWarningDue } = evaluateZone(state.zoneTimer, {
     vehicle,
     zones: roadData.zones,
     nowMs,
@@ -92,28 +121,28 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
   hazards.firedAlerts.forEach(alert => firedAlerts.push({ type: 'hazard', ...alert }));
   return {
     ruleState: {
-      checkpointPasses: checkpoints.passes,
+      alertLog: checkpoints.alertLog,
       hazardPasses: hazards.passes,
       zoneTimer: timer,
+      rollback,
     },
-    alertLog: checkpoints.alertLog,
     firedAlerts,
-    checkpointAlert: getVisibleCheckpointAlert(checkpoints.passes),
+    checkpointAlerts: checkpoints.openAlerts,
     hazardAlerts: hazards.openAlerts,
     zone,
   };
 }
 
 export function dismissCheckpoint(ruleState: AlertRuleState, checkpointId: string): AlertRuleState {
-  const checkpointPasses = ruleState.checkpointPasses.map(pass =>
-    pass.checkpoint.id === checkpointId ? { ...pass, isDismissed: true } : pass,
-  );
-  return { ...ruleState, checkpointPasses };
+  return updatePermanently(ruleState, ({ alertLog }) => ({
+    alertLog: dismissPass(alertLog, checkpointId),
+  }));
 }
 
 export function dismissHazard(ruleState: AlertRuleState, alertId: string): AlertRuleState {
-  const hazardPasses = ruleState.hazardPasses.map(pass =>
-    pass.id === alertId ? { ...pass, isClosed: true } : pass,
-  );
-  return { ...ruleState, hazardPasses };
+  return updatePermanently(ruleState, ({ hazardPasses }) => ({
+    hazardPasses: hazardPasses.map(pass =>
+      pass.id === alertId ? { ...pass, isClosed: true } : pass,
+    ),
+  }));
 }

@@ -89,7 +89,10 @@ describe('a hazard', () => {
   });
 
   it('alerts again on the next pass', () => {
-    const outcome = evaluateHazardSteps([ACCIDENT], [{ km: 11 }, { km: 13 }, {}, { km: 10.5 }]);
+    const outcome = evaluateHazardSteps(
+      [ACCIDENT],
+      [{ km: 11 }, { km: 13, timeMs: 2 * MINUTE_MS }, { km: 10.5, timeMs: 6 * MINUTE_MS }],
+    );
 
     expect(outcome.firedAtKms).toEqual([11, 10.5]);
   });

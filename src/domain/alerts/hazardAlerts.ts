@@ -1,14 +1,11 @@
 import type { Direction } from '../../shared/api/types';
-import { MINUTE_MS } from '../../shared/constants/units';
 import type { VehicleState } from '../tracking/vehicleState';
-import { isTooRecentToRepeat } from './alertLog';
+import { isRenewalDue, isTooRecentToRepeat } from './alertLog';
 import { SAME_HAZARD_DISTANCE_M, WARNING_DISTANCE_M } from './hazardGroups';
 import type { HazardIndex } from './hazardIndex';
 import { getHazardWarnings, type HazardWarning } from './hazardWarnings';
 import type { AlertSettings, HazardAlert } from './types';
 
-/** A long pass renews its time, so that a restart in a queue does not repeat the alert. */
-const RENEWAL_INTERVAL_MS = MINUTE_MS;
 /** More than position jitter, which would otherwise end a pass and start it again. */
 const PASSED_DISTANCE_M = 200;
 /** How long a card stays when it opened inside its hazard, and so has no distance to count down. */
@@ -31,8 +28,7 @@ export interface HazardPass {
 }
 
 interface HazardInput {
-  /** Null while the driver is off the road. */
-  vehicle: VehicleState | null;
+  vehicle: VehicleState;
   hazards: HazardIndex;
   settings: AlertSettings;
   nowMs: number;
@@ -107,15 +103,15 @@ function continuePass(
     keys.length === pass.keys.length &&
     isClosed === pass.isClosed &&
     warning.endM === pass.endM &&
-    Math.abs(nowMs - pass.renewedAtMs) < RENEWAL_INTERVAL_MS;
+    !isRenewalDue(pass.renewedAtMs, nowMs);
   return isUnchanged ? pass : { ...pass, keys, isClosed, endM: warning.endM, renewedAtMs: nowMs };
 }
 
-/** A pass outlives a poll that lacks its event, and a short excursion from the road. */
+/** A pass outlasts a poll that lacks its event. */
 function shouldKeepPass(pass: HazardPass, { vehicle, nowMs }: HazardInput): boolean {
-  const measured = vehicle?.trip.position;
+  const measured = vehicle.trip.position;
   const isBehind =
-    measured?.direction === pass.direction && measured.offsetM > pass.endM + PASSED_DISTANCE_M;
+    measured.direction === pass.direction && measured.offsetM > pass.endM + PASSED_DISTANCE_M;
   return !isBehind && isTooRecentToRepeat(pass.renewedAtMs, nowMs);
 }
 
@@ -133,7 +129,7 @@ function compareByUrgency(first: HazardAlert, second: HazardAlert): number {
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
   const { vehicle, hazards, settings, nowMs } = input;
   let inactivePasses = previousPasses.filter(pass => shouldKeepPass(pass, input));
-  if (!vehicle || !settings.hazardAlerts) {
+  if (!settings.hazardAlerts) {
     return { passes: inactivePasses, firedAlerts: [], openAlerts: [] };
   }
 

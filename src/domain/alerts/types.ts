@@ -7,6 +7,8 @@ export interface CheckpointAlert {
   distanceM: number;
   /** The distance at which the alert fired. */
   initialDistanceM: number;
+  /** It has no card, but can still sound the second tone. */
+  isDismissed: boolean;
 }
 
 export interface EventAhead {

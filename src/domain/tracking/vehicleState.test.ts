@@ -1,5 +1,5 @@
 import { createVehicleState, type VehicleOptions } from '../../../dev/testing/trackingFactories';
-import { getVehicleState, isStillAhead, type VehicleState } from './vehicleState';
+import { getVehicleState, hasPassed, type VehicleState } from './vehicleState';
 
 function getStateAfter(ageMs: number, options: VehicleOptions = {}): VehicleState {
   const { trip } = createVehicleState({ km: 10, speedKmh: 90, ...options });
@@ -40,5 +40,5 @@ it('stops an estimate at the end of the road', () => {
 it('passes nothing by an estimate', () => {
   const point = { branch: null, direction: 'W', km: 10.1 } as const;
 
-  expect(isStillAhead(getStateAfter(30_000), point)).toBe(true);
+  expect(hasPassed(getStateAfter(30_000), point)).toBe(false);
 });

@@ -11,6 +11,7 @@ const MAX_ESTIMATE_AGE_MS = 5 * MINUTE_MS;
 /** Below driving speed nothing is extrapolated, so the position is outdated sooner. */
 const MAX_STANDSTILL_FIX_AGE_MS = MINUTE_MS;
 const MAX_SPEED_AGE_MS = 10 * SECOND_MS;
+const MIN_STANDSTILL_MS = 30 * SECOND_MS;
 
 /** `estimated` while the position is extrapolated, and `lost` once that estimate has expired. */
 export type Signal = 'measured' | 'estimated' | 'lost';
@@ -63,8 +64,8 @@ export function getNextEstimateDelayMs(trip: Trip, nowMs: number): number {
 }
 
 /** False in a long GPS gap, in which the driver may have braked or stopped. */
-export function hasRecentFix({ fixAgeMs }: VehicleState): boolean {
-  return fixAgeMs <= MAX_SPEED_AGE_MS;
+export function hasRecentFix({ signal, fixAgeMs }: VehicleState): boolean {
+  return signal !== 'lost' && fixAgeMs <= MAX_SPEED_AGE_MS;
 }
 
 /** Compares the speed as the screen shows it, so 90.4 km/h is not above a limit of 90. */
@@ -72,11 +73,13 @@ export function isAboveLimit(speedKmh: number, limitKmh: number): boolean {
   return Math.round(speedKmh) > limitKmh;
 }
 
-/**
- * True while `point` is on a possible route and no fix has been beyond it.
- * An estimate passes nothing, and jitter undoes nothing.
- */
-export function isStillAhead({ trip }: VehicleState, point: RoadPoint): boolean {
+/** False once the signal is lost, and at a standstill, where a change of position is drift. */
+export function isMoving({ signal, trip }: VehicleState): boolean {
+  return signal !== 'lost' && trip.sample.standstillMs < MIN_STANDSTILL_MS;
+}
+
+/** True when a fix has been beyond `point`. An estimate passes nothing, and jitter undoes nothing. */
+export function hasPassed({ trip }: VehicleState, point: RoadPoint): boolean {
   const distanceM = findDistanceAheadM(trip.position, point);
-  return distanceM !== undefined && distanceM >= trip.furthestOffsetM - trip.position.offsetM;
+  return distanceM !== undefined && distanceM < trip.furthestOffsetM - trip.position.offsetM;
 }

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { shouldCollapseCard } from '../../domain/alerts/deliveryPlan';
 import {
   type AlertEvaluation,
+  type AlertRuleState,
   dismissCheckpoint,
   dismissHazard,
   INITIAL_RULE_STATE,
@@ -10,7 +11,12 @@ import {
 } from '../../domain/alerts/evaluateAlerts';
 import { isRoadDataCurrent } from '../../domain/alerts/roadData';
 import type { TrackedRoad } from '../../domain/tracking/routeMatch';
-import { INITIAL_TRACKER, refreshTracker, trackFix } from '../../domain/tracking/tracker';
+import {
+  INITIAL_TRACKER,
+  refreshTracker,
+  resetTracker,
+  trackFix,
+} from '../../domain/tracking/tracker';
 import type { Trip } from '../../domain/tracking/trip';
 import {
   getNextEstimateDelayMs,
@@ -36,9 +42,9 @@ export interface AlertEngine {
   stop: () => void;
 }
 
-function getOpenAlertIds({ ruleState, hazardAlerts, zone }: AlertEvaluation): string[] {
+function getOpenAlertIds({ checkpointAlerts, hazardAlerts, zone }: AlertEvaluation): string[] {
   return [
-    ...ruleState.checkpointPasses.map(pass => getCheckpointAlertId(pass.checkpoint.id)),
+    ...checkpointAlerts.map(alert => getCheckpointAlertId(alert.checkpoint.id)),
     ...hazardAlerts.map(alert => alert.id),
     ...(zone ? [ZONE_ALERT_ID] : []),
   ];
@@ -51,7 +57,7 @@ export function startAlertEngine(
 ): AlertEngine {
   let roadData = getRoadData(store);
   let tracker = INITIAL_TRACKER;
-  let ruleState = { ...INITIAL_RULE_STATE, hazardPasses: store.alertLog.getState().hazardPasses };
+  let ruleState = INITIAL_RULE_STATE;
   /** The last fix on the road before a suspension. */
   let suspendedSample: Trip['sample'] | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -67,9 +73,17 @@ export function startAlertEngine(
       : getVehicleState(trip, nowMs);
   }
 
-  function saveAlertLog({ alertLog, ruleState: { hazardPasses } }: AlertEvaluation): void {
+  /** The store holds the part that outlasts a restart. */
+  function getRuleState(): AlertRuleState {
+    const { entries, hazardPasses } = store.alertLog.getState();
+    return { ...ruleState, alertLog: entries, hazardPasses };
+  }
+
+  function setRuleState(state: AlertRuleState): void {
+    ruleState = state;
+    const { alertLog, hazardPasses } = state;
     const saved = store.alertLog.getState();
-    if (alertLog !== saved.entries || !shallow(hazardPasses, saved.hazardPasses)) {
+    if (!shallow(alertLog, saved.entries) || !shallow(hazardPasses, saved.hazardPasses)) {
       store.alertLog.setState({ entries: alertLog, hazardPasses });
     }
   }
@@ -86,9 +100,10 @@ export function startAlertEngine(
     });
     const hasOverlay = store.session.getState().isForeground && vehicle?.signal !== 'lost';
     const speedKmh = vehicle?.position.speedKmh ?? Infinity;
+    const checkpointAlert = evaluation.checkpointAlerts.find(alert => !alert.isDismissed);
     store.alerts.setState({
       isCollapsed: shouldCollapseCard(speedKmh, store.alerts.getState().isCollapsed),
-      checkpointAlert: hasOverlay ? evaluation.checkpointAlert : null,
+      checkpointAlert: hasOverlay ? (checkpointAlert ?? null) : null,
       hazardAlert: hasOverlay ? (evaluation.hazardAlerts[0] ?? null) : null,
     });
   }
@@ -106,18 +121,15 @@ export function startAlertEngine(
 
     const vehicle = trip && getVehicle(trip, nowMs);
     const settings = store.settings.getState();
-    const alertLog = store.alertLog.getState().entries;
-    const evaluation = evaluateAlerts(ruleState, {
+    const evaluation = evaluateAlerts(getRuleState(), {
       roadData,
       vehicle,
       settings,
-      alertLog,
       nowMs: serverNowMs,
       alternativeNowMs: store.serverClock.getState().isConfirmed ? undefined : nowMs,
     });
-    ruleState = evaluation.ruleState;
 
-    saveAlertLog(evaluation);
+    setRuleState(evaluation.ruleState);
     publishState(vehicle, evaluation);
     evaluation.firedAlerts.forEach(alert => delivery.deliverAlert(alert));
     delivery.closeAlertsExcept(getOpenAlertIds(evaluation));
@@ -129,7 +141,7 @@ export function startAlertEngine(
       runRules();
     },
     resetTracking: () => {
-      tracker = INITIAL_TRACKER;
+      tracker = resetTracker(tracker);
       runRules();
     },
     suspendTracking: () => {
@@ -139,7 +151,7 @@ export function startAlertEngine(
     dismissCheckpointAlert: () => {
       const { checkpointAlert } = store.alerts.getState();
       if (checkpointAlert) {
-        ruleState = dismissCheckpoint(ruleState, checkpointAlert.checkpoint.id);
+        setRuleState(dismissCheckpoint(getRuleState(), checkpointAlert.checkpoint.id));
         delivery.closeAlert(getCheckpointAlertId(checkpointAlert.checkpoint.id));
         runRules();
       }
@@ -147,7 +159,7 @@ export function startAlertEngine(
     dismissHazardAlert: () => {
       const { hazardAlert } = store.alerts.getState();
       if (hazardAlert) {
-        ruleState = dismissHazard(ruleState, hazardAlert.id);
+        setRuleState(dismissHazard(getRuleState(), hazardAlert.id));
         runRules();
       }
     },
