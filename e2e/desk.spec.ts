@@ -9,6 +9,8 @@ import {
 import { sendReport, sendRescue } from './support/driver';
 import { expect, pressButton, test } from './support/fixtures';
 
+const CAMERAS_PATH = '/desk/cameras/camera/';
+
 test('a rescue request shows without a reload, until it is acknowledged', async ({ desk }) => {
   const alarm = desk.getByText('1 new rescue request');
 
@@ -86,6 +88,33 @@ test('a desk that cannot refresh does not claim that a list is empty', async ({ 
   await desk.context().clearCookies({ name: 'sessionid' });
 
   await expect(desk.getByText('No match')).toBeHidden();
+});
+
+test('a desk that cannot refresh does not vouch for its sources', async ({ desk }) => {
+  await expect(desk.locator('#live-sources')).toBeVisible();
+
+  await desk.context().setOffline(true);
+
+  await expect(desk.locator('#live-sources')).toBeHidden();
+});
+
+test('a page that does not refresh says only that the alarm was checked', async ({ desk }) => {
+  await desk.goto('/desk/traffic/trafficevent/');
+
+  await expect(desk.getByText(/^Alarm checked/)).toBeVisible();
+});
+
+test("the camera list shows a colleague's change without a reload", async ({
+  desk,
+  secondDesk,
+}) => {
+  await Promise.all([desk.goto(CAMERAS_PATH), secondDesk.goto(CAMERAS_PATH)]);
+
+  await secondDesk.getByRole('button', { name: 'Hide' }).last().click();
+
+  await expect(desk.getByText('Hidden from drivers')).toBeVisible();
+  await pressButton(desk.getByRole('main'), 'Show again');
+  await expect(desk.getByText(/^Drivers see .* again/)).toBeVisible();
 });
 
 test("the open page's buttons work after signing in again", async ({ desk, stack }) => {

@@ -35,14 +35,15 @@ def get_status(camera: Camera) -> CameraStatus:
 class CameraAdmin(ReadOnlyAdmin, DirectionAdmin):
     """Does not show the snapshot URL, which may contain the camera's password."""
 
+    change_list_template = "desk/live_list.html"
     fields = ["id", "name", "show_direction", "show_km", "show_state", "show_button", "show_image"]
     list_display = [
         "name",
         "show_thumbnail",
-        "show_state",
-        "show_button",
         "show_direction",
         "show_km",
+        "show_state",
+        "show_button",
     ]
     list_filter = [DirectionFilter]
     sortable_by = []

@@ -10,8 +10,9 @@ from control_room.alarm import get_alarm
 from control_room.overview import render_overview
 from desk.forms import SignInForm
 
-# The order of the navigation. Other apps follow alphabetically.
-APP_ORDER = ["rescue", "reports", "traffic", "road", "cameras", "weather", "feed"]
+# In the order of the navigation.
+DESK_APP_LABELS = ["rescue", "reports", "traffic", "road", "cameras", "weather", "feed"]
+ADMINISTRATION_APP_LABELS = ["auth", "axes"]
 
 
 class DeskAdminSite(admin.AdminSite):
@@ -31,7 +32,18 @@ class DeskAdminSite(admin.AdminSite):
     def index(self, request: HttpRequest, extra_context: dict[str, Any] | None = None) -> Any:
         return render_overview(request, self)
 
-    def get_app_list(self, request: HttpRequest, app_label: str | None = None) -> list[Any]:
-        ranks = {label: rank for rank, label in enumerate(APP_ORDER)}
-        apps = super().get_app_list(request, app_label)
-        return sorted(apps, key=lambda app: ranks.get(app["app_label"], len(ranks)))
+    def each_context(self, request: HttpRequest) -> dict[str, Any]:
+        context = super().each_context(request)
+        apps = context["available_apps"]
+        return {
+            **context,
+            "desk_pages": list_pages(apps, DESK_APP_LABELS),
+            "administration_pages": list_pages(apps, ADMINISTRATION_APP_LABELS),
+        }
+
+
+def list_pages(apps: list[dict[str, Any]], app_labels: list[str]) -> list[dict[str, Any]]:
+    """Return the lists of `app_labels` that the user can open, in the order of `app_labels`."""
+    pages_by_label = {app["app_label"]: app["models"] for app in apps}
+    pages = [page for label in app_labels for page in pages_by_label.get(label, [])]
+    return [page for page in pages if page["admin_url"]]

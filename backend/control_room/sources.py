@@ -4,22 +4,13 @@ from typing import NamedTuple
 
 from django.utils import timezone
 from django.utils.translation import gettext, ngettext
-from django.utils.translation import gettext_lazy as _
 
 from cameras.models import FRAME_STALE_AFTER, Camera
 from core.formatting import format_time_ago
 from desk.rows import Badge
 from feed.freshness import SourceStatus, list_source_statuses
+from feed.labels import SECTION_LABELS
 from health.checks import run_checks
-
-SECTION_LABELS = {
-    "events": _("Events"),
-    "travelTimes": _("Travel times"),
-    "sensorReadings": _("Sensors"),
-    "checkpoints": _("Checkpoints"),
-    "fuelPrices": _("Fuel prices"),
-    "forecasts": _("Forecasts"),
-}
 
 
 class SourceRow(NamedTuple):
@@ -69,7 +60,9 @@ def list_camera_rows() -> list[SourceRow]:
     if count == 0:
         return [SourceRow(gettext("Cameras"), Badge(gettext("All have a picture"), "success"))]
     text = ngettext(
-        "%(count)s of %(total)s has no picture", "%(count)s of %(total)s have no picture", count
+        "%(count)s of %(total)s has no recent picture",
+        "%(count)s of %(total)s have no recent picture",
+        count,
     )
     return [
         SourceRow(gettext("Cameras"), Badge(text % {"count": count, "total": total}, "warning"))

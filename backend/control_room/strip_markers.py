@@ -9,7 +9,7 @@ from control_room.strip_layout import StripLayout
 from desk.locations import Location, LocationFormatter
 from reports.models import Report
 from rescue.models import Rescue, RescueKind
-from traffic.models import EventType, TrafficEvent
+from traffic.models import EventSubtype, EventType, TrafficEvent
 
 MARKER_OFFSET_Y = 24
 MARKER_DIAMETER = 30
@@ -77,8 +77,9 @@ def list_markers(rescues: list[Rescue], reports: list[Report]) -> list[Marker]:
     )
     return [
         *map(create_rescue_marker, open_rescues),
+        *(create_report_marker(report) for report in reports if report.is_alarming),
         *map(create_event_marker, events),
-        *map(create_report_marker, reports),
+        *(create_report_marker(report) for report in reports if not report.is_alarming),
     ]
 
 
@@ -99,4 +100,7 @@ def create_event_marker(event: TrafficEvent) -> Marker:
 
 def create_report_marker(report: Report) -> Marker:
     name = f"{report} · {report.title}"
-    return Marker(report, name, report.get_absolute_url(), "info", icon="report")
+    url = report.get_absolute_url()
+    if report.is_alarming:
+        return Marker(report, name, url, "alarm", icon=EventSubtype.WRONG_WAY_DRIVER)
+    return Marker(report, name, url, "info", icon="report")

@@ -37,7 +37,6 @@ class Row:
     details: list[str]
     # Each button has a fixed index, so that none takes the position of another. None is a gap.
     buttons: list[Button | None]
-    is_alarming: bool = False
     tags: list[Badge] = field(default_factory=list)
     photo_urls: list[str] = field(default_factory=list)
 

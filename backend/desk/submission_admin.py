@@ -65,13 +65,9 @@ class SubmissionAdmin(ReadOnlyAdmin):
         response = super().changelist_view(request, *args, **kwargs)
         context = response.context_data if isinstance(response, TemplateResponse) else None
         if context and "cl" in context:
-            changelist = context["cl"]
             builder = self.create_row_builder(request)
             context.update(
-                rows=[builder.build_row(item) for item in changelist.result_list],
-                filters=[
-                    (spec.title, list(spec.choices(changelist))) for spec in changelist.filter_specs
-                ],
+                rows=[builder.build_row(item) for item in context["cl"].result_list],
                 can_change=self.has_status_permission(request),
             )
         return response

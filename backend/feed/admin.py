@@ -7,36 +7,34 @@ from django.utils.translation import gettext_lazy as _
 
 from core.admin import ReadOnlyAdmin
 from core.formatting import format_age_badge, format_badge
+from feed.labels import SECTION_LABELS
 from feed.models import FeedSection
 from feed.results import FeedError
 from feed.section_types import SECTION_TYPES
 
+SUMMARY_FIELDS = (
+    "show_name",
+    "show_source",
+    "show_age",
+    "generated_at",
+    "accepted_count",
+    "rejected_count",
+    "show_pull_error",
+)
+
 
 @admin.register(FeedSection)
 class FeedSectionAdmin(ReadOnlyAdmin):
-    list_display = [
-        "name",
-        "show_source",
-        "show_age",
-        "generated_at",
-        "accepted_count",
-        "rejected_count",
-        "show_pull_error",
-    ]
-    fields = [
-        "name",
-        "show_source",
-        "show_age",
-        "generated_at",
-        "accepted_count",
-        "rejected_count",
-        "show_pull_error",
-        "show_skipped_counts",
-        "show_errors",
-    ]
+    change_list_template = "desk/live_list.html"
+    list_display = SUMMARY_FIELDS
+    fields = [*SUMMARY_FIELDS, "show_skipped_counts", "show_errors"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[FeedSection]:
         return super().get_queryset(request).select_related("source")
+
+    @admin.display(description=_("section"), ordering="name")
+    def show_name(self, section: FeedSection) -> str:
+        return str(SECTION_LABELS[section.name])
 
     @admin.display(description=_("source"), ordering="source")
     def show_source(self, section: FeedSection) -> str:

@@ -73,6 +73,10 @@ class Report(Submission):
         return self.subtype == EventSubtype.WRONG_WAY_DRIVER
 
     @property
+    def is_alarming(self) -> bool:
+        return self.is_wrong_way_driver and self.status == ReportStatus.PENDING
+
+    @property
     def awaits_photos(self) -> bool:
         """Whether the phone should repeat the report, because its photos are not stored yet."""
         is_discarded = self.status == ReportStatus.WITHDRAWN or self.erased_at is not None

@@ -19,8 +19,7 @@ VARIANT_BY_STATUS: dict[str, str] = {
 
 class ReportRowBuilder(RowBuilder[Report]):
     def build_row(self, report: Report) -> Row:
-        is_alarming = report.is_wrong_way_driver and report.status == ReportStatus.PENDING
-        variant = "danger" if is_alarming else VARIANT_BY_STATUS[report.status]
+        variant = "danger" if report.is_alarming else VARIANT_BY_STATUS[report.status]
         details = [format_age(report.created_at), Truncator(report.text).chars(EXCERPT_LENGTH)]
         return Row(
             submission=report,
@@ -28,7 +27,6 @@ class ReportRowBuilder(RowBuilder[Report]):
             location=self.formatter.format_location(report),
             details=[detail for detail in details if detail],
             buttons=self.list_buttons(report) if self.can_change else [],
-            is_alarming=is_alarming,
             tags=list_tags(report),
             photo_urls=report.get_photo_urls(),
         )

@@ -42,7 +42,6 @@ class RescueRowBuilder(RowBuilder[Rescue]):
             location=self.formatter.format_location(rescue),
             details=self.list_details(rescue),
             buttons=self.list_buttons(rescue) if self.can_change else [],
-            is_alarming=rescue.is_alarming,
             tags=list_tags(rescue),
         )
 
@@ -136,6 +135,9 @@ def list_tags(rescue: Rescue) -> list[Badge]:
     tags = []
     if rescue.kind == RescueKind.MEDICAL and not rescue.is_closed:
         tags.append(Badge(_("Urgent"), "alarm"))
+    if rescue.has_unconfirmed_change and rescue.status == RescueStatus.DISPATCHED:
+        # The row's badge says "Changed", while a crew is driving to the previous position.
+        tags.append(Badge(rescue.get_status_display(), "warning"))
     if rescue.is_far_from_road:
         tags.append(Badge(_("Far from the road"), "warning"))
     elif (rescue.accuracy_m or 0) > MAX_USEFUL_ACCURACY_M:

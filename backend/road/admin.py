@@ -85,8 +85,10 @@ def _is_desk_owned(checkpoint: Checkpoint | None) -> bool:
 
 @admin.register(FuelPrice)
 class FuelPriceAdmin(RoadDataAdmin):
+    # Enter in a price field would press an action's button, which precedes Save.
+    actions = None
     fields = ["service_area", "fuel", "eur_per_litre", "is_attended"]
-    list_display = ["show_service_area", "fuel", "eur_per_litre", "is_attended", "show_age"]
+    list_display = ["show_service_area", "fuel", "eur_per_litre", "show_service", "show_age"]
     list_editable = ["eur_per_litre"]
     list_filter = ["fuel", "service_area"]
     list_select_related = ["service_area"]
@@ -107,6 +109,10 @@ class FuelPriceAdmin(RoadDataAdmin):
     def show_service_area(self, price: FuelPrice) -> str:
         """Unlike a foreign key's own column, this one wraps."""
         return str(price.service_area)
+
+    @admin.display(description=_("service"), ordering="is_attended")
+    def show_service(self, price: FuelPrice) -> str:
+        return gettext("Attended") if price.is_attended else gettext("Self-service")
 
     @admin.display(description=_("updated"), ordering="updated_at")
     def show_age(self, price: FuelPrice) -> str:

@@ -6,6 +6,7 @@ from django.utils.translation import gettext_lazy as _
 
 from core.tables import normalize_decimal
 from road.carriageways import load_carriageways
+from road.km_text import normalize_km
 from road.labels import format_choice, get_carriageway_choices, parse_choice
 from road.models import Checkpoint
 from road.validation import FieldValues, clean_checkpoint
@@ -16,7 +17,7 @@ class DecimalCommaMixin(forms.Field):
 
     def __init__(self, **kwargs: Any) -> None:
         kwargs["widget"] = forms.TextInput(attrs={"inputmode": "decimal", "size": 8})
-        super().__init__(**kwargs)
+        super().__init__(localize=True, **kwargs)
 
     def to_python(self, value: Any) -> Any:
         return super().to_python(normalize_decimal(value) if isinstance(value, str) else value)
@@ -28,6 +29,11 @@ class FloatField(DecimalCommaMixin, forms.FloatField):
 
 class DecimalField(DecimalCommaMixin, forms.DecimalField):
     pass
+
+
+class KmField(FloatField):
+    def to_python(self, value: Any) -> Any:
+        return super().to_python(normalize_km(value) if isinstance(value, str) else value)
 
 
 class RoadDataForm(forms.ModelForm):
@@ -65,15 +71,18 @@ class CarriagewayForm(RoadDataForm):
 
 
 class MobileCheckpointForm(CarriagewayForm):
+    km = KmField(label="Km", help_text=_("The position on the map is derived from the km."))
+
     class Meta:
         model = Checkpoint
         fields = ["direction", "km", "limit_kmh", "active_from", "active_to"]
-        help_texts = {
-            "km": _("The position on the map is derived from the km."),
-            "active_to": _("Drivers are alerted until this time."),
-        }
+        help_texts = {"active_to": _("Drivers are alerted until this time.")}
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        # The read-only page of another source's checkpoint has no such field.
+        if "active_to" in self.fields:
+            self.fields["active_to"].required = True
 
     def apply_rules(self, values: FieldValues) -> FieldValues:
-        if values["active_to"] is None:
-            raise forms.ValidationError({"active_to": _("A mobile checkpoint needs an end time.")})
         return clean_checkpoint(values, load_carriageways())

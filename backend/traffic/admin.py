@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from django import forms
@@ -7,6 +8,7 @@ from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.formats import date_format
 from django.utils.html import format_html_join
+from django.utils.translation import gettext, pgettext
 from django.utils.translation import gettext_lazy as _
 
 from core.formatting import format_badge, format_km, format_time_window_badge
@@ -16,6 +18,57 @@ from traffic import services
 from traffic.forms import NewTrafficEventForm, TrafficEventForm
 from traffic.models import EventScope, EventStatus, TrafficEvent
 from traffic.queues import QUEUE_SOURCE_NAME
+
+# Two reports of one hazard differ by up to this distance.
+DUPLICATE_DISTANCE_KM = 1
+
+
+def build_over_condition(now: datetime) -> Q:
+    return Q(status=EventStatus.CLEARED) | Q(ends_at__lte=now)
+
+
+class EventStateFilter(admin.SimpleListFilter):
+    """Unlike the `status` column, it considers the event's times."""
+
+    title = _("status")
+    parameter_name = "state"
+
+    def lookups(self, request: HttpRequest, model_admin: admin.ModelAdmin) -> list[tuple[str, str]]:
+        return [
+            ("active", pgettext("event", "Active")),
+            ("scheduled", gettext("Scheduled")),
+            ("over", gettext("Ended or cleared")),
+        ]
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet) -> QuerySet:
+        now = timezone.now()
+        is_over = build_over_condition(now)
+        condition_by_state = {
+            "active": ~is_over & Q(started_at__lte=now),
+            "scheduled": ~is_over & Q(started_at__gt=now),
+            "over": is_over,
+        }
+        return queryset.filter(condition_by_state.get(self.value() or "", Q()))
+
+
+def get_duplicate_warnings(event: TrafficEvent) -> dict[str, str]:
+    """Warn if the new `event` repeats an active hazard, as when two users publish one report."""
+    now = timezone.now()
+    if not event.is_hazard or event.started_at > now:
+        return {}
+    duplicates = TrafficEvent.objects.filter_active(now).filter(
+        type=event.type,
+        subtype=event.subtype,
+        scope=event.scope,
+        branch=event.branch,
+        direction=event.direction,
+        start_km__gte=event.start_km - DUPLICATE_DISTANCE_KM,
+        start_km__lte=event.start_km + DUPLICATE_DISTANCE_KM,
+    )
+    if duplicate := duplicates.first():
+        message = gettext("Drivers are already warned of: %(event)s.")
+        return {"start_km": message % {"event": duplicate}}
+    return {}
 
 
 @admin.register(TrafficEvent)
@@ -31,14 +84,17 @@ class TrafficEventAdmin(DirectionAdmin):
         "show_times",
         "show_source",
     ]
-    list_filter = ["status", "type", DirectionFilter, "source"]
+    list_filter = [EventStateFilter, "type", DirectionFilter, "source"]
     object_history_template = "traffic/event_history.html"
+    # Django marks these columns as sorted, whatever `get_ordering` returns. None shows the id.
+    ordering = ["id"]
     search_fields = ["description", "id", "feed_source"]
+    search_help_text = _("Search by description or source.")
 
     def get_ordering(self, request: HttpRequest) -> list[Any]:
         """Active events come first, then scheduled ones by their start, then the others."""
         now = timezone.now()
-        is_over = Q(status=EventStatus.CLEARED) | Q(ends_at__lte=now)
+        is_over = build_over_condition(now)
         scheduled_start = Case(When(~is_over & Q(started_at__gt=now), then="started_at"))
         return [
             Case(When(is_over, then=True), default=False).asc(),
@@ -51,7 +107,10 @@ class TrafficEventAdmin(DirectionAdmin):
         return False
 
     def get_warnings(self, form: forms.ModelForm) -> dict[str, str]:
-        return get_past_end_warnings(form, "ends_at")
+        warnings = get_past_end_warnings(form, "ends_at")
+        if isinstance(form, NewTrafficEventForm):
+            warnings |= get_duplicate_warnings(form.instance)
+        return warnings
 
     def get_form(
         self,
@@ -93,13 +152,13 @@ class TrafficEventAdmin(DirectionAdmin):
     def show_km_range(self, event: TrafficEvent) -> str:
         if event.start_km == event.end_km:
             return format_km(event.start_km)
-        return f"{format_km(event.start_km)}\N{NO-BREAK SPACE}→ {format_km(event.end_km)}"
+        return f"{format_km(event.start_km)} → {format_km(event.end_km)}"
 
     @admin.display(description=_("start and end"), ordering="started_at")
     def show_times(self, event: TrafficEvent) -> str:
         times = [time for time in (event.started_at, event.ends_at) if time]
         texts = [(date_format(timezone.localtime(time), "DATETIME_FORMAT"),) for time in times]
-        return format_html_join("", '<div class="nowrap">{}</div>', texts)
+        return format_html_join("", "<div>{}</div>", texts)
 
     @admin.display(description=_("status"), ordering="status")
     def show_status(self, event: TrafficEvent) -> str:
@@ -110,5 +169,5 @@ class TrafficEventAdmin(DirectionAdmin):
     @admin.display(description=_("source"), ordering="feed_source")
     def show_source(self, event: TrafficEvent) -> str:
         if event.feed_source == QUEUE_SOURCE_NAME:
-            return str(_("Sensors"))
+            return gettext("Sensors")
         return event.feed_source or event.get_source_display()

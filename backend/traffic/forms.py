@@ -4,7 +4,7 @@ from django import forms
 from django.utils.translation import gettext_lazy as _
 
 from road.carriageways import load_carriageways
-from road.forms import CarriagewayForm, FloatField
+from road.forms import CarriagewayForm, KmField
 from road.validation import FieldValues
 from traffic.models import TrafficEvent
 from traffic.validation import clean_event
@@ -13,7 +13,8 @@ MAX_NIGHT_COUNT = 31
 
 
 class TrafficEventForm(CarriagewayForm):
-    end_km = FloatField(
+    start_km = KmField(label=_("Start km"))
+    end_km = KmField(
         label=_("End km"),
         required=False,
         help_text=_("Leave empty for an event at a single point."),

@@ -1,8 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { createFeedSimulator } from '../../dev/feed-simulator/createFeedSimulator';
+import { BACKEND_DIRECTORY } from '../../dev/server/environment';
+import { PYTHON } from '../../dev/server/python';
 import { type IsolatedServer, startIsolatedServer } from '../../dev/server/startIsolatedServer';
 import {
   createDeskPage,
@@ -51,7 +54,24 @@ async function runAction(desk: Page, number: number, urlPart: string): Promise<v
   await desk.locator('#toasts .success').waitFor();
 }
 
-// The first test needs a server without submissions, and the last one those of the second.
+async function capturePages(desk: Page, pathByName: Record<string, string>): Promise<void> {
+  for (const [name, pagePath] of Object.entries(pathByName)) {
+    await desk.goto(`/desk/${pagePath}/`);
+    await capture(desk, name);
+  }
+}
+
+/** Returns `server` with the new administrator as its desk login. */
+function createAdministrator(server: IsolatedServer): IsolatedServer {
+  const options = ['--noinput', '--username=admin', '--email=admin@example.com'];
+  execFileSync(PYTHON, ['manage.py', 'createsuperuser', ...options], {
+    cwd: BACKEND_DIRECTORY,
+    env: { ...server.env, DJANGO_SUPERUSER_PASSWORD: server.env.DEV_DESK_PASSWORD },
+  });
+  return { ...server, env: { ...server.env, DEV_DESK_USERNAME: 'admin' } };
+}
+
+// The first test needs a server without submissions, and the later ones those of the second.
 test.describe.configure({ mode: 'default' });
 
 test('before any data', async ({ desk }) => {
@@ -72,14 +92,25 @@ test('rescue requests and reports', async ({ desk, server }) => {
   await runAction(desk, dispatched.number, '/dispatched/');
   await runAction(desk, dispatched.number, '/warn/');
   const changed = await sendRescue(desk.request, { km: 66.2 });
-  await runAction(desk, changed.number, '/acknowledged/');
-  await changed.correct({ branch: 'Pisa' });
+  await runAction(desk, changed.number, '/dispatched/');
+  await changed.correct({ branch: 'Pisa', kind: 'accident' });
   await sendRescue(desk.request, { direction: null, km: null, lat: 43.9, lng: 10.9 });
   await sendRescue(desk.request, { kind: 'medical', km: 33.1, accuracyM: 8 });
   const reportNumber = await sendReport(desk.request, { direction: 'E', km: '52' });
+  await sendReport(desk.request, {
+    category: 'hazard',
+    subtype: 'wrong_way_driver',
+    text: 'A white van is driving the wrong way.',
+    direction: 'E',
+    km: '25',
+  });
 
   await desk.goto('/desk/');
   await capture(desk, 'overview');
+  await desk.route('/desk/alarm/', route => route.abort());
+  await desk.locator('#monitor-unreachable:visible').waitFor();
+  await capture(desk, 'cannot-refresh');
+  await desk.unroute('/desk/alarm/');
   await desk.goto(RESCUES_PATH);
   await capture(desk, 'rescues');
   await findRow(desk, dispatched.number).locator('button[formaction*="/closed/"]').click();
@@ -103,7 +134,7 @@ test('rescue requests and reports', async ({ desk, server }) => {
 });
 
 test('road information', async ({ desk }) => {
-  const pathByName = {
+  await capturePages(desk, {
     events: 'traffic/trafficevent',
     checkpoints: 'road/checkpoint',
     'checkpoint-form': 'road/checkpoint/add',
@@ -112,9 +143,23 @@ test('road information', async ({ desk }) => {
     forecasts: 'weather/forecast',
     'feed-sections': 'feed/feedsection',
     'not-found': 'missing',
-  };
-  for (const [name, pagePath] of Object.entries(pathByName)) {
-    await desk.goto(`/desk/${pagePath}/`);
-    await capture(desk, name);
-  }
+  });
+
+  await desk.goto('/desk/road/checkpoint/add/');
+  await desk.locator('[name="_save"]').click();
+  await desk.locator('.errornote').waitFor();
+  await capture(desk, 'form-errors');
+});
+
+test('administration', async ({ browser, server }) => {
+  const session = await createDeskSession(browser, createAdministrator(server));
+  const desk = await createDeskPage(browser, server, session);
+
+  await capturePages(desk, {
+    users: 'auth/user',
+    'user-form': 'auth/user/add',
+    'access-logs': 'axes/accesslog',
+  });
+  await desk.locator('#header summary').click();
+  await capture(desk, 'administration-menu');
 });

@@ -10,6 +10,8 @@ AUTHENTICATION_BACKENDS = [
 ]
 
 AXES_COOLOFF_TIME = timedelta(minutes=15)
+# desk/admin.py has the pages.
+AXES_ENABLE_ADMIN = False
 AXES_FAILURE_LIMIT = 5
 # By pair: a lockout by address alone would shut out a control room that shares one address.
 AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]

@@ -108,8 +108,9 @@ def test_double_click_creates_one_event(desk_client):
 
 @pytest.mark.usefixtures("frozen_time")
 def test_same_values_from_a_new_page_create_another_event(desk_client):
+    values = {**NEW_EVENT, "type": "roadwork"}
     for _ in range(2):
-        desk_client.post(ADD_EVENT_PATH, {**open_form(desk_client, ADD_EVENT_PATH), **NEW_EVENT})
+        desk_client.post(ADD_EVENT_PATH, {**open_form(desk_client, ADD_EVENT_PATH), **values})
 
     assert TrafficEvent.objects.count() == 2
 
@@ -138,6 +139,40 @@ class TestWarnings:
         form = {**open_form(desk_client, ADD_EVENT_PATH), **NEW_EVENT, **times}
 
         assertContains(desk_client.post(ADD_EVENT_PATH, form), "This time has already passed")
+
+
+class TestHazardThatAColleaguePublished:
+    @pytest.fixture(autouse=True)
+    def _publish_accident(self, db):
+        TrafficEventFactory(type="accident", direction="E", start_km=3, end_km=3)
+
+    def add_event(self, client, **overrides):
+        form = open_form(client, ADD_EVENT_PATH)
+        return client.post(ADD_EVENT_PATH, {**form, **NEW_EVENT, **overrides})
+
+    def test_is_not_published_twice_at_once(self, desk_client):
+        assertContains(self.add_event(desk_client), "already warned of: Accident at km 3.0.")
+        assert TrafficEvent.objects.count() == 1
+
+    def test_second_save_publishes_another(self, desk_client):
+        desk_client.post(ADD_EVENT_PATH, read_form(self.add_event(desk_client)))
+
+        assert TrafficEvent.objects.count() == 2
+
+    @pytest.mark.parametrize(
+        "overrides",
+        [
+            {"direction": "W"},
+            {"start_km": "4,5"},
+            {"type": "queue"},
+            {"subtype": "ice"},
+            {"scope": "exit"},
+            {"started_at_0": "2099-01-01"},
+        ],
+        ids=str,
+    )
+    def test_different_hazard_is_published_at_once(self, desk_client, overrides):
+        assert self.add_event(desk_client, **overrides).status_code == 302
 
 
 class TestRepeatedAutumnHour:

@@ -1,6 +1,5 @@
 """Validation of a road file's header and of each feature type's properties."""
 
-import re
 import unicodedata
 from collections.abc import Mapping, Sequence
 from typing import Any
@@ -12,7 +11,8 @@ from cameras.models import SNAPSHOT_URL_MAX_LENGTH
 from core.fields import CaseInsensitiveChoiceField, NumberField
 from core.tables import normalize_decimal
 from road.fields import BranchField, IdField, SpeedLimitField
-from road.geometry import MAX_LATITUDE, MAX_LONGITUDE, METERS_PER_KM
+from road.geometry import MAX_LATITUDE, MAX_LONGITUDE
+from road.km_text import normalize_km
 from road.models import (
     MAIN_LINE,
     NAME_MAX_LENGTH,
@@ -22,9 +22,6 @@ from road.models import (
     Direction,
 )
 from road.validation import FieldValues
-
-# As on km posts: 12+300 is km 12.3.
-KM_POST_PATTERN = re.compile(r"\s*(?:km\s*)?(\d{1,4})\s*\+\s*(\d{1,3})\s*", re.IGNORECASE)
 
 
 class NameField(serializers.CharField):
@@ -42,14 +39,12 @@ class DecimalCommaField(NumberField):
         return super().to_internal_value(normalize_decimal(data) if isinstance(data, str) else data)
 
 
-class KmField(DecimalCommaField):
+class KmField(NumberField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=0, **kwargs)
 
     def to_internal_value(self, data: Any) -> float:
-        if match := KM_POST_PATTERN.fullmatch(str(data)):
-            return int(match[1]) + int(match[2]) / METERS_PER_KM
-        return super().to_internal_value(data)
+        return super().to_internal_value(normalize_km(data) if isinstance(data, str) else data)
 
 
 class HeaderSerializer(serializers.Serializer):

@@ -15,8 +15,8 @@ from road.tests.factories import (
 pytestmark = pytest.mark.usefixtures("road")
 
 
-def add_checkpoint(desk_client, active_to, direction="W"):
-    data = {"direction": direction, "km": "8", "limit_kmh": "70"}
+def add_checkpoint(desk_client, active_to, direction="W", km="8"):
+    data = {"direction": direction, "km": km, "limit_kmh": "70"}
     data |= build_time_fields("active_from", get_time())
     if active_to:
         data |= build_time_fields("active_to", active_to)
@@ -37,6 +37,12 @@ def test_mobile_checkpoint_is_placed_by_km_and_time_window(desk_client):
     [checkpoint] = read_json("/static")["checkpoints"]
     assert (checkpoint["kind"], checkpoint["activeTo"]) == ("mobile", format_time(active_to))
     assert (checkpoint["lat"], checkpoint["lng"]) == pytest.approx(get_position(8), abs=0.00005)
+
+
+def test_km_can_be_written_as_on_the_post(desk_client):
+    add_checkpoint(desk_client, get_time(days=2), km="8+200")
+
+    assert Checkpoint.objects.get().km == 8.2
 
 
 class TestBranch:

@@ -5,6 +5,7 @@ from django.contrib.auth.models import User
 from django.utils.html import strip_tags
 
 from core.tests.helpers import get_time, read_json
+from desk.tests.pages import read_form
 from feed.tests import paths
 from feed.tests.helpers import build_time_fields, get_form_errors
 from feed.tests.records import build_event, format_relative_time
@@ -38,6 +39,24 @@ def test_event_without_an_end_km_is_at_one_point(desk_client):
     assert read_json("/events")[0]["endKm"] == 2.5
 
 
+@pytest.mark.parametrize("text", ["2.5", "2,5", "2+500", "km 2,5", "Km 2 + 500"])
+def test_km_is_read_as_people_write_it(desk_client, text):
+    add_event(desk_client, start_km=text, end_km=text)
+
+    [event] = read_json("/events")
+    assert (event["startKm"], event["endKm"]) == (2.5, 2.5)
+
+
+@pytest.mark.parametrize("language", ["en-gb", "it"])
+@pytest.mark.parametrize("text", ["18:00", "18.00", "18"])
+def test_time_is_read_as_people_write_it(desk_client, language, text):
+    desk_client.cookies["django_language"] = language
+
+    add_event(desk_client, ends_at_0="1/7/2099", ends_at_1=text)
+
+    assert read_json("/events")[0]["endsAt"] == "2099-07-01T16:00:00Z"
+
+
 def test_new_accident_is_broadcast(desk_client, emit, run_commit_hooks):
     with run_commit_hooks():
         add_event(desk_client)
@@ -64,6 +83,15 @@ def test_cleared_event_stays_cleared_when_the_feed_repeats_it(desk_client, publi
     assert [event["id"] for event in read_json("/events")] == ["b"]
 
 
+def test_list_has_a_button_that_clears_the_selected_events(desk_client):
+    event = TrafficEventFactory()
+    form = read_form(desk_client.get(paths.EVENTS_PATH))
+
+    desk_client.post(paths.EVENTS_PATH, {**form, "index": 0, "_selected_action": [event.id]})
+
+    assert read_json("/events") == []
+
+
 def test_description_is_shown_as_text(desk_client):
     TrafficEventFactory(description="<b>Slow</b>")
 
@@ -80,6 +108,25 @@ def test_list_has_active_events_before_scheduled_and_past_ones(desk_client):
     events = desk_client.get(paths.EVENTS_PATH).context["cl"].result_list
 
     assert [event.id for event in events] == ["active", "sooner", "later", "cleared", "ended"]
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_ids"),
+    [("active", ["active"]), ("scheduled", ["later"]), ("over", ["cleared", "ended"])],
+)
+def test_filter_agrees_with_the_status_in_the_list(desk_client, state, expected_ids):
+    TrafficEventFactory(id="cleared", status="cleared")
+    TrafficEventFactory(id="ended", started_at=get_time(hours=-2), ends_at=get_time(hours=-1))
+    TrafficEventFactory(id="later", started_at=get_time(days=2))
+    TrafficEventFactory(id="active")
+
+    events = desk_client.get(paths.EVENTS_PATH, {"state": state}).context["cl"].result_list
+
+    assert [event.id for event in events] == expected_ids
+
+
+def test_list_marks_no_column_as_its_default_order(desk_client):
+    assert desk_client.get(paths.EVENTS_PATH).context["cl"].get_ordering_field_columns() == {}
 
 
 def test_event_can_be_on_a_branch(desk_client):

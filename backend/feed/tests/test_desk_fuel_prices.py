@@ -42,5 +42,18 @@ def test_price_is_stale_after_seven_days(desk_client, age_days, is_stale):
     assert ("Stale" in desk_client.get(paths.FUEL_PRICES_PATH).text) == is_stale
 
 
+def test_italian_list_has_a_decimal_comma(desk_client):
+    FuelPriceFactory(eur_per_litre="1.824")
+
+    page = desk_client.get(paths.FUEL_PRICES_PATH, headers={"Accept-Language": "it"}).text
+
+    assert 'value="1,824"' in page
+
+
+@pytest.mark.usefixtures("price")
+def test_list_has_no_action_that_enter_would_run_instead_of_save(desk_client):
+    assert 'name="index"' not in desk_client.get(paths.FUEL_PRICES_PATH).text
+
+
 def test_price_out_of_range_is_refused(desk_client, price):
     assert list(get_form_errors(edit_price(desk_client, price, "0"))) == ["eur_per_litre"]

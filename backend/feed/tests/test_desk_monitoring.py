@@ -43,6 +43,12 @@ def test_traffic_is_stale_after_15_minutes(desk_client, publish, age_minutes, is
     assert ("Stale" in desk_client.get(paths.FEED_SECTIONS_PATH).text) == is_stale
 
 
+def test_feed_section_has_the_name_that_the_overview_gives_it(desk_client, publish):
+    publish(travelTimes=[])
+
+    assert ">Travel times<" in desk_client.get(paths.FEED_SECTIONS_PATH).text
+
+
 def test_feed_section_shows_its_errors(desk_client, publish):
     publish(events=[build_event(startKm=99)])
 

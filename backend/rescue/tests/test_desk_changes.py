@@ -71,3 +71,13 @@ def test_cancellation_after_dispatch_alarms_until_confirmed(
     press_button(desk_client, dispatched_rescue, "Confirm change")
 
     assert (count_before, get_alarm_count(desk_client)) == (1, 0)
+
+
+def test_changed_request_still_shows_that_help_is_dispatched(
+    desk_client, device_client, dispatched_rescue
+):
+    move_rescue(device_client, dispatched_rescue, km=12)
+
+    [row] = desk_client.get(LIST_PATH).context["rows"]
+
+    assert [badge.label for badge in [row.badge, *row.tags]] == ["Changed", "Dispatched"]

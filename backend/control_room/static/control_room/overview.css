@@ -60,7 +60,7 @@
 }
 
 /* While the refresh fails, the speeds may be outdated. */
-body:has(#monitor-failure:not([hidden])) .strip polyline {
+.is-outdated .strip polyline {
   color: var(--unknown);
 }
 
@@ -118,15 +118,18 @@ body:has(#monitor-failure:not([hidden])) .strip polyline {
   font-weight: 600;
 }
 
-.strip .marker .marker__count {
-  paint-order: stroke;
-  stroke: var(--surface);
-  stroke-width: 5;
-  text-anchor: start;
+.marker .marker__count circle {
+  fill: var(--background);
+  stroke-width: 1;
+}
+
+.strip .marker .marker__count text {
+  font-size: 11px;
 }
 
 .marker--alarm {
   --marker-color: var(--danger);
+  fill: var(--text);
 }
 
 .marker--danger {

@@ -41,12 +41,13 @@
       {% if perms.feed.view_feedsection %}
         <section class="panel">
           <h2>{% translate "Sources" %}</h2>
-          <dl id="live-sources" class="sources" data-live-region>
+          <dl id="live-sources" class="sources" data-live-region data-shown-if="current">
             {% for name, badge in source_rows %}
               <dt>{{ name }}</dt>
               <dd><span class="badge badge--{{ badge.variant }}">{{ badge.label }}</span></dd>
             {% endfor %}
           </dl>
+          {% include "desk/outdated.html" %}
         </section>
       {% endif %}
     </div>

@@ -30,7 +30,10 @@
           <text dy="4.5"{% if marker.number > 999 %} textLength="24" lengthAdjust="spacingAndGlyphs"{% endif %}>{{ marker.number }}</text>
         {% endif %}
         {% if marker.descriptions|length > 1 %}
-          <text class="marker__count" x="16" y="5">+{{ marker.descriptions|length|add:-1 }}</text>
+          <g class="marker__count" transform="translate(19 0)">
+            <circle r="10" />
+            <text dy="4">+{{ marker.descriptions|length|add:-1 }}</text>
+          </g>
         {% endif %}
       </g>
     </a>

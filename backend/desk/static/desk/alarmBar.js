@@ -22,10 +22,12 @@ export function showAlarm(alarm) {
     alarm.alarmCount === 0 ? pageTitle : `(${alarm.alarmCount}) ${texts.titleText} | ${pageTitle}`;
 }
 
-export function showSuccess() {
-  failureBanner.hidden = true;
+/** `isPageRefreshed` is false on a page that has no live content, such as a form. */
+export function showSuccess({ isPageRefreshed }) {
+  setOutdated(false);
+  const label = isPageRefreshed ? texts.updatedText : texts.checkedText;
   const time = new Date().toLocaleTimeString(document.documentElement.lang);
-  document.getElementById('monitor-time').textContent = `${texts.updatedText} ${time}`;
+  document.getElementById('monitor-time').textContent = `${label} ${time}`;
 }
 
 export function showFailure(error) {
@@ -33,7 +35,12 @@ export function showFailure(error) {
   const isSignedOut = error instanceof SignedOutError;
   document.getElementById('monitor-signed-out').hidden = !isSignedOut;
   document.getElementById('monitor-unreachable').hidden = isSignedOut;
-  failureBanner.hidden = false;
+  setOutdated(true);
+}
+
+function setOutdated(isOutdated) {
+  failureBanner.hidden = !isOutdated;
+  document.body.classList.toggle('is-outdated', isOutdated);
 }
 
 export function playDueSound() {

@@ -1,108 +1,8 @@
-/* Tables, forms, buttons and badges of every desk page. */
-
-td,
-th,
-.form-row,
-.aligned label,
-form .aligned div.readonly,
-ul.messagelist li {
-  font-size: 0.9375rem;
-}
-
-#changelist .results,
-fieldset.module,
-#changelist-filter,
-.submit-row {
-  border: 1px solid var(--border);
-  border-radius: 12px;
-  background: var(--surface);
-}
-
-fieldset.module,
-#changelist-filter {
-  overflow: hidden;
-}
-
-#changelist table tbody tr {
-  background: none;
-}
-
-#changelist table tbody tr:is(:hover, .selected) {
-  background: var(--surface-raised);
-}
-
-#changelist table tbody :is(td, th) {
-  padding: 12px 10px;
-  vertical-align: middle;
-}
-
-#changelist table tbody tr:last-child :is(td, th),
-.form-row:last-child,
-#changelist .paginator {
-  border: 0;
-  background: none;
-}
-
-#changelist table thead th {
-  white-space: normal;
-  border-top: 0;
-  font-size: 0.75rem;
-  letter-spacing: 0.06em;
-}
-
-#changelist #toolbar {
-  padding: 0;
-  border: 0;
-  background: none;
-}
-
-#changelist #toolbar label {
-  position: absolute;
-  opacity: 0;
-  pointer-events: none;
-}
-
-.aligned .datetime label {
-  display: inline-block;
-  width: 3rem;
-  min-width: 0;
-  padding: 0;
-  font-weight: 400;
-}
-
-#toolbar #searchbar {
-  height: 24px;
-  margin-left: 0;
-  padding: 6px 10px;
-  font-size: 0.9375rem;
-}
-
-.form-row {
-  padding: 14px 16px;
-}
-
-.help,
-form div.help,
-.timezonewarning {
-  font-size: 0.8125rem;
-}
-
-input,
-textarea,
-select,
-.vTextField,
-#toolbar #searchbar {
-  border-radius: 8px;
-}
-
-:is(input:not([type='submit']), textarea, select) {
-  border-color: color-mix(in srgb, var(--text-secondary) 55%, var(--background));
-}
+/* The buttons, badges and menus of every desk page. */
 
 .button,
 input[type='submit'],
 .submit-row :is(input, a.deletelink, a.closelink),
-#toolbar form input[type='submit'],
 .object-tools a:any-link {
   border-radius: 8px;
   font-size: 0.9375rem;
@@ -111,34 +11,15 @@ input[type='submit'],
   text-transform: none;
 }
 
-#toolbar form input[type='submit'] {
-  padding: 9px 16px;
-  background: var(--surface-raised);
-}
-
 .object-tools a:any-link,
 .object-tools a.addlink {
   padding: 8px 16px;
   background-image: none;
 }
 
-input.default[type='submit'],
-.login .submit-row input {
+input.default[type='submit'] {
   background: var(--accent);
   color: var(--on-accent);
-}
-
-.login .submit-row {
-  border: 0;
-}
-
-.login .form-row {
-  padding: 4px 0;
-}
-
-.login .submit-row input {
-  width: 100%;
-  height: 44px;
 }
 
 .action {
@@ -208,11 +89,51 @@ input[type='checkbox'] {
   color: var(--text);
 }
 
-::placeholder {
-  color: var(--text-secondary);
+.menu {
+  position: relative;
 }
 
-.thumbnail {
-  max-width: 160px;
-  border-radius: 8px;
+.menu summary {
+  line-height: 44px;
+  list-style: none;
+  cursor: pointer;
+}
+
+.menu summary::after {
+  content: '';
+  display: inline-block;
+  margin: 0 0 3px 8px;
+  padding: 3px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
+}
+
+/* Above the alarm bar, for the header's menu. */
+.menu ul {
+  position: absolute;
+  z-index: 35;
+  min-width: 100%;
+  margin: 4px 0;
+  padding: 8px 0;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface-raised);
+}
+
+.menu li {
+  padding: 0 16px;
+  list-style: none;
+}
+
+.menu li a:any-link {
+  display: block;
+  color: var(--text);
+  line-height: 40px;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+.menu li a:is(:hover, [aria-current]) {
+  color: var(--accent);
 }

@@ -5,6 +5,7 @@
   align-items: center;
   justify-content: start;
   gap: 8px 24px;
+  overflow: visible;
   padding: 6px 24px;
 }
 
@@ -46,7 +47,7 @@
   cursor: pointer;
 }
 
-#header nav a:any-link[href] {
+#header nav :is(a:any-link[href], summary) {
   font-weight: 600;
 }
 
@@ -54,7 +55,8 @@
   color: var(--text);
 }
 
-#header nav a:any-link[aria-current] {
+#header nav a:any-link[aria-current],
+#header .menu:has([aria-current]) summary {
   color: var(--accent);
 }
 

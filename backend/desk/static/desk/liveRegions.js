@@ -21,7 +21,7 @@ export function updateLiveContent(page) {
     panel.scrollTop = panel.scrollHeight;
   });
   for (const region of regions) {
-    updateContent(region, page.getElementById(region.id));
+    updateRegion(region, page.getElementById(region.id));
   }
 
   for (const row of listRows()) {
@@ -68,6 +68,17 @@ function mergeRows(list, newList, { keepsOrder }) {
 function updateRow(row, newRow) {
   row.dataset.state = newRow.dataset.state;
   [...row.cells].forEach((cell, index) => updateContent(cell, newRow.cells[index]));
+}
+
+/** A table that keeps its size is updated by cell, so that its other pictures are not reloaded. */
+function updateRegion(region, newRegion) {
+  const cells = region.querySelectorAll('th, td');
+  const newCells = newRegion.querySelectorAll('th, td');
+  if (cells.length > 0 && cells.length === newCells.length) {
+    cells.forEach((cell, index) => updateContent(cell, newCells[index]));
+  } else {
+    updateContent(region, newRegion);
+  }
 }
 
 /** An unchanged element is left alone, so that it keeps its focus, selection and checkboxes. */

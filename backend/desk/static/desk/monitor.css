@@ -23,7 +23,7 @@
   color: var(--text);
 }
 
-#monitor:has(#monitor-failure:not([hidden])) {
+body.is-outdated #monitor {
   border-color: var(--warning);
   background: var(--warning);
   color: var(--on-accent);
@@ -42,7 +42,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  column-gap: 24px;
+  column-gap: 20px;
 }
 
 #monitor #monitor-alarm:not(:has(a)) {
@@ -60,7 +60,7 @@
 }
 
 #monitor-alarm .is-alarm {
-  font-size: 1.25rem;
+  font-size: 1.125rem;
 }
 
 #monitor-failure a {
@@ -84,6 +84,16 @@
   font: 600 0.9375rem var(--font-family-primary);
   white-space: nowrap;
   cursor: pointer;
+}
+
+/* While the refresh fails, nothing on the page may say that all is well. */
+.is-outdated [data-shown-if='current'],
+body:not(.is-outdated) [data-shown-if='outdated'] {
+  display: none;
+}
+
+.is-outdated .badge--success {
+  color: var(--text-secondary);
 }
 
 #toasts {

@@ -24,7 +24,7 @@ async function refreshPage() {
     const response = await fetchOrThrow(window.location.href);
     updateLiveContent(new DOMParser().parseFromString(await response.text(), 'text/html'));
   }
-  showSuccess();
+  showSuccess({ isPageRefreshed: hasLiveContent });
 }
 
 async function queueRefresh() {

@@ -15,7 +15,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  height: 72px;
+  height: 76px;
   padding: 0 16px;
   border-top: 1px solid var(--border);
   background: none;
@@ -75,16 +75,17 @@
 /* It wraps, because a location must never be cut off. */
 .rows__title {
   display: block;
-  line-height: 20px;
+  line-height: 19px;
 }
 
 .rows__details {
+  display: -webkit-box;
   overflow: hidden;
   color: var(--text-secondary);
   font-size: 0.875rem;
-  line-height: 24px;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 18px;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .rows .rows__details a:any-link {
@@ -96,7 +97,6 @@
 .rows__details .badge {
   padding: 0 8px;
   font-size: 0.8125rem;
-  line-height: 20px;
 }
 
 .buttons,
@@ -107,6 +107,11 @@
 
 .buttons > span {
   flex: 0 0 9.25rem;
+}
+
+/* The buttons are aligned to the right, so a leading gap holds no position. */
+.buttons > span:first-child:empty {
+  display: none;
 }
 
 .buttons > span:nth-child(n + 3) {
@@ -137,13 +142,8 @@
   pointer-events: none;
 }
 
-.rows:has(tr) + .empty-state {
+.rows:has(tr) ~ .empty-state {
   display: none;
-}
-
-/* While the refresh fails, an empty list may be outdated. */
-body:has(#monitor-failure:not([hidden])) .rows + .empty-state {
-  visibility: hidden;
 }
 
 .list-tools {
@@ -163,7 +163,11 @@ body:has(#monitor-failure:not([hidden])) .rows + .empty-state {
   #changelist .rows tbody tr {
     flex-wrap: wrap;
     align-content: center;
-    height: 128px;
+    height: 140px;
+  }
+
+  .buttons > span:first-child:empty {
+    display: block;
   }
 
   .rows__buttons {

@@ -69,6 +69,11 @@
   --object-tools-hover-bg: var(--text);
 }
 
+/* A focused field scrolls clear of the alarm bar and of the row with Save. */
+html {
+  scroll-padding-block: 80px;
+}
+
 body {
   background: var(--background);
   color: var(--text);

@@ -11,6 +11,8 @@
   <link rel="stylesheet" href="{% static 'desk/theme.css' %}">
   <link rel="stylesheet" href="{% static 'desk/header.css' %}">
   <link rel="stylesheet" href="{% static 'desk/controls.css' %}">
+  <link rel="stylesheet" href="{% static 'desk/forms.css' %}">
+  <link rel="stylesheet" href="{% static 'desk/lists.css' %}">
   <link rel="stylesheet" href="{% static 'desk/rows.css' %}">
   <link rel="stylesheet" href="{% static 'desk/panels.css' %}">
   <link rel="stylesheet" href="{% static 'desk/monitor.css' %}">

@@ -8,13 +8,19 @@
   {% if has_permission %}
     <nav aria-label="{% translate 'Pages' %}">
       <a href="{{ index_url }}"{% if request.path == index_url %} aria-current="page"{% endif %}>{% translate "Overview" %}</a>
-      {% for app in available_apps %}
-        {% for model in app.models %}
-          {% if model.admin_url %}
-            <a href="{{ model.admin_url }}"{% if model.admin_url in request.path %} aria-current="page"{% endif %}>{{ model.name }}</a>
-          {% endif %}
-        {% endfor %}
+      {% for page in desk_pages %}
+        <a href="{{ page.admin_url }}"{% if page.admin_url in request.path %} aria-current="page"{% endif %}>{{ page.name }}</a>
       {% endfor %}
+      {% if administration_pages %}
+        <details class="menu" name="menu">
+          <summary>{% translate "Administration" %}</summary>
+          <ul>
+            {% for page in administration_pages %}
+              <li><a href="{{ page.admin_url }}"{% if page.admin_url in request.path %} aria-current="page"{% endif %}>{{ page.name }}</a></li>
+            {% endfor %}
+          </ul>
+        </details>
+      {% endif %}
     </nav>
   {% endif %}
   <div class="account">

@@ -5,6 +5,7 @@
   data-alarm-url="{% url 'admin:alarm' %}"
   data-probe-url="{% url 'admin:jsi18n' %}"
   data-updated-text="{% translate 'Last updated' %}"
+  data-checked-text="{% translate 'Alarm checked' %}"
   data-title-text="{% translate 'ALARM' %}"
   data-action-failure-text="{% translate 'The server did not answer. Check the row before you try again.' %}"
 >

@@ -4,7 +4,7 @@
   <tbody id="{{ list_id }}" data-live-list>
     {% for row in rows %}
       {% with submission=row.submission url=row.submission.get_absolute_url %}
-        <tr id="row-{{ submission.pk }}" data-state="{% if row.is_alarming %}alarming{% elif submission.is_closed %}closed{% endif %}">
+        <tr id="row-{{ submission.pk }}" data-state="{% if submission.is_alarming %}alarming{% elif submission.is_closed %}closed{% endif %}">
           {% if is_selectable %}
             <td class="rows__selection">
               {% if not submission.is_closed %}
@@ -28,4 +28,5 @@
     {% endfor %}
   </tbody>
 </table>
-<p class="empty-state"><strong>{{ empty_title }}</strong> {{ empty_text }}</p>
+<p class="empty-state" data-shown-if="current"><strong>{{ empty_title }}</strong> {{ empty_text }}</p>
+{% include "desk/outdated.html" %}

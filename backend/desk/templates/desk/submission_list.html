@@ -1,11 +1,5 @@
 {% extends "admin/change_list.html" %}
-{% load i18n static %}
-
-{% block extrastyle %}{{ block.super }}<link rel="stylesheet" href="{% static 'desk/toolbar.css' %}">{% endblock %}
-
-{# The filters are above the list, so that its rows have the page's width. #}
-{% block search %}{% include "desk/toolbar.html" %}{% endblock %}
-{% block filters %}{% endblock %}
+{% load i18n %}
 
 {% block result_list %}
   {% block list_tools %}{% endblock %}
@@ -21,4 +15,4 @@
   </div>
 {% endblock %}
 
-{% block pagination %}<div id="live-pagination" data-live-region>{{ block.super }}</div>{% endblock %}
+{% block pagination %}<div id="live-pagination" data-live-region data-shown-if="current">{{ block.super }}</div>{% endblock %}
