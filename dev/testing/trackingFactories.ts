@@ -77,13 +77,21 @@ export function createRoadPosition(
 export interface VehicleOptions extends PositionOptions {
   signal?: Signal;
   fixAgeMs?: number;
+  standstillMs?: number;
   timeMs?: number;
   /** The furthest km of any fix. Default: `km`. */
   furthestKm?: number;
 }
 
 export function createVehicleState(
-  { signal = 'measured', fixAgeMs = 0, timeMs = 0, furthestKm, ...options }: VehicleOptions,
+  {
+    signal = 'measured',
+    fixAgeMs = 0,
+    standstillMs = 0,
+    timeMs = 0,
+    furthestKm,
+    ...options
+  }: VehicleOptions,
   network = TEST_NETWORK,
 ): VehicleState {
   const position = createRoadPosition(options, network);
@@ -96,7 +104,7 @@ export function createVehicleState(
     speedKmh,
     accuracyM: 5,
     isDriving: isDrivingSpeed(speedKmh),
-    standstillMs: 0,
+    standstillMs,
   };
   const trip = { ...startTrip(position, sample, timeMs), furthestOffsetM: furthest.offsetM };
   return { position, signal, fixAgeMs, timeMs, trip };

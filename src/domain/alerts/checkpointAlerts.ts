@@ -20,7 +20,7 @@ interface CheckpointInput {
   checkpoints: CheckpointIndex;
   settings: AlertSettings;
   nowMs: number;
-  alternativeNowMs?: number;
+  possibleTimesMs: number[];
 }
 
 interface CheckpointResult {
@@ -45,11 +45,11 @@ interface Approach {
 
 function isEnabled(
   checkpoint: Checkpoint,
-  { settings, nowMs, alternativeNowMs = nowMs }: CheckpointInput,
+  { settings, possibleTimesMs }: CheckpointInput,
 ): boolean {
   return (
     (checkpoint.kind !== 'mobile' || settings.mobileAlerts) &&
-    (isCheckpointActive(checkpoint, nowMs) || isCheckpointActive(checkpoint, alternativeNowMs))
+    possibleTimesMs.some(timeMs => isCheckpointActive(checkpoint, timeMs))
   );
 }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../shared/constants/units';
 import { isWithinAge } from '../../shared/utils/isWithinAge';
 import type { VehicleState } from '../tracking/vehicleState';
-import { type AlertLogEntry, dismissPass, isRecentEntry, isTooRecentToRepeat } from './alertLog';
+import { type AlertLogEntry, dismissPass, isRecentEntry } from './alertLog';
 import {
   type AverageSpeedZone,
   evaluateZone,
@@ -9,7 +9,7 @@ import {
   type ZoneTimer,
 } from './averageSpeed';
 import { evaluateCheckpoints } from './checkpointAlerts';
-import { evaluateHazards, type HazardPass } from './hazardAlerts';
+import { evaluateHazards, type HazardPass, isRecentPass } from './hazardAlerts';
 import type { RoadData } from './roadData';
 import { applyRollback, type Rollback } from './rollback';
 import type { AlertSettings, CheckpointAlert, FiredAlert, HazardAlert } from './types';
@@ -42,8 +42,8 @@ interface AlertInput {
   settings: AlertSettings;
   /** The server's time, as are all times in `roadData` and the rule state. */
   nowMs: number;
-  /** Set while `nowMs` is uncertain. A checkpoint that is active at either time alerts. */
-  alternativeNowMs?: number;
+  /** A checkpoint that is active at any of these times alerts. Default: `nowMs` alone. */
+  possibleTimesMs?: number[];
 }
 
 export interface AlertEvaluation {
@@ -72,13 +72,14 @@ function updatePermanently(
   };
 }
 
+/** The passes are kept, so that a driver who rejoins the road continues them. */
 function evaluateOffRoad(ruleState: AlertRuleState, nowMs: number): AlertEvaluation {
   const leftAtMs = ruleState.rollback?.evaluatedAtMs ?? -Infinity;
   const isExcursion = isWithinAge(leftAtMs, nowMs, MAX_EXCURSION_MS);
   return {
     ruleState: updatePermanently(ruleState, ({ alertLog, hazardPasses }) => ({
       alertLog: alertLog.filter(entry => isExcursion || isRecentEntry(entry, nowMs)),
-      hazardPasses: hazardPasses.filter(pass => isTooRecentToRepeat(pass.renewedAtMs, nowMs)),
+      hazardPasses: hazardPasses.filter(pass => isExcursion || isRecentPass(pass, nowMs)),
       zoneTimer: IDLE_ZONE_TIMER,
     })),
     firedAlerts: [],
@@ -89,7 +90,7 @@ function evaluateOffRoad(ruleState: AlertRuleState, nowMs: number): AlertEvaluat
 }
 
 export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): AlertEvaluation {
-  const { vehicle, roadData, settings, nowMs, alternativeNowMs } = input;
+  const { vehicle, roadData, settings, nowMs, possibleTimesMs = [nowMs] } = input;
   if (!vehicle) {
     return evaluateOffRoad(ruleState, nowMs);
   }
@@ -101,7 +102,7 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
     checkpoints: roadData.checkpoints,
     settings,
     nowMs,
-    alternativeNowMs,
+    possibleTimesMs,
   });
   const hazards = evaluateHazards(state.hazardPasses, {
     vehicle,

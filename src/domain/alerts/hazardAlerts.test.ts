@@ -88,6 +88,29 @@ describe('a hazard', () => {
     expect(outcome.firedAtKms).toEqual([11, 11.2]);
   });
 
+  function createStandstill(minutes: number): HazardStep {
+    const timeMs = minutes * MINUTE_MS;
+    return { km: 11, speedKmh: 0, standstillMs: timeMs, timeMs };
+  }
+
+  it('does not alert again during 20 min in a queue, despite multipath', () => {
+    const steps = [
+      { km: 11 },
+      createStandstill(20),
+      { timeMs: 20 * MINUTE_MS },
+      createStandstill(20.1),
+    ];
+
+    expect(evaluateHazardSteps([ACCIDENT], steps).firedAtKms).toEqual([11]);
+  });
+
+  it('alerts again after 10 min of parking, although drift put the car on the road', () => {
+    const timeMs = 12 * MINUTE_MS;
+    const steps = [{ km: 11 }, {}, createStandstill(8), { timeMs }, { km: 11.1, timeMs }];
+
+    expect(evaluateHazardSteps([ACCIDENT], steps).firedAtKms).toEqual([11, 11.1]);
+  });
+
   it('alerts again on the next pass', () => {
     const outcome = evaluateHazardSteps(
       [ACCIDENT],

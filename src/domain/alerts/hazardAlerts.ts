@@ -1,7 +1,7 @@
 import type { Direction } from '../../shared/api/types';
-import type { VehicleState } from '../tracking/vehicleState';
+import { isMoving, type VehicleState } from '../tracking/vehicleState';
 import { isRenewalDue, isTooRecentToRepeat } from './alertLog';
-import { SAME_HAZARD_DISTANCE_M, WARNING_DISTANCE_M } from './hazardGroups';
+import { isWrongWayDriver, SAME_HAZARD_DISTANCE_M, WARNING_DISTANCE_M } from './hazardGroups';
 import type { HazardIndex } from './hazardIndex';
 import { getHazardWarnings, type HazardWarning } from './hazardWarnings';
 import type { AlertSettings, HazardAlert } from './types';
@@ -43,7 +43,7 @@ interface HazardResult {
 }
 
 export function isWrongWayAlert({ subject }: Pick<HazardAlert, 'subject'>): boolean {
-  return subject?.event.subtype === 'wrong_way_driver';
+  return subject !== null && isWrongWayDriver(subject);
 }
 
 function hasSameSubject(pass: HazardPass, warning: HazardWarning): boolean {
@@ -91,6 +91,7 @@ function hasReachedHazard(
   return isInside && canClose && !isWrongWayAlert(warning);
 }
 
+/** A vehicle at a standstill renews no pass, because it may be parked. */
 function continuePass(
   pass: HazardPass,
   warning: HazardWarning,
@@ -99,20 +100,22 @@ function continuePass(
 ): HazardPass {
   const keys = [...new Set([...pass.keys, ...warning.keys])];
   const isClosed = pass.isClosed || hasReachedHazard(pass, warning, vehicle);
+  const renewedAtMs =
+    isMoving(vehicle) && isRenewalDue(pass.renewedAtMs, nowMs) ? nowMs : pass.renewedAtMs;
   const isUnchanged =
     keys.length === pass.keys.length &&
     isClosed === pass.isClosed &&
     warning.endM === pass.endM &&
-    !isRenewalDue(pass.renewedAtMs, nowMs);
-  return isUnchanged ? pass : { ...pass, keys, isClosed, endM: warning.endM, renewedAtMs: nowMs };
+    renewedAtMs === pass.renewedAtMs;
+  return isUnchanged ? pass : { ...pass, keys, isClosed, endM: warning.endM, renewedAtMs };
 }
 
-/** A pass outlasts a poll that lacks its event. */
-function shouldKeepPass(pass: HazardPass, { vehicle, nowMs }: HazardInput): boolean {
-  const measured = vehicle.trip.position;
-  const isBehind =
-    measured.direction === pass.direction && measured.offsetM > pass.endM + PASSED_DISTANCE_M;
-  return !isBehind && isTooRecentToRepeat(pass.renewedAtMs, nowMs);
+function isBehind(pass: HazardPass, { trip: { position } }: VehicleState): boolean {
+  return position.direction === pass.direction && position.offsetM > pass.endM + PASSED_DISTANCE_M;
+}
+
+export function isRecentPass({ renewedAtMs }: HazardPass, nowMs: number): boolean {
+  return isTooRecentToRepeat(renewedAtMs, nowMs);
 }
 
 function createAlert({ id, initialDistanceM }: HazardPass, warning: HazardWarning): HazardAlert {
@@ -128,17 +131,11 @@ function compareByUrgency(first: HazardAlert, second: HazardAlert): number {
 
 export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput): HazardResult {
   const { vehicle, hazards, settings, nowMs } = input;
-  let inactivePasses = previousPasses.filter(pass => shouldKeepPass(pass, input));
-  if (!settings.hazardAlerts) {
-    return { passes: inactivePasses, firedAlerts: [], openAlerts: [] };
-  }
-
+  let inactivePasses = previousPasses.filter(pass => !isBehind(pass, vehicle));
   const activePasses: HazardPass[] = [];
   const firedAlerts: HazardAlert[] = [];
   const openAlerts: HazardAlert[] = [];
-  const warnings = getHazardWarnings(hazards, vehicle.position).sort(
-    (first, second) => second.severity - first.severity,
-  );
+  const warnings = settings.hazardAlerts ? getHazardWarnings(hazards, vehicle.position) : [];
   for (const warning of warnings) {
     if (activePasses.some(pass => hasSameSubject(pass, warning))) {
       continue;
@@ -161,7 +158,8 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
     }
   }
   return {
-    passes: [...activePasses, ...inactivePasses],
+    // An inactive pass is kept, so that a poll that lacks its event causes no repeat.
+    passes: [...activePasses, ...inactivePasses.filter(pass => isRecentPass(pass, nowMs))],
     firedAlerts: firedAlerts.sort(compareByUrgency),
     openAlerts: openAlerts.sort(compareByUrgency),
   };

@@ -9,7 +9,7 @@ export const WARNING_DISTANCE_M = 2_000;
 const WRONG_WAY_WARNING_DISTANCE_M = 15_000;
 /** An open card outlasts this much position jitter beyond the warning distance. */
 export const RANGE_TOLERANCE_M = 100;
-/** Hazards that start within this distance are one hazard to a driver. */
+/** Hazards that start within this distance share a warning. */
 export const SAME_HAZARD_DISTANCE_M = 500;
 
 const RAMP_CLOSURE_KINDS: EventKind[] = ['entry_closure', 'exit_closure'];
@@ -24,7 +24,7 @@ export interface Hazard extends OffsetRange {
 /** The hazards that share one warning, in driving order. */
 export type HazardGroup = [Hazard, ...Hazard[]];
 
-export function isWrongWayDriver({ event }: Hazard): boolean {
+export function isWrongWayDriver({ event }: Pick<Hazard, 'event'>): boolean {
   return getEventKind(event) === 'wrong_way_driver';
 }
 
@@ -74,7 +74,7 @@ function shouldShareWarning(earlier: Hazard, later: Hazard): boolean {
   return startGapM <= SAME_HAZARD_DISTANCE_M || (later.startM <= earlier.endM && !needsOwnWarning);
 }
 
-/** A warning cannot name a branch for one of its hazards and apply to every route for another. */
+/** A warning has one location, so `later` would be announced without its branch. */
 function isMoreSeriousBeyondFork(network: RoadNetwork, first: Hazard, later: Hazard): boolean {
   return (
     compareBySeverity(later.event, first.event) < 0 &&

@@ -117,9 +117,9 @@ function findGroupWarning(
   };
 }
 
-/** On every possible route, so a hazard before the fork appears once for each of them. */
+/** Most severe first. A hazard before the fork appears once for each possible route. */
 export function getHazardWarnings(index: HazardIndex, position: RoadPosition): HazardWarning[] {
-  return position.possibleRoutes.flatMap(route => {
+  const warnings = position.possibleRoutes.flatMap(route => {
     const hazards = index.get(route);
     if (!hazards) {
       return [];
@@ -131,4 +131,5 @@ export function getHazardWarnings(index: HazardIndex, position: RoadPosition): H
       ...exitAdvice.map(advice => findExitWarning(advice, position)),
     ].filter(warning => warning !== undefined);
   });
+  return warnings.sort((first, second) => second.severity - first.severity);
 }

@@ -11,6 +11,7 @@ import {
 } from '../../domain/alerts/evaluateAlerts';
 import { isRoadDataCurrent } from '../../domain/alerts/roadData';
 import type { TrackedRoad } from '../../domain/tracking/routeMatch';
+import type { Sample } from '../../domain/tracking/sample';
 import {
   INITIAL_TRACKER,
   refreshTracker,
@@ -25,7 +26,7 @@ import {
 } from '../../domain/tracking/vehicleState';
 import type { Fix } from '../../shared/types/geo';
 import type { AppStore } from '../../store/appStore';
-import { getServerNowMs } from '../../store/serverClockStore';
+import { getPossibleServerTimesMs, getServerNowMs } from '../../store/serverClockStore';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, ZONE_ALERT_ID } from './alertDelivery';
 import { getRoadData, subscribeToRoadData } from './cachedRoadData';
@@ -59,7 +60,7 @@ export function startAlertEngine(
   let tracker = INITIAL_TRACKER;
   let ruleState = INITIAL_RULE_STATE;
   /** The last fix on the road before a suspension. */
-  let suspendedSample: Trip['sample'] | undefined;
+  let suspendedSample: Sample | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getTrackedRoad(): TrackedRoad {
@@ -94,7 +95,7 @@ export function startAlertEngine(
       // The last fix outlives a reset of the tracker.
       ...(lastFix && { lastFix, lastFixReceivedAtMs: lastReceivedAtMs }),
       position: vehicle?.position ?? null,
-      // Off the road it stays, and tells a lost position from an exit.
+      // Off the road, the last `signal` distinguishes a lost position from an exit.
       ...(vehicle && { signal: vehicle.signal }),
       averageSpeedZone: evaluation.zone,
     });
@@ -126,7 +127,7 @@ export function startAlertEngine(
       vehicle,
       settings,
       nowMs: serverNowMs,
-      alternativeNowMs: store.serverClock.getState().isConfirmed ? undefined : nowMs,
+      possibleTimesMs: getPossibleServerTimesMs(store.serverClock.getState(), nowMs),
     });
 
     setRuleState(evaluation.ruleState);
