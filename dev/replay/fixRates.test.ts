@@ -49,7 +49,7 @@ describe.each([
     expect(await getAlertDistances({ ...receiver, getDistanceM })).toEqual(AT_ALERT_DISTANCE);
   });
 
-  it('does not use up the alert in four seconds of fixes 500 m ahead', async () => {
+  it('does not alert early for four seconds of fixes 500 m ahead', async () => {
     const getErrorM = (seconds: number) => (seconds >= 42 && seconds < 46 ? 500 : 0);
 
     const distancesM = await getAlertDistances({ ...receiver, getDistanceM, getErrorM });

@@ -19,11 +19,11 @@ export function findBranchLabel(
   location: RoadPoint | RoadRange,
   t: TFunction,
 ): string | null {
-  const isOnOneSide =
+  const isRouteSpecific =
     'km' in location
       ? isBeyondFork(position, location)
       : position.possibleRoutes.some(route => !findOffsetRange(route, location));
-  return isOnOneSide ? formatDirection(staticData, location, t) : null;
+  return isRouteSpecific ? formatDirection(staticData, location, t) : null;
 }
 
 export function addBranchLabel(text: string, branchLabel: string | null): string {

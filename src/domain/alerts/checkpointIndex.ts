@@ -44,7 +44,7 @@ export function createCheckpointIndex(
   };
 }
 
-/** A zone's start says the most about the road ahead, and its end the least. */
+/** Lowest first: a zone's start, because its limit continues beyond the location. */
 function getKindRank(kind: CheckpointKind): number {
   if (kind === 'average_start') {
     return 0;

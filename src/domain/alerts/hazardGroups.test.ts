@@ -4,7 +4,7 @@ import { evaluateHazardSteps, getWestboundSteps } from '../../../dev/testing/haz
 const ACCIDENT = createEvent({ type: 'accident', startKm: 12 });
 const QUEUE = createEvent({ type: 'queue', startKm: 12, endKm: 14 });
 
-describe('hazards that are one to a driver', () => {
+describe('hazards that share a warning', () => {
   it.each([
     ['the same accident from two sources', { ...ACCIDENT, id: 'desk' }],
     [
@@ -87,7 +87,7 @@ describe('a wrong-way driver', () => {
     expect(openAlerts.map(alert => alert.subject?.event)).toEqual([wrongWay, ACCIDENT]);
   });
 
-  it('does not use up the warning of an accident at the same location', () => {
+  it('does not suppress the warning of an accident at the same location', () => {
     const events = [wrongWay, createEvent({ startKm: 20 })];
 
     expect(evaluateHazardSteps(events, getWestboundSteps(4, 21)).firedAtKms).toEqual([5, 18]);

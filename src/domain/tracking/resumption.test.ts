@@ -2,7 +2,7 @@ import type { FixOptions } from '../../../dev/testing/factories';
 import { getKmEachSecond } from '../../../dev/testing/simulatedDrive';
 import { createOnRoadTracker, trackFixes } from '../../../dev/testing/trackingFactories';
 import { HOUR_MS, MINUTE_MS } from '../../shared/constants/units';
-import { INITIAL_TRACKER, type Tracker } from './tracker';
+import { INITIAL_TRACKER, resetTracker, type Tracker } from './tracker';
 
 function createCrawl(fromKm: number, toKm: number, offsetM = 0, speedKmh = 8): FixOptions[] {
   return getKmEachSecond(fromKm, toKm, speedKmh).map(km => ({ km, offsetM, speedKmh }));
@@ -40,6 +40,12 @@ describe('a crawl along the carriageway', () => {
     const { trip } = trackFixes([...multipath, ...createCrawl(10.07, 10.2)], createOnRoadTracker());
 
     expect(trip).not.toBeNull();
+  });
+
+  it('resumes after location was paused', () => {
+    expect(
+      trackFixes(createCrawl(10, 10.11), resetTracker(createOnRoadTracker())).trip,
+    ).not.toBeNull();
   });
 
   it('is no first entry', () => {

@@ -17,7 +17,7 @@ const NEARBY_DISTANCE_M = 200;
 const MIN_CRAWL_DISTANCE_M = 100;
 
 /** The last trip, while the car may still be on the road. */
-export interface SuspendedTrip {
+export interface ResumableTrip {
   trip: Trip;
   /** The least offset since the car has been queued on the carriageway. Infinity while it is not. */
   crawlStartM: number;
@@ -31,12 +31,12 @@ interface ResumptionInput {
 }
 
 interface ResumptionResult {
-  suspendedTrip: SuspendedTrip | null;
+  resumableTrip: ResumableTrip | null;
   /** Where the trip resumes, if it does. */
   position?: RoadPosition;
 }
 
-export function suspendTrip(trip: Trip): SuspendedTrip {
+export function createResumableTrip(trip: Trip): ResumableTrip {
   return { trip, crawlStartM: Infinity };
 }
 
@@ -54,21 +54,21 @@ function isAtTripEnd(trip: Trip, sample: Sample, nowMs: number): boolean {
 }
 
 export function evaluateResumption(
-  { trip, crawlStartM }: SuspendedTrip,
+  { trip, crawlStartM }: ResumableTrip,
   { road, history, sample, nowMs }: ResumptionInput,
 ): ResumptionResult {
   if (nowMs - trip.receivedAtMs >= RESUMPTION_TIMEOUT_MS || hasDrivenAway(road.network, sample)) {
-    return { suspendedTrip: null };
+    return { resumableTrip: null };
   }
   const { direction, possibleRoutes: previousRoutes } = trip.position;
   const position =
     isQueued(road.network, history, sample) &&
     findPosition(road, sample, { direction, maxDistanceM: MAX_ENTRY_DISTANCE_M, previousRoutes });
   if (!position) {
-    return { suspendedTrip: suspendTrip(trip) };
+    return { resumableTrip: createResumableTrip(trip) };
   }
   const hasCrawled = position.offsetM - crawlStartM >= MIN_CRAWL_DISTANCE_M;
   return hasCrawled || isAtTripEnd(trip, sample, nowMs)
-    ? { suspendedTrip: null, position }
-    : { suspendedTrip: { trip, crawlStartM: Math.min(crawlStartM, position.offsetM) } };
+    ? { resumableTrip: null, position }
+    : { resumableTrip: { trip, crawlStartM: Math.min(crawlStartM, position.offsetM) } };
 }

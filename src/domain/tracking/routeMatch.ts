@@ -51,7 +51,7 @@ function isOnRoute(match: RoadMatch, route: Route): boolean {
   return findOffsetM(route, match) !== undefined;
 }
 
-/** A line that the driver cannot have reached, such as one that crosses theirs, is a last resort. */
+/** A line that the driver cannot have reached, such as one that crosses theirs, is only a fallback. */
 function selectPlausibleMatches(
   matches: RoadMatch[],
   sample: Sample,

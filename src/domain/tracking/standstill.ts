@@ -1,4 +1,4 @@
-/** Tells a car that is parked beside the road from one that stands or crawls in a queue on it. */
+/** Distinguishes a car that is parked beside the road from one in a queue on it. */
 import { HOUR_MS } from '../../shared/constants/units';
 import { findNearestRoadPoint } from '../road/geometry';
 import type { RoadNetwork } from '../road/network';
@@ -8,7 +8,7 @@ import type { Sample } from './sample';
 const MIN_PARKED_DISTANCE_M = 25;
 /** Less than `MIN_PARKED_DISTANCE_M`, so that drift does not alternate between the two states. */
 const MAX_QUEUED_DISTANCE_M = 15;
-/** Ends the trip of a car that is parked too near to the carriageway to be told from a queue. */
+/** Ends the trip of a car that is parked too near to the carriageway to be distinguished from a queue. */
 const STANDSTILL_TIMEOUT_MS = HOUR_MS;
 
 function isAverageWithin(network: RoadNetwork, history: FixHistory, distanceM: number): boolean {

@@ -1,6 +1,7 @@
 import type { FixOptions } from '../../../dev/testing/factories';
 import {
   createOnRoadTracker,
+  FORKED_TEST_NETWORK,
   TEST_NETWORK,
   trackFixes,
 } from '../../../dev/testing/trackingFactories';
@@ -108,6 +109,12 @@ describe('on the road', () => {
     const tracker = trackFixes([{ km: 10.5, accuracyM: 51 }], createOnRoadTracker());
 
     expect(tracker.trip?.position.km).toBeCloseTo(10, 3);
+  });
+
+  it('keeps the position when the operator publishes another version of the road', () => {
+    const { trip } = trackFixes([{ km: 10.02 }], createOnRoadTracker(), FORKED_TEST_NETWORK);
+
+    expect(FORKED_TEST_NETWORK.routes).toContain(trip?.position.route);
   });
 
   it('ignores a fix without valid coordinates', () => {

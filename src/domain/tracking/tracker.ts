@@ -1,6 +1,6 @@
 import type { Fix } from '../../shared/types/geo';
 import { EMPTY_FIX_HISTORY, type FixHistory, recordFix } from './fixHistory';
-import { evaluateResumption, type SuspendedTrip, suspendTrip } from './resumption';
+import { evaluateResumption, type ResumableTrip, createResumableTrip } from './resumption';
 import { findEntryMatch, findEntryPosition } from './roadEntry';
 import type { TrackedRoad } from './routeMatch';
 import type { Sample } from './sample';
@@ -21,20 +21,20 @@ export interface Tracker {
   /** Null while the driver is off the road, which includes being parked beside it. */
   trip: Trip | null;
   /** Null on the road. */
-  suspendedTrip: SuspendedTrip | null;
+  resumableTrip: ResumableTrip | null;
 }
 
 export const INITIAL_TRACKER: Tracker = {
   history: EMPTY_FIX_HISTORY,
   entryCandidate: null,
   trip: null,
-  suspendedTrip: null,
+  resumableTrip: null,
 };
 
 /** A null `trip` leaves the road. */
 function replaceTrip({ history, trip: previous }: Tracker, trip: Trip | null): Tracker {
-  const suspendedTrip = !trip && previous ? suspendTrip(previous) : null;
-  return { history, entryCandidate: null, trip, suspendedTrip };
+  const resumableTrip = !trip && previous ? createResumableTrip(previous) : null;
+  return { history, entryCandidate: null, trip, resumableTrip };
 }
 
 /** Applies what changes without a fix: the timeout, and a new version of the road. */
@@ -47,8 +47,8 @@ export function refreshTracker(tracker: Tracker, road: TrackedRoad, nowMs: numbe
 
 /** Leaves the road and discards the fixes. The last trip can still resume. */
 export function resetTracker(tracker: Tracker): Tracker {
-  const { suspendedTrip } = tracker.trip ? replaceTrip(tracker, null) : tracker;
-  return { ...INITIAL_TRACKER, suspendedTrip };
+  const { resumableTrip } = tracker.trip ? replaceTrip(tracker, null) : tracker;
+  return { ...INITIAL_TRACKER, resumableTrip };
 }
 
 function trackEntry(tracker: Tracker, road: TrackedRoad, current: Sample, nowMs: number): Tracker {
@@ -65,14 +65,14 @@ function trackEntry(tracker: Tracker, road: TrackedRoad, current: Sample, nowMs:
 }
 
 function trackOffRoad(tracker: Tracker, road: TrackedRoad, sample: Sample, nowMs: number): Tracker {
-  if (!tracker.suspendedTrip) {
+  if (!tracker.resumableTrip) {
     return trackEntry(tracker, road, sample, nowMs);
   }
   const input = { road, history: tracker.history, sample, nowMs };
-  const { suspendedTrip, position } = evaluateResumption(tracker.suspendedTrip, input);
+  const { resumableTrip, position } = evaluateResumption(tracker.resumableTrip, input);
   return position
     ? replaceTrip(tracker, startTrip(position, sample, nowMs))
-    : trackEntry({ ...tracker, suspendedTrip }, road, sample, nowMs);
+    : trackEntry({ ...tracker, resumableTrip }, road, sample, nowMs);
 }
 
 /** `nowMs` is the phone's time, which need not agree with the fix's timestamp. */

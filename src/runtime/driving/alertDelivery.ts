@@ -37,7 +37,7 @@ function getAlertId(alert: FiredAlert): string {
   return alert.type === 'hazard' ? alert.id : getCheckpointAlertId(alert.checkpoint.id);
 }
 
-/** The one path from a fired alert to the driver. No service's failure stops another service. */
+/** Gives each alert its vibration, notification, tone and phrase. Each can fail on its own. */
 export function createAlertDelivery(
   { services, store }: RuntimeContext,
   notifier: Notifier,

@@ -166,6 +166,20 @@ describe('a feed version change during a pass', () => {
     expect(getAlerts(phone).checkpointAlert).toBeNull();
   });
 
+  it.each([
+    { limitKmh: 80, expected: ['checkpoint', 'checkpoint'] },
+    { limitKmh: 110, expected: ['checkpoint'] },
+  ])(
+    'alerts again only for a lower limit: 90 to $limitKmh km/h',
+    async ({ limitKmh, expected }) => {
+      const phone = await startAt(9.6);
+
+      await publishCheckpoints(phone, [createCheckpoint({ km: 10, limitKmh })]);
+
+      expect(getTones(phone)).toEqual(expected);
+    },
+  );
+
   it('alerts again for a checkpoint that was moved far ahead', async () => {
     const phone = await startAt(9.6, [createCheckpoint({ id: 'moved', km: 10 })]);
     await publishCheckpoints(phone, [createCheckpoint({ id: 'moved', km: 25 })]);

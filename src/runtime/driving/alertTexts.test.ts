@@ -107,3 +107,16 @@ it.each<[RoadData, string]>([
 
   expect(getPhrases(await driveTo(14.8, { ...road, ...data }))).toEqual([expected]);
 });
+
+it('names the branch of an accident, but not of the queue before the fork', async () => {
+  const road = { road: FORKED_TEST_ROAD, segments: createForkedTestRoadSegments() };
+  const events = [
+    createEvent({ type: 'queue', startKm: 14, endKm: 15 }),
+    createEvent({ branch: TEST_BRANCH, startKm: 0 }),
+  ];
+
+  expect(getPhrases(await driveTo(13.1, { ...road, events }))).toEqual([
+    'Queue in 900 metres',
+    'Towards Harbour: Accident in 2 kilometres',
+  ]);
+});

@@ -29,7 +29,7 @@ interface AlertTextOptions {
   isApproximate: boolean;
 }
 
-interface TextTools {
+interface TextFormatters {
   t: TFunction;
   formatWritten: FormatDistance;
   formatSpoken: FormatDistance;
@@ -54,16 +54,16 @@ function joinSentences(sentences: (string | null | undefined)[]): string {
   return sentences.filter(Boolean).join('. ');
 }
 
-function getHazardTexts(alert: HazardAlert, tools: TextTools): AlertTexts {
-  const [title, ...details] = getHazardSentences(alert, tools.t, tools.formatWritten);
+function getHazardTexts(alert: HazardAlert, formatters: TextFormatters): AlertTexts {
+  const [title, ...details] = getHazardSentences(alert, formatters.t, formatters.formatWritten);
   return {
     title,
     body: joinSentences([...details, alert.subject?.event.description]),
-    phrase: joinSentences(getHazardSentences(alert, tools.t, tools.formatSpoken)),
+    phrase: joinSentences(getHazardSentences(alert, formatters.t, formatters.formatSpoken)),
   };
 }
 
-function getAverageTexts(zone: AverageSpeedZone, { t, formatWritten }: TextTools): AlertTexts {
+function getAverageTexts(zone: AverageSpeedZone, { t, formatWritten }: TextFormatters): AlertTexts {
   const values = { average: Math.round(zone.averageKmh ?? 0), limit: zone.limitKmh };
   return {
     title: t('notifications.averageTitle', values),
@@ -72,15 +72,15 @@ function getAverageTexts(zone: AverageSpeedZone, { t, formatWritten }: TextTools
   };
 }
 
-function getUnlabelledTexts(alert: FiredAlert, tools: TextTools): AlertTexts {
+function getUnlabelledTexts(alert: FiredAlert, formatters: TextFormatters): AlertTexts {
   if (alert.type === 'hazard') {
-    return getHazardTexts(alert, tools);
+    return getHazardTexts(alert, formatters);
   }
   if (alert.type === 'average') {
-    return getAverageTexts(alert.zone, tools);
+    return getAverageTexts(alert.zone, formatters);
   }
 
-  const { t, formatWritten, formatSpoken } = tools;
+  const { t, formatWritten, formatSpoken } = formatters;
   const subject = t(`common.checkpointKind.${alert.checkpoint.kind}`);
   const limit = alert.checkpoint.limitKmh;
   const summary = t('alerts.subjectIn', { subject, distance: formatWritten(alert.distanceM) });

@@ -2,7 +2,7 @@ import type { LocalNotification } from '../../shared/services';
 import type { RuntimeContext } from '../context';
 import { createTaskQueue } from './serviceCalls';
 
-/** Its calls take effect in order, so that a cancellation never overtakes its notification. */
+/** Its calls take effect in order, so that a cancellation never precedes its notification. */
 export interface Notifier {
   showNotification: (notification: LocalNotification) => void;
   cancelNotification: (id: string) => void;

@@ -9,7 +9,7 @@ const CHECKPOINT_DATA = { checkpoints: [createCheckpoint({ km: 10, limitKmh: 90 
 const ACCIDENT_DATA = { events: [createEvent({ startKm: 12 })] };
 
 /** Drives at 90 km/h, which is 25 m a fix. `getErrorKm` gives how far ahead each fix is. */
-async function drive(
+async function emitDrive(
   phone: TestPhone,
   fromKm: number,
   toKm: number,
@@ -24,7 +24,7 @@ async function drive(
 
 /** The ten fixes from km 9 to 9.225 are `errorKm` ahead. */
 async function driveWithJump(phone: TestPhone, errorKm: number, toKm: number) {
-  await drive(phone, 8.95, toKm, km => (km > 8.99 && km < 9.24 ? errorKm : 0));
+  await emitDrive(phone, 8.95, toKm, km => (km > 8.99 && km < 9.24 ? errorKm : 0));
 }
 
 describe('an alert that fired at a wrong position', () => {
@@ -35,27 +35,27 @@ describe('an alert that fired at a wrong position', () => {
     const phone = await startTestRuntime({ data: CHECKPOINT_DATA });
     await driveWithJump(phone, errorKm, 9.475);
 
-    await drive(phone, 9.5, 9.525);
+    await emitDrive(phone, 9.5, 9.525);
 
     expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
 
   it('fires again after an error that grew by 50 m a fix', async () => {
     const phone = await startTestRuntime({ data: CHECKPOINT_DATA });
-    await drive(phone, 8.95, 9.25, km => Math.max(0, km - 9) * 2);
+    await emitDrive(phone, 8.95, 9.25, km => Math.max(0, km - 9) * 2);
 
-    await drive(phone, 9.275, 9.525);
+    await emitDrive(phone, 9.275, 9.525);
 
     expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
 
   it('fires again after a wrong first fix beyond a tunnel', async () => {
     const phone = await startTestRuntime({ data: CHECKPOINT_DATA });
-    await drive(phone, 7.975, 8);
+    await emitDrive(phone, 7.975, 8);
     await phone.advanceTime(39 * SECOND_MS);
     await phone.emitFix({ km: 9.6, speedKmh: 90 });
 
-    await drive(phone, 9.025, 9.525);
+    await emitDrive(phone, 9.025, 9.525);
 
     expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
@@ -73,7 +73,7 @@ describe('an alert that fired from an estimate', () => {
   /** The estimate alerts after 20 s, and passes the checkpoint after 40 s. */
   async function enterTunnel(durationMs: number) {
     const phone = await startTestRuntime({ data: CHECKPOINT_DATA });
-    await drive(phone, 8.975, 9);
+    await emitDrive(phone, 8.975, 9);
     await phone.advanceTime(durationMs);
     return phone;
   }
@@ -85,7 +85,7 @@ describe('an alert that fired from an estimate', () => {
   ])('fires again when the next fix is $name', async ({ durationMs, km }) => {
     const phone = await enterTunnel(durationMs);
 
-    await drive(phone, km, 9.75);
+    await emitDrive(phone, km, 9.75);
 
     expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
@@ -93,18 +93,18 @@ describe('an alert that fired from an estimate', () => {
   it('fires once when the next fix is within 100 m of the estimate', async () => {
     const phone = await enterTunnel(25 * SECOND_MS);
 
-    await drive(phone, 9.575, 9.75);
+    await emitDrive(phone, 9.575, 9.75);
 
     expect(getTones(phone)).toEqual(['checkpoint']);
   });
 
   it('does not fire on a second pass, two minutes later', async () => {
     const phone = await enterTunnel(30 * SECOND_MS);
-    await drive(phone, 9.775, 10.05);
+    await emitDrive(phone, 9.775, 10.05);
     await phone.leaveRoad();
     await phone.advanceTime(2 * MINUTE_MS);
 
-    await drive(phone, 9.3, 9.6);
+    await emitDrive(phone, 9.3, 9.6);
 
     expect(getTones(phone)).toEqual(['checkpoint']);
   });
@@ -115,10 +115,10 @@ describe('an alert that fired at the true position', () => {
     const phone = await startTestRuntime({
       data: { checkpoints: [createCheckpoint({ km: 9.5 })] },
     });
-    await drive(phone, 8.95, 9.025);
+    await emitDrive(phone, 8.95, 9.025);
 
-    await drive(phone, 9.05, 9.275, () => -0.5);
-    await drive(phone, 9.3, 9.45);
+    await emitDrive(phone, 9.05, 9.275, () => -0.5);
+    await emitDrive(phone, 9.3, 9.45);
 
     expect(getTones(phone)).toEqual(['checkpoint']);
   });
@@ -144,11 +144,11 @@ describe('an alert that fired at the true position', () => {
 
   it('stays dismissed when the position is corrected', async () => {
     const phone = await startTestRuntime({ data: ACCIDENT_DATA });
-    await drive(phone, 10.475, 10.5);
+    await emitDrive(phone, 10.475, 10.5);
     await phone.advanceTime(30 * SECOND_MS);
     await phone.runAction(phone.runtime.driving.dismissHazardAlert);
 
-    await drive(phone, 10.8, 10.825);
+    await emitDrive(phone, 10.8, 10.825);
 
     expect(phone.runtime.store.alerts.getState().hazardAlert).toBeNull();
   });
@@ -160,10 +160,10 @@ it("keeps a zone's average through wrong fixes beyond its end", async () => {
     createCheckpoint({ kind: 'average_end', km: 10 }),
   ];
   const phone = await startTestRuntime({ data: { checkpoints } });
-  await drive(phone, 8.925, 9.1);
-  await drive(phone, 9.125, 9.35, () => 1.5);
+  await emitDrive(phone, 8.925, 9.1);
+  await emitDrive(phone, 9.125, 9.35, () => 1.5);
 
-  await drive(phone, 9.375, 9.6);
+  await emitDrive(phone, 9.375, 9.6);
 
   expect(phone.runtime.store.tracking.getState().averageSpeedZone?.averageKmh).toBeCloseTo(90, 0);
 });
