@@ -30,11 +30,12 @@ async function getVersion(server: MockServer): Promise<string> {
   return ((await response.json()) as StaticData).version;
 }
 
-function sendReport(server: MockServer): Promise<Response> {
+function sendReport(server: MockServer, fields: Record<string, string> = {}): Promise<Response> {
   const body = new FormData();
   body.append('id', REPORT_ID);
   body.append('category', 'debris');
   body.append('text', 'A tyre is lying in the right lane.');
+  Object.entries(fields).forEach(([name, value]) => body.append(name, value));
   body.append('photos', new Blob(['photo']));
   return sendRequest(server, '/reports', { method: 'POST', body });
 }
@@ -101,6 +102,14 @@ describe('writes', () => {
 
     expect(responses.map(response => response.status)).toEqual([201, 200]);
     expect(server.data.reports).toMatchObject([{ photoUrls: [`/reports/${REPORT_ID}/photos/0`] }]);
+  });
+
+  it("reads a report's empty fields as absent", async () => {
+    const server = startServer();
+
+    await sendReport(server, { km: '', contactPhone: '' });
+
+    expect(server.data.reports).toMatchObject([{ km: null, contactPhone: null }]);
   });
 
   it('refuses to withdraw a report that the desk has received', async () => {

@@ -61,7 +61,8 @@ export function createReportRoutes(data: MockData): Hono {
   routes.post('/reports', requireDeviceId, async context => {
     const form = await context.req.formData();
     const request = reportRequestSchema.safeParse({
-      ...Object.fromEntries(form),
+      // As on the real server, an empty field is an absent one.
+      ...Object.fromEntries([...form].filter(([, value]) => value !== '')),
       photos: form.getAll('photos'),
     });
     if (!request.success) {
