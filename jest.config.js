@@ -1,3 +1,6 @@
+// The phone's time zone in every test. It differs from the test road's, as a visitor's does.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',

@@ -12,7 +12,7 @@ import { createTestClock, type StepRunner, type TestClock } from './testClock';
 
 export const TEST_API_BASE_URL = 'http://server.test';
 
-/** Local time, so that "today" and formatted times are the same in every time zone. */
+/** In the phone's time zone, which jest.config.js sets. */
 const TEST_START_TIME = new Date('2026-05-12T08:00:00');
 
 export interface TestPhoneOptions {
