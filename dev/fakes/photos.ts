@@ -37,7 +37,8 @@ export function createFakePhotos(): FakePhotos {
     getPhotoUri: photoId => `/fake-photos/${photoId}.jpg`,
     createUploadPart: photoId => {
       const file = new File([photoId], `${photoId}.jpg`, { type: 'image/jpeg' });
-      return Promise.resolve(photos.storedIds.has(photoId) ? file : null);
+      const part = Object.assign(file, { uri: photos.getPhotoUri(photoId) });
+      return Promise.resolve(photos.storedIds.has(photoId) ? part : null);
     },
     deletePhoto: photoId => {
       photos.storedIds.delete(photoId);

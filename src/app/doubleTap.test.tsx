@@ -29,7 +29,7 @@ async function renderRetriedRescue(): Promise<RenderedApp> {
 describe('after Try again', () => {
   it.each([
     ['a double tap', [{ delayMs: 200 }], []],
-    ['a run of taps', [{ delayMs: 300 }, { delayMs: 300 }, { delayMs: 300 }], []],
+    ['repeated taps', [{ delayMs: 300 }, { delayMs: 300 }, { delayMs: 300 }], []],
     ['a later tap', [{ delayMs: 500 }], ['112']],
     ['a quick tap elsewhere', [{ delayMs: 200, pageY: 648 }], ['112']],
   ])('%s dials only when it is deliberate', async (_name, taps, expectedNumbers) => {

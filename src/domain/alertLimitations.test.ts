@@ -1,7 +1,7 @@
 import { DENIED_PERMISSIONS, GRANTED_PERMISSIONS } from '../../dev/fakes/location';
 import { type AlertConditions, getAlertLimitations } from './alertLimitations';
 
-const UNLIMITED: AlertConditions = {
+const NO_LIMITATIONS: AlertConditions = {
   permissions: GRANTED_PERMISSIONS,
   isLocationSwitchedOff: false,
   hasBackgroundServiceFailed: false,
@@ -12,7 +12,7 @@ const UNLIMITED: AlertConditions = {
   backgroundAlerts: true,
 };
 
-const FULLY_LIMITED: AlertConditions = {
+const ALL_LIMITATIONS: AlertConditions = {
   permissions: DENIED_PERMISSIONS,
   isLocationSwitchedOff: true,
   hasBackgroundServiceFailed: true,
@@ -24,11 +24,11 @@ const FULLY_LIMITED: AlertConditions = {
 };
 
 it('lists nothing when alerts can work', () => {
-  expect(getAlertLimitations(UNLIMITED)).toEqual([]);
+  expect(getAlertLimitations(NO_LIMITATIONS)).toEqual([]);
 });
 
 it('lists the most serious limitation first', () => {
-  expect(getAlertLimitations(FULLY_LIMITED)).toEqual([
+  expect(getAlertLimitations(ALL_LIMITATIONS)).toEqual([
     'location_denied',
     'location_switched_off',
     'no_road_data',
@@ -42,7 +42,7 @@ it('lists the most serious limitation first', () => {
 });
 
 it('omits background limitations while background alerts are off', () => {
-  const limitations = getAlertLimitations({ ...FULLY_LIMITED, backgroundAlerts: false });
+  const limitations = getAlertLimitations({ ...ALL_LIMITATIONS, backgroundAlerts: false });
 
   expect(limitations).toEqual(['location_denied', 'location_switched_off', 'no_road_data']);
 });
@@ -53,5 +53,5 @@ it.each([
 ] as const)('reports %s location as %s', (location, expected) => {
   const permissions = { ...GRANTED_PERMISSIONS, location };
 
-  expect(getAlertLimitations({ ...UNLIMITED, permissions })).toEqual([expected]);
+  expect(getAlertLimitations({ ...NO_LIMITATIONS, permissions })).toEqual([expected]);
 });

@@ -60,7 +60,7 @@ function isPollLive(poll: PollResult<unknown>, { isConnected, nowMs }: Freshness
   return isConnected && !poll.isError && isWithinAge(poll.dataUpdatedAt, nowMs, MAX_LIVE_AGE_MS);
 }
 
-function getState(
+function getFreshnessState(
   poll: PollResult<unknown>,
   hasSourceStopped: boolean,
   input: FreshnessInput,
@@ -93,8 +93,12 @@ export function getRoadFreshness(input: FreshnessInput): RoadFreshness {
     wereAllStaleWhenFetched(input);
   const hasNoTravelTimes = input.travelTimes.data?.length === 0;
 
-  const events = getState(input.events, haveEventsStopped || hasTrafficStopped, input);
-  const travelTimes = getState(input.travelTimes, hasTrafficStopped || hasNoTravelTimes, input);
+  const events = getFreshnessState(input.events, haveEventsStopped || hasTrafficStopped, input);
+  const travelTimes = getFreshnessState(
+    input.travelTimes,
+    hasTrafficStopped || hasNoTravelTimes,
+    input,
+  );
   const pollTimesMs = [input.events, input.travelTimes]
     .filter(poll => poll.data !== undefined)
     .map(poll => poll.dataUpdatedAt);

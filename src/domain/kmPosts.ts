@@ -38,7 +38,7 @@ export function getLinesWithKm(network: RoadNetwork, km: number): Line[] {
     .map(branch => ({ branch }));
 }
 
-/** The only line that has `km`, or else `chosenLine` if that has it. It never guesses. */
+/** The only line that has `km`, or else `chosenLine` if that has it. Otherwise undefined. */
 export function findLineWithKm(
   network: RoadNetwork,
   km: number,

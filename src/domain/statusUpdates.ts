@@ -1,18 +1,11 @@
 interface StatusRecord {
-  id: string;
   status: string;
   /** The server's time of the status. Null while the status is the phone's own. */
   statusUpdatedAt: string | null;
 }
 
 /** Compares only server times, because the phone's clock may be wrong. */
-export function isNewerStatus(
-  update: { id: string; statusUpdatedAt: string },
-  record: StatusRecord,
-): boolean {
-  if (update.id !== record.id) {
-    return false;
-  }
+export function isNewerStatus(update: { statusUpdatedAt: string }, record: StatusRecord): boolean {
   if (record.statusUpdatedAt === null) {
     return true;
   }

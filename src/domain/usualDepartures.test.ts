@@ -20,7 +20,7 @@ function getTimeMs(time: string): number {
 }
 
 describe('getDepartureTimesMs', () => {
-  it('puts now amid the quarters of an hour around it', () => {
+  it('puts now between the adjacent quarters of an hour', () => {
     const timesMs = getDepartureTimesMs(getTimeMs('08:12'), TIME_ZONE);
 
     expect(timesMs.slice(6, 9)).toEqual(['07:45', '08:12', '08:15'].map(getTimeMs));

@@ -21,7 +21,7 @@ interface BetterDeparture {
   savedMinutes: number;
 }
 
-/** `nowMs` itself, amid the quarters of an hour around it. None is before the road's midnight. */
+/** `nowMs` and the quarters of an hour before and after it. None is before the road's midnight. */
 export function getDepartureTimesMs(nowMs: number, timeZone: string): number[] {
   const quarterOfDay = Math.floor(getZonedTime(nowMs, timeZone).minuteOfDay / QUARTER_MINUTES);
   const pastCount = Math.min(MAX_PAST_DEPARTURE_COUNT, quarterOfDay);
@@ -31,7 +31,7 @@ export function getDepartureTimesMs(nowMs: number, timeZone: string): number[] {
   );
 }
 
-/** Follows the car: each section takes its usual time at the moment that the car reaches it. */
+/** Each section takes its usual time at the moment that the vehicle reaches it. */
 export function getUsualDeparture(
   spans: SegmentSpan[],
   days: UsualTravelTimes[],

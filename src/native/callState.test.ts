@@ -17,7 +17,7 @@ it.each([
   await expect(callState.isCallActive()).resolves.toBe(isCallActive);
 });
 
-it('rejects when the phone does not answer', async () => {
+it('rejects when the native call times out', async () => {
   jest.useFakeTimers();
   audioModule.getMode.mockReturnValue(new Promise(() => {}));
 

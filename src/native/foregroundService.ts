@@ -27,7 +27,13 @@ const IOS_SERVICE: ForegroundService = {
   subscribe: () => () => undefined,
 };
 
-function getNotificationOptions({ title, body, stopLabel }: OngoingNotification) {
+type NotificationOptions = Record<'taskTitle' | 'taskDesc' | 'stopActionTitle', string>;
+
+function getNotificationOptions({
+  title,
+  body,
+  stopLabel,
+}: OngoingNotification): NotificationOptions {
   return { taskTitle: title, taskDesc: body, stopActionTitle: stopLabel };
 }
 

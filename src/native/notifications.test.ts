@@ -21,7 +21,7 @@ const nativeModule = {
 };
 let notifications: NotificationService;
 
-/** Notifee's own validators run. It reads the platform on import, so it is loaded afresh. */
+/** Notifee's own validators run. It reads the platform on import, so it is reloaded. */
 function loadAdapter(platform: 'android' | 'ios'): void {
   jest.resetModules();
   const { NativeModules, Platform } =

@@ -27,7 +27,7 @@ let nativeModule: ReturnType<typeof createNativeModule>;
 let sound: SoundService;
 let hasFocus: boolean;
 
-/** The library's own JavaScript runs. It reads the platform on import, so it is loaded afresh. */
+/** The library's own JavaScript runs. It reads the platform on import, so it is reloaded. */
 function loadAdapter(platform: 'android' | 'ios'): void {
   jest.resetModules();
   jest.useFakeTimers();

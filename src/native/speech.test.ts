@@ -44,7 +44,7 @@ it.each([
   ['android', 1],
   ['ios', 0.5],
 ] as const)(
-  'on %s, speaks at rate %d and leaves the audio session alone',
+  'on %s, speaks at rate %d and does not control the audio session',
   async (platform, rate) => {
     jest.replaceProperty(Platform, 'OS', platform);
 

@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../shared/services';
 import { getLanguage } from '../store/settingsStore';
 import { combineUnsubscribes, type RuntimeContext } from './context';
 
-/** Keeps the store in step with the phone's foreground state, connection and language. */
+/** Synchronises the store with the phone's foreground state, connection and language. */
 export function startSessionSync({ services, store }: RuntimeContext): Unsubscribe {
   function applyLanguage(): void {
     const language = getLanguage(store.settings.getState(), services.locale);

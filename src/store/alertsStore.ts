@@ -6,7 +6,7 @@ import type { CheckpointAlert, HazardAlert } from '../domain/alerts/types';
 export interface AlertsState {
   checkpointAlert: CheckpointAlert | null;
   hazardAlert: HazardAlert | null;
-  /** The driver is slow, so that a card would cover the screen for long. */
+  /** True at low speed, when a full card would cover the screen for minutes. */
   isCollapsed: boolean;
 }
 

@@ -22,7 +22,7 @@ export interface PermissionsState extends PowerRestrictions {
 
 type PermissionServices = Pick<Services, 'permissions' | 'power' | 'logger'>;
 
-/** Resolves to `fallback` when the phone cannot be asked. */
+/** Resolves to `fallback` when the native call fails. */
 export async function loadPermissions(
   { permissions, logger }: PermissionServices,
   fallback: Permissions,
@@ -35,7 +35,7 @@ export async function loadPermissions(
   }
 }
 
-/** Keeps the known restrictions when the phone cannot be asked. */
+/** Keeps the known restrictions when the native call fails. */
 export async function refreshPowerRestrictions(
   { power, logger }: PermissionServices,
   store: StoreApi<PermissionsState>,

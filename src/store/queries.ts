@@ -67,7 +67,7 @@ export function createQueries(api: RoadApi) {
     plannedEvents: queryOptions({
       queryKey: ['plannedEvents'],
       queryFn: async ({ client }) => {
-        // Read before the request, so that a change during it leaves the stored version behind.
+        // Read before the request, so that a change during it leaves the stored version outdated.
         const version = client.getQueryData(feedStatus.queryKey)?.plannedVersion ?? '';
         return { version, events: await api.getPlannedEvents() };
       },

@@ -64,7 +64,11 @@ export async function createBrowserPhotos(): Promise<PhotoService> {
       return { status: 'picked', photoIds: await Promise.all(files.map(storePhoto)) };
     },
     getPhotoUri: photoId => photos.get(photoId)?.uri ?? 'data:,',
-    createUploadPart: photoId => Promise.resolve(photos.get(photoId)?.file ?? null),
+    // The browser's FormData reads the file itself, and ignores `uri`.
+    createUploadPart: photoId => {
+      const photo = photos.get(photoId);
+      return Promise.resolve(photo ? Object.assign(photo.file, { uri: photo.uri }) : null);
+    },
     deletePhoto: async photoId => {
       if (photos.delete(photoId)) {
         await directory.removeEntry(photoId);

@@ -13,6 +13,8 @@ export const EXIT_RADIUS_M = 200;
 /** The phone's geofencing uses a coarse position, which may be inside when GPS is just outside. */
 const BOUNDARY_TOLERANCE_M = 500;
 
+type Circle = Omit<Geofence, 'id' | 'transition'>;
+
 function getLengthM({ startM, endM }: Carriageway): number {
   return endM - startM;
 }
@@ -22,7 +24,7 @@ function getLines({ carriageways }: RoadNetwork): Carriageway[] {
   return [...new Map(carriageways.map(carriageway => [carriageway.branch, carriageway])).values()];
 }
 
-function getLineCircles(line: Carriageway, maxSpacingM: number) {
+function getLineCircles(line: Carriageway, maxSpacingM: number): Circle[] {
   const count = Math.ceil(getLengthM(line) / maxSpacingM);
   const spacingM = getLengthM(line) / count;
   return Array.from({ length: count }, (_, index) => {

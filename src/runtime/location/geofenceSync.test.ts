@@ -1,8 +1,62 @@
+import { ACTIVE, getLocationActivity } from '../../../dev/testing/locationActivity';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
-import type { TestPhone } from '../../../dev/testing/testPhone';
+import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
+import { MINUTE_MS } from '../../shared/constants/units';
 import type { Permissions } from '../../shared/services';
 
 const PERMISSION_LOST = { title: 'No alerts: location is not allowed', channel: 'notice' };
+
+describe('the geofences', () => {
+  it.each(['automaticStart', 'backgroundAlerts'] as const)(
+    'are removed when %s is switched off',
+    async name => {
+      const phone = await startTestRuntime();
+      expect(phone.fakes.geofences.getRegistered()).not.toEqual([]);
+
+      await phone.runAction(() => phone.runtime.settings.changeSetting(name, false));
+
+      expect(phone.fakes.geofences.getRegistered()).toEqual([]);
+    },
+  );
+
+  it('surround a parked phone before the pause, in case the process is killed', async () => {
+    const phone = await startTestRuntime();
+
+    await phone.emitFix({ km: 10, offsetM: 2_000, speedKmh: 0 });
+
+    expect(phone.fakes.geofences.getRegistered().at(-1)?.transition).toBe('exit');
+  });
+
+  describe('that cannot be registered', () => {
+    const options: TestPhoneOptions = {
+      beforeLaunch: ({ fakes }) => {
+        fakes.geofences.shouldFail = true;
+      },
+    };
+
+    it('keep alerts running for an hour, and then a notification says that they paused', async () => {
+      const phone = await startTestRuntime(options);
+      await phone.setForeground(false);
+
+      await phone.advanceTime(59 * MINUTE_MS);
+      expect(getLocationActivity(phone)).toEqual(ACTIVE);
+
+      await phone.advanceTime(MINUTE_MS);
+      expect(phone.fakes.notifications.getVisible()).toMatchObject([{ channel: 'status' }]);
+    });
+
+    it('are retried on request', async () => {
+      const phone = await startTestRuntime(options);
+      phone.fakes.geofences.shouldFail = false;
+
+      await phone.runAction(() =>
+        phone.runtime.permissions.resolveLimitation('automatic_start_failed'),
+      );
+
+      expect(phone.fakes.geofences.getRegistered()).not.toEqual([]);
+    });
+  });
+});
 
 describe.each<Partial<Permissions>>([
   { location: 'denied' },

@@ -28,7 +28,7 @@ interface GeofenceSync {
   dispose: () => void;
 }
 
-/** Keeps the phone's geofences in step with the road, the settings and the permissions. */
+/** Synchronises the phone's geofences with the road, the settings and the permissions. */
 export function startGeofenceSync(context: RuntimeContext): GeofenceSync {
   const { services, store } = context;
   const enqueueTask = createTaskQueue(services.logger, 'register geofences');

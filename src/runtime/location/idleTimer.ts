@@ -15,7 +15,7 @@ interface IdleTimerOptions {
 }
 
 interface IdleTimer {
-  /** Only stops the timer while `isIdle` is false. `timeoutMs` replaces the usual timeout. */
+  /** Only stops the timer while `isIdle` is false. `timeoutMs` overrides the default timeout. */
   restart: (timeoutMs?: number) => void;
   stop: () => void;
 }
@@ -37,7 +37,7 @@ export function createIdleTimer(
     }
   }
 
-  /** A stranded driver is notified of the rescue's status only while the process runs. */
+  /** The status of an open rescue request arrives only while the process runs. */
   function handleTimeout(): void {
     if (getOpenRescue(store.rescue.getState())) {
       restart();

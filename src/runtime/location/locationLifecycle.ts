@@ -65,7 +65,7 @@ export function startLocationLifecycle(
     }
   }
 
-  /** A trip outlasts a switch to another app, so that the driving display is still open after it. */
+  /** Backgrounding only suspends the trip, so that the driving display is still open after it. */
   function stopTracking(conditions: LocationConditions): void {
     if (!conditions.isPaused && shouldWatchLocation({ ...conditions, isForeground: true })) {
       engine.suspendTracking();
@@ -80,7 +80,7 @@ export function startLocationLifecycle(
       watch.stop();
       stopTracking(conditions);
     } else if (conditions.isForeground || !watch.isActive()) {
-      // A watch that began with location off or approximate stays silent until it is recreated.
+      // A watch that began with location off or approximate delivers no fix until it is recreated.
       watch.restart();
     }
     if (canAlertInBackground(conditions)) {

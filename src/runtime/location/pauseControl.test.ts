@@ -1,4 +1,5 @@
 import { createCheckpoint } from '../../../dev/testing/factories';
+import { ACTIVE, getLocationActivity, STOPPED } from '../../../dev/testing/locationActivity';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import { createStoredRescue } from '../../../dev/testing/submissionFactories';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
@@ -7,14 +8,6 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../shared/constants/units';
 const NEAR_HOME = { km: 10, offsetM: 2_000, speedKmh: 0 };
 const NEAR_STREET = { km: 10, offsetM: 1_700, speedKmh: 0 };
 const FAR_HOME = { km: 10, offsetM: 15_000, speedKmh: 0 };
-
-function isRunning({ fakes }: TestPhone): boolean {
-  return fakes.location.isWatching() && fakes.foregroundService.isRunning;
-}
-
-function isStopped({ fakes }: TestPhone): boolean {
-  return !fakes.location.isWatching() && !fakes.foregroundService.isRunning;
-}
 
 async function startInBackground(home = NEAR_HOME, options?: TestPhoneOptions): Promise<TestPhone> {
   const phone = await startTestRuntime(options);
@@ -34,10 +27,10 @@ describe('the pause', () => {
     const phone = await startInBackground();
 
     await phone.advanceTime(10 * MINUTE_MS - SECOND_MS);
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
 
     await phone.advanceTime(SECOND_MS);
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 
   it('posts no notification', async () => {
@@ -47,16 +40,16 @@ describe('the pause', () => {
   });
 
   it.each([
-    ['near', NEAR_HOME, true],
-    ['far from', FAR_HOME, false],
-  ])('is postponed by driving %s the road', async (_name, position, isPostponed) => {
+    ['near', NEAR_HOME, ACTIVE],
+    ['far from', FAR_HOME, STOPPED],
+  ])('is postponed only by driving near the road: %s it', async (_name, position, expected) => {
     const phone = await startInBackground(position);
     await phone.advanceTime(9 * MINUTE_MS);
     await phone.emitFix({ ...position, speedKmh: 50 });
 
     await phone.advanceTime(9 * MINUTE_MS);
 
-    expect(isRunning(phone)).toBe(isPostponed);
+    expect(getLocationActivity(phone)).toEqual(expected);
   });
 
   it('is postponed by driving near the road on a receiver that reports no speed', async () => {
@@ -68,7 +61,7 @@ describe('the pause', () => {
 
     await phone.advanceTime(9 * MINUTE_MS);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('is not postponed by the speed of an inaccurate fix', async () => {
@@ -78,7 +71,7 @@ describe('the pause', () => {
 
     await phone.advanceTime(MINUTE_MS);
 
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 
   it('does not begin while a rescue request is open', async () => {
@@ -89,7 +82,7 @@ describe('the pause', () => {
 
     await phone.advanceTime(20 * MINUTE_MS);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('does not begin in a queue on the road', async () => {
@@ -102,7 +95,7 @@ describe('the pause', () => {
       await phone.advanceTime(MINUTE_MS);
     }
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 });
 
@@ -115,7 +108,7 @@ describe('a wake-up', () => {
 
     await phone.emitFix(NEAR_STREET);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('does not follow a movement far from the road', async () => {
@@ -123,7 +116,7 @@ describe('a wake-up', () => {
 
     await phone.emitFix({ ...FAR_HOME, offsetM: 12_000 });
 
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 
   it('leads to an alert in a process that it has launched', async () => {
@@ -143,7 +136,7 @@ describe('a wake-up', () => {
 
     await phone.advanceTime(5 * MINUTE_MS);
 
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 
   it('follows again after a queue on the way to the road has ended one', async () => {
@@ -153,7 +146,7 @@ describe('a wake-up', () => {
 
     await phone.emitFix(NEAR_STREET);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('is finished only by a fix that outlives the 30 s that iOS always grants', async () => {
@@ -182,55 +175,6 @@ describe('a wake-up', () => {
   });
 });
 
-describe('the geofences', () => {
-  it.each(['automaticStart', 'backgroundAlerts'] as const)(
-    'are removed when %s is switched off',
-    async name => {
-      const phone = await startTestRuntime();
-      expect(phone.fakes.geofences.getRegistered()).not.toEqual([]);
-
-      await phone.runAction(() => phone.runtime.settings.changeSetting(name, false));
-
-      expect(phone.fakes.geofences.getRegistered()).toEqual([]);
-    },
-  );
-
-  it('surround a parked phone before the pause, in case the process is killed', async () => {
-    const phone = await startInBackground();
-
-    expect(phone.fakes.geofences.getRegistered().at(-1)?.transition).toBe('exit');
-  });
-
-  describe('that cannot be registered', () => {
-    const options: TestPhoneOptions = {
-      beforeLaunch: ({ fakes }) => {
-        fakes.geofences.shouldFail = true;
-      },
-    };
-
-    it('keep alerts running for an hour, and then a notification says that they paused', async () => {
-      const phone = await startInBackground(NEAR_HOME, options);
-
-      await phone.advanceTime(59 * MINUTE_MS);
-      expect(isRunning(phone)).toBe(true);
-
-      await phone.advanceTime(MINUTE_MS);
-      expect(phone.fakes.notifications.getVisible()).toMatchObject([{ channel: 'status' }]);
-    });
-
-    it('are retried on request', async () => {
-      const phone = await startTestRuntime(options);
-      phone.fakes.geofences.shouldFail = false;
-
-      await phone.runAction(() =>
-        phone.runtime.permissions.resolveLimitation('automatic_start_failed'),
-      );
-
-      expect(phone.fakes.geofences.getRegistered()).not.toEqual([]);
-    });
-  });
-});
-
 describe('the Stop action', () => {
   async function stopDuringTrip(): Promise<TestPhone> {
     const phone = await startTestRuntime();
@@ -255,7 +199,7 @@ describe('the Stop action', () => {
 
     await phone.emitFix({ km: 16 });
 
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 
   it('does not affect a trip an hour later', async () => {
@@ -265,17 +209,17 @@ describe('the Stop action', () => {
 
     await phone.emitFix(NEAR_STREET);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('does not affect the next trip when it is pressed after parking', async () => {
     const phone = await startInBackground();
     await phone.runAction(phone.fakes.foregroundService.pressStop);
-    expect(isStopped(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
 
     await phone.emitFix(NEAR_STREET);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 
   it('is undone by opening the app', async () => {
@@ -283,6 +227,6 @@ describe('the Stop action', () => {
 
     await phone.setForeground(true);
 
-    expect(isRunning(phone)).toBe(true);
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
   });
 });

@@ -13,7 +13,7 @@ interface SignalWatchdog {
   stop: () => void;
 }
 
-/** Tells a driver who cannot see the app that its location watch has stopped delivering fixes. */
+/** Posts a notification when the location watch delivers no fixes in the background. */
 export function createSignalWatchdog(
   { services, store }: RuntimeContext,
   notices: StatusNotices,

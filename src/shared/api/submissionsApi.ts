@@ -49,7 +49,7 @@ function createReportFormData(fields: ReportFields, photos: UploadPart[]): FormD
     }
   }
   // React Native's FormData takes a file reference, which the standard type does not declare.
-  photos.forEach(photo => formData.append('photos', photo as Blob));
+  photos.forEach(photo => formData.append('photos', photo as UploadPart & Blob));
   return formData;
 }
 

@@ -5,8 +5,12 @@ export type PickPhotosResult =
   | { status: 'cancelled' }
   | { status: 'permission_denied' };
 
-/** React Native's `FormData` takes a file reference where a browser's takes a `Blob`. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
+/** A file reference, as React Native's `FormData` takes it. */
+export interface UploadPart {
+  uri: string;
+  name: string;
+  type: string;
+}
 
 /** A photo id names a JPEG in the app's own storage, and stays valid across restarts and updates. */
 export interface PhotoService {
