@@ -71,7 +71,9 @@ export function RouteTotalColumn({
           {isTotalEstimated(total) ? (
             <TotalEstimateText total={total} />
           ) : (
-            <SectionBar sections={sections} />
+            <View style={styles.columnBar}>
+              <SectionBar sections={sections} />
+            </View>
           )}
         </View>
         <TotalDelayPill total={total} />
@@ -94,7 +96,8 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_TARGET_DP, gap: spacing.xs, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titleLine: { flexGrow: 1 },
-  pillLine: { minHeight: 27 },
+  pillLine: { minHeight: 27, gap: spacing.xxs },
+  columnBar: { marginRight: spacing.xs },
   fill: { flex: 1 },
   titleSkeleton: { width: '45%', height: 16, marginVertical: spacing.xs },
   barSkeleton: { height: 8 },

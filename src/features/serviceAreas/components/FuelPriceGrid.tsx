@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   lowestCell: { backgroundColor: getTint(colors.success) },
   lowestMark: {
     position: 'absolute',
-    top: -5,
+    top: -8,
     right: -2,
     padding: spacing.xxs,
     borderRadius: radii.round,
