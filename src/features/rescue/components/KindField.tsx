@@ -47,7 +47,7 @@ export function KindField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.xs },
   tile: {
     flex: 1,
     minHeight: 64,
