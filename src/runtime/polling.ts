@@ -11,11 +11,7 @@ const DRIVING_INTERVAL_MS = 180 * SECOND_MS;
 /** Reached at every third background poll, before a travel time is stale at 15 min. */
 const MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS = 8 * MINUTE_MS;
 /** Reached at every fifth background poll, well before events expire at 30 min. */
-const MAX_BACKGROUND_PUSHED_DATA_AGE_MS = 14 * MINUTE_MS;
-/** Reached at every third foreground poll, before events stop being live at 4 min. */
-const MAX_FOREGROUND_PUSHED_DATA_AGE_MS = 150 * SECOND_MS;
-/** Older events would stop being live before the driving display's first poll. */
-const MAX_INITIAL_DISPLAY_EVENTS_AGE_MS = 45 * SECOND_MS;
+const MAX_PUSHED_DATA_AGE_MS = 14 * MINUTE_MS;
 /** Doubles with each successive failure, up to the polling interval. */
 const INITIAL_RETRY_DELAY_MS = 10 * SECOND_MS;
 
@@ -28,13 +24,17 @@ function getPollingIntervalMs(store: AppStore): number | null {
   return isLocatedOnRoad(store.tracking.getState()) ? DRIVING_INTERVAL_MS : null;
 }
 
-function hasRecentReply(
-  { queryClient }: AppStore,
+function isRecentEnoughForBackground(
+  { queryClient, session }: AppStore,
   { queryKey }: { queryKey: string[] },
   maxAgeMs: number,
 ): boolean {
   const state = queryClient.getQueryState(queryKey);
-  return state?.status === 'success' && isWithinAge(state.dataUpdatedAt, Date.now(), maxAgeMs);
+  return (
+    !session.getState().isForeground &&
+    state?.status === 'success' &&
+    isWithinAge(state.dataUpdatedAt, Date.now(), maxAgeMs)
+  );
 }
 
 /** A push shows that changes arrive. An open socket does not: the server may have lost Redis. */
@@ -44,44 +44,24 @@ function hasRecentPush({ roadChanges }: AppStore): boolean {
     .events.some(({ receivedAtMs }) => isWithinAge(receivedAtMs, Date.now(), DRIVING_INTERVAL_MS));
 }
 
-/** Saves data: a poll omits what pushes keep current, and what no screen shows. */
-function getSkippedQueries(store: AppStore): Record<'version' | 'events' | 'travelTimes', boolean> {
-  const { staticData, events, travelTimes } = store.queries;
-  const { isForeground, isDrivingDisplayOpen } = store.session.getState();
-  if (isForeground) {
-    const canSkipEvents =
-      !isDrivingDisplayOpen &&
-      hasRecentPush(store) &&
-      hasRecentReply(store, events, MAX_FOREGROUND_PUSHED_DATA_AGE_MS);
-    return { version: false, events: canSkipEvents, travelTimes: false };
-  }
-  const canSkipPushedData =
-    hasRecentPush(store) &&
-    hasRecentReply(store, staticData, MAX_BACKGROUND_PUSHED_DATA_AGE_MS) &&
-    hasRecentReply(store, events, MAX_BACKGROUND_PUSHED_DATA_AGE_MS);
-  return {
-    version: canSkipPushedData,
-    events: canSkipPushedData,
-    travelTimes: hasRecentReply(store, travelTimes, MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS),
-  };
-}
-
 /** Resolves to false when a query that alerts depend on has failed. */
 async function refreshRoadData(store: AppStore): Promise<boolean> {
   const { queryClient, queries } = store;
   const { feedStatus, staticData, events, travelTimes } = queries;
-  const isSkipped = getSkippedQueries(store);
-  if (!isSkipped.travelTimes) {
+  if (!isRecentEnoughForBackground(store, travelTimes, MAX_BACKGROUND_TRAVEL_TIMES_AGE_MS)) {
     void refreshQuery(queryClient, travelTimes);
   }
-  const requests: Promise<void>[] = [];
-  if (!isSkipped.version) {
-    requests.push(refreshQuery(queryClient, feedStatus), refreshQuery(queryClient, staticData));
+  const isRecent = [staticData, events].every(query =>
+    isRecentEnoughForBackground(store, query, MAX_PUSHED_DATA_AGE_MS),
+  );
+  if (isRecent && hasRecentPush(store)) {
+    return true;
   }
-  if (!isSkipped.events) {
-    requests.push(refreshQuery(queryClient, events));
-  }
-  await Promise.all(requests);
+  await Promise.all([
+    refreshQuery(queryClient, feedStatus),
+    refreshQuery(queryClient, staticData),
+    refreshQuery(queryClient, events),
+  ]);
   return [staticData, events].every(
     ({ queryKey }) => queryClient.getQueryState(queryKey)?.status !== 'error',
   );
@@ -101,12 +81,6 @@ function refreshScreenData({ queryClient, queries, session }: AppStore): void {
       void queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
     }
     void queryClient.prefetchQuery(queries.forecasts);
-  }
-}
-
-function refreshEventsForDisplay(store: AppStore): void {
-  if (!hasRecentReply(store, store.queries.events, MAX_INITIAL_DISPLAY_EVENTS_AGE_MS)) {
-    void refreshQuery(store.queryClient, store.queries.events);
   }
 }
 
@@ -159,9 +133,6 @@ export function startPolling({ store }: RuntimeContext): Unsubscribe {
         refreshAll();
       } else {
         scheduleNextPoll();
-      }
-      if (session.isDrivingDisplayOpen && !previous.isDrivingDisplayOpen) {
-        refreshEventsForDisplay(store);
       }
     }),
     store.tracking.subscribe((tracking, previous) => {
