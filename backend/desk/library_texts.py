@@ -1,4 +1,4 @@
-"""Texts that Django and django-axes show on the desk, and that they have no Italian for.
+"""Texts that Django and django-axes show on the desk, whose Italian is missing or wrong.
 
 Nothing imports this module. makemessages reads it, and the project's catalogue takes precedence.
 """
@@ -21,8 +21,11 @@ LIBRARY_TEXTS = [
     gettext_noop("Enabled"),
     gettext_noop("Disabled"),
     gettext_noop("Disable password-based authentication"),
-    gettext_noop(
-        "Whether the user will be able to authenticate using a password or not. If disabled, they "
-        "may still be able to authenticate using other backends, such as Single Sign-On or LDAP."
-    ),
+    # Django's Italian puts "Il" before every name.
+    gettext_noop("The {name} “{obj}” was added successfully."),
+    gettext_noop("The {name} “{obj}” was added successfully. You may add another {name} below."),
+    gettext_noop("The {name} “{obj}” was changed successfully."),
+    gettext_noop("The {name} “{obj}” was changed successfully. You may add another {name} below."),
+    gettext_noop("The {name} “{obj}” was changed successfully. You may edit it again below."),
+    gettext_noop("The %(name)s “%(obj)s” was deleted successfully."),
 ]

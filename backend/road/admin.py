@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
+from django.utils.safestring import SafeString
 from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
@@ -46,6 +47,9 @@ class CheckpointAdmin(DirectionAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: Checkpoint | None = None) -> bool:
         return _is_desk_owned(obj) and super().has_delete_permission(request, obj)
+
+    def action_checkbox(self, obj: Checkpoint) -> SafeString:
+        return super().action_checkbox(obj) if _is_desk_owned(obj) else SafeString()
 
     def get_warnings(self, form: forms.ModelForm) -> dict[str, str]:
         return get_past_end_warnings(form, "active_to")

@@ -135,11 +135,10 @@ class TrafficEventAdmin(DirectionAdmin):
 
     @admin.action(description=_("Clear selected events"), permissions=["change"])
     def clear_events(self, request: HttpRequest, queryset: QuerySet[TrafficEvent]) -> None:
-        count = services.clear_events(
-            event_ids=list(queryset.values_list("id", flat=True)),
-            author=request.user.get_username(),
-        )
-        self.message_user(request, _("Events cleared: %(count)d.") % {"count": count})
+        """Count the events that were already cleared too: a double click sends them twice."""
+        event_ids = list(queryset.values_list("id", flat=True))
+        services.clear_events(event_ids=event_ids, author=request.user.get_username())
+        self.message_user(request, _("Events cleared: %(count)d.") % {"count": len(event_ids)})
 
     @admin.display(description=_("type"), ordering="type")
     def show_name(self, event: TrafficEvent) -> str:

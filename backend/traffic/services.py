@@ -56,14 +56,12 @@ def correct_event(
 
 
 @transaction.atomic
-def clear_events(*, event_ids: Iterable[str], author: str) -> int:
-    """Clear the events that are not cleared yet, and return their number."""
+def clear_events(*, event_ids: Iterable[str], author: str) -> None:
     lock_road()
     events = list(TrafficEvent.objects.filter(id__in=event_ids, status=EventStatus.ACTIVE))
     for event in events:
         event.status = EventStatus.CLEARED
     save_desk_events(events, author=author)
-    return len(events)
 
 
 @transaction.atomic

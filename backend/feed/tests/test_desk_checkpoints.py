@@ -103,6 +103,13 @@ def test_checkpoint_of_another_source_cannot_be_deleted(desk_client, source):
     assert Checkpoint.objects.exists()
 
 
+def test_only_the_desks_checkpoints_can_be_selected(desk_client):
+    CheckpointFactory(source=Source.FEED)
+    CheckpointFactory(source=Source.DESK)
+
+    assert desk_client.get(paths.CHECKPOINTS_PATH).text.count('name="_selected_action"') == 1
+
+
 def test_checkpoint_of_another_source_is_read_only(desk_client):
     path = f"{paths.CHECKPOINTS_PATH}{CheckpointFactory().id}/change/"
 

@@ -92,6 +92,23 @@ def test_list_has_a_button_that_clears_the_selected_events(desk_client):
     assert read_json("/events") == []
 
 
+def test_second_click_on_clear_does_not_say_that_nothing_was_cleared(desk_client):
+    data = {
+        "action": "clear_events",
+        "_selected_action": [TrafficEventFactory(status="cleared").id],
+    }
+
+    assert "Events cleared: 1." in desk_client.post(paths.EVENTS_PATH, data, follow=True).text
+
+
+def test_italian_confirmation_has_no_wrong_article(desk_client):
+    desk_client.cookies["django_language"] = "it"
+
+    add_event(desk_client)
+
+    assert "Salvataggio eseguito: evento" in desk_client.get(paths.EVENTS_PATH).text
+
+
 def test_description_is_shown_as_text(desk_client):
     TrafficEventFactory(description="<b>Slow</b>")
 

@@ -39,6 +39,10 @@
   background: none;
 }
 
+#changelist:not(:has(.action-select)) :is(.actions, .action-checkbox, .action-checkbox-column) {
+  display: none;
+}
+
 #changelist .actions span {
   font-size: 0.875rem;
 }
