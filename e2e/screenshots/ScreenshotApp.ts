@@ -101,6 +101,7 @@ export class ScreenshotApp {
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
+    await this.waitForRequests();
     await this.phone.evaluate(({ fakes }, value) => fakes.network.setConnected(value), isOnline);
   }
 

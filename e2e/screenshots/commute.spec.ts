@@ -1,5 +1,6 @@
 import { createEvent, getIsoTime } from '../../dev/testing/factories';
 import { HOUR_MS, MINUTE_MS } from '../../src/shared/constants/units';
+import { addClosure } from './closures';
 import { test } from './harness';
 import { createPlannedEvents } from './plannedEvents';
 
@@ -85,12 +86,8 @@ test('with a removed junction', async ({ app }) => {
 
 test('with a closed section and a closed exit', async ({ app, page }) => {
   const { data } = app.server;
-  data.events.push(
-    createEvent({ type: 'closure', startKm: 15.2, endKm: 17, endsAt: getIsoTime(4 * HOUR_MS) }),
-    createEvent({ type: 'closure', scope: 'exit', startKm: 27.5 }),
-  );
-  data.travelTimes.find(({ segmentId }) => segmentId === 'w-ginestra-montelupo')!.speedState =
-    'closed';
+  addClosure(data, { startKm: 15.2, endKm: 17, endsAt: getIsoTime(4 * HOUR_MS) });
+  data.events.push(createEvent({ type: 'closure', scope: 'exit', startKm: 27.5 }));
   await app.open({ commute });
   await app.capture('commute-home-closed');
 

@@ -1,5 +1,6 @@
 import { createCheckpoint, createEvent, getIsoTime } from '../../dev/testing/factories';
 import { MINUTE_MS, SECOND_MS } from '../../src/shared/constants/units';
+import { addClosure } from './closures';
 import { test } from './drivingHarness';
 import { expect } from './harness';
 
@@ -28,7 +29,8 @@ for (const orientation of ['portrait', 'landscape']) {
     });
 
     test('closure alert', async ({ app, openDisplay }) => {
-      app.server.data.events = [createEvent({ type: 'closure', startKm: 38, endKm: 40 })];
+      app.server.data.events = [];
+      addClosure(app.server.data, { startKm: 38, endKm: 40 });
       await openDisplay(35.2);
       await app.capture(`driving-${orientation}-closure`);
     });
@@ -82,8 +84,8 @@ test('event on the other route only, and a camera that fails', async ({ app, ope
 });
 
 test('closed section, after its alert', async ({ app, page, openDisplay }) => {
-  app.server.data.events = [createEvent({ type: 'closure', startKm: 38, endKm: 40 })];
-  app.server.data.travelTimes.forEach(travelTime => (travelTime.speedState = 'closed'));
+  app.server.data.events = [];
+  addClosure(app.server.data, { startKm: 38, endKm: 40 });
   await openDisplay(35.2);
   await page.getByRole('button', { name: app.t('alerts.dismiss') }).press('Enter');
   await app.capture('driving-closed-section');

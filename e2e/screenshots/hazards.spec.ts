@@ -1,6 +1,7 @@
 import { createEvent } from '../../dev/testing/factories';
 import type { TrafficEvent } from '../../src/shared/api/types';
 import { SECOND_MS } from '../../src/shared/constants/units';
+import { addClosure } from './closures';
 import { test } from './drivingHarness';
 import type { ScreenshotApp } from './ScreenshotApp';
 
@@ -13,7 +14,6 @@ const HAZARD_SCENES: Record<string, { km: number; events: TrafficEvent[] }> = {
     ],
   },
   'inside-queue': { km: 36, events: [createEvent({ type: 'queue', startKm: 35.6, endKm: 38 })] },
-  'closure-after-exit': { km: 40, events: [createEvent({ type: 'closure', startKm: 41.5 })] },
   'lane-closure': {
     km: 40,
     events: [createEvent({ type: 'closure', scope: 'lane', startKm: 41.5 })],
@@ -37,6 +37,13 @@ for (const [name, { km, events }] of Object.entries(HAZARD_SCENES)) {
     await app.capture(`driving-hazard-${name}`);
   });
 }
+
+test('hazard alert: closure after the last exit', async ({ app, openDisplay }) => {
+  app.server.data.events = [];
+  addClosure(app.server.data, { startKm: 41.5, endKm: 42 });
+  await openDisplay(40);
+  await app.capture('driving-hazard-closure-after-exit');
+});
 
 test('the card of each other subtype, and its tile', async ({ app, page, openDisplay }) => {
   app.server.data.events = [];
