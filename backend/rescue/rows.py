@@ -48,10 +48,11 @@ class RescueRowBuilder(RowBuilder[Rescue]):
     def list_details(self, rescue: Rescue) -> list[str]:
         details = [
             format_age(rescue.received_at),
-            self.describe_change(rescue),
             _("drivers are warned") if rescue.id in self.warned_ids else "",
             format_phone_link(rescue.phone),
             "" if self.is_compact else self.formatter.format_section(rescue),
+            # Last, because a value that follows "was" would be read as an old one.
+            self.describe_change(rescue),
         ]
         return [detail for detail in details if detail]
 

@@ -52,6 +52,14 @@ def test_row_names_the_position_that_the_desk_last_saw(
     assertContains(desk_client.get(LIST_PATH), "was km 3.0 · Towards Charlie")
 
 
+def test_old_values_follow_every_current_one(desk_client, device_client, dispatched_rescue):
+    move_rescue(device_client, dispatched_rescue, km=12, direction="E")
+
+    [row] = desk_client.get(LIST_PATH).context["rows"]
+
+    assert row.details[-1] == "was km 3.0 · Towards Charlie"
+
+
 def test_history_keeps_the_old_values(desk_client, device_client, dispatched_rescue):
     move_rescue(device_client, dispatched_rescue, km=12, direction="E")
     press_button(desk_client, dispatched_rescue, "Confirm change")
