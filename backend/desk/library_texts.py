@@ -21,6 +21,8 @@ LIBRARY_TEXTS = [
     gettext_noop("Enabled"),
     gettext_noop("Disabled"),
     gettext_noop("Disable password-based authentication"),
+    # Django's Italian is masculine for every name.
+    gettext_noop("Delete selected %(verbose_name_plural)s"),
     # Django's Italian puts "Il" before every name.
     gettext_noop("The {name} “{obj}” was added successfully."),
     gettext_noop("The {name} “{obj}” was added successfully. You may add another {name} below."),
