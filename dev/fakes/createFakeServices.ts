@@ -39,7 +39,7 @@ export function createFakeServices({ apiBaseUrl, fetch, map }: FakeServicesOptio
   const foregroundService = createFakeForegroundService(appState);
   const notifications = createFakeNotifications();
   const permissions = createFakePermissions();
-  const geofences = createFakeGeofences(foregroundService, notifications, permissions);
+  const geofences = createFakeGeofences(foregroundService, notifications, permissions, appState);
   const power = createFakePower();
 
   /** With the screen off, Android delivers fixes only to a foreground service. */

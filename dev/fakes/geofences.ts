@@ -1,5 +1,6 @@
 import { getDistanceBetweenM } from '../../src/domain/road/geometry';
 import type {
+  AppStateService,
   Geofence,
   GeofenceService,
   GeofenceNotifications,
@@ -40,6 +41,7 @@ export function createFakeGeofences(
   service: FakeForegroundService,
   notifications: NotificationService,
   permissions: PermissionService,
+  appState: AppStateService,
 ): FakeGeofences {
   // Read now, because the system's timers are not paused with the app's.
   const startSystemTimer = setTimeout;
@@ -48,6 +50,21 @@ export function createFakeGeofences(
   let storedNotifications: GeofenceNotifications | undefined;
   let phonePosition: Coordinates | null = null;
   let hasUndeliveredWakeUp = false;
+  let isPermissionLost = false;
+
+  /** Resolves to true if the permission was lost since the previous call. */
+  async function recordPermission(): Promise<boolean> {
+    const { location, backgroundLocation } = await permissions.checkPermissions();
+    const wasLost = isPermissionLost;
+    isPermissionLost = location !== 'granted' || backgroundLocation !== 'granted';
+    return isPermissionLost && !wasLost;
+  }
+
+  appState.subscribe(isForeground => {
+    if (isForeground) {
+      recordPermission().catch(() => undefined);
+    }
+  });
 
   function receiveEvent(): void {
     if (!storedNotifications || registered.length === 0 || service.isRunning) {
@@ -79,9 +96,7 @@ export function createFakeGeofences(
       }
     },
     runPermissionCheck: async () => {
-      const { location, backgroundLocation } = await permissions.checkPermissions();
-      const isGranted = location === 'granted' && backgroundLocation === 'granted';
-      if (storedNotifications && registered.length > 0 && !isGranted) {
+      if (storedNotifications && registered.length > 0 && (await recordPermission())) {
         const { permissionLost } = storedNotifications;
         await notifications.showNotification({ ...permissionLost, id: PERMISSION_NOTIFICATION_ID });
       }

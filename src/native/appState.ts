@@ -11,7 +11,7 @@ function isForeground(): boolean {
 
 export const appState: AppStateService = {
   isForeground,
-  // On iOS, only a scene or a region event starts JavaScript.
+  // On iOS, only a visible scene or a region event starts JavaScript.
   wasOpenedByUser: () =>
     NativeBackgroundStatusAndroid?.wasActivityCreated() ?? !NativeGeofencing.hasPendingWakeUp(),
   subscribe: listener => {

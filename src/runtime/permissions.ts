@@ -1,8 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { PermissionName, Permissions } from '../shared/services';
 import type { AlertLimitation } from '../shared/types/alertLimitation';
-import { loadPermissions, refreshPowerRestrictions } from '../store/permissionsStore';
+import { refreshPermissions, refreshPowerRestrictions } from '../store/permissionsStore';
 import { refreshQuery } from '../store/queries';
 import type { RuntimeContext } from './context';
 import { attemptCall } from './driving/serviceCalls';
@@ -28,18 +26,11 @@ export function startPermissions({ services, store }: RuntimeContext): Permissio
     return store.permissions.getState().permissions;
   }
 
-  async function refreshPermissions(): Promise<void> {
-    const permissions = await loadPermissions(services, getPermissions());
-    if (!shallow(permissions, getPermissions())) {
-      store.permissions.setState({ permissions });
-    }
-  }
-
   async function requestPermission(name: PermissionName): Promise<Status> {
     try {
       const status = await services.permissions.requestPermission(name);
       // One answer can change several permissions.
-      await refreshPermissions();
+      await refreshPermissions(services, store.permissions);
       return status;
     } catch (error) {
       services.logger.warn(`Cannot request permission "${name}"`, error);
@@ -97,7 +88,7 @@ export function startPermissions({ services, store }: RuntimeContext): Permissio
 
   const stop = store.session.subscribe((session, previous) => {
     if (session.isForeground && !previous.isForeground) {
-      void refreshPermissions();
+      void refreshPermissions(services, store.permissions);
       void refreshPowerRestrictions(services, store.permissions);
     }
   });

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Permissions, PowerRestrictions, Services } from '../shared/services';
@@ -23,7 +24,7 @@ export interface PermissionsState extends PowerRestrictions {
 type PermissionServices = Pick<Services, 'permissions' | 'power' | 'logger'>;
 
 /** Resolves to `fallback` when the native call fails. */
-export async function loadPermissions(
+async function loadPermissions(
   { permissions, logger }: PermissionServices,
   fallback: Permissions,
 ): Promise<Permissions> {
@@ -32,6 +33,17 @@ export async function loadPermissions(
   } catch (error) {
     logger.warn('Cannot check permissions', error);
     return fallback;
+  }
+}
+
+/** Keeps the known permissions when the native call fails. */
+export async function refreshPermissions(
+  services: PermissionServices,
+  store: StoreApi<PermissionsState>,
+): Promise<void> {
+  const permissions = await loadPermissions(services, store.getState().permissions);
+  if (!shallow(permissions, store.getState().permissions)) {
+    store.setState({ permissions });
   }
 }
 

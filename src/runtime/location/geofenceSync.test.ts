@@ -1,4 +1,4 @@
-import { ACTIVE, getLocationActivity } from '../../../dev/testing/locationActivity';
+import { ACTIVE, getLocationActivity, STOPPED } from '../../../dev/testing/locationActivity';
 import { startTestRuntime } from '../../../dev/testing/startTestRuntime';
 import type { TestPhone, TestPhoneOptions } from '../../../dev/testing/testPhone';
 import { MINUTE_MS } from '../../shared/constants/units';
@@ -18,6 +18,23 @@ describe('the geofences', () => {
       expect(phone.fakes.geofences.getRegistered()).toEqual([]);
     },
   );
+
+  it('are removed when the app is left right after automatic start is switched off', async () => {
+    const phone = await startTestRuntime();
+
+    await phone.runAction(() => {
+      phone.runtime.settings.changeSetting('automaticStart', false);
+      phone.fakes.appState.setForeground(false);
+    });
+
+    expect(phone.fakes.geofences.getRegistered()).toEqual([]);
+  });
+
+  it('are not registered before the permission is first granted', async () => {
+    const phone = await startTestRuntime({ permissions: { backgroundLocation: 'denied' } });
+
+    expect(phone.fakes.geofences.getRegistered()).toEqual([]);
+  });
 
   it('surround a parked phone before the pause, in case the process is killed', async () => {
     const phone = await startTestRuntime();
@@ -92,5 +109,57 @@ describe.each<Partial<Permissions>>([
     await phone.fakes.geofences.runPermissionCheck();
 
     expect(phone.fakes.notifications.getVisible()).toEqual([]);
+  });
+});
+
+describe.each<[string, (phone: TestPhone) => Promise<void>]>([
+  [
+    'the driver has opened the app',
+    phone => phone.setForeground(true).then(() => phone.setForeground(false)),
+  ],
+  [
+    'the system has launched the process',
+    phone => {
+      phone.fakes.appState.setLaunchedBySystem();
+      return phone.restart();
+    },
+  ],
+])('a wake-up after the permission was withdrawn and %s', (_name, startProcess) => {
+  let phone: TestPhone;
+
+  async function approachRoad(): Promise<void> {
+    await phone.emitFix({ km: 10, offsetM: 2_000, speedKmh: 0 });
+    await phone.advanceTime(0);
+  }
+
+  beforeEach(async () => {
+    phone = await startTestRuntime();
+    await phone.emitFix({ km: 10, offsetM: 15_000, speedKmh: 0 });
+    await phone.setForeground(false);
+    phone.fakes.permissions.setPermissions({ backgroundLocation: 'denied' });
+    await startProcess(phone);
+  });
+
+  it("starts alerts if it was granted again in the phone's settings", async () => {
+    phone.fakes.permissions.setPermissions({ backgroundLocation: 'granted' });
+
+    await approachRoad();
+
+    expect(getLocationActivity(phone)).toEqual(ACTIVE);
+  });
+
+  it('pauses them again if no drive follows', async () => {
+    phone.fakes.permissions.setPermissions({ backgroundLocation: 'granted' });
+    await approachRoad();
+
+    await phone.advanceTime(5 * MINUTE_MS);
+
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
+  });
+
+  it('starts nothing while it is missing', async () => {
+    await approachRoad();
+
+    expect(getLocationActivity(phone)).toEqual(STOPPED);
   });
 });

@@ -18,6 +18,8 @@ import { getNoticeChannel } from './statusNotices';
 interface GeofenceSync {
   /** Whether the settings and the permissions ask for automatic start. */
   isEnabled: () => boolean;
+  /** Whether the settings ask for it, but the permissions that the app last read do not allow it. */
+  lacksPermission: () => boolean;
   /** Whether a geofence will start alerts again after a pause. */
   isAutomaticStartActive: () => boolean;
   isNearRoad: (position: Coordinates) => boolean;
@@ -36,9 +38,13 @@ export function startGeofenceSync(context: RuntimeContext): GeofenceSync {
   let entryGeofences: Geofence[] = [];
   let followedPosition: Coordinates | undefined;
 
+  function isSwitchedOn(): boolean {
+    const { automaticStart, backgroundAlerts } = store.settings.getState();
+    return automaticStart && backgroundAlerts;
+  }
+
   function isEnabled(): boolean {
-    const isAllowed = canAlertInBackground(getLocationConditions(store, false));
-    return isAllowed && store.settings.getState().automaticStart;
+    return isSwitchedOn() && canAlertInBackground(getLocationConditions(store, false));
   }
 
   function getNotifications(): GeofenceNotifications {
@@ -52,13 +58,11 @@ export function startGeofenceSync(context: RuntimeContext): GeofenceSync {
     };
   }
 
+  /** Without the permission they stay, so that the phone's check sees its loss and its return. */
   async function replaceGeofences(): Promise<void> {
-    if (!isEnabled()) {
-      // Removing them ends the phone's permission check, which must first announce a revocation.
-      if (store.session.getState().isForeground) {
-        await services.geofences.setGeofences([], getNotifications());
-      }
-    } else if (segments) {
+    if (!isSwitchedOn()) {
+      await services.geofences.setGeofences([], getNotifications());
+    } else if (isEnabled() && segments) {
       const position = (await services.geofences.getLastPosition()) ?? followedPosition ?? null;
       const geofences = addExitGeofence(entryGeofences, position);
       await services.geofences.setGeofences(geofences, getNotifications());
@@ -90,6 +94,7 @@ export function startGeofenceSync(context: RuntimeContext): GeofenceSync {
   store.i18n.on('languageChanged', handleChange);
   return {
     isEnabled,
+    lacksPermission: () => isSwitchedOn() && !isEnabled(),
     isAutomaticStartActive: () =>
       isEnabled() &&
       entryGeofences.length > 0 &&

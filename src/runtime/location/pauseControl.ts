@@ -4,6 +4,7 @@ import type { Sample } from '../../domain/tracking/sample';
 import { HOUR_MS, SECOND_MS } from '../../shared/constants/units';
 import type { Unsubscribe } from '../../shared/services';
 import type { Fix } from '../../shared/types/geo';
+import { refreshPermissions } from '../../store/permissionsStore';
 import { combineUnsubscribes, type RuntimeContext } from '../context';
 import { startGeofenceSync } from './geofenceSync';
 import { createIdleTimer, WAKE_UP_TIMEOUT_MS } from './idleTimer';
@@ -98,10 +99,29 @@ export function createPauseControl(
     pauseWithNotice();
   }
 
+  function startWakeUp(): void {
+    wokeAtMs = Date.now();
+    resumeAlerts(WAKE_UP_TIMEOUT_MS);
+  }
+
+  /** The permission may have returned in the phone's settings, with the app in the background. */
+  async function startWakeUpIfPermitted(): Promise<void> {
+    // While paused, a change of permissions would stop the service that the wake-up has started.
+    isPaused = false;
+    await refreshPermissions(services, store.permissions);
+    if (geofenceSync.isEnabled()) {
+      startWakeUp();
+    } else {
+      pauseAlerts();
+    }
+  }
+
   function handleWakeUp(): void {
     const stoppedAtMs = store.settings.getState().alertsStoppedAtMs;
     const isStopped = stoppedAtMs !== null && Math.abs(Date.now() - stoppedAtMs) < STOP_DURATION_MS;
-    if (!isPaused) {
+    if (geofenceSync.lacksPermission() && !isForeground() && !isStopped) {
+      void startWakeUpIfPermitted();
+    } else if (!isPaused) {
       // An event of an overlapping geofence must not end the wait for confirmation.
       if (wokeAtMs === null) {
         finishWakeUp();
@@ -110,8 +130,7 @@ export function createPauseControl(
     } else if (isStopped || !geofenceSync.isEnabled()) {
       pauseAlerts();
     } else {
-      wokeAtMs = Date.now();
-      resumeAlerts(WAKE_UP_TIMEOUT_MS);
+      startWakeUp();
     }
   }
 
