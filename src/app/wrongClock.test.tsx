@@ -10,7 +10,7 @@ import {
 import { renderApp } from '../../dev/testing/renderApp';
 import { setServerClockOffset } from '../../dev/testing/serverClock';
 import type { TravelTime } from '../shared/api/types';
-import { HOUR_MS, MINUTE_MS } from '../shared/constants/units';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../shared/constants/units';
 
 function createTimesUpdatedAt(updatedAt: string): TravelTime[] {
   return createTravelTimes().map(travelTime => ({ ...travelTime, updatedAt }));
@@ -104,6 +104,20 @@ it('reports no clear road an hour after a fast clock was set back by an hour', a
   const travelTimes = createTimesUpdatedAt(getIsoTime(-HOUR_MS));
 
   await relaunchOffline(-HOUR_MS, 0, { data: { travelTimes } });
+
+  expect(screen.getByRole('button', { name: /No recent event data/ })).toBeOnTheScreen();
+});
+
+it('reports no clear road an hour after a fast clock was corrected with the app open', async () => {
+  const app = await renderApp({
+    data: { travelTimes: [] },
+    beforeLaunch: ({ fakes }) => setServerClockOffset(fakes, -HOUR_MS),
+  });
+  await app.setOnline(false);
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  await app.advanceTime(5 * SECOND_MS);
+
+  await app.restart({ afterMs: HOUR_MS });
 
   expect(screen.getByRole('button', { name: /No recent event data/ })).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { getRoadFreshness, isExpired, type RoadFreshness } from '../domain/fresh
 import type { TrafficEvent } from '../shared/api/types';
 import { findChange } from '../store/roadChangesStore';
 import { useAppStore, useSession } from './useAppStore';
-import { useReplyClockNowMs, useServerClockOffsetMs } from './useServerNowMs';
+import { useReplyClockNowMs, useReplyOffsetMs } from './useServerNowMs';
 
 interface RoadDataFreshness extends RoadFreshness {
   /** True when `event` may have ended long ago, so that it must not look current. */
@@ -22,7 +22,7 @@ export function useFreshness(): RoadDataFreshness {
     events: useQuery(queries.events),
     travelTimes: useQuery(queries.travelTimes),
     isConnected: useSession(session => session.isConnected),
-    serverClockOffsetMs: useServerClockOffsetMs(),
+    serverClockOffsetMs: useReplyOffsetMs(),
     nowMs,
   });
 

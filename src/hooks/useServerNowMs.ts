@@ -4,8 +4,9 @@ import { useNowMs } from '../shared/hooks/useNowMs';
 import { getPossibleServerTimesMs } from '../store/serverClockStore';
 import { useAppStore } from './useAppStore';
 
-export function useServerClockOffsetMs(): number {
-  return useStore(useAppStore().serverClock, state => state.offsetMs);
+/** The server's time minus the phone's, at the last reply. */
+export function useReplyOffsetMs(): number {
+  return useStore(useAppStore().serverClock, state => state.replyOffsetMs);
 }
 
 /** `useNowMs` on the server's clock. An item is shown if it is active at any of these times. */
@@ -20,5 +21,5 @@ export function useServerNowMs(): number {
 
 /** `useServerNowMs` on the phone's clock as it was at the last reply, for the age of a reply. */
 export function useReplyClockNowMs(): number {
-  return useServerNowMs() - useServerClockOffsetMs();
+  return useServerNowMs() - useReplyOffsetMs();
 }

@@ -1,4 +1,4 @@
-import { createCheckpoint, getIsoTime } from '../../dev/testing/factories';
+import { createCheckpoint, createEvent, getIsoTime } from '../../dev/testing/factories';
 import { getTones } from '../../dev/testing/phoneQueries';
 import { setServerClockOffset } from '../../dev/testing/serverClock';
 import { startTestRuntime } from '../../dev/testing/startTestRuntime';
@@ -68,6 +68,24 @@ describe.each([2 * HOUR_MS, -2 * HOUR_MS])('offline, with a stored offset of %d 
   });
 });
 
+it('a temporary average speed zone is timed after a correction while the app was closed', async () => {
+  const window = { activeFrom: getIsoTime(HOUR_MS), activeTo: getIsoTime(3 * HOUR_MS) };
+  const checkpoints = [
+    createCheckpoint({ kind: 'average_start', km: 10, ...window }),
+    createCheckpoint({ kind: 'average_end', km: 14, ...window }),
+  ];
+  const phone = await startTestRuntime({
+    data: { checkpoints },
+    beforeLaunch: ({ fakes }) => setServerClockOffset(fakes, 2 * HOUR_MS),
+  });
+  await phone.setOnline(false);
+  await phone.restart({ afterMs: 2 * HOUR_MS });
+
+  await phone.drive({ fromKm: 9.95, toKm: 10.1 });
+
+  expect(phone.runtime.store.tracking.getState().averageSpeedZone).not.toBeNull();
+});
+
 it("online, a checkpoint that is active only on the phone's wrong clock is silent", async () => {
   const phone = await startWithOffset(2 * HOUR_MS, 0);
 
@@ -80,4 +98,50 @@ it('a reply after a restart confirms the stored offset', async () => {
   await phone.restart();
 
   expect(await passCheckpoint(phone)).toEqual([]);
+});
+
+describe.each([2 * HOUR_MS, -2 * HOUR_MS])('a hazard cached at an offset of %d ms', offsetMs => {
+  let phone: TestPhone;
+
+  async function approachHazard(): Promise<string[]> {
+    await phone.drive({ fromKm: 9.5, toKm: 9.6 });
+    return getTones(phone);
+  }
+
+  beforeEach(async () => {
+    const event = createEvent({ startKm: 10, endKm: 10, endsAt: getIsoTime(3 * HOUR_MS) });
+    phone = await startTestRuntime({
+      data: { events: [event], checkpoints: [] },
+      beforeLaunch: ({ fakes }) => setServerClockOffset(fakes, offsetMs),
+    });
+    await phone.setOnline(false);
+  });
+
+  it('warns after a correction while the app runs', async () => {
+    jest.setSystemTime(Date.now() + offsetMs);
+    await phone.advanceTime(2 * MINUTE_MS);
+
+    expect(await approachHazard()).toEqual(['hazard']);
+  });
+
+  it('warns after a correction while the app was closed', async () => {
+    await phone.restart({ afterMs: offsetMs });
+
+    expect(await approachHazard()).toEqual(['hazard']);
+  });
+
+  it('warns while the clock stays wrong', async () => {
+    await phone.restart({ afterMs: 20 * MINUTE_MS });
+
+    expect(await approachHazard()).toEqual(['hazard']);
+  });
+
+  it.each([
+    ['a corrected clock', offsetMs],
+    ['the wrong clock', 0],
+  ])('is silent 31 min later on %s', async (_name, correctionMs) => {
+    await phone.restart({ afterMs: correctionMs + 31 * MINUTE_MS });
+
+    expect(await approachHazard()).toEqual([]);
+  });
 });

@@ -14,6 +14,8 @@ export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 const serverClockSchema = z.object({
   /** The server's time minus the phone's time. */
   offsetMs: z.number().catch(0),
+  /** `offsetMs` at the last reply, whose time the phone recorded before any later correction. */
+  replyOffsetMs: z.number().catch(0),
   /** False while the phone's clock may have been corrected since the last reply. */
   isConfirmed: z.boolean().catch(false),
 });
@@ -53,15 +55,19 @@ export function createClockSyncingFetch(
     const dateHeader = response.headers.get('Date');
     if (dateHeader !== null && response.status < 400) {
       const serverTimeMs = Date.parse(dateHeader);
-      const { offsetMs } = serverClock.getState();
+      const { offsetMs, replyOffsetMs } = serverClock.getState();
       const repliedAtMs = serverTimeMs - offsetMs;
       const isOffsetWrong =
         repliedAtMs < requestedAtMs - CLOCK_TOLERANCE_MS ||
         repliedAtMs > Date.now() + CLOCK_TOLERANCE_MS;
-      if (isOffsetWrong) {
-        serverClock.setState({ offsetMs: serverTimeMs - Date.now(), isConfirmed: true });
-      } else if (offsetMs !== 0) {
-        serverClock.setState({ isConfirmed: true });
+      const newOffsetMs = isOffsetWrong ? serverTimeMs - Date.now() : offsetMs;
+      // A phone whose clock has always been right stores nothing.
+      if (newOffsetMs !== 0 || replyOffsetMs !== 0) {
+        serverClock.setState({
+          offsetMs: newOffsetMs,
+          replyOffsetMs: newOffsetMs,
+          isConfirmed: true,
+        });
       }
     }
     return response;

@@ -31,7 +31,7 @@ export const IDLE_ZONE_TIMER: ZoneTimer = { previousTrip: null, entry: null };
 interface ZoneInput {
   vehicle: VehicleState;
   zones: ZoneIndex;
-  nowMs: number;
+  possibleTimesMs: number[];
 }
 
 interface ZoneResult {
@@ -45,13 +45,12 @@ export function createZoneIndex(network: RoadNetwork, checkpoints: Checkpoint[])
   return new Map(network.routes.map(route => [route, getZones(checkpoints, route)]));
 }
 
-function findCurrentZone({ vehicle, zones, nowMs }: ZoneInput): Zone | undefined {
+function findCurrentZone({ vehicle, zones, possibleTimesMs }: ZoneInput): Zone | undefined {
   const reachedM = Math.max(vehicle.position.offsetM, vehicle.trip.furthestOffsetM);
   const routeZones = zones.get(vehicle.position.route) ?? [];
   const zone = routeZones[findPartitionPoint(routeZones, ({ endM }) => endM <= reachedM)];
-  return zone && zone.startM <= reachedM && isCheckpointActive(zone.start, nowMs)
-    ? zone
-    : undefined;
+  const isActive = zone && possibleTimesMs.some(timeMs => isCheckpointActive(zone.start, timeMs));
+  return isActive && zone.startM <= reachedM ? zone : undefined;
 }
 
 /** A new entry's time is interpolated between the last fix before the zone and `vehicle`. */

@@ -113,7 +113,7 @@ export function evaluateAlerts(ruleState: AlertRuleState, input: AlertInput): Al
   const { timer, zone, isWarningDue } = evaluateZone(state.zoneTimer, {
     vehicle,
     zones: roadData.zones,
-    nowMs,
+    possibleTimesMs,
   });
   const firedAlerts = [...checkpoints.firedAlerts];
   if (zone && isWarningDue) {

@@ -29,7 +29,7 @@ import type { AppStore } from '../../store/appStore';
 import { getPossibleServerTimesMs, getServerNowMs } from '../../store/serverClockStore';
 import { combineUnsubscribes } from '../context';
 import { type AlertDelivery, getCheckpointAlertId, ZONE_ALERT_ID } from './alertDelivery';
-import { getRoadData, subscribeToRoadData } from './cachedRoadData';
+import { getEarliestServerNowMs, getRoadData, subscribeToRoadData } from './cachedRoadData';
 import { getPreferredBranches, startRouteRecording } from './routePreference';
 
 export interface AlertEngine {
@@ -111,8 +111,7 @@ export function startAlertEngine(
 
   function runRules(): void {
     const nowMs = Date.now();
-    const serverNowMs = getServerNowMs(store.serverClock);
-    if (!isRoadDataCurrent(roadData, serverNowMs)) {
+    if (!isRoadDataCurrent(roadData, getEarliestServerNowMs(store))) {
       roadData = getRoadData(store);
     }
     tracker = refreshTracker(tracker, getTrackedRoad(), nowMs);
@@ -126,7 +125,7 @@ export function startAlertEngine(
       roadData,
       vehicle,
       settings,
-      nowMs: serverNowMs,
+      nowMs: getServerNowMs(store.serverClock),
       possibleTimesMs: getPossibleServerTimesMs(store.serverClock.getState(), nowMs),
     });
 

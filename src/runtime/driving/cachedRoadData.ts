@@ -14,18 +14,31 @@ import {
   applyTravelTimeChanges,
   findChange,
 } from '../../store/roadChangesStore';
-import { getServerNowMs } from '../../store/serverClockStore';
+import {
+  CLOCK_TOLERANCE_MS,
+  getPossibleServerTimesMs,
+  getServerNowMs,
+} from '../../store/serverClockStore';
 import { combineUnsubscribes } from '../context';
 
 function getReceivedEvents(store: AppStore): ReceivedEvent[] {
   const poll = store.queryClient.getQueryState(store.queries.events.queryKey);
   const changes = store.roadChanges.getState().events;
-  const { offsetMs } = store.serverClock.getState();
+  const { replyOffsetMs } = store.serverClock.getState();
   return applyEventChanges(poll?.data ?? [], changes).map(event => ({
     event,
     receivedAtMs:
-      (findChange(changes, event.id)?.receivedAtMs ?? poll?.dataUpdatedAt ?? 0) + offsetMs,
+      (findChange(changes, event.id)?.receivedAtMs ?? poll?.dataUpdatedAt ?? 0) + replyOffsetMs,
   }));
+}
+
+/** The earliest possible time since the last poll, so that no cached hazard expires too early. */
+export function getEarliestServerNowMs({ queryClient, queries, serverClock }: AppStore): number {
+  const clock = serverClock.getState();
+  const polledAtMs = queryClient.getQueryState(queries.events.queryKey)?.dataUpdatedAt ?? 0;
+  const minTimeMs = polledAtMs + clock.replyOffsetMs - CLOCK_TOLERANCE_MS;
+  const timesMs = getPossibleServerTimesMs(clock, Date.now()).filter(timeMs => timeMs >= minTimeMs);
+  return timesMs.length > 0 ? Math.min(...timesMs) : getServerNowMs(serverClock);
 }
 
 /** The polled data with the pushed changes. Without a cache it is empty, so no fix is on the road. */
@@ -41,7 +54,7 @@ export function getRoadSources(store: AppStore): RoadSources {
     events: getReceivedEvents(store),
     travelTimes: applyTravelTimeChanges(travelTimes, changes.travelTimes),
     commuteJunctions: store.commute.getState().junctions,
-    nowMs: getServerNowMs(store.serverClock),
+    nowMs: getEarliestServerNowMs(store),
   };
 }
 
