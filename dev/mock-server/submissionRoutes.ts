@@ -19,5 +19,8 @@ export function createSubmissionRoutes(data: MockData): Hono {
     return context.json(status);
   });
 
+  // The app reads only this field.
+  routes.get('/health', context => context.json({ storage: data.canStorePhotos }));
+
   return routes;
 }

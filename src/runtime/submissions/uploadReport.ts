@@ -3,6 +3,7 @@ import type { Services, UploadPart } from '../../shared/services';
 import {
   applyReportStatus,
   findReport,
+  hasDeferredPhotos,
   type StoredReport,
   updateReport,
 } from '../../store/reportsStore';
@@ -19,6 +20,12 @@ function isRefusal(error: unknown): boolean {
     error.status < 500 &&
     error.status !== HTTP_TOO_MANY_REQUESTS
   );
+}
+
+/** True for a repeat that needs the server's photo storage. An undelivered danger does not. */
+function needsStorage(report: StoredReport): boolean {
+  const isRepeatWithPhotos = report.hasAttemptedUpload && report.photoIds.length > 0;
+  return isRepeatWithPhotos && (report.subtype === null || hasDeferredPhotos(report));
 }
 
 /** Omits a photo whose file is gone, so that it cannot block the rest of the report. */
@@ -44,6 +51,10 @@ export async function uploadReport(
 ): Promise<'completed' | 'aborted'> {
   const { id, category, subtype, branch, direction, km, text, contactPhone, createdAt } = report;
   try {
+    // Each upload can cost 1.5 MB of mobile data.
+    if (needsStorage(report) && !(await store.api.canStorePhotos(cancelSignal))) {
+      return 'completed';
+    }
     const photos = await createPhotoParts(services, report);
     await store.reports.waitUntilSaved();
     if (cancelSignal.aborted) {

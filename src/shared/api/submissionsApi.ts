@@ -24,6 +24,7 @@ import type {
 const UPLOAD_TIMEOUT_MS = 150 * SECOND_MS;
 const RESCUE_TIMEOUT_MS = 8 * SECOND_MS;
 const HTTP_CONFLICT = 409;
+const HTTP_SERVICE_UNAVAILABLE = 503;
 
 type ReportFields = Omit<ReportRequest, 'photos'>;
 
@@ -33,6 +34,8 @@ export interface SubmissionsApi {
     photos: UploadPart[],
     cancelSignal: AbortSignal,
   ) => Promise<ReportStatusUpdate>;
+  /** False only if the server says so: a proxy may block `/health`, and 1.0.0 has no `storage`. */
+  canStorePhotos: (cancelSignal: AbortSignal) => Promise<boolean>;
   /** Resolves to the report's current status, which is not `withdrawn` if the desk was first. */
   withdrawReport: (id: string) => Promise<ReportStatusUpdate>;
   requestRescue: (request: RescueRequest) => Promise<RescueStatusUpdate>;
@@ -76,6 +79,14 @@ export function createSubmissionsApi(client: Client<paths>): SubmissionsApi {
         cancelSignal,
       );
       return getConfirmationOrThrow(reportStatusUpdateSchema, result, fields.id);
+    },
+    canStorePhotos: async cancelSignal => {
+      const { data, response } = await runWithTimeout(
+        READ_TIMEOUT_MS,
+        signal => client.GET('/health', { signal }),
+        cancelSignal,
+      );
+      return response.status !== HTTP_SERVICE_UNAVAILABLE && data?.storage !== false;
     },
     withdrawReport: async id => {
       const result = await runWithTimeout(READ_TIMEOUT_MS, signal =>
