@@ -6,12 +6,15 @@ import pytest
 from django.utils import timezone
 from pytest_django.asserts import assertContains
 
+from desk.models import QueuedMail
 from desk.tasks import erase_expired_data
 from reports.models import Report
 from reports.tests.factories import ReportFactory
+from rescue.desk_services import warn_drivers
 from rescue.models import Rescue
 from rescue.tests.factories import RescueFactory
 from rescue.tests.helpers import post_correction
+from road.tests.factories import create_road
 
 pytestmark = pytest.mark.django_db
 
@@ -65,6 +68,24 @@ def test_history_says_that_the_server_closed_it(run_retention, desk_client, desk
     desk_client.force_login(desk_user)
 
     assertContains(desk_client.get(rescue.get_absolute_url()), "Closed after a long inactivity")
+
+
+def test_closing_clears_no_warning(run_retention, desk_user):
+    create_road()
+    rescue = RescueFactory()
+    warn_drivers(rescue, revision=0, user=desk_user)
+
+    run_retention(elapsed_days=90.1)
+
+    assert (Rescue.objects.get().status, len(rescue.get_active_warnings())) == ("closed", 1)
+
+
+def test_closing_sends_no_mail(run_retention):
+    RescueFactory()
+
+    run_retention(elapsed_days=90.1)
+
+    assert not QueuedMail.objects.exists()
 
 
 class TestActivityRestartsThePeriod:
