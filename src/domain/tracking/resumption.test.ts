@@ -21,13 +21,10 @@ function standForOverAnHour(): Tracker {
 }
 
 describe('a crawl along the carriageway', () => {
-  it.each([
-    { toKm: 11.095, expected: undefined },
-    { toKm: 11.105, expected: 'W' },
-  ])('resumes after a 15 min gap, by 100 m: km 11 to $toKm', ({ toKm, expected }) => {
-    const { trip } = trackFixes(createCrawl(11, toKm), loseSignal(15 * MINUTE_MS));
+  it('resumes after a 15 min gap', () => {
+    const { trip } = trackFixes(createCrawl(11, 11.4), loseSignal(15 * MINUTE_MS));
 
-    expect(trip?.position.direction).toBe(expected);
+    expect(trip?.position.direction).toBe('W');
   });
 
   it("resumes after an hour's standstill", () => {
@@ -37,15 +34,22 @@ describe('a crawl along the carriageway', () => {
   it('resumes after multipath at driving speed', () => {
     const multipath = [10.02, 10.04, 10.06].map(km => ({ km, offsetM: 100 }));
 
-    const { trip } = trackFixes([...multipath, ...createCrawl(10.07, 10.2)], createOnRoadTracker());
+    const { trip } = trackFixes(
+      [...multipath, ...createCrawl(10.07, 10.25)],
+      createOnRoadTracker(),
+    );
 
     expect(trip).not.toBeNull();
   });
 
-  it('resumes after location was paused', () => {
-    expect(
-      trackFixes(createCrawl(10, 10.11), resetTracker(createOnRoadTracker())).trip,
-    ).not.toBeNull();
+  // At 8 km/h, the average position is about 50 m behind the car.
+  it.each([
+    { toKm: 10.14, expected: undefined },
+    { toKm: 10.16, expected: 'W' },
+  ])('resumes after a pause once its average has moved 100 m: km $toKm', ({ toKm, expected }) => {
+    const { trip } = trackFixes(createCrawl(10, toKm), resetTracker(createOnRoadTracker()));
+
+    expect(trip?.position.direction).toBe(expected);
   });
 
   it('is no first entry', () => {
@@ -54,6 +58,17 @@ describe('a crawl along the carriageway', () => {
 
   it('does not resume against the last direction', () => {
     expect(trackFixes(createCrawl(11, 10.5), loseSignal(15 * MINUTE_MS)).trip).toBeNull();
+  });
+
+  it('does not resume against the last direction, despite multipath along the road', () => {
+    const multipath = [10.85, 10.9, 10.93, 10.93, 10.93].map(km => ({ km, speedKmh: 0 }));
+
+    const { trip } = trackFixes(
+      [...createCrawl(11, 10.8), ...multipath],
+      loseSignal(15 * MINUTE_MS),
+    );
+
+    expect(trip).toBeNull();
   });
 
   it('does not resume six hours after the last fix on the road', () => {

@@ -19,7 +19,7 @@ const MIN_CRAWL_DISTANCE_M = 100;
 /** The last trip, while the car may still be on the road. */
 export interface ResumableTrip {
   trip: Trip;
-  /** The least offset since the car has been queued on the carriageway. Infinity while it is not. */
+  /** The offset from which the crawl is measured. Infinity while the car is not queued on the road. */
   crawlStartM: number;
 }
 
@@ -61,14 +61,17 @@ export function evaluateResumption(
     return { resumableTrip: null };
   }
   const { direction, possibleRoutes: previousRoutes } = trip.position;
-  const position =
-    isQueued(road.network, history, sample) &&
-    findPosition(road, sample, { direction, maxDistanceM: MAX_ENTRY_DISTANCE_M, previousRoutes });
-  if (!position) {
+  const options = { direction, maxDistanceM: MAX_ENTRY_DISTANCE_M, previousRoutes };
+  const position = isQueued(road.network, history, sample) && findPosition(road, sample, options);
+  const average =
+    position && findPosition(road, { ...sample, ...history.averagePosition }, options);
+  if (!position || !average) {
     return { resumableTrip: createResumableTrip(trip) };
   }
-  const hasCrawled = position.offsetM - crawlStartM >= MIN_CRAWL_DISTANCE_M;
-  return hasCrawled || isAtTripEnd(trip, sample, nowMs)
+  // Both must advance: multipath moves the fix alone, and the end of a GPS gap the average alone.
+  const minOffsetM = Math.min(position.offsetM, average.offsetM);
+  const maxOffsetM = Math.max(position.offsetM, average.offsetM);
+  return minOffsetM - crawlStartM >= MIN_CRAWL_DISTANCE_M || isAtTripEnd(trip, sample, nowMs)
     ? { resumableTrip: null, position }
-    : { resumableTrip: { trip, crawlStartM: Math.min(crawlStartM, position.offsetM) } };
+    : { resumableTrip: { trip, crawlStartM: Math.min(crawlStartM, maxOffsetM) } };
 }
