@@ -104,6 +104,16 @@ describe('a hazard', () => {
     expect(evaluateHazardSteps([ACCIDENT], steps).firedAtKms).toEqual([11]);
   });
 
+  it('does not alert again after missing from one poll, 20 min into a standstill', () => {
+    const steps = [
+      { km: 11 },
+      { ...createStandstill(20), events: [] },
+      { ...createStandstill(21), events: [ACCIDENT] },
+    ];
+
+    expect(evaluateHazardSteps([ACCIDENT], steps).firedAtKms).toEqual([11]);
+  });
+
   it('alerts again after 10 min of parking, although drift put the car on the road', () => {
     const timeMs = 12 * MINUTE_MS;
     const steps = [{ km: 11 }, {}, createStandstill(8), { timeMs }, { km: 11.1, timeMs }];
@@ -136,6 +146,27 @@ describe('a hazard around a driver who was not warned', () => {
     { km: 11.1, cardCount: 0 },
   ])('has $cardCount card at km $km', ({ km, cardCount }) => {
     expect(evaluateHazardSteps([queue], [{ km: 10.5 }, { km }]).openAlerts).toHaveLength(cardCount);
+  });
+});
+
+describe('a new hazard near the driver', () => {
+  const standstill = { speedKmh: 0, standstillMs: 5 * MINUTE_MS };
+
+  it.each([
+    { km: 11.89, expected: [11.89] },
+    { km: 11.91, expected: [] },
+  ])('alerts at a standstill only from 100 m away: km $km', ({ km, expected }) => {
+    expect(evaluateHazardSteps([ACCIDENT], [{ ...standstill, km }]).firedAtKms).toEqual(expected);
+  });
+
+  it('alerts at any distance while the car moves', () => {
+    expect(evaluateHazardSteps([ACCIDENT], [{ km: 11.99 }]).firedAtKms).toEqual([11.99]);
+  });
+
+  it('alerts at any distance when it is a wrong-way driver', () => {
+    const events = [createEvent({ type: 'other', subtype: 'wrong_way_driver' })];
+
+    expect(evaluateHazardSteps(events, [{ ...standstill, km: 11.99 }]).firedAtKms).toEqual([11.99]);
   });
 });
 

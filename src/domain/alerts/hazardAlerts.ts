@@ -135,7 +135,7 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
   const activePasses: HazardPass[] = [];
   const firedAlerts: HazardAlert[] = [];
   const openAlerts: HazardAlert[] = [];
-  const warnings = settings.hazardAlerts ? getHazardWarnings(hazards, vehicle.position) : [];
+  const warnings = settings.hazardAlerts ? getHazardWarnings(hazards, vehicle) : [];
   for (const warning of warnings) {
     if (activePasses.some(pass => hasSameSubject(pass, warning))) {
       continue;
@@ -157,9 +157,11 @@ export function evaluateHazards(previousPasses: HazardPass[], input: HazardInput
       openAlerts.push(createAlert(pass, warning));
     }
   }
+  // Kept, so that jitter or a poll that lacks an event causes no repeat. A standstill renews no
+  // pass, so it expires none either.
+  const keptPasses = inactivePasses.filter(pass => !isMoving(vehicle) || isRecentPass(pass, nowMs));
   return {
-    // An inactive pass is kept, so that a poll that lacks its event causes no repeat.
-    passes: [...activePasses, ...inactivePasses.filter(pass => isRecentPass(pass, nowMs))],
+    passes: [...activePasses, ...keptPasses],
     firedAlerts: firedAlerts.sort(compareByUrgency),
     openAlerts: openAlerts.sort(compareByUrgency),
   };

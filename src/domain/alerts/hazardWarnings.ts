@@ -2,6 +2,7 @@
 import { getSeverity } from '../events';
 import { JUNCTION_TOLERANCE_M } from '../road/offsets';
 import type { RoadPosition } from '../road/position';
+import { isMoving, type VehicleState } from '../tracking/vehicleState';
 import type { ExitAdvice } from './exitAdvice';
 import {
   findMostSerious,
@@ -19,6 +20,8 @@ import type { EventAhead, HazardContent } from './types';
 
 /** A driver who is this fast inside a hazard's range has not met the hazard yet. */
 const MIN_APPROACH_SPEED_KMH = 50;
+/** At a standstill, a nearer hazard is in sight, and may be the driver's own car. */
+const MIN_STANDSTILL_WARNING_DISTANCE_M = 100;
 /** Added to the severity of the cause, which is below 100, so that the reason ranks first. */
 const REASON_SEVERITIES: Record<ExitAdvice['reason'], number> = {
   delay: 0,
@@ -63,9 +66,12 @@ function findExitWarning(advice: ExitAdvice, position: RoadPosition): HazardWarn
   };
 }
 
-function canFireWarning(hazard: Hazard, { offsetM, speedKmh }: RoadPosition): boolean {
-  if (hazard.startM >= offsetM || isWrongWayDriver(hazard)) {
-    return hazard.startM - offsetM <= getWarningDistanceM(hazard);
+function canFireWarning(hazard: Hazard, vehicle: VehicleState): boolean {
+  const { offsetM, speedKmh } = vehicle.position;
+  const distanceM = hazard.startM - offsetM;
+  const minDistanceM = isMoving(vehicle) ? 0 : MIN_STANDSTILL_WARNING_DISTANCE_M;
+  if (distanceM >= minDistanceM || isWrongWayDriver(hazard)) {
+    return distanceM <= getWarningDistanceM(hazard);
   }
   // A queue's tail can jump past the driver, and a driver can join the road inside a hazard.
   return speedKmh >= MIN_APPROACH_SPEED_KMH && hazard.endM - offsetM >= SAME_HAZARD_DISTANCE_M;
@@ -86,14 +92,15 @@ function isAnnouncedAtExit(hazard: Hazard, exitAdvice: ExitAdvice[], offsetM: nu
 function findGroupWarning(
   group: HazardGroup,
   exitAdvice: ExitAdvice[],
-  position: RoadPosition,
+  vehicle: VehicleState,
 ): HazardWarning | undefined {
+  const { position } = vehicle;
   const { offsetM } = position;
   const remaining = group.filter(({ endM }) => endM >= offsetM);
   const inRange = remaining
     .filter(hazard => hazard.startM - offsetM <= getWarningDistanceM(hazard) + RANGE_TOLERANCE_M)
     .filter(hazard => !isAnnouncedAtExit(hazard, exitAdvice, offsetM));
-  const first = inRange.find(hazard => canFireWarning(hazard, position)) ?? inRange[0];
+  const first = inRange.find(hazard => canFireWarning(hazard, vehicle)) ?? inRange[0];
   const mostSerious = first && findMostSerious(remaining);
   if (!first || !mostSerious) {
     return undefined;
@@ -107,7 +114,7 @@ function findGroupWarning(
     severity: getSeverity(subject.event),
     startM: Math.min(...group.map(({ startM }) => startM)),
     endM: Math.max(...group.map(({ endM }) => endM)),
-    canFire: canFireWarning(first, position),
+    canFire: canFireWarning(first, vehicle),
     distanceM: nearest.distanceM,
     subject: isSubjectFurther ? subject : { ...subject, distanceM: nearest.distanceM },
     precedingEvent: isSubjectFurther ? first.event : null,
@@ -118,7 +125,8 @@ function findGroupWarning(
 }
 
 /** Most severe first. A hazard before the fork appears once for each possible route. */
-export function getHazardWarnings(index: HazardIndex, position: RoadPosition): HazardWarning[] {
+export function getHazardWarnings(index: HazardIndex, vehicle: VehicleState): HazardWarning[] {
+  const { position } = vehicle;
   const warnings = position.possibleRoutes.flatMap(route => {
     const hazards = index.get(route);
     if (!hazards) {
@@ -127,7 +135,7 @@ export function getHazardWarnings(index: HazardIndex, position: RoadPosition): H
     const groups = getItemsNear(hazards.groups, position.offsetM);
     const { exitAdvice } = hazards;
     return [
-      ...groups.map(group => findGroupWarning(group, exitAdvice, position)),
+      ...groups.map(group => findGroupWarning(group, exitAdvice, vehicle)),
       ...exitAdvice.map(advice => findExitWarning(advice, position)),
     ].filter(warning => warning !== undefined);
   });
