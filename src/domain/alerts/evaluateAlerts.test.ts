@@ -148,3 +148,21 @@ it('never repeats an alert that fired at a confirmed position, whatever the late
     PROPERTY_OPTIONS,
   );
 });
+
+it('never alerts twice while usable fixes only advance, whatever their speeds', () => {
+  const usableFixArbitrary = fc.record({
+    km: fc.integer({ min: 9_300, max: 10_700 }).map(metres => metres / 1_000),
+    offsetM: fc.constantFrom(0, 0, 0, 60),
+    speedKmh: fc.constantFrom(0, 80, 400, null),
+  });
+
+  fc.assert(
+    fc.property(fc.array(usableFixArbitrary, { minLength: 100, maxLength: 100 }), fixes => {
+      const forwardFixes = [...fixes].sort((first, second) => first.km - second.km);
+      const alerts = collectAlerts(forwardFixes, [createCheckpoint({ km: 10 })], []);
+
+      expect(alerts.filter(({ type }) => type === 'checkpoint').length).toBeLessThanOrEqual(1);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

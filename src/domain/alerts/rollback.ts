@@ -34,6 +34,11 @@ function isWithinDelay({ vehicle }: Rollback<unknown>, timeMs: number, nowMs: nu
   return !hasRecentFix(vehicle) || isWithinAge(timeMs, nowMs, CONFIRMATION_DELAY_MS);
 }
 
+/** False while a correction would undo what the rules have done since `confirmedState`. */
+export function isPositionConfirmed(rollback: Rollback<unknown> | null, nowMs: number): boolean {
+  return !rollback || !isWithinDelay(rollback, rollback.unconfirmedAtMs, nowMs);
+}
+
 function getExcessM(
   previous: Rollback<unknown>,
   { position }: VehicleState,
@@ -75,7 +80,7 @@ export function applyRollback<State>(
     return { rollback, state };
   }
 
-  if (isWithinDelay(previous, previous.unconfirmedAtMs, nowMs)) {
+  if (!isPositionConfirmed(previous, nowMs)) {
     rollback.confirmedState = previous.confirmedState;
   }
   const excessM = getExcessM(previous, vehicle, nowMs);

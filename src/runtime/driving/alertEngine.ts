@@ -10,6 +10,7 @@ import {
   evaluateAlerts,
 } from '../../domain/alerts/evaluateAlerts';
 import { isRoadDataCurrent } from '../../domain/alerts/roadData';
+import { isPositionConfirmed } from '../../domain/alerts/rollback';
 import type { TrackedRoad } from '../../domain/tracking/routeMatch';
 import type { Sample } from '../../domain/tracking/sample';
 import {
@@ -59,6 +60,8 @@ export function startAlertEngine(
   let roadData = getRoadData(store);
   let tracker = INITIAL_TRACKER;
   let ruleState = INITIAL_RULE_STATE;
+  /** False at an unconfirmed position, so that a restart does not use up its alerts. */
+  let isRuleStateStored = true;
   /** The last fix on the road before a suspension. */
   let suspendedSample: Sample | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -77,14 +80,16 @@ export function startAlertEngine(
   /** The store holds the part that outlasts a restart. */
   function getRuleState(): AlertRuleState {
     const { entries, hazardPasses } = store.alertLog.getState();
-    return { ...ruleState, alertLog: entries, hazardPasses };
+    return isRuleStateStored ? { ...ruleState, alertLog: entries, hazardPasses } : ruleState;
   }
 
   function setRuleState(state: AlertRuleState): void {
     ruleState = state;
+    isRuleStateStored = isPositionConfirmed(state.rollback, getServerNowMs(store.serverClock));
     const { alertLog, hazardPasses } = state;
     const saved = store.alertLog.getState();
-    if (!shallow(alertLog, saved.entries) || !shallow(hazardPasses, saved.hazardPasses)) {
+    const isSaved = shallow(alertLog, saved.entries) && shallow(hazardPasses, saved.hazardPasses);
+    if (isRuleStateStored && !isSaved) {
       store.alertLog.setState({ entries: alertLog, hazardPasses });
     }
   }

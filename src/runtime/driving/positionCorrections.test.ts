@@ -90,6 +90,25 @@ describe('an alert that fired from an estimate', () => {
     expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
   });
 
+  it('fires again after a restart in the tunnel', async () => {
+    const phone = await enterTunnel(MINUTE_MS);
+    await phone.restart();
+
+    await emitDrive(phone, 9.45, 9.525);
+
+    expect(getTones(phone)).toEqual(['checkpoint', 'checkpoint']);
+  });
+
+  it('does not fire again after a restart once fixes have confirmed it', async () => {
+    const phone = await enterTunnel(25 * SECOND_MS);
+    await emitDrive(phone, 9.65, 11.25);
+    await phone.restart();
+
+    await emitDrive(phone, 9.45, 9.525);
+
+    expect(getTones(phone)).toEqual(['checkpoint']);
+  });
+
   it('fires once when the next fix is within 100 m of the estimate', async () => {
     const phone = await enterTunnel(25 * SECOND_MS);
 
