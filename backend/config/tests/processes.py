@@ -2,6 +2,7 @@
 
 import os
 import shutil
+import signal
 import socket
 import subprocess
 import sys
@@ -21,6 +22,8 @@ DEPLOY_DIRECTORY = BACKEND_DIRECTORY.parent / "deploy"
 NGINX_PATH = shutil.which("nginx", path=f"{os.environ['PATH']}:/usr/sbin")
 # The app's rescue timeout.
 CLIENT_TIMEOUT_SECONDS = 8
+# A Celery worker that is stopped just as a task ends would otherwise wait 30 s for its child.
+SHUTDOWN_TIMEOUT_SECONDS = 3
 
 requires_nginx = pytest.mark.skipif(NGINX_PATH is None, reason="nginx is not installed")
 
@@ -49,11 +52,15 @@ def create_environment(**overrides):
 
 @contextmanager
 def run_process(command, **options):
-    with subprocess.Popen(command, **options) as process:
+    with subprocess.Popen(command, start_new_session=True, **options) as process:
         try:
             yield
         finally:
             process.terminate()
+            try:
+                process.wait(SHUTDOWN_TIMEOUT_SECONDS)
+            except subprocess.TimeoutExpired:
+                os.killpg(process.pid, signal.SIGKILL)
 
 
 @contextmanager
